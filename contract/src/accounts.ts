@@ -1,0 +1,129 @@
+import * as z from 'zod';
+import { idSchema, nameSchema } from './common';
+import type { Endpoint } from './endpoint';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'Enter a valid e-mail address.')
+  .pipe(z.email('Enter a valid e-mail address.'));
+export const passwordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
+  .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`);
+export const timeZoneSchema = z.string().refine(isTimeZone, 'Choose a known time zone.');
+export const roleSchema = z.enum(['owner', 'member']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const memberSchema = z.object({
+  id: idSchema,
+  businessId: idSchema.nullable(),
+  email: z.string(),
+  displayName: z.string(),
+  role: roleSchema,
+  sensitiveAccess: z.boolean(),
+  allowedDrawerIds: z.array(idSchema).nullable(),
+  allowedFolderIds: z.array(idSchema).nullable(),
+  aiConsent: z.enum(['unset', 'allowed', 'off']),
+  reminderHour: z.int().min(0).max(23),
+  timeZone: z.string(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export const currentMemberSchema = memberSchema.extend({
+  businessName: z.string().nullable(),
+  hasPassword: z.boolean(),
+});
+export type CurrentMember = z.infer<typeof currentMemberSchema>;
+
+export const signUpBodySchema = z.object({
+  email: emailSchema,
+  password: passwordSchema,
+  displayName: nameSchema,
+  timeZone: timeZoneSchema.optional(),
+});
+export const logInBodySchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, 'Enter your password.').max(MAX_PASSWORD_LENGTH),
+});
+export const emailLinkBodySchema = z.object({
+  email: emailSchema,
+  code: z.string().trim().min(1, 'Enter the code from the e-mail.').max(100).optional(),
+});
+export const setPasswordBodySchema = z.object({
+  password: passwordSchema,
+  /** Not required without a password, or in a session just started from a mailed code. */
+  currentPassword: z.string().max(MAX_PASSWORD_LENGTH).optional(),
+});
+const tokenResponseSchema = z.object({ token: z.string() });
+
+export const accountEndpoints = {
+  signUp: {
+    method: 'post',
+    path: '/auth/signup',
+    summary: 'Create an account',
+    access: 'public',
+    body: signUpBodySchema,
+    response: tokenResponseSchema,
+  },
+  logIn: {
+    method: 'post',
+    path: '/auth/login',
+    summary: 'Sign in with a password',
+    access: 'public',
+    body: logInBodySchema,
+    response: tokenResponseSchema,
+  },
+  submitEmailLink: {
+    method: 'post',
+    path: '/auth/email-link',
+    summary: 'Mail a sign-in code (202), or sign in with one',
+    access: 'public',
+    body: emailLinkBodySchema,
+    response: tokenResponseSchema.optional(),
+  },
+  logOut: {
+    method: 'post',
+    path: '/auth/logout',
+    summary: 'End this session',
+    access: 'account',
+    status: 204,
+  },
+  getCurrentMember: {
+    method: 'get',
+    path: '/me',
+    summary: 'Get the signed-in member',
+    access: 'account',
+    response: currentMemberSchema,
+  },
+  updateCurrentMember: {
+    method: 'patch',
+    path: '/me',
+    summary: "Change the signed-in member's settings",
+    access: 'account',
+    body: memberSchema
+      .pick({ aiConsent: true, reminderHour: true })
+      .extend({ displayName: nameSchema, timeZone: timeZoneSchema })
+      .partial(),
+    response: currentMemberSchema,
+  },
+  setPassword: {
+    method: 'put',
+    path: '/me/password',
+    summary: 'Set or change the password',
+    access: 'account',
+    body: setPasswordBodySchema,
+    status: 204,
+  },
+} as const satisfies Record<string, Endpoint>;

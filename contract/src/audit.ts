@@ -1,0 +1,64 @@
+import * as z from 'zod';
+import {
+  createListSchema,
+  idParamsSchema,
+  idSchema,
+  listQuerySchema,
+  timestampSchema,
+} from './common';
+import type { Endpoint } from './endpoint';
+
+export const auditActionSchema = z.enum([
+  'create',
+  'rename',
+  'move',
+  'lock',
+  'unlock',
+  'add_page',
+  'delete',
+  'restore',
+  'share',
+  'view',
+  'change_dates',
+  'change_sensitivity',
+  'create_business',
+  'create_drawer',
+  'rename_drawer',
+  'delete_drawer',
+  'create_folder',
+  'rename_folder',
+  'change_folder_sensitivity',
+  'delete_folder',
+]);
+export type AuditAction = z.infer<typeof auditActionSchema>;
+
+const changedFieldsSchema = z.record(z.string(), z.unknown()).nullable();
+
+export const auditEventSchema = z.object({
+  id: z.string(),
+  businessId: idSchema,
+  documentId: idSchema.nullable(),
+  subjectType: z.enum(['business', 'drawer', 'folder', 'document', 'member', 'invite']),
+  subjectId: idSchema,
+  /** Null when the server acted by itself. */
+  actorId: idSchema.nullable(),
+  action: auditActionSchema,
+  before: changedFieldsSchema,
+  after: changedFieldsSchema,
+  at: timestampSchema,
+  /** The current name of each id in this event that is visible to the caller. */
+  namesById: z.record(z.string(), z.string()),
+});
+export type AuditEvent = z.infer<typeof auditEventSchema>;
+
+export const auditEndpoints = {
+  listDocumentHistory: {
+    method: 'get',
+    path: '/documents/:id/history',
+    summary: "List a document's audit events, newest first",
+    access: 'member',
+    params: idParamsSchema,
+    query: listQuerySchema,
+    response: createListSchema(auditEventSchema),
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,161 @@
+import * as z from 'zod';
+import {
+  createListSchema,
+  idParamsSchema,
+  idSchema,
+  listQuerySchema,
+  lockedToSchema,
+  nameSchema,
+  timestampSchema,
+} from './common';
+import type { Endpoint } from './endpoint';
+
+export const DEFAULT_FOLDER_NAMES = [
+  'AP',
+  'AR',
+  'HR',
+  'Bank',
+  'Taxes',
+  'Insurance',
+  'Licenses & Permits',
+  'Fleet',
+  'Legal',
+  'Medical',
+  'I-9',
+] as const;
+export type DefaultFolderName = (typeof DEFAULT_FOLDER_NAMES)[number];
+
+export const SENSITIVE_FOLDER_NAMES: readonly DefaultFolderName[] = [
+  'HR',
+  'Legal',
+  'Medical',
+  'I-9',
+];
+
+export const businessSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  createdAt: timestampSchema,
+  ownerIds: z.array(idSchema),
+});
+export type Business = z.infer<typeof businessSchema>;
+
+export const drawerSchema = z.object({
+  id: idSchema,
+  businessId: idSchema,
+  name: z.string(),
+  lockedTo: lockedToSchema,
+  sortOrder: z.int(),
+  documentCount: z.int(),
+});
+export type Drawer = z.infer<typeof drawerSchema>;
+
+export const folderSchema = z.object({
+  id: idSchema,
+  drawerId: idSchema,
+  name: z.string(),
+  isDefault: z.boolean(),
+  /** The name that a default folder was created with. A rename does not change it. */
+  defaultName: z.enum(DEFAULT_FOLDER_NAMES).nullable(),
+  sensitive: z.boolean(),
+  lockedTo: lockedToSchema,
+  documentCount: z.int(),
+});
+export type Folder = z.infer<typeof folderSchema>;
+
+/** Every drawer and folder visible to the caller, for navigation and folder pickers. */
+export const cabinetSchema = z.object({
+  drawers: z.array(drawerSchema),
+  folders: z.array(folderSchema),
+  basketCount: z.int(),
+});
+export type Cabinet = z.infer<typeof cabinetSchema>;
+
+export const nameBodySchema = z.object({ name: nameSchema });
+export const folderBodySchema = nameBodySchema.extend({ sensitive: z.boolean().optional() });
+
+export const cabinetEndpoints = {
+  createBusiness: {
+    method: 'post',
+    path: '/businesses',
+    summary: 'Create a business with its first drawer',
+    access: 'account',
+    body: nameBodySchema,
+    response: businessSchema,
+  },
+  getCabinet: {
+    method: 'get',
+    path: '/cabinet',
+    summary: 'Get all visible drawers and folders, with counts',
+    access: 'member',
+    response: cabinetSchema,
+  },
+  listDrawers: {
+    method: 'get',
+    path: '/drawers',
+    summary: 'List visible drawers',
+    access: 'member',
+    query: listQuerySchema,
+    response: createListSchema(drawerSchema),
+  },
+  createDrawer: {
+    method: 'post',
+    path: '/drawers',
+    summary: 'Create a drawer with the default folders',
+    access: 'owner',
+    body: nameBodySchema,
+    response: drawerSchema,
+  },
+  updateDrawer: {
+    method: 'patch',
+    path: '/drawers/:id',
+    summary: 'Rename a drawer',
+    access: 'owner',
+    params: idParamsSchema,
+    body: nameBodySchema,
+    response: drawerSchema,
+  },
+  deleteDrawer: {
+    method: 'delete',
+    path: '/drawers/:id',
+    summary: 'Delete an empty drawer',
+    access: 'owner',
+    params: idParamsSchema,
+    status: 204,
+  },
+  listFolders: {
+    method: 'get',
+    path: '/drawers/:id/folders',
+    summary: "List a drawer's visible folders",
+    access: 'member',
+    params: idParamsSchema,
+    query: listQuerySchema,
+    response: createListSchema(folderSchema),
+  },
+  createFolder: {
+    method: 'post',
+    path: '/drawers/:id/folders',
+    summary: 'Create a folder',
+    access: 'owner',
+    params: idParamsSchema,
+    body: folderBodySchema,
+    response: folderSchema,
+  },
+  updateFolder: {
+    method: 'patch',
+    path: '/folders/:id',
+    summary: 'Rename a folder or change its sensitivity',
+    access: 'owner',
+    params: idParamsSchema,
+    body: folderBodySchema.partial(),
+    response: folderSchema,
+  },
+  deleteFolder: {
+    method: 'delete',
+    path: '/folders/:id',
+    summary: 'Delete an empty folder',
+    access: 'owner',
+    params: idParamsSchema,
+    status: 204,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,142 @@
+import * as z from 'zod';
+import {
+  calendarDateSchema,
+  createListSchema,
+  idParamsSchema,
+  idSchema,
+  listQuerySchema,
+  lockedToSchema,
+  optionalNameSchema,
+  timestampSchema,
+} from './common';
+import type { Endpoint } from './endpoint';
+import { MAX_PAGES_PER_DOCUMENT } from './limits';
+import { pageSchema } from './pages';
+
+export const documentSourceSchema = z.enum(['scan', 'share', 'web']);
+export type DocumentSource = z.infer<typeof documentSourceSchema>;
+
+export const documentTypeFilterSchema = z.enum([
+  'all',
+  'scans',
+  'pdfs',
+  'photos',
+  'bills',
+  'expiring',
+]);
+export type DocumentTypeFilter = z.infer<typeof documentTypeFilterSchema>;
+
+/** Why a Filing Basket entry is held: not yet read, personal content, or unidentified content. */
+export const holdReasonSchema = z.enum(['unread', 'personal', 'unrecognized']);
+export type HoldReason = z.infer<typeof holdReasonSchema>;
+
+export const documentSummarySchema = z.object({
+  id: idSchema,
+  businessId: idSchema,
+  /** Null in the Filing Basket. */
+  folderId: idSchema.nullable(),
+  name: z.string(),
+  /** "failed" marks an incomplete document: one that was left "uploading" for a day. */
+  status: z.enum(['uploading', 'basket', 'filed', 'failed']),
+  pageCount: z.int(),
+  /** The page in the first position, for the thumbnail; null until a file has arrived. */
+  firstPage: pageSchema.pick({ index: true, rotation: true }).nullable(),
+  sensitive: z.boolean(),
+  holdReason: holdReasonSchema.nullable(),
+  lockedTo: lockedToSchema,
+  paperDate: calendarDateSchema,
+  dueDate: calendarDateSchema.nullable(),
+  expiryDate: calendarDateSchema.nullable(),
+  source: documentSourceSchema,
+  needsPassword: z.boolean(),
+  createdBy: idSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  deletedAt: timestampSchema.nullable(),
+  suggestedName: z.string().nullable(),
+  suggestedFolderId: idSchema.nullable(),
+});
+export type DocumentSummary = z.infer<typeof documentSummarySchema>;
+
+export const documentDetailSchema = documentSummarySchema.extend({
+  /** The current pages, in position order. */
+  pages: z.array(pageSchema),
+  /** The index at which the next file is uploaded. */
+  nextIndex: z.int(),
+  reading: z.enum(['pending', 'done']),
+});
+export type DocumentDetail = z.infer<typeof documentDetailSchema>;
+
+export const updateDocumentBodySchema = z
+  .object({
+    name: optionalNameSchema,
+    folderId: idSchema.nullable(),
+    sensitive: z.boolean(),
+    paperDate: calendarDateSchema,
+    dueDate: calendarDateSchema.nullable(),
+    expiryDate: calendarDateSchema.nullable(),
+  })
+  .partial();
+export type UpdateDocumentBody = z.infer<typeof updateDocumentBodySchema>;
+
+export const createDocumentBodySchema = updateDocumentBodySchema.extend({
+  id: idSchema,
+  folderId: idSchema.nullable(),
+  source: documentSourceSchema,
+  fileCount: z.int().min(1).max(MAX_PAGES_PER_DOCUMENT),
+  /** The capture time, for the default name and paper date. Defaults to the request time. */
+  capturedAt: timestampSchema.optional(),
+  suggestedName: optionalNameSchema.nullish(),
+  suggestedFolderId: idSchema.nullish(),
+});
+export type CreateDocumentBody = z.infer<typeof createDocumentBodySchema>;
+
+export const documentListQuerySchema = listQuerySchema.extend({
+  type: documentTypeFilterSchema.default('all'),
+});
+export const documentListSchema = createListSchema(documentSummarySchema);
+
+export const documentEndpoints = {
+  createDocument: {
+    method: 'post',
+    path: '/documents',
+    summary: 'Create a document; a repeat changes nothing',
+    access: 'member',
+    body: createDocumentBodySchema,
+    response: documentDetailSchema,
+  },
+  getDocument: {
+    method: 'get',
+    path: '/documents/:id',
+    summary: 'Open a document; writes a "view" event',
+    access: 'member',
+    params: idParamsSchema,
+    response: documentDetailSchema,
+  },
+  updateDocument: {
+    method: 'patch',
+    path: '/documents/:id',
+    summary: 'Change the given fields of a document',
+    access: 'member',
+    params: idParamsSchema,
+    body: updateDocumentBodySchema,
+    response: documentDetailSchema,
+  },
+  listFolderDocuments: {
+    method: 'get',
+    path: '/folders/:id/documents',
+    summary: "List a folder's documents, newest first",
+    access: 'member',
+    params: idParamsSchema,
+    query: documentListQuerySchema,
+    response: documentListSchema,
+  },
+  listBasketDocuments: {
+    method: 'get',
+    path: '/basket',
+    summary: 'List the Filing Basket, newest first',
+    access: 'member',
+    query: documentListQuerySchema,
+    response: documentListSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,18 @@
+import { accountEndpoints } from './accounts';
+import { auditEndpoints } from './audit';
+import { cabinetEndpoints } from './cabinet';
+import { documentEndpoints } from './documents';
+import { pageEndpoints } from './pages';
+import { searchEndpoints } from './search';
+import { systemEndpoints } from './system';
+
+/** Every endpoint of the API, by operation id. */
+export const endpoints = {
+  ...systemEndpoints,
+  ...accountEndpoints,
+  ...cabinetEndpoints,
+  ...documentEndpoints,
+  ...pageEndpoints,
+  ...auditEndpoints,
+  ...searchEndpoints,
+};

@@ -1,0 +1,49 @@
+import * as z from 'zod';
+
+/** The HTTP status and the default user-facing message of each error code. */
+export const ERROR_DEFINITIONS = {
+  invalid_request: { status: 400, message: "That request isn't valid." },
+  invalid_code: { status: 401, message: 'That code is wrong or has expired. Ask for a new one.' },
+  invalid_credentials: { status: 401, message: "That e-mail address and password don't match." },
+  unauthenticated: { status: 401, message: 'Please sign in.' },
+  forbidden: { status: 403, message: "This item isn't available." },
+  owner_required: { status: 403, message: 'Only an owner can do this.' },
+  business_required: { status: 403, message: 'Create or join a business first.' },
+  invalid_origin: { status: 403, message: "This request didn't come from Drawerful." },
+  route_not_found: { status: 404, message: "There's nothing at this address." },
+  page_not_found: { status: 404, message: 'This paper has no such page.' },
+  email_taken: { status: 409, message: 'This address already has an account. Sign in instead.' },
+  already_member: { status: 409, message: 'You already belong to a business.' },
+  name_taken: { status: 409, message: 'That name is already in use here.' },
+  not_empty: { status: 409, message: 'It still holds papers. Move or delete them first.' },
+  document_id_conflict: { status: 409, message: 'This id is already in use.' },
+  page_index_conflict: { status: 409, message: 'Another page is already at this position.' },
+  file_too_large: { status: 413, message: 'This file is over the 50 MB limit.' },
+  image_too_large: { status: 413, message: 'This image is over the 210 megapixel limit.' },
+  too_many_pages: { status: 413, message: 'A document can have at most 2,000 pages.' },
+  request_too_large: { status: 413, message: 'This request is too large.' },
+  unsupported_file_type: { status: 415, message: "This file type can't be filed." },
+  empty_file: { status: 422, message: 'This file is empty.' },
+  hash_mismatch: { status: 422, message: "This file doesn't match its checksum. Send it again." },
+  unreadable_file: {
+    status: 422,
+    message: "This file is damaged or cut off, so it can't be read.",
+  },
+  password_protected: {
+    status: 422,
+    message: "A PDF that needs a password can't be combined with other pages.",
+  },
+  rate_limited: { status: 429, message: 'Too many tries. Wait a few minutes and try again.' },
+  internal_error: { status: 500, message: 'Something went wrong on our side. Try again.' },
+  service_unavailable: { status: 503, message: "The server can't do this right now. Try again." },
+} as const satisfies Record<string, { status: number; message: string }>;
+
+export type ErrorCode = keyof typeof ERROR_DEFINITIONS;
+
+export const errorResponseSchema = z.object({
+  code: z.enum(Object.keys(ERROR_DEFINITIONS) as ErrorCode[]),
+  message: z.string(),
+  /** Set with `page_index_conflict`: the first unused page index. */
+  nextIndex: z.int().optional(),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -1,0 +1,18 @@
+export const MAX_FILE_BYTES = 52_428_800;
+export const MAX_PAGES_PER_DOCUMENT = 2_000;
+export const MAX_IMAGE_PIXELS = 210_000_000;
+export const MAX_NAME_LENGTH = 80;
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 256;
+export const DEFAULT_LIST_LIMIT = 30;
+export const MAX_LIST_LIMIT = 100;
+export const MAX_RECENT_SEARCHES = 20;
+export const DELETE_UNDO_WINDOW_MS = 60_000;
+
+export const ACCEPTED_MEDIA_TYPES = [
+  'application/pdf',
+  'image/jpeg',
+  'image/png',
+  'image/heic',
+] as const;
+export type MediaType = (typeof ACCEPTED_MEDIA_TYPES)[number];

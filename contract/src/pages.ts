@@ -1,0 +1,59 @@
+import * as z from 'zod';
+import { idParamsSchema } from './common';
+import type { Endpoint } from './endpoint';
+
+/** Clockwise degrees. */
+export const rotationSchema = z.literal([0, 90, 180, 270]);
+export type Rotation = z.infer<typeof rotationSchema>;
+
+export const pageSchema = z.object({
+  /** Assigned at upload and never changed. */
+  index: z.int(),
+  rotation: rotationSchema,
+  /** As displayed: pixels for an image, points for a PDF page. */
+  width: z.int(),
+  height: z.int(),
+  /** The size of the stored file that holds this page. */
+  bytes: z.int(),
+  /** The hash of the stored file that holds this page. */
+  sha256: z.string(),
+});
+export type Page = z.infer<typeof pageSchema>;
+
+export const pageImageSizeSchema = z.enum(['thumb', 'full']);
+export type PageImageSize = z.infer<typeof pageImageSizeSchema>;
+
+const pageParamsSchema = idParamsSchema.extend({
+  index: z.coerce.number<number>().int().min(0).max(1_000_000),
+});
+
+export const pageEndpoints = {
+  uploadPage: {
+    method: 'put',
+    path: '/documents/:id/pages/:index',
+    summary: 'Upload one file; a repeat changes nothing',
+    access: 'member',
+    params: pageParamsSchema,
+    query: z.object({ rotation: z.coerce.number<number>().pipe(rotationSchema).default(0) }),
+    headers: z.object({ 'x-sha256': z.string().trim().toLowerCase() }),
+    hasBinaryBody: true,
+    response: z.object({ nextIndex: z.int() }),
+  },
+  getPageImage: {
+    method: 'get',
+    path: '/documents/:id/pages/:index',
+    summary: 'Get a page as an upright JPEG',
+    access: 'member',
+    params: pageParamsSchema,
+    query: z.object({ size: pageImageSizeSchema.default('full') }),
+    responseMediaType: 'image/jpeg',
+  },
+  getDocumentPdf: {
+    method: 'get',
+    path: '/documents/:id/pdf',
+    summary: 'Get the document as a PDF; writes a "share" event',
+    access: 'member',
+    params: idParamsSchema,
+    responseMediaType: 'application/pdf',
+  },
+} as const satisfies Record<string, Endpoint>;
