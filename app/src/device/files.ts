@@ -1,0 +1,37 @@
+/** A file outside lasting storage, from the scanner, a picker or another app. */
+export interface IncomingFile {
+  /** A `file:` URI on the phone; an object URL in the browser. */
+  uri: string;
+  /** The original file name; null for a camera capture. */
+  name: string | null;
+  /** The file's own modification time in epoch milliseconds, if known. */
+  modifiedAt: number | null;
+}
+
+/** A file in lasting storage. It is plain JSON, so a persisted record can refer to it. */
+export interface StoredFile {
+  key: string;
+  name: string | null;
+  mediaType: string | null;
+  bytes: number;
+  sha256: string;
+}
+
+export interface FileRequest {
+  method: 'PUT' | 'POST';
+  url: string;
+  headers: Record<string, string>;
+  signal?: AbortSignal;
+  onProgress?: (sentBytes: number) => void;
+}
+
+export interface FileStorage {
+  /** Moves `file` into storage that survives a restart. */
+  storeFile(file: IncomingFile): Promise<StoredFile>;
+  hasFile(key: string): Promise<boolean>;
+  deleteFile(key: string): Promise<void>;
+  /** Returns a URI for `<Image>`. Call `release` when it is no longer displayed. */
+  openPreview(key: string): Promise<{ uri: string; release(): void }>;
+  /** Streams a stored file as a request body. Rejects only when no response arrives. */
+  sendFile(key: string, request: FileRequest): Promise<{ status: number; body: string }>;
+}

@@ -1,0 +1,23 @@
+import type { DeviceComponents } from './components';
+import type { FileStorage } from './files';
+import type { Network } from './network';
+import type { FilePicker, Scanner } from './scanner';
+import type { Share } from './share';
+import type { RecordStore, SettingsStore, TokenStore } from './stores';
+
+/** Everything that differs by platform. An entry point builds one and passes it to `App`. */
+export interface Device {
+  /** The API's origin, without a trailing slash. */
+  defaultServerUrl: string;
+  /** Returns a random UUID. */
+  createId(): string;
+  components: DeviceComponents;
+  files: FileStorage;
+  network: Network;
+  picker: FilePicker;
+  recordStore: RecordStore;
+  scanner: Scanner;
+  settingsStore: SettingsStore;
+  share: Share;
+  tokenStore: TokenStore;
+}
