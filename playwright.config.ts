@@ -1,0 +1,23 @@
+import { findChromium } from './dev/src/chromium';
+import { defineConfig } from '@playwright/test';
+
+// A test runs at phone width unless it is tagged @desktop (desktop width) or @both.
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/buildWebClient.ts',
+  fullyParallel: true,
+  workers: '100%',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+  },
+  projects: [
+    { name: 'phone', grepInvert: /@desktop/, use: { viewport: { width: 390, height: 844 } } },
+    { name: 'desktop', grep: /@desktop|@both/, use: { viewport: { width: 1440, height: 900 } } },
+  ],
+});
