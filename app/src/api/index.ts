@@ -1,0 +1,33 @@
+import { createApiClient, type ApiClient } from './client';
+import { createAccountApi, type AccountApi } from './services/accountApi';
+import { createAuthApi, type AuthApi } from './services/authApi';
+import { createCabinetApi, type CabinetApi } from './services/cabinetApi';
+import { createDocumentsApi, type DocumentsApi } from './services/documentsApi';
+import { createHistoryApi, type HistoryApi } from './services/historyApi';
+import { createPagesApi, type PagesApi } from './services/pagesApi';
+import { createSearchApi, type SearchApi } from './services/searchApi';
+
+export interface Api {
+  client: ApiClient;
+  account: AccountApi;
+  auth: AuthApi;
+  cabinet: CabinetApi;
+  documents: DocumentsApi;
+  history: HistoryApi;
+  pages: PagesApi;
+  search: SearchApi;
+}
+
+export function createApi(serverUrl: string): Api {
+  const client = createApiClient(serverUrl);
+  return {
+    client,
+    account: createAccountApi(client),
+    auth: createAuthApi(client),
+    cabinet: createCabinetApi(client),
+    documents: createDocumentsApi(client),
+    history: createHistoryApi(client),
+    pages: createPagesApi(client),
+    search: createSearchApi(client),
+  };
+}

@@ -1,0 +1,33 @@
+import { endpoints, type CurrentMember } from '@drawerful/contract';
+import type { ApiClient, RequestBody } from '../client';
+
+export type SignUpBody = RequestBody<typeof endpoints.signUp>;
+export type LogInBody = RequestBody<typeof endpoints.logIn>;
+export type EmailCodeBody = Required<RequestBody<typeof endpoints.submitEmailLink>>;
+
+export interface AuthApi {
+  signUp(body: SignUpBody): Promise<{ token: string }>;
+  logIn(body: LogInBody): Promise<{ token: string }>;
+  requestEmailLink(email: string): Promise<void>;
+  logInWithCode(body: EmailCodeBody): Promise<{ token: string }>;
+  logOut(): Promise<void>;
+  /** Resolves with null when there is no valid session. */
+  getSessionMember(): Promise<CurrentMember | null>;
+}
+
+export function createAuthApi(client: ApiClient): AuthApi {
+  return {
+    signUp: (body) => client.request(endpoints.signUp, { body }),
+    logIn: (body) => client.request(endpoints.logIn, { body }),
+    async requestEmailLink(email) {
+      await client.request(endpoints.submitEmailLink, { body: { email } });
+    },
+    async logInWithCode(body) {
+      const response = await client.request(endpoints.submitEmailLink, { body });
+      if (!response) throw new Error('submitEmailLink returned no token for a request with a code');
+      return response;
+    },
+    logOut: () => client.request(endpoints.logOut),
+    getSessionMember: async () => (await client.request(endpoints.getSession)).member,
+  };
+}

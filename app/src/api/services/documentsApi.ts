@@ -1,0 +1,38 @@
+import { endpoints } from '@drawerful/contract';
+import type {
+  CreateDocumentBody,
+  DocumentDetail,
+  DocumentSummary,
+  ListResponse,
+  UpdateDocumentBody,
+} from '@drawerful/contract';
+import type { ApiClient, RequestQuery } from '../client';
+
+type DocumentListQuery = RequestQuery<typeof endpoints.listFolderDocuments>;
+type DocumentList = ListResponse<DocumentSummary>;
+
+export interface DocumentsApi {
+  createDocument(body: CreateDocumentBody): Promise<DocumentDetail>;
+  /** Each call writes a "view" audit event. */
+  getDocument(documentId: string, signal?: AbortSignal): Promise<DocumentDetail>;
+  updateDocument(documentId: string, body: UpdateDocumentBody): Promise<DocumentDetail>;
+  /** A null `folderId` lists the Filing Basket. */
+  listDocuments(
+    folderId: string | null,
+    query: DocumentListQuery,
+    signal?: AbortSignal,
+  ): Promise<DocumentList>;
+}
+
+export function createDocumentsApi(client: ApiClient): DocumentsApi {
+  return {
+    createDocument: (body) => client.request(endpoints.createDocument, { body }),
+    getDocument: (id, signal) => client.request(endpoints.getDocument, { params: { id }, signal }),
+    updateDocument: (id, body) =>
+      client.request(endpoints.updateDocument, { params: { id }, body }),
+    listDocuments: (id, query, signal) =>
+      id === null
+        ? client.request(endpoints.listBasketDocuments, { query, signal })
+        : client.request(endpoints.listFolderDocuments, { params: { id }, query, signal }),
+  };
+}

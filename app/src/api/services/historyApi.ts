@@ -1,0 +1,17 @@
+import { endpoints, type AuditEvent, type ListResponse } from '@drawerful/contract';
+import type { ApiClient, RequestQuery } from '../client';
+
+export interface HistoryApi {
+  listDocumentHistory(
+    documentId: string,
+    query: RequestQuery<typeof endpoints.listDocumentHistory>,
+    signal?: AbortSignal,
+  ): Promise<ListResponse<AuditEvent>>;
+}
+
+export function createHistoryApi(client: ApiClient): HistoryApi {
+  return {
+    listDocumentHistory: (id, query, signal) =>
+      client.request(endpoints.listDocumentHistory, { params: { id }, query, signal }),
+  };
+}

@@ -1,0 +1,26 @@
+import { endpoints, type Page, type PageImageSize, type Rotation } from '@drawerful/contract';
+import type { RemoteImageSource } from '../../device/components';
+import type { ApiClient } from '../client';
+
+/** URLs of page bytes. The device transfers them, so that no file passes through JavaScript. */
+export interface PagesApi {
+  getImageSource(
+    documentId: string,
+    page: Pick<Page, 'index'>,
+    size: PageImageSize,
+  ): RemoteImageSource;
+  getPdfUrl(documentId: string): string;
+  getUploadUrl(documentId: string, index: number, rotation?: Rotation): string;
+}
+
+export function createPagesApi(client: ApiClient): PagesApi {
+  return {
+    getImageSource: (id, { index }, size) => ({
+      uri: client.buildUrl(endpoints.getPageImage, { params: { id, index }, query: { size } }),
+      headers: client.getAuthHeaders(),
+    }),
+    getPdfUrl: (id) => client.buildUrl(endpoints.getDocumentPdf, { params: { id } }),
+    getUploadUrl: (id, index, rotation) =>
+      client.buildUrl(endpoints.uploadPage, { params: { id, index }, query: { rotation } }),
+  };
+}

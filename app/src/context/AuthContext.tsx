@@ -1,0 +1,92 @@
+import type { CurrentMember } from '@drawerful/contract';
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
+import { createContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+import type { Api } from '../api';
+import type { UpdateMemberBody } from '../api/services/accountApi';
+import type { EmailCodeBody, LogInBody, SignUpBody } from '../api/services/authApi';
+import { useRequiredContext } from '../hooks/useRequiredContext';
+import { buildScope, createSession, type Session, type SessionState } from '../services/session';
+import { useApi } from './ApiContext';
+import { useDevice } from './DeviceContext';
+
+interface AuthActions {
+  signUp(body: SignUpBody): Promise<void>;
+  signIn(body: LogInBody): Promise<void>;
+  signInWithCode(body: EmailCodeBody): Promise<void>;
+  /** Rejects if the session is in a cookie and the server is unreachable. */
+  signOut(): Promise<void>;
+  createBusiness(name: string): Promise<void>;
+  updateMember(body: UpdateMemberBody): Promise<void>;
+  /** Fetches the member again; signs out if the server no longer accepts the session. */
+  refreshMember(): Promise<void>;
+}
+
+type Auth = SessionState & AuthActions;
+
+const AuthContext = createContext<Auth | null>(null);
+
+function createAuthActions(api: Api, session: Session): AuthActions {
+  return {
+    signUp: async (body) => session.start((await api.auth.signUp(body)).token),
+    signIn: async (body) => session.start((await api.auth.logIn(body)).token),
+    signInWithCode: async (body) => session.start((await api.auth.logInWithCode(body)).token),
+    signOut: session.signOut,
+    async createBusiness(name) {
+      await api.cabinet.createBusiness(name);
+      await session.refreshMember();
+    },
+    updateMember: async (body) => session.setMember(await api.account.updateCurrentMember(body)),
+    refreshMember: session.revalidate,
+  };
+}
+
+export function AuthProvider({ children }: PropsWithChildren): ReactElement {
+  const api = useApi();
+  const device = useDevice();
+  const queryClient = useQueryClient();
+  const session = useMemo(
+    () => createSession({ api, device, onScopeEnd: () => queryClient.clear() }),
+    [api, device, queryClient],
+  );
+  const state = useSyncExternalStore(session.subscribe, session.getState);
+  const isSignedIn = state.status === 'signedIn';
+
+  useEffect(() => {
+    void session.restore();
+    return api.client.subscribeToUnauthenticated(() => void session.clear());
+  }, [api, session]);
+
+  useEffect(() => {
+    if (!isSignedIn) return;
+    const revalidateIfActive = (isActive: boolean): void => {
+      if (isActive) void session.revalidate();
+    };
+    const unsubscribeFromFocus = focusManager.subscribe(revalidateIfActive);
+    const unsubscribeFromNetwork = onlineManager.subscribe(revalidateIfActive);
+    return () => {
+      unsubscribeFromFocus();
+      unsubscribeFromNetwork();
+    };
+  }, [isSignedIn, session]);
+
+  const actions = useMemo(() => createAuthActions(api, session), [api, session]);
+  const auth = useMemo(() => ({ ...state, ...actions }), [state, actions]);
+  return <AuthContext value={auth}>{children}</AuthContext>;
+}
+
+export function useAuth(): Auth {
+  return useRequiredContext(AuthContext, 'AuthProvider');
+}
+
+/** Returns the signed-in member. Only for components that are mounted while signed in. */
+export function useMember(): CurrentMember {
+  const { member } = useAuth();
+  if (!member) throw new Error('useMember was called without a signed-in member');
+  return member;
+}
+
+/** Returns the signed-in member's record-store scope. */
+export function useScope(): string {
+  return buildScope(useApi().client.serverUrl, useMember());
+}

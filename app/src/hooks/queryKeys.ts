@@ -1,0 +1,13 @@
+import type { DocumentTypeFilter } from '@drawerful/contract';
+
+/** Keys under `lists` hold names or counts of documents; any document change invalidates them. */
+export const queryKeys = {
+  lists: ['lists'],
+  cabinet: ['lists', 'cabinet'],
+  documentList: (folderId: string | null, type: DocumentTypeFilter) =>
+    ['lists', 'documents', folderId, type] as const,
+  search: (query: string) => ['lists', 'search', query] as const,
+  document: (documentId: string) => ['document', documentId] as const,
+  history: (documentId: string) => ['history', documentId] as const,
+  recentSearches: ['recentSearches'],
+} as const;

@@ -1,0 +1,47 @@
+import type { DocumentTypeFilter } from '@drawerful/contract';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+
+// On a list route, `documentId` is the document that is open beside the list in the wide layout.
+
+export type TabParamList = {
+  Cabinet: undefined;
+  FilingBasket: { documentId?: string } | undefined;
+  Account: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  EmailLink: { email?: string; code?: string } | undefined;
+  CreateBusiness: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Drawer: { drawerId: string };
+  Folder: { folderId: string; documentId?: string; type?: DocumentTypeFilter };
+  DocumentViewer: { documentId: string };
+  History: { documentId: string };
+  Search: { q?: string; documentId?: string } | undefined;
+  Scan: { folderId?: string } | undefined;
+  ReviewScan: undefined;
+};
+
+export type RootNavigation = StackNavigationProp<RootStackParamList>;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  RootScreenProps<keyof RootStackParamList>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing hook.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
