@@ -1,0 +1,69 @@
+import type { Page, Rotation } from '@drawerful/contract';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import type { QueryExecutor } from '../db/types';
+import { filePages, files, pages, uploads, type FileRow, type UploadRow } from './tables';
+
+/** The file page behind a document's page, and the rotation that the document applies to it. */
+export interface PageSource {
+  file: FileRow;
+  filePageIndex: number;
+  rotation: Rotation;
+}
+
+function buildCurrentPageFilter(documentId: string): SQL | undefined {
+  return and(eq(pages.documentId, documentId), isNull(pages.removedAt));
+}
+
+/** Returns the pages that have not been removed, in position order. */
+export async function listCurrentPages(
+  executor: QueryExecutor,
+  documentId: string,
+): Promise<Page[]> {
+  const rows = await executor
+    .select({
+      index: pages.index,
+      rotation: pages.rotation,
+      width: filePages.width,
+      height: filePages.height,
+      bytes: files.byteCount,
+      sha256: files.sha256,
+    })
+    .from(pages)
+    .innerJoin(files, eq(files.id, pages.fileId))
+    .innerJoin(
+      filePages,
+      and(eq(filePages.fileId, pages.fileId), eq(filePages.index, pages.filePageIndex)),
+    )
+    .where(buildCurrentPageFilter(documentId))
+    .orderBy(pages.position);
+
+  return rows.map((page) =>
+    page.rotation % 180 === 0 ? page : { ...page, width: page.height, height: page.width },
+  );
+}
+
+/** Returns the sources of the current pages that match `filter`, in position order. */
+export async function listPageSources(
+  executor: QueryExecutor,
+  documentId: string,
+  filter?: SQL,
+): Promise<PageSource[]> {
+  return executor
+    .select({ file: files, filePageIndex: pages.filePageIndex, rotation: pages.rotation })
+    .from(pages)
+    .innerJoin(files, eq(files.id, pages.fileId))
+    .where(and(buildCurrentPageFilter(documentId), filter))
+    .orderBy(pages.position);
+}
+
+export async function findUpload(
+  executor: QueryExecutor,
+  documentId: string,
+  sha256: string,
+): Promise<UploadRow | undefined> {
+  const [upload] = await executor
+    .select()
+    .from(uploads)
+    .where(and(eq(uploads.documentId, documentId), eq(uploads.sha256, sha256)));
+  return upload;
+}

@@ -1,0 +1,44 @@
+import { PassThrough, pipeline, Readable } from 'node:stream';
+import { buildDecrypt } from '@aws-crypto/decrypt-node';
+import { buildEncrypt } from '@aws-crypto/encrypt-node';
+import { RawAesKeyringNode, RawAesWrappingSuiteIdentifier } from '@aws-crypto/raw-aes-keyring-node';
+import type { BusinessKeys } from './keyStore';
+
+/** AES-256-GCM with key commitment. The default suite adds a signature and is five times slower. */
+const SUITE_ID = 0x0478;
+const FRAME_BYTES = 64 * 1024;
+
+const { encryptStream } = buildEncrypt();
+const { decryptUnsignedMessageStream } = buildDecrypt();
+
+/** The key name is authenticated in the header, so a file decrypts only under its `objectKey`. */
+function createKeyring(keys: BusinessKeys, objectKey: string): RawAesKeyringNode {
+  return new RawAesKeyringNode({
+    keyNamespace: 'drawerful',
+    keyName: `${objectKey}:v${keys.version}:`,
+    // The keyring zeroes the array that it is given.
+    unencryptedMasterKey: new Uint8Array(keys.fileKey),
+    wrappingSuite: RawAesWrappingSuiteIdentifier.AES256_GCM_IV12_TAG16_NO_PADDING,
+  });
+}
+
+/** `pipeline` destroys its last stream with any error, so that stream's consumer receives it. */
+function ignorePipelineResult(): void {}
+
+/** Yields `plaintext` in the AWS Encryption SDK message format. Reads nothing until iterated. */
+export async function* encryptFile(
+  keys: BusinessKeys,
+  objectKey: string,
+  plaintext: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
+): AsyncGenerator<Uint8Array> {
+  const cipher = encryptStream(createKeyring(keys, objectKey), {
+    suiteId: SUITE_ID,
+    frameLength: FRAME_BYTES,
+  });
+  yield* pipeline(Readable.from(plaintext), cipher, new PassThrough(), ignorePipelineResult);
+}
+
+export function decryptFile(keys: BusinessKeys, objectKey: string, encrypted: Readable): Readable {
+  const decipher = decryptUnsignedMessageStream(createKeyring(keys, objectKey));
+  return pipeline(encrypted, decipher, new PassThrough(), ignorePipelineResult);
+}

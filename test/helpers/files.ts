@@ -1,0 +1,63 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
+import sharp from 'sharp';
+
+// Every generated file has a random id in its metadata, so no two have the same sha256.
+
+export interface ImageOptions {
+  /** As stored, before `orientation`. */
+  width?: number;
+  height?: number;
+  /** Any CSS color. The top-left quadrant is always red, which identifies the orientation. */
+  background?: string;
+  /** The EXIF orientation, 1 to 8. */
+  orientation?: number;
+  /** The EXIF image description. */
+  description?: string;
+}
+
+export interface PdfOptions {
+  /** One page is generated for each entry. */
+  pageTexts?: string[];
+  userPassword?: string;
+  ownerPassword?: string;
+}
+
+function createImage(options: ImageOptions) {
+  const { width = 300, height = 400, background = 'white', orientation = 1 } = options;
+  const marker = {
+    width: Math.ceil(width / 2),
+    height: Math.ceil(height / 2),
+    channels: 3,
+    background: 'red',
+  } as const;
+  return sharp({ create: { width, height, channels: 4, background } })
+    .composite([{ input: { create: marker }, gravity: 'northwest' }])
+    .withMetadata({ orientation })
+    .withExifMerge({ IFD0: { ImageDescription: options.description ?? randomUUID() } });
+}
+
+export function createJpeg(options: ImageOptions = {}): Promise<Buffer> {
+  return createImage(options).jpeg().toBuffer();
+}
+
+export function createPng(options: ImageOptions = {}): Promise<Buffer> {
+  return createImage(options).png().toBuffer();
+}
+
+/** Generates a PDF of US Letter pages with a text layer. */
+export async function createPdf(options: PdfOptions = {}): Promise<Buffer> {
+  const { pageTexts = ['Page 1'], userPassword, ownerPassword } = options;
+  const pdf = await PDFDocument.create();
+  pdf.setSubject(randomUUID());
+  const font = await pdf.embedFont(StandardFonts.Helvetica);
+  for (const text of pageTexts) {
+    pdf.addPage([612, 792]).drawText(text, { x: 72, y: 700, size: 14, maxWidth: 468, font });
+  }
+  if (userPassword || ownerPassword) pdf.encrypt({ userPassword, ownerPassword });
+  return Buffer.from(await pdf.save());
+}
+
+export function computeSha256(bytes: Uint8Array): string {
+  return createHash('sha256').update(bytes).digest('hex');
+}
