@@ -3,6 +3,10 @@ import { idSchema, nameSchema } from './common';
 import type { Endpoint } from './endpoint';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
 
+/** A sign-in code is this many decimal digits. */
+export const SIGN_IN_CODE_LENGTH = 8;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 15;
+
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
@@ -60,6 +64,8 @@ export const logInBodySchema = z.object({
 export const emailLinkBodySchema = z.object({
   email: emailSchema,
   code: z.string().trim().min(1, 'Enter the code from the e-mail.').max(100).optional(),
+  /** The time zone of the account, if `code` creates one. */
+  timeZone: timeZoneSchema.optional(),
 });
 export const setPasswordBodySchema = z.object({
   password: passwordSchema,

@@ -3,6 +3,7 @@ import * as z from 'zod';
 /** The HTTP status and the default user-facing message of each error code. */
 export const ERROR_DEFINITIONS = {
   invalid_request: { status: 400, message: "That request isn't valid." },
+  wrong_password: { status: 400, message: "That isn't your current password." },
   invalid_code: { status: 401, message: 'That code is wrong or has expired. Ask for a new one.' },
   invalid_credentials: { status: 401, message: "That e-mail address and password don't match." },
   unauthenticated: { status: 401, message: 'Please sign in.' },
