@@ -9,6 +9,10 @@ export const ERROR_DEFINITIONS = {
   unauthenticated: { status: 401, message: 'Please sign in.' },
   forbidden: { status: 403, message: "This item isn't available." },
   owner_required: { status: 403, message: 'Only an owner can do this.' },
+  sensitive_access_required: {
+    status: 403,
+    message: 'Only someone with access to sensitive papers can turn this off.',
+  },
   business_required: { status: 403, message: 'Create or join a business first.' },
   invalid_origin: { status: 403, message: "This request didn't come from Drawerful." },
   route_not_found: { status: 404, message: "There's nothing at this address." },
@@ -17,6 +21,7 @@ export const ERROR_DEFINITIONS = {
   already_member: { status: 409, message: 'You already belong to a business.' },
   name_taken: { status: 409, message: 'That name is already in use here.' },
   not_empty: { status: 409, message: 'It still holds papers. Move or delete them first.' },
+  always_sensitive: { status: 409, message: 'Papers in this folder are always sensitive.' },
   document_id_conflict: { status: 409, message: 'This id is already in use.' },
   page_index_conflict: { status: 409, message: 'Another page is already at this position.' },
   file_too_large: { status: 413, message: 'This file is over the 50 MB limit.' },
