@@ -32,6 +32,9 @@ export const auditActionSchema = z.enum([
 ]);
 export type AuditAction = z.infer<typeof auditActionSchema>;
 
+/** Replaces `folderId` in `before` and `after` when the caller may not see that folder. */
+export const HIDDEN_FOLDER_ID = 'hidden';
+
 const changedFieldsSchema = z.record(z.string(), z.unknown()).nullable();
 
 export const auditEventSchema = z.object({

@@ -73,6 +73,7 @@ export type Cabinet = z.infer<typeof cabinetSchema>;
 
 export const nameBodySchema = z.object({ name: nameSchema });
 export const folderBodySchema = nameBodySchema.extend({ sensitive: z.boolean().optional() });
+export type FolderBody = z.infer<typeof folderBodySchema>;
 
 export const cabinetEndpoints = {
   createBusiness: {

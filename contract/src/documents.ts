@@ -94,6 +94,7 @@ export type CreateDocumentBody = z.infer<typeof createDocumentBodySchema>;
 export const documentListQuerySchema = listQuerySchema.extend({
   type: documentTypeFilterSchema.default('all'),
 });
+export type DocumentListQuery = z.infer<typeof documentListQuerySchema>;
 export const documentListSchema = createListSchema(documentSummarySchema);
 
 export const documentEndpoints = {

@@ -4,3 +4,16 @@ import type { Member } from '@drawerful/contract';
 export interface Actor extends Member {
   businessId: string;
 }
+
+export function isOwner(actor: Actor): boolean {
+  return actor.role === 'owner';
+}
+
+export function hasSensitiveAccess(actor: Actor): boolean {
+  return isOwner(actor) || actor.sensitiveAccess;
+}
+
+/** Returns false for a member who is limited to certain drawers or folders. */
+export function hasWholeCabinetAccess(actor: Actor): boolean {
+  return isOwner(actor) || (actor.allowedDrawerIds === null && actor.allowedFolderIds === null);
+}

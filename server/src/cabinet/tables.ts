@@ -38,3 +38,6 @@ export const folders = pgTable(
   },
   (table) => [index('folders_drawer_index').on(table.drawerId)],
 );
+
+export type DrawerRow = typeof drawers.$inferSelect;
+export type FolderRow = typeof folders.$inferSelect;

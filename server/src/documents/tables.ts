@@ -1,8 +1,16 @@
-import type { DocumentSource, DocumentSummary, HoldReason, Rotation } from '@drawerful/contract';
+import type {
+  DocumentDetail,
+  DocumentSource,
+  DocumentSummary,
+  HoldReason,
+  Rotation,
+} from '@drawerful/contract';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
   date,
+  index,
   integer,
   pgTable,
   smallint,
@@ -13,42 +21,79 @@ import {
 import { accounts } from '../accounts/tables';
 import { businesses, folders } from '../cabinet/tables';
 import { TIMESTAMP_OPTIONS } from '../db/columns';
+import { buildTypeFilters } from './typeFilters';
 
-export const documents = pgTable('documents', {
-  id: uuid().primaryKey(),
-  /** Orders documents that have the same `paperDate`. */
-  arrivalNumber: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
-  businessId: uuid()
-    .notNull()
-    .references(() => businesses.id),
-  folderId: uuid().references(() => folders.id),
-  name: text().notNull(),
-  status: text().$type<DocumentSummary['status']>().notNull(),
-  source: text().$type<DocumentSource>().notNull(),
-  /** The number of files that must arrive before the status leaves "uploading". */
-  expectedFileCount: integer().notNull(),
-  sensitive: boolean().notNull().default(false),
-  holdReason: text().$type<HoldReason>(),
-  lockedTo: uuid().array(),
-  paperDate: date().notNull(),
-  dueDate: date(),
-  expiryDate: date(),
-  suggestedName: text(),
-  suggestedFolderId: uuid(),
-  createdBy: uuid()
-    .notNull()
-    .references(() => accounts.id),
-  createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
-  updatedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
-  deletedAt: timestamp(TIMESTAMP_OPTIONS),
-  deletedBy: uuid().references(() => accounts.id),
-  // Denormalized from `pages`, so that a list reads one table.
-  pageCount: integer().notNull().default(0),
-  nextPageIndex: integer().notNull().default(0),
-  firstPageIndex: integer(),
-  firstPageRotation: smallint().$type<Rotation>().notNull().default(0),
-  hasPdf: boolean().notNull().default(false),
-  needsPassword: boolean().notNull().default(false),
-});
+export const documents = pgTable(
+  'documents',
+  {
+    id: uuid().primaryKey(),
+    /** Orders documents that have the same `paperDate`. */
+    arrivalNumber: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id),
+    folderId: uuid().references(() => folders.id),
+    name: text().notNull(),
+    status: text().$type<DocumentSummary['status']>().notNull(),
+    source: text().$type<DocumentSource>().notNull(),
+    /** The number of files that must arrive before the status leaves "uploading". */
+    expectedFileCount: integer().notNull(),
+    sensitive: boolean().notNull().default(false),
+    holdReason: text().$type<HoldReason>(),
+    reading: text().$type<DocumentDetail['reading']>().notNull().default('pending'),
+    lockedTo: uuid().array(),
+    paperDate: date().notNull(),
+    dueDate: date(),
+    expiryDate: date(),
+    suggestedName: text(),
+    suggestedFolderId: uuid(),
+    createdBy: uuid()
+      .notNull()
+      .references(() => accounts.id),
+    /** The capture time that the client reported, if any. */
+    capturedAt: timestamp(TIMESTAMP_OPTIONS),
+    createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+    updatedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+    deletedAt: timestamp(TIMESTAMP_OPTIONS),
+    deletedBy: uuid().references(() => accounts.id),
+    // Denormalized from `pages`, so that a list reads one table.
+    pageCount: integer().notNull().default(0),
+    nextPageIndex: integer().notNull().default(0),
+    firstPageIndex: integer(),
+    firstPageRotation: smallint().$type<Rotation>().notNull().default(0),
+    hasPdf: boolean().notNull().default(false),
+    needsPassword: boolean().notNull().default(false),
+  },
+  // One partial index per type filter. Lists scan them backward: Drizzle declares a descending index
+  // column NULLS LAST, which would not match ORDER BY ... DESC.
+  (table) =>
+    Object.entries(buildTypeFilters(table)).map(([type, typeFilter]) =>
+      index(`documents_list_${type}_index`)
+        .on(table.businessId, table.folderId, table.paperDate, table.arrivalNumber)
+        .where(sql`${table.deletedAt} is null and ${typeFilter}`),
+    ),
+);
+
+/**
+ * The number of undeleted documents per combination of the visibility columns, maintained by the
+ * triggers in `9999_document_counts.sql`. A combination can have several rows; its count is their sum.
+ */
+export const documentCounts = pgTable(
+  'document_counts',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    businessId: uuid().notNull(),
+    folderId: uuid(),
+    status: text().$type<DocumentSummary['status']>().notNull(),
+    sensitive: boolean().notNull(),
+    holdReason: text().$type<HoldReason>(),
+    lockedTo: uuid().array(),
+    createdBy: uuid().notNull(),
+    documentCount: integer().notNull(),
+  },
+  (table) => [
+    index('document_counts_group_index').on(table.businessId, table.createdBy, table.status),
+  ],
+);
 
 export type DocumentRow = typeof documents.$inferSelect;

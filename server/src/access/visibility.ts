@@ -1,0 +1,53 @@
+import { eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { drawers, folders } from '../cabinet/tables';
+import { documents } from '../documents/tables';
+import type { Actor } from './actor';
+import {
+  buildDocumentConditions,
+  buildDrawerConditions,
+  buildFolderConditions,
+  type DocumentVisibilityColumns,
+} from './conditions';
+
+/** Drizzle's `and`, without `undefined` in its type: a missing predicate would match every row. */
+function joinConditions(conditions: SQL[]): SQL {
+  return sql`(${sql.join(conditions, sql` and `)})`;
+}
+
+/** Returns the predicate for the rows of `drawers` that `actor` may see. */
+export function buildDrawerVisibility(actor: Actor): SQL {
+  return joinConditions([
+    eq(drawers.businessId, actor.businessId),
+    isNull(drawers.deletedAt),
+    ...Object.values(buildDrawerConditions(actor)),
+  ]);
+}
+
+/** Returns the predicate for the rows of `folders` that `actor` may see. It needs no join. */
+export function buildFolderVisibility(actor: Actor): SQL {
+  const visibleDrawerIds = sql`select ${drawers.id} from ${drawers}
+    where ${buildDrawerVisibility(actor)}`;
+  return joinConditions([
+    sql`${folders.drawerId} in (${visibleDrawerIds})`,
+    isNull(folders.deletedAt),
+    ...Object.values(buildFolderConditions(actor)),
+  ]);
+}
+
+/**
+ * Returns the predicate for the documents that `actor` may see. It needs no join. Pass `columns` to
+ * apply it to another relation that has the visibility columns, such as the count roll-up.
+ */
+export function buildDocumentVisibility(
+  actor: Actor,
+  columns: DocumentVisibilityColumns = documents,
+): SQL {
+  const visibleFolderIds = sql`select ${folders.id} from ${folders}
+    where ${buildFolderVisibility(actor)}`;
+  return joinConditions([
+    eq(columns.businessId, actor.businessId),
+    isNull(columns.deletedAt),
+    sql`(${columns.folderId} is null or ${columns.folderId} in (${visibleFolderIds}))`,
+    ...Object.values(buildDocumentConditions(actor, columns)),
+  ]);
+}

@@ -1,0 +1,81 @@
+import { type Cabinet, DEFAULT_FOLDER_NAMES, type Drawer, type Folder } from '@drawerful/contract';
+import { and, eq } from 'drizzle-orm';
+import type { Actor } from '../access/actor';
+import { buildDrawerVisibility, buildFolderVisibility } from '../access/visibility';
+import type { QueryExecutor } from '../db/types';
+import { countVisibleDocuments } from '../documents/counts';
+import { type DrawerRow, drawers, type FolderRow, folders } from './tables';
+
+const nameCollator = new Intl.Collator('en', { numeric: true });
+
+function getFolderRank({ defaultName }: FolderRow): number {
+  return defaultName ? DEFAULT_FOLDER_NAMES.indexOf(defaultName) : DEFAULT_FOLDER_NAMES.length;
+}
+
+/** Orders default folders as `DEFAULT_FOLDER_NAMES` does, then custom folders by name. */
+function compareFolders(left: FolderRow, right: FolderRow): number {
+  return (
+    getFolderRank(left) - getFolderRank(right) ||
+    nameCollator.compare(left.name, right.name) ||
+    left.id.localeCompare(right.id)
+  );
+}
+
+export function serializeFolder(row: FolderRow, documentCount = 0): Folder {
+  const { deletedAt, ...folder } = row;
+  return { ...folder, isDefault: row.defaultName !== null, documentCount };
+}
+
+/** `visibleFolders` may include folders of other drawers, which are not counted. */
+export function serializeDrawer(row: DrawerRow, visibleFolders: Folder[]): Drawer {
+  const { deletedAt, ...drawer } = row;
+  const documentCount = visibleFolders
+    .filter((folder) => folder.drawerId === row.id)
+    .reduce((total, folder) => total + folder.documentCount, 0);
+  return { ...drawer, documentCount };
+}
+
+export function listVisibleDrawerRows(executor: QueryExecutor, actor: Actor): Promise<DrawerRow[]> {
+  return executor
+    .select()
+    .from(drawers)
+    .where(buildDrawerVisibility(actor))
+    .orderBy(drawers.sortOrder, drawers.id);
+}
+
+/** Lists the visible folders of one drawer, or of all drawers, in display order. */
+export async function listVisibleFolderRows(
+  executor: QueryExecutor,
+  actor: Actor,
+  drawerId?: string,
+): Promise<FolderRow[]> {
+  const drawerFilter = drawerId === undefined ? undefined : eq(folders.drawerId, drawerId);
+  const rows = await executor
+    .select()
+    .from(folders)
+    .where(and(drawerFilter, buildFolderVisibility(actor)));
+  return rows.sort(compareFolders);
+}
+
+/** As `listVisibleFolderRows`, with the number of documents that `actor` may see in each. */
+export async function listVisibleFolders(
+  executor: QueryExecutor,
+  actor: Actor,
+  drawerId?: string,
+): Promise<Folder[]> {
+  const rows = await listVisibleFolderRows(executor, actor, drawerId);
+  const counts = await countVisibleDocuments(executor, actor);
+  return rows.map((row) => serializeFolder(row, counts.get(row.id)));
+}
+
+export async function getCabinet(executor: QueryExecutor, actor: Actor): Promise<Cabinet> {
+  const drawerRows = await listVisibleDrawerRows(executor, actor);
+  const folderRows = await listVisibleFolderRows(executor, actor);
+  const counts = await countVisibleDocuments(executor, actor);
+  const visibleFolders = folderRows.map((row) => serializeFolder(row, counts.get(row.id)));
+  return {
+    drawers: drawerRows.map((row) => serializeDrawer(row, visibleFolders)),
+    folders: visibleFolders,
+    basketCount: counts.get(null) ?? 0,
+  };
+}

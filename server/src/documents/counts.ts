@@ -1,0 +1,26 @@
+import { getTableColumns, sql, sum } from 'drizzle-orm';
+import type { Actor } from '../access/actor';
+import { buildDocumentVisibility } from '../access/visibility';
+import type { QueryExecutor } from '../db/types';
+import { documentCounts } from './tables';
+
+/** Document counts by folder id. The key null is the Filing Basket; an empty folder has no entry. */
+export type CountsByFolderId = Map<string | null, number>;
+
+/** Counts the documents that `actor` may see, with the predicate that lists use. */
+export async function countVisibleDocuments(
+  executor: QueryExecutor,
+  actor: Actor,
+): Promise<CountsByFolderId> {
+  // The roll-up counts undeleted documents only, so it has no `deletedAt` column.
+  const columns = { ...getTableColumns(documentCounts), deletedAt: sql`null` };
+  const rows = await executor
+    .select({
+      folderId: documentCounts.folderId,
+      documentCount: sum(documentCounts.documentCount).mapWith(Number),
+    })
+    .from(documentCounts)
+    .where(buildDocumentVisibility(actor, columns))
+    .groupBy(documentCounts.folderId);
+  return new Map(rows.map((row) => [row.folderId, row.documentCount]));
+}

@@ -1,0 +1,87 @@
+import type { DocumentDetail, UpdateDocumentBody } from '@drawerful/contract';
+import { eq } from 'drizzle-orm';
+import type { Actor } from '../access/actor';
+import { loadVisibleDocument } from '../access/loaders';
+import { type ChangeKind, listChanges } from '../audit/changes';
+import { recordAuditEvents } from '../audit/recordEvent';
+import type { Transaction } from '../db/types';
+import type { Dependencies } from '../dependencies';
+import { indexDocumentName } from '../search/indexing';
+import { getDefaultName } from './defaults';
+import { loadDestination } from './destination';
+import { loadDocumentDetail } from './getDocument';
+import { assertMayClearSensitivity } from './sensitivity';
+import { type DocumentRow, documents } from './tables';
+
+const DOCUMENT_CHANGE_KINDS: ChangeKind<DocumentRow>[] = [
+  { action: 'rename', fields: ['name'] },
+  { action: 'move', fields: ['folderId'] },
+  { action: 'change_sensitivity', fields: ['sensitive'] },
+  { action: 'change_dates', fields: ['paperDate', 'dueDate', 'expiryDate'] },
+];
+
+/** A document that still lacks files keeps its status when it moves. */
+function getStatusAfterMove(
+  { status }: DocumentRow,
+  folderId: string | null,
+): DocumentRow['status'] {
+  if (status === 'uploading' || status === 'failed') return status;
+  return folderId === null ? 'basket' : 'filed';
+}
+
+/** Authorizes `body` and returns the column values that it sets. */
+async function resolveUpdate(
+  transaction: Transaction,
+  actor: Actor,
+  current: DocumentRow,
+  body: UpdateDocumentBody,
+): Promise<Partial<DocumentRow>> {
+  const values: Partial<DocumentRow> = { ...body };
+  if (body.name === '') {
+    values.name = getDefaultName(current.capturedAt ?? current.createdAt, actor.timeZone);
+  }
+
+  const { folderId = current.folderId } = body;
+  if (folderId !== current.folderId) {
+    const destination = await loadDestination(transaction, actor, folderId);
+    values.status = getStatusAfterMove(current, folderId);
+    values.holdReason = destination.holdReason;
+    if (destination.sensitive) values.sensitive = true;
+  }
+
+  if (current.sensitive && values.sensitive === false) {
+    await assertMayClearSensitivity(transaction, actor, folderId);
+  }
+  return values;
+}
+
+/** Changes only the fields in `body`, and writes one audit event per kind of change. */
+export function updateDocument(
+  { database, clock }: Dependencies,
+  actor: Actor,
+  id: string,
+  body: UpdateDocumentBody,
+): Promise<DocumentDetail> {
+  return database.transaction(async (transaction) => {
+    const current = await loadVisibleDocument(transaction, actor, id, { forUpdate: true });
+    const now = clock.now();
+    const values = { ...(await resolveUpdate(transaction, actor, current, body)), updatedAt: now };
+    const updated = { ...current, ...values };
+    const changes = listChanges(DOCUMENT_CHANGE_KINDS, current, updated);
+    if (changes.length === 0) return loadDocumentDetail(transaction, actor, current);
+
+    await transaction.update(documents).set(values).where(eq(documents.id, id));
+    if (updated.name !== current.name) await indexDocumentName(transaction, updated);
+    await recordAuditEvents(
+      transaction,
+      changes.map((change) => ({
+        ...change,
+        actor,
+        subjectType: 'document',
+        subjectId: id,
+        at: now,
+      })),
+    );
+    return loadDocumentDetail(transaction, actor, updated);
+  });
+}
