@@ -159,7 +159,6 @@ CREATE TABLE "uploads" (
 CREATE TABLE "search_documents" (
 	"document_id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
-	"folder_id" uuid,
 	"arrival_number" bigint NOT NULL,
 	"paper_date" date NOT NULL,
 	"tokenizer_version" smallint NOT NULL,
@@ -173,7 +172,6 @@ CREATE TABLE "search_entries" (
 	"business_id" uuid NOT NULL,
 	"query_hash" "bytea" NOT NULL,
 	"encrypted_query" "bytea" NOT NULL,
-	"key_version" integer NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

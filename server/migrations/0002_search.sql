@@ -1,7 +1,13 @@
+-- Keeps a document's sort key and folder term ("#" and the folder id) current in its index row.
 CREATE FUNCTION sync_search_document() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  old_folder_terms text[] := array_remove(ARRAY['#' || OLD.folder_id], NULL);
+  new_folder_terms text[] := array_remove(ARRAY['#' || NEW.folder_id], NULL);
 BEGIN
   UPDATE search_documents
-  SET folder_id = NEW.folder_id, paper_date = NEW.paper_date, arrival_number = NEW.arrival_number
+  SET paper_date = NEW.paper_date,
+    arrival_number = NEW.arrival_number,
+    terms = ts_delete(terms, old_folder_terms) || array_to_tsvector(new_folder_terms)
   WHERE document_id = NEW.id;
   RETURN NULL;
 END;
