@@ -1,0 +1,16 @@
+import 'react-native-gesture-handler';
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createPhoneDevice } from './src/device/phone';
+
+const device = createPhoneDevice({
+  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000',
+});
+
+function PhoneApp() {
+  return createElement(App, { device });
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const workspaceRoot = path.resolve(__dirname, '..');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.join(workspaceRoot, 'node_modules'), path.join(workspaceRoot, 'contract')],
+  // Babel inlines EXPO_PUBLIC_SERVER_URL, so a new value must invalidate the transform cache.
+  cacheVersion: `server-url:${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`,
+});
