@@ -1,0 +1,43 @@
+import { systemClock, type Clock } from './clock';
+import { createDatabase } from './db/client';
+import type { Database } from './db/types';
+import { createLogger, type Logger } from './logger';
+import { createSmtpMailer, type Mailer } from './mail/mailer';
+import { createDecoder, type Decoder } from './pages/decoder';
+import type { Settings } from './settings';
+import { createDiskStore } from './storage/diskStore';
+import { createFileStore, type FileStore } from './storage/fileStore';
+import { createKeyStore, type KeyStore } from './storage/keyStore';
+
+export interface Dependencies {
+  settings: Settings;
+  database: Database;
+  logger: Logger;
+  clock: Clock;
+  mailer: Mailer;
+  keyStore: KeyStore;
+  fileStore: FileStore;
+  decoder: Decoder;
+}
+
+/** Creates the production adapters. None of them opens a connection until its first use. */
+export function createDependencies(settings: Settings): Dependencies {
+  const logger = createLogger(settings.logLevel);
+  const database = createDatabase(settings.databaseUrl, logger);
+  const keyStore = createKeyStore(database, settings.encryptionKey);
+  return {
+    settings,
+    database,
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer(settings),
+    keyStore,
+    fileStore: createFileStore(createDiskStore(settings.dataDirectory), keyStore),
+    decoder: createDecoder(),
+  };
+}
+
+export async function closeDependencies({ decoder, database }: Dependencies): Promise<void> {
+  await decoder.close();
+  await database.$client.end();
+}

@@ -1,0 +1,21 @@
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Settings } from '../settings';
+
+export function createSecurityHeaders({ publicUrl }: Settings): RequestHandler {
+  const usesHttps = publicUrl.startsWith('https:');
+  return helmet({
+    strictTransportSecurity: usesHttps && { includeSubDomains: false },
+    contentSecurityPolicy: {
+      directives: {
+        // Pages that are not uploaded yet are read and displayed from object URLs.
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'blob:'],
+        // react-native-web generates its style sheet at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        upgradeInsecureRequests: usesHttps ? [] : null,
+      },
+    },
+  });
+}

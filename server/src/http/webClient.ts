@@ -1,0 +1,26 @@
+import path from 'node:path';
+import express, { Router } from 'express';
+import expressStaticGzip from 'express-static-gzip';
+import { rejectUnknownRoute } from './errorHandler';
+
+/** Serves the browser client that is built in `webRoot` under /app. */
+export function createWebClientRouter(webRoot: string): Router {
+  const router = Router();
+  router.get('/', (_request, response) => response.redirect('/app/'));
+  // Asset names contain a content hash. A missing asset is a 404, never index.html.
+  router.use(
+    '/app/assets',
+    expressStaticGzip(path.join(webRoot, 'assets'), {
+      enableBrotli: true,
+      orderPreference: ['br'],
+      index: false,
+      serveStatic: { immutable: true, maxAge: '1y' },
+    }),
+    rejectUnknownRoute,
+  );
+  router.use('/app', express.static(webRoot, { index: false }));
+  router.get('/app/{*screenPath}', (_request, response) => {
+    response.set('Cache-Control', 'no-cache').sendFile('index.html', { root: webRoot });
+  });
+  return router;
+}

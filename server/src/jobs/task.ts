@@ -1,0 +1,44 @@
+import { sql } from 'drizzle-orm';
+import type { QueryExecutor } from '../db/types';
+import type { Dependencies } from '../dependencies';
+
+/** A kind of background job. `run` must be idempotent, because a failed job is retried. */
+export interface Task<Payload = unknown> {
+  name: string;
+  /** A five-field cron expression, in UTC. */
+  cron?: string;
+  run(dependencies: Dependencies, payload: Payload): Promise<void>;
+}
+
+export interface JobOptions {
+  /** Lower values run first. Defaults to 0. */
+  priority?: number;
+  runAt?: Date;
+  /** Replaces a pending job that has the same key. */
+  jobKey?: string;
+  /** Defaults to 25. */
+  maxAttempts?: number;
+}
+
+export function defineTask<Payload = void>(task: Task<Payload>): Task<Payload> {
+  return task;
+}
+
+/** Adds a job. If `executor` is a transaction, the job exists only once that commits. */
+export async function enqueueJob<Payload>(
+  executor: QueryExecutor,
+  task: Task<Payload>,
+  payload: Payload,
+  { priority, runAt, jobKey, maxAttempts }: JobOptions = {},
+): Promise<void> {
+  await executor.execute(sql`
+    select 1 from graphile_worker.add_job(
+      identifier => ${task.name},
+      payload => ${JSON.stringify(payload ?? {})},
+      priority => ${priority ?? null},
+      run_at => ${runAt?.toISOString() ?? null},
+      job_key => ${jobKey ?? null},
+      max_attempts => ${maxAttempts ?? null}
+    )
+  `);
+}

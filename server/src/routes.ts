@@ -1,0 +1,18 @@
+import { accountRoutes } from './accounts/routes';
+import { auditRoutes } from './audit/routes';
+import { cabinetRoutes } from './cabinet/routes';
+import { documentRoutes } from './documents/routes';
+import type { Route } from './http/route';
+import { pageRoutes } from './pages/routes';
+import { searchRoutes } from './search/routes';
+import { systemRoutes } from './system/routes';
+
+export const routes: Route[] = [
+  ...systemRoutes,
+  ...accountRoutes,
+  ...cabinetRoutes,
+  ...documentRoutes,
+  ...auditRoutes,
+  ...pageRoutes,
+  ...searchRoutes,
+];

@@ -1,0 +1,71 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import type { Runner } from 'graphile-worker';
+import { createApp, type AppOptions } from './app';
+import { migrateDatabase } from './db/migrate';
+import { closeDependencies, type Dependencies } from './dependencies';
+import { startJobRunner } from './jobs/runner';
+import { SettingError, type Settings } from './settings';
+import { checkDataDirectory, checkDatabaseConnection } from './system/startupChecks';
+import { tasks } from './tasks';
+
+/** Allows a 50 MB upload at 30 kB/s. Node's default is five minutes. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+/** Above the 60 s of common reverse proxies, so that they never reuse a closed socket. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const SHUTDOWN_TIMEOUT_MS = 8_000;
+
+export interface RunningServer {
+  url: string;
+  /** Waits for active requests and jobs, then closes the dependencies. */
+  close(): Promise<void>;
+}
+
+/** Starts listening and returns the URL. */
+async function bindHttpServer(httpServer: Server, { host, port }: Settings): Promise<string> {
+  try {
+    await once(httpServer.listen(port, host), 'listening');
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    const settingName = code === 'EADDRINUSE' || code === 'EACCES' ? 'PORT' : 'HOST';
+    throw new SettingError(settingName, `is unusable (${code} on ${host}:${port})`);
+  }
+  const address = httpServer.address() as AddressInfo;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`;
+}
+
+async function closeHttpServer(httpServer: Server): Promise<void> {
+  const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await new Promise((resolve) => httpServer.close(resolve));
+  clearTimeout(timeout);
+}
+
+/** Migrates, runs the jobs and listens. If a step fails, it closes `dependencies` and throws. */
+export async function startServer(
+  dependencies: Dependencies,
+  options: AppOptions = {},
+): Promise<RunningServer> {
+  const { settings, database, logger } = dependencies;
+  const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(dependencies, options),
+  );
+  let jobRunner: Runner | undefined;
+
+  async function closeServer(): Promise<void> {
+    await Promise.all([closeHttpServer(httpServer), jobRunner?.stop()]);
+    await closeDependencies(dependencies);
+  }
+
+  try {
+    await checkDataDirectory(settings.dataDirectory);
+    await checkDatabaseConnection(database);
+    await migrateDatabase(database, logger);
+    jobRunner = await startJobRunner(dependencies, tasks);
+    return { url: await bindHttpServer(httpServer, settings), close: closeServer };
+  } catch (error) {
+    await closeServer();
+    throw error;
+  }
+}

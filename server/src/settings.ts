@@ -1,0 +1,118 @@
+import path from 'node:path';
+import * as z from 'zod';
+
+const ENCRYPTION_KEY_BYTES = 32;
+
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+/** "true" means one proxy. Express's own `true` would trust an address that the client sends. */
+const trustProxySchema = z.union([
+  z.stringbool().transform(Number),
+  z.coerce.number().int().min(0),
+  z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .pipe(z.array(proxyAddressSchema)),
+]);
+
+/** Each description completes the sentence "It must be …". */
+export const environmentSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//)
+    .describe('a PostgreSQL URL, such as postgresql://user:password@localhost/drawerful'),
+  ENCRYPTION_KEY: z
+    .base64()
+    .transform((encodedKey) => Buffer.from(encodedKey, 'base64'))
+    .refine((key) => key.length === ENCRYPTION_KEY_BYTES)
+    .describe('32 random bytes in base64, as printed by `openssl rand -base64 32`'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform((url) => new URL(url))
+    .refine((url) => url.pathname === '/')
+    .describe('the origin that people open, with no path, such as https://papers.example.com'),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./ })
+    .describe('an SMTP URL, such as smtps://user:password@mail.example.com'),
+  MAIL_FROM: z
+    .string()
+    .regex(/^([^\s@<>]+@[^\s@<>]+|[^<>\r\n]*<[^\s@<>]+@[^\s@<>]+>)$/)
+    .describe('a sender address, such as Drawerful <papers@example.com>'),
+  HOST: z
+    .union([z.ipv6(), z.hostname()])
+    .default('127.0.0.1')
+    .describe('the host name or IP address to listen on'),
+  PORT: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000)
+    .describe('an unused port, 0 to 65535'),
+  DATA_DIR: z.string().default('data').describe('a writable directory for encrypted files'),
+  BACKUP_DIR: z.string().default('backups').describe('a writable directory for backups'),
+  TRUST_PROXY: trustProxySchema
+    .default(0)
+    .describe('the number of reverse proxies, or their comma-separated addresses or subnets'),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info')
+    .describe('debug, info, warn, error or silent'),
+});
+
+type SettingName = keyof typeof environmentSchema.shape;
+
+export interface Settings {
+  databaseUrl: string;
+  encryptionKey: Buffer;
+  /** An origin, without a trailing slash. */
+  publicUrl: string;
+  smtpUrl: string;
+  mailFrom: string;
+  host: string;
+  port: number;
+  dataDirectory: string;
+  backupDirectory: string;
+  /** The value of Express's `trust proxy`. */
+  trustProxy: number | string[];
+  logLevel: string;
+}
+
+/** A setting is missing or unusable. The one-line message names it and omits its value. */
+export class SettingError extends Error {
+  constructor(settingName: SettingName, problem: string) {
+    const { description } = environmentSchema.shape[settingName];
+    super(`${settingName} ${problem}. It must be ${description}.`);
+  }
+}
+
+/** Validates `environment`, treating a blank variable as unset. Throws `SettingError`. */
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const variables = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const { data, error } = environmentSchema.safeParse(variables);
+  if (error) {
+    const settingName = error.issues[0]?.path[0] as SettingName;
+    throw new SettingError(settingName, variables[settingName] ? 'is invalid' : 'is not set');
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    encryptionKey: data.ENCRYPTION_KEY,
+    publicUrl: data.PUBLIC_URL.origin,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    host: data.HOST,
+    port: data.PORT,
+    dataDirectory: path.resolve(data.DATA_DIR),
+    backupDirectory: path.resolve(data.BACKUP_DIR),
+    trustProxy: data.TRUST_PROXY,
+    logLevel: data.LOG_LEVEL,
+  };
+}

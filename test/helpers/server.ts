@@ -1,0 +1,66 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { startSmtpServer } from '@drawerful/dev/src/smtpServer';
+import { createDependencies, type Dependencies } from '@drawerful/server/src/dependencies';
+import { startServer } from '@drawerful/server/src/server';
+import { parseSettings } from '@drawerful/server/src/settings';
+import { TestClock } from './clock';
+import { createTestDatabase } from './database';
+import { Mailbox } from './mailbox';
+
+export interface TestServerOptions extends Partial<Dependencies> {
+  webRoot?: string;
+  env?: Record<string, string>;
+}
+
+export interface TestServer {
+  url: string;
+  dependencies: Dependencies;
+  clock: TestClock;
+  mailbox: Mailbox;
+  close(): Promise<void>;
+}
+
+/** Starts the real server with its own database, data directory and SMTP server. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const { webRoot, env, ...overrides } = options;
+  const clock = new TestClock();
+  const mailbox = new Mailbox();
+  const database = await createTestDatabase();
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'drawerful-test-'));
+  const smtpServer = await startSmtpServer({
+    onMessage: (message) => mailbox.messages.push(message),
+  });
+
+  async function releaseResources() {
+    await smtpServer.close();
+    await database.drop();
+    await rm(temporaryDirectory, { recursive: true, force: true });
+  }
+
+  try {
+    const settings = parseSettings({
+      DATABASE_URL: database.url,
+      ENCRYPTION_KEY: randomBytes(32).toString('base64'),
+      PUBLIC_URL: 'http://127.0.0.1',
+      SMTP_URL: smtpServer.url,
+      MAIL_FROM: 'Drawerful <papers@example.com>',
+      PORT: '0',
+      DATA_DIR: path.join(temporaryDirectory, 'data'),
+      BACKUP_DIR: path.join(temporaryDirectory, 'backups'),
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+      ...env,
+    });
+    const dependencies = { ...createDependencies(settings), clock, ...overrides };
+    const server = await startServer(dependencies, { webRoot });
+    // The port is known only once the server listens.
+    settings.publicUrl = env?.PUBLIC_URL ?? server.url;
+    const close = () => server.close().finally(releaseResources);
+    return { url: server.url, dependencies, clock, mailbox, close };
+  } catch (error) {
+    await releaseResources();
+    throw error;
+  }
+}
