@@ -79,13 +79,19 @@ export const updateDocumentBodySchema = z
   .partial();
 export type UpdateDocumentBody = z.infer<typeof updateDocumentBodySchema>;
 
+/** Bounded so that its calendar date has a four-digit year in every time zone. */
+const captureTimeSchema = timestampSchema.refine(
+  (timestamp) => timestamp >= '1001' && timestamp < '9999',
+  "Check this device's date and time.",
+);
+
 export const createDocumentBodySchema = updateDocumentBodySchema.extend({
   id: idSchema,
   folderId: idSchema.nullable(),
   source: documentSourceSchema,
   fileCount: z.int().min(1).max(MAX_PAGES_PER_DOCUMENT),
   /** The capture time, for the default name and paper date. Defaults to the request time. */
-  capturedAt: timestampSchema.optional(),
+  capturedAt: captureTimeSchema.optional(),
   suggestedName: optionalNameSchema.nullish(),
   suggestedFolderId: idSchema.nullish(),
 });

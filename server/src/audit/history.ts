@@ -5,7 +5,8 @@ import type { Actor } from '../access/actor';
 import { loadVisibleDocument } from '../access/loaders';
 import { accounts } from '../accounts/tables';
 import type { Dependencies } from '../dependencies';
-import { buildKeysetPage, decodeCursor } from '../http/pagination';
+import { decodeCursor } from '../http/cursor';
+import { buildKeysetPage } from '../http/pagination';
 import { serializeAuditEvents } from './serializers';
 import { auditEvents } from './tables';
 

@@ -1,21 +1,8 @@
 import type { ListQuery, ListResponse } from '@drawerful/contract';
 import * as z from 'zod';
-import { ApiError } from './apiError';
+import { decodeCursor, encodeCursor } from './cursor';
 
 const offsetSchema = z.int().min(0);
-
-export function encodeCursor(position: unknown): string {
-  return Buffer.from(JSON.stringify(position)).toString('base64url');
-}
-
-/** Returns the position that `cursor` encodes. Throws `invalid_request` if it is malformed. */
-export function decodeCursor<Position>(cursor: string, schema: z.ZodType<Position>): Position {
-  try {
-    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-  } catch {
-    throw new ApiError('invalid_request');
-  }
-}
 
 /** Builds a list page from the result of a keyset query that asked for `limit + 1` rows. */
 export function buildKeysetPage<Row>(
