@@ -53,6 +53,7 @@ export type IconName =
   | 'delete-outline'
   | 'domain'
   | 'dots-horizontal'
+  | 'dots-vertical'
   | 'download'
   | 'earth'
   | 'email'

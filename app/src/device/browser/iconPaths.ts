@@ -56,6 +56,7 @@ export const ICON_PATHS: Record<IconName, string> = {
   'delete-outline': mdi.mdiDeleteOutline,
   domain: mdi.mdiDomain,
   'dots-horizontal': mdi.mdiDotsHorizontal,
+  'dots-vertical': mdi.mdiDotsVertical,
   download: mdi.mdiDownload,
   earth: mdi.mdiEarth,
   email: mdi.mdiEmail,

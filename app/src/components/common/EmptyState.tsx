@@ -1,0 +1,47 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import type { IconName } from '../../constants/icons';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import type { Action } from './action';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  action?: Action;
+}
+
+export function EmptyState({ icon, title, hint, action, children }: EmptyStateProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.container}>
+      <Icon name={icon} size={64} color="inputOutline" />
+      <View style={styles.text}>
+        <AppText variant="subheading" align="center">
+          {title}
+        </AppText>
+        {hint ? (
+          <AppText variant="small" color="textSecondary" align="center">
+            {hint}
+          </AppText>
+        ) : null}
+      </View>
+      {action && <Button {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ sizes, spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xl,
+  },
+  text: { gap: spacing.sm, width: '100%', maxWidth: sizes.dialogWidth },
+}));

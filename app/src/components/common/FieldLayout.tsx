@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { AppText } from './AppText';
+
+export interface FieldLayoutProps {
+  label: string;
+  /** Shown below the input while there is no `error`. */
+  hint?: string;
+  error?: string;
+}
+
+/** Lays out a visible label and message around an input, which carries its own accessible name. */
+export function FieldLayout({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldLayoutProps>): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="label">
+        {label}
+      </AppText>
+      {children}
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="small" color="error">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="small" color="textSecondary">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  field: { gap: spacing.xs },
+}));

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { spacing } from '../../constants/theme';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import type { Action } from './action';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface FloatingButtonProps extends Required<Action> {
+  /** The bottom safe-area inset, on screens without a tab bar. */
+  bottomInset?: number;
+}
+
+export function FloatingButton({
+  icon,
+  label,
+  bottomInset = 0,
+  onPress,
+}: FloatingButtonProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, { bottom: spacing.md + bottomInset }]}
+    >
+      <Icon name={icon} size={28} color="onPrimary" />
+    </Touchable>
+  );
+}
+
+const createStyles = defineStyles(({ colors, radii, shadows, sizes }) => ({
+  button: {
+    position: 'absolute',
+    right: spacing.md,
+    width: sizes.floatingButton,
+    height: sizes.floatingButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    outlineOffset: spacing.xxs,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -1,0 +1,90 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { FieldLayout, type FieldLayoutProps } from './FieldLayout';
+import { IconButton } from './IconButton';
+
+export interface TextFieldProps extends TextInputProps, FieldLayoutProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A labeled text input. With `secureTextEntry`, it has a button that reveals the text. */
+export function TextField({
+  label,
+  hint,
+  error,
+  secureTextEntry,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const isInvalid = Boolean(error);
+
+  return (
+    <FieldLayout label={label} hint={hint} error={error}>
+      <View style={styles.container}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={isInvalid}
+          placeholderTextColor={colors.textSecondary}
+          {...inputProps}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            secureTextEntry && styles.secureInput,
+            isFocused && styles.focused,
+            isInvalid && styles.invalid,
+            style,
+          ]}
+        />
+        {secureTextEntry && (
+          <IconButton
+            icon={isRevealed ? 'eye-off' : 'eye'}
+            label={isRevealed ? 'Hide characters' : 'Show characters'}
+            color="textSecondary"
+            onPress={() => setIsRevealed(!isRevealed)}
+            style={styles.revealButton}
+          />
+        )}
+      </View>
+    </FieldLayout>
+  );
+}
+
+const createStyles = defineStyles(({ colors, radii, sizes, spacing, typography }) => ({
+  container: { justifyContent: 'center' },
+  input: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.ms,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.inputOutline,
+    borderRadius: radii.md,
+    backgroundColor: colors.card,
+    color: colors.text,
+    fontSize: typography.body.fontSize,
+  },
+  secureInput: { paddingRight: sizes.touchTarget },
+  focused: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+  revealButton: { position: 'absolute', right: 0 },
+}));

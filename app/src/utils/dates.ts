@@ -1,0 +1,68 @@
+import { timeZoneSchema } from '@drawerful/contract';
+
+const DAY_MS = 86_400_000;
+
+const FORMAT_OPTIONS = {
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
+  weekdayDate: { weekday: 'long', year: 'numeric', month: 'short', day: 'numeric' },
+  numericDate: { year: 'numeric', month: '2-digit', day: '2-digit' },
+  time: { hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type FormatName = keyof typeof FORMAT_OPTIONS;
+
+/** An ISO 8601 timestamp, epoch milliseconds or a `Date`. */
+type Instant = string | number | Date;
+
+/** Constructing a formatter is too slow to repeat for each row of a list. */
+const formatterCache = new Map<string, Intl.DateTimeFormat>();
+
+function formatInstant(instant: Instant, formatName: FormatName, timeZone: string): string {
+  const cacheKey = `${formatName} ${timeZone}`;
+  let formatter = formatterCache.get(cacheKey);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS[formatName], timeZone });
+    formatterCache.set(cacheKey, formatter);
+  }
+  return formatter.format(new Date(instant));
+}
+
+/** Returns the device's IANA time zone, or UTC when it reports an invalid one (`Etc/Unknown`). */
+export function getDeviceTimeZone(): string {
+  return timeZoneSchema.catch('UTC').parse(new Intl.DateTimeFormat().resolvedOptions().timeZone);
+}
+
+/** Formats YYYY-MM-DD as "Jan 8, 2027". The result does not depend on the device's time zone. */
+export function formatCalendarDate(calendarDate: string): string {
+  return formatInstant(calendarDate, 'date', 'UTC');
+}
+
+export function formatDate(instant: Instant, timeZone: string): string {
+  return formatInstant(instant, 'date', timeZone);
+}
+
+export function formatTime(instant: Instant, timeZone: string): string {
+  return formatInstant(instant, 'time', timeZone);
+}
+
+export function formatDateTime(instant: Instant, timeZone: string): string {
+  return `${formatDate(instant, timeZone)} at ${formatTime(instant, timeZone)}`;
+}
+
+/** Returns the YYYY-MM-DD date of `instant` in `timeZone`. */
+export function toCalendarDate(instant: Instant, timeZone: string): string {
+  const [month, day, year] = formatInstant(instant, 'numericDate', timeZone).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Formats YYYY-MM-DD as "Today", "Yesterday" or "Monday, Jan 4, 2027". */
+export function formatDayHeading(
+  calendarDate: string,
+  timeZone: string,
+  now: Instant = Date.now(),
+): string {
+  const ageInDays = (Date.parse(toCalendarDate(now, timeZone)) - Date.parse(calendarDate)) / DAY_MS;
+  if (ageInDays === 0) return 'Today';
+  if (ageInDays === 1) return 'Yesterday';
+  return formatInstant(calendarDate, 'weekdayDate', 'UTC');
+}
