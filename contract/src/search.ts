@@ -3,8 +3,25 @@ import { folderSchema } from './cabinet';
 import { createListSchema, listQuerySchema, timestampSchema } from './common';
 import { documentListSchema } from './documents';
 import type { Endpoint } from './endpoint';
+import { normalizeText } from './text';
 
-export const searchResponseSchema = documentListSchema.extend({ folders: z.array(folderSchema) });
+/** Search text is never refused. Only this many code points of it are used. */
+export const MAX_SEARCH_LENGTH = 500;
+
+/** Normalizes `text` and truncates it to `MAX_SEARCH_LENGTH` code points. */
+export function normalizeSearchText(text: string): string {
+  return Array.from(normalizeText(text)).slice(0, MAX_SEARCH_LENGTH).join('').trimEnd();
+}
+
+const searchTextSchema = z.string().overwrite(normalizeSearchText);
+
+export const searchQuerySchema = listQuerySchema.extend({ q: searchTextSchema.default('') });
+export type SearchQuery = z.infer<typeof searchQuerySchema>;
+
+export const searchResponseSchema = documentListSchema.extend({
+  /** The folders whose name matches. Empty after the first page. */
+  folders: z.array(folderSchema),
+});
 export type SearchResponse = z.infer<typeof searchResponseSchema>;
 
 export const searchEntrySchema = z.object({
@@ -20,7 +37,7 @@ export const searchEndpoints = {
     path: '/search',
     summary: 'Search visible documents and folders',
     access: 'member',
-    query: listQuerySchema.extend({ q: z.string().default('') }),
+    query: searchQuerySchema,
     response: searchResponseSchema,
   },
   listRecentSearches: {
@@ -35,7 +52,7 @@ export const searchEndpoints = {
     path: '/search/recent',
     summary: 'Record a submitted search',
     access: 'member',
-    body: z.object({ query: z.string() }),
+    body: z.object({ query: searchTextSchema }),
     status: 204,
   },
   clearRecentSearches: {

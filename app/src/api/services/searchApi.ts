@@ -1,0 +1,22 @@
+import { endpoints } from '@drawerful/contract';
+import type { ListResponse, SearchEntry, SearchResponse } from '@drawerful/contract';
+import type { ApiClient, RequestQuery } from '../client';
+
+type SearchQuery = RequestQuery<typeof endpoints.searchDocuments>;
+
+export interface SearchApi {
+  searchDocuments(query: SearchQuery, signal?: AbortSignal): Promise<SearchResponse>;
+  listRecentSearches(signal?: AbortSignal): Promise<ListResponse<SearchEntry>>;
+  addRecentSearch(query: string): Promise<void>;
+  clearRecentSearches(): Promise<void>;
+}
+
+export function createSearchApi(client: ApiClient): SearchApi {
+  return {
+    searchDocuments: (query, signal) =>
+      client.request(endpoints.searchDocuments, { query, signal }),
+    listRecentSearches: (signal) => client.request(endpoints.listRecentSearches, { signal }),
+    addRecentSearch: (query) => client.request(endpoints.addRecentSearch, { body: { query } }),
+    clearRecentSearches: () => client.request(endpoints.clearRecentSearches),
+  };
+}

@@ -1,0 +1,55 @@
+import { sql } from 'drizzle-orm';
+import type { QueryExecutor } from '../db/types';
+import type { DocumentRow } from '../documents/tables';
+import { buildNameTerms } from './nameTerms';
+import { searchDocuments } from './tables';
+import { TOKENIZER_VERSION } from './tokenizer';
+
+export type IndexedDocument = Pick<
+  DocumentRow,
+  'id' | 'businessId' | 'folderId' | 'name' | 'paperDate' | 'arrivalNumber'
+>;
+
+/** Returns the term that restricts a lookup in the term index to one business. */
+export function getBusinessTerm(businessId: string): string {
+  return `@${businessId}`;
+}
+
+/** Returns the term of every document in a folder. `sync_search_document` uses the same format. */
+export function getFolderTerm(folderId: string): string {
+  return `#${folderId}`;
+}
+
+/** Creates or replaces the index rows of `documents`, in one statement. */
+export async function indexDocumentNames(
+  executor: QueryExecutor,
+  documents: IndexedDocument[],
+): Promise<void> {
+  const rows = documents.map(({ id, businessId, folderId, name, paperDate, arrivalNumber }) => {
+    const folderTerms = folderId === null ? [] : [getFolderTerm(folderId)];
+    const terms = [getBusinessTerm(businessId), ...folderTerms, ...buildNameTerms(name)];
+    return {
+      documentId: id,
+      businessId,
+      paperDate,
+      arrivalNumber,
+      tokenizerVersion: TOKENIZER_VERSION,
+      terms: sql`array_to_tsvector(${sql.param(terms)}::text[])`,
+    };
+  });
+  await executor
+    .insert(searchDocuments)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: searchDocuments.documentId,
+      set: { terms: sql`excluded.terms`, tokenizerVersion: TOKENIZER_VERSION },
+    });
+}
+
+/** Call this in the transaction that creates or renames `document`. */
+export async function indexDocumentName(
+  executor: QueryExecutor,
+  document: IndexedDocument,
+): Promise<void> {
+  await indexDocumentNames(executor, [document]);
+}

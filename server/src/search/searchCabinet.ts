@@ -1,0 +1,117 @@
+import {
+  calendarDateSchema,
+  type Folder,
+  type SearchQuery,
+  type SearchResponse,
+} from '@drawerful/contract';
+import * as z from 'zod';
+import type { Actor } from '../access/actor';
+import { listVisibleFolderRows, serializeFolder } from '../cabinet/queries';
+import type { FolderRow } from '../cabinet/tables';
+import type { QueryExecutor } from '../db/types';
+import type { Dependencies } from '../dependencies';
+import { countVisibleDocuments } from '../documents/counts';
+import { serializeDocumentSummaries } from '../documents/serializers';
+import { buildKeysetPage, decodeCursor } from '../http/pagination';
+import { findDocuments } from './findDocuments';
+import { filterFolders } from './folderMatching';
+import {
+  buildPrefixCondition,
+  buildTypoCondition,
+  buildWholeWordCondition,
+  isTypoTolerant,
+} from './nameTerms';
+import { buildTermQuery } from './termQuery';
+import { tokenizeText, type Word } from './tokenizer';
+
+/** A longer query is pasted text, and each typo-tolerant word adds dozens of terms. */
+const MAX_TYPO_WORD_COUNT = 8;
+
+const matchModeSchema = z.enum(['prefix', 'typo']);
+type MatchMode = z.infer<typeof matchModeSchema>;
+
+const CONDITION_BUILDERS = { prefix: buildPrefixCondition, typo: buildTypoCondition };
+
+const positionSchema = z.object({
+  mode: matchModeSchema,
+  paperDate: calendarDateSchema,
+  arrivalNumber: z.int(),
+});
+
+interface SearchRequest {
+  words: Word[];
+  visibleFolders: FolderRow[];
+  position: z.infer<typeof positionSchema> | undefined;
+  limit: number;
+}
+
+function parseDistinctWords(query: string): Word[] {
+  const wordsByKey = new Map(tokenizeText(query).map((word) => [word.parts.join(' '), word]));
+  return [...wordsByKey.values()];
+}
+
+async function serializeFolders(
+  executor: QueryExecutor,
+  actor: Actor,
+  rows: FolderRow[],
+): Promise<Folder[]> {
+  if (rows.length === 0) return [];
+  const counts = await countVisibleDocuments(executor, actor);
+  return rows.map((row) => serializeFolder(row, counts.get(row.id)));
+}
+
+async function searchInMode(
+  executor: QueryExecutor,
+  actor: Actor,
+  { words, visibleFolders, position, limit }: SearchRequest,
+  mode: MatchMode,
+): Promise<SearchResponse> {
+  const criteria = words.map((word) => ({
+    nameCondition: CONDITION_BUILDERS[mode](word),
+    folderIds: filterFolders(visibleFolders, [buildWholeWordCondition(word)]).map(({ id }) => id),
+  }));
+  const documentRows = await findDocuments(executor, actor, {
+    termQuery: buildTermQuery(actor.businessId, criteria),
+    after: position,
+    limit: limit + 1,
+  });
+  const page = buildKeysetPage(documentRows, limit, ({ paperDate, arrivalNumber }) => ({
+    mode,
+    paperDate,
+    arrivalNumber,
+  }));
+
+  const nameConditions = criteria.map(({ nameCondition }) => nameCondition);
+  const folderRows = position ? [] : filterFolders(visibleFolders, nameConditions);
+  return {
+    items: await serializeDocumentSummaries(executor, actor, page.items),
+    nextCursor: page.nextCursor,
+    folders: await serializeFolders(executor, actor, folderRows),
+  };
+}
+
+/**
+ * Searches the names of visible documents and folders. Folders are on the first page only. One typo
+ * per word is tolerated when nothing visible matches the query as typed.
+ */
+export async function searchCabinet(
+  { database }: Dependencies,
+  actor: Actor,
+  { q, cursor, limit }: SearchQuery,
+): Promise<SearchResponse> {
+  const words = parseDistinctWords(q);
+  if (words.length === 0) return { items: [], nextCursor: null, folders: [] };
+
+  const position = cursor ? decodeCursor(cursor, positionSchema) : undefined;
+  const visibleFolders = await listVisibleFolderRows(database, actor);
+  const request = { words, visibleFolders, position, limit };
+  const allowsTypos = words.length <= MAX_TYPO_WORD_COUNT && words.some(isTypoTolerant);
+  if (position) {
+    return searchInMode(database, actor, request, allowsTypos ? position.mode : 'prefix');
+  }
+
+  const prefixResult = await searchInMode(database, actor, request, 'prefix');
+  const hasMatch = prefixResult.items.length > 0 || prefixResult.folders.length > 0;
+  if (hasMatch || !allowsTypos) return prefixResult;
+  return searchInMode(database, actor, request, 'typo');
+}
