@@ -8,7 +8,7 @@ const MEMBER_KEY = 'session.member';
 
 export type SessionState =
   | { status: 'loading'; member: null }
-  | { status: 'signedOut'; member: null }
+  | { status: 'signedOut'; member: null; isUserInitiated: boolean }
   | { status: 'signedIn'; member: CurrentMember };
 
 export interface Session {
@@ -73,12 +73,12 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
     ]);
   }
 
-  async function clear(): Promise<void> {
+  async function clear({ isUserInitiated = false } = {}): Promise<void> {
     setToken(null);
     await Promise.all([
       tokenStore.clearToken(),
       settingsStore.removeItem(MEMBER_KEY),
-      setState({ status: 'signedOut', member: null }),
+      setState({ status: 'signedOut', member: null, isUserInitiated }),
     ]);
   }
 
@@ -104,7 +104,9 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
       if (memberJson) await setMember(JSON.parse(memberJson) as CurrentMember);
       await revalidate();
     } finally {
-      if (state.status === 'loading') await setState({ status: 'signedOut', member: null });
+      if (state.status === 'loading') {
+        await setState({ status: 'signedOut', member: null, isUserInitiated: false });
+      }
     }
   }
 
@@ -123,7 +125,7 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
       const isCookieSession = (await tokenStore.readToken()) === null;
       if (isCookieSession && !hasErrorCode(error, 'unauthenticated')) throw error;
     }
-    await clear();
+    await clear({ isUserInitiated: true });
   }
 
   function subscribe(listener: () => void): () => void {

@@ -3,7 +3,7 @@ import type { ApiClient, RequestBody } from '../client';
 
 export type SignUpBody = RequestBody<typeof endpoints.signUp>;
 export type LogInBody = RequestBody<typeof endpoints.logIn>;
-export type EmailCodeBody = Required<RequestBody<typeof endpoints.submitEmailLink>>;
+export type EmailCodeBody = RequestBody<typeof endpoints.submitEmailLink> & { code: string };
 
 export interface AuthApi {
   signUp(body: SignUpBody): Promise<{ token: string }>;

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './components/common';
+import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { ApiProvider } from './context/ApiContext';
+import { AuthProvider } from './context/AuthContext';
+import { DeviceProvider } from './context/DeviceContext';
+import { QueryProvider } from './context/QueryProvider';
+import { ThemeProvider } from './context/ThemeContext';
+import type { Device } from './device';
+import { RootNavigator } from './navigation/RootNavigator';
+
+export function App({ device }: { device: Device }): ReactElement {
+  const { Root } = device.components;
+  return (
+    <DeviceProvider device={device}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider>
+          <Root>
+            <ErrorBoundary reloadApp={device.reloadApp}>
+              <ApiProvider>
+                <QueryProvider>
+                  <AuthProvider>
+                    <RootNavigator />
+                  </AuthProvider>
+                </QueryProvider>
+              </ApiProvider>
+            </ErrorBoundary>
+            <ToastHost />
+          </Root>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </DeviceProvider>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Cabinet } from '@drawerful/contract';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { sizes } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useCabinet } from '../../hooks/useCabinet';
+import { useLayout } from '../../hooks/useLayout';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { ErrorState, LoadingState } from '../common';
+import { StaleDataNotice } from '../layout/StaleDataNotice';
+
+/** Loads the cabinet for `children`, and shows the loading, offline and error states. */
+export function CabinetScrollView({
+  children,
+}: {
+  children(cabinet: Cabinet): ReactNode;
+}): ReactElement {
+  const styles = useStyles(createStyles);
+  const { isWide } = useLayout();
+  const query = useCabinet();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const refreshControl = usePullToRefresh(query.refetch);
+  const paddingBottom = sizes.floatingButtonClearance + useBottomInset();
+  useRefetchOnFocus(query.refetch);
+  useScrollToTop(scrollViewRef);
+
+  if (query.isPending) return <LoadingState />;
+  if (query.isLoadingError)
+    return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      refreshControl={refreshControl}
+      // Without it, the first tap in a sheet rendered by `children` only dismisses the keyboard.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, isWide && styles.wideContent, { paddingBottom }]}
+    >
+      <StaleDataNotice query={query} />
+      {children(query.data)}
+    </ScrollView>
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
+  wideContent: { maxWidth: 1200, padding: spacing.lg },
+}));

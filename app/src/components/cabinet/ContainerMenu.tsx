@@ -1,0 +1,79 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { getErrorMessage } from '../../api/errors';
+import { showErrorToast, showSuccessToast } from '../../utils/toast';
+import { ActionSheet, Dialog, NameSheet } from '../common';
+
+const DELETE_MESSAGES = {
+  drawer: 'The drawer and its empty folders will be removed for everyone.',
+  folder: 'The folder will be removed for everyone.',
+};
+
+interface ContainerMenuProps {
+  kind: 'drawer' | 'folder';
+  container: { name: string; documentCount: number };
+  visible: boolean;
+  onRename(name: string): Promise<void>;
+  onDelete(): Promise<void>;
+  onClose(): void;
+}
+
+/** An owner's actions on a drawer or a folder. It must stay mounted after `onClose`. */
+export function ContainerMenu({
+  kind,
+  container,
+  visible,
+  onRename,
+  onDelete,
+  onClose,
+}: ContainerMenuProps): ReactElement {
+  const [action, setAction] = useState<'rename' | 'delete' | null>(null);
+  const closeAction = (): void => setAction(null);
+  const deletion = useMutation({
+    mutationFn: onDelete,
+    onSuccess: () => showSuccessToast(`Deleted “${container.name}”`),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onSettled: closeAction,
+  });
+  const hasDocuments = container.documentCount > 0;
+
+  return (
+    <>
+      <ActionSheet
+        visible={visible}
+        title={container.name}
+        onClose={onClose}
+        actions={[
+          { label: `Rename ${kind}`, icon: 'pencil', onPress: () => setAction('rename') },
+          {
+            label: `Delete ${kind}`,
+            icon: 'delete',
+            description: hasDocuments ? `Only an empty ${kind} can be deleted.` : undefined,
+            destructive: true,
+            disabled: hasDocuments,
+            onPress: () => setAction('delete'),
+          },
+        ]}
+      />
+      <NameSheet
+        visible={action === 'rename'}
+        title={`Rename ${kind}`}
+        initialName={container.name}
+        submitLabel="Save"
+        onSubmit={onRename}
+        onClose={closeAction}
+      />
+      <Dialog
+        destructive
+        visible={action === 'delete'}
+        icon="delete"
+        title={`Delete “${container.name}”?`}
+        message={DELETE_MESSAGES[kind]}
+        confirmLabel="Delete"
+        loading={deletion.isPending}
+        onConfirm={() => deletion.mutate()}
+        onCancel={closeAction}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { DocumentSummary } from '@drawerful/contract';
+import { memo, type ReactElement } from 'react';
+import { formatCalendarDate } from '../../utils/dates';
+import { formatCount } from '../../utils/format';
+import { Icon, ListRow } from '../common';
+import { DocumentBadges } from './DocumentBadges';
+import { DocumentThumbnail } from './DocumentThumbnail';
+
+interface DocumentRowProps {
+  document: DocumentSummary;
+  isSelected?: boolean;
+  /** The name of the document's folder or basket, for lists that span several. */
+  location?: string;
+  /** Must be referentially stable, or every row renders again when a page is appended. */
+  onPress(documentId: string): void;
+}
+
+export const DocumentRow = memo(function DocumentRow({
+  document,
+  isSelected,
+  location,
+  onPress,
+}: DocumentRowProps): ReactElement {
+  return (
+    <ListRow
+      title={document.name}
+      details={[
+        location,
+        formatCalendarDate(document.paperDate),
+        formatCount(document.pageCount, 'page'),
+      ]}
+      leading={<DocumentThumbnail document={document} />}
+      trailing={
+        <>
+          {document.sensitive && <Icon name="shield-lock" size={18} label="Sensitive" />}
+          {document.lockedTo && <Icon name="lock" size={18} label="Locked" />}
+        </>
+      }
+      selected={isSelected}
+      onPress={() => onPress(document.id)}
+    >
+      <DocumentBadges document={document} />
+    </ListRow>
+  );
+});

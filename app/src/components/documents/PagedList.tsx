@@ -1,0 +1,115 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, FlatList, View, type ListRenderItem } from 'react-native';
+import { sizes } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { ErrorState, LoadingState, Notice } from '../common';
+import { StaleDataNotice } from '../layout/StaleDataNotice';
+
+// Both are measured in viewport heights.
+const RENDER_WINDOW_SIZE = 7;
+const PREFETCH_THRESHOLD = 1.5;
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult;
+  items: readonly Item[] | undefined;
+  renderItem: ListRenderItem<Item>;
+  /** Rendered above the rows in every state of `query`. */
+  header?: ReactNode;
+  emptyState: ReactElement | null;
+}
+
+function RowSeparator(): ReactElement {
+  return <View style={useStyles(createStyles).separator} />;
+}
+
+function NextPageStatus({ query }: { query: UseInfiniteQueryResult }): ReactElement {
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  if (query.isFetchNextPageError && !query.isFetching) {
+    const action = { label: 'Retry', onPress: () => void query.fetchNextPage() };
+    return (
+      <Notice
+        tone="warning"
+        message="The rest of this list didn't load."
+        action={action}
+        style={styles.footer}
+      />
+    );
+  }
+  return (
+    <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.footer} />
+  );
+}
+
+/** A virtualized list that fetches the next page of `query` as its end approaches. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  items,
+  renderItem,
+  header,
+  emptyState,
+}: PagedListProps<Item>): ReactElement {
+  const styles = useStyles(createStyles);
+  const listRef = useRef<FlatList<Item>>(null);
+  const refreshControl = usePullToRefresh(query.refetch);
+  const paddingBottom = sizes.floatingButtonClearance + useBottomInset();
+  const hasData = query.data !== undefined;
+  useScrollToTop(listRef);
+
+  async function fetchNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchNextPageError) return;
+    // During a refetch, `fetchNextPage` would join that request and add no page.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function renderEmptyList(): ReactElement | null {
+    if (hasData) return emptyState;
+    if (query.isError)
+      return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    return <LoadingState />;
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={
+        <>
+          {hasData && <StaleDataNotice query={query} style={styles.notice} />}
+          {header}
+        </>
+      }
+      ListEmptyComponent={renderEmptyList()}
+      ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
+      onEndReached={() => void fetchNextPage()}
+      onEndReachedThreshold={PREFETCH_THRESHOLD}
+      windowSize={RENDER_WINDOW_SIZE}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    />
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  content: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
+  separator: { height: spacing.sm },
+  notice: { marginBottom: spacing.sm },
+  footer: { marginTop: spacing.md },
+}));

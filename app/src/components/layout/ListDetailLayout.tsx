@@ -1,0 +1,64 @@
+import { Suspense, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { createLazyComponent } from '../../utils/lazyComponent';
+import { EmptyState, LoadingState } from '../common';
+
+export const LazyDocumentViewer = createLazyComponent(
+  async () => (await import('../viewer/DocumentViewer')).DocumentViewer,
+);
+
+interface ListDetailLayoutProps extends PropsWithChildren {
+  documentId: string | undefined;
+  onClose(): void;
+}
+
+/**
+ * Wide: the list (`children`) with the open document beside it. Narrow: the document replaces the
+ * list, which happens when a wide layout's URL is opened on a phone or the window shrinks.
+ */
+export function ListDetailLayout({
+  documentId,
+  onClose,
+  children,
+}: ListDetailLayoutProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { isWide } = useLayout();
+  const narrowListStyle = documentId ? styles.hidden : styles.pane;
+
+  return (
+    <View style={styles.row}>
+      <View style={isWide ? styles.listPane : narrowListStyle}>{children}</View>
+      {documentId ? (
+        <View style={styles.pane}>
+          <Suspense fallback={<LoadingState />}>
+            <LazyDocumentViewer key={documentId} documentId={documentId} onClose={onClose} />
+          </Suspense>
+        </View>
+      ) : (
+        isWide && (
+          <View style={styles.pane}>
+            <EmptyState
+              icon="file-document-outline"
+              title="No paper open"
+              hint="Choose one from the list to read it here."
+            />
+          </View>
+        )
+      )}
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ colors, sizes }) => ({
+  row: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  pane: { flex: 1 },
+  listPane: {
+    width: '44%',
+    maxWidth: sizes.formWidth,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+  hidden: { display: 'none' },
+}));

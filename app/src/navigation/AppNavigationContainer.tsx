@@ -1,0 +1,54 @@
+import { DefaultTheme, getStateFromPath, NavigationContainer } from '@react-navigation/native';
+import type { Theme as NavigationTheme } from '@react-navigation/native';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { Theme } from '../constants/theme';
+import { useDevice } from '../context/DeviceContext';
+import { useTheme } from '../context/ThemeContext';
+import type { LinkingConfig } from './linking';
+
+interface AppNavigationContainerProps extends PropsWithChildren {
+  linkingConfig: LinkingConfig;
+  /** Opened on mount instead of the platform's initial URL. Includes the base path. */
+  initialPath?: string;
+}
+
+function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  const { primary, card, text, border, page } = colors;
+  return {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: { primary, card, text, border, background: page, notification: primary },
+  };
+}
+
+function formatDocumentTitle(options?: { title?: string }): string {
+  return options?.title ? `${options.title} · Drawerful` : 'Drawerful';
+}
+
+export function AppNavigationContainer({
+  linkingConfig,
+  initialPath,
+  children,
+}: AppNavigationContainerProps): ReactElement {
+  const { links } = useDevice();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const linking = useMemo(
+    () => ({ prefixes: links.prefixes, config: { ...linkingConfig, path: links.basePath } }),
+    [links, linkingConfig],
+  );
+  const [initialState] = useState(() =>
+    initialPath ? getStateFromPath(initialPath, linking.config) : undefined,
+  );
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={initialState}
+      theme={navigationTheme}
+      documentTitle={{ formatter: formatDocumentTitle }}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}

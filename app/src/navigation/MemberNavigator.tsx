@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { LazyDocumentViewer } from '../components/layout/ListDetailLayout';
+import { usePreload } from '../hooks/usePreload';
+import { DrawerScreen } from '../screens/DrawerScreen';
+import { FolderScreen } from '../screens/FolderScreen';
+import { AppNavigationContainer } from './AppNavigationContainer';
+import {
+  AccountScreen,
+  DocumentViewerScreen,
+  HistoryScreen,
+  ReviewScanScreen,
+  ScanScreen,
+  SearchScreen,
+} from './lazyScreens';
+import { memberLinkingConfig } from './linking';
+import { renderScreenLayout } from './ScreenLayout';
+import { SidebarLayout } from './sidebar/SidebarLayout';
+import { Stack, stackScreenOptions } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+const PRELOADED_COMPONENTS = [
+  ScanScreen,
+  ReviewScanScreen,
+  DocumentViewerScreen,
+  LazyDocumentViewer,
+  SearchScreen,
+  HistoryScreen,
+  AccountScreen,
+];
+
+export function MemberNavigator({ initialPath }: { initialPath?: string }): ReactElement {
+  usePreload(PRELOADED_COMPONENTS);
+
+  return (
+    <AppNavigationContainer linkingConfig={memberLinkingConfig} initialPath={initialPath}>
+      <Stack.Navigator
+        screenOptions={stackScreenOptions}
+        screenLayout={renderScreenLayout}
+        layout={({ state, children }) => <SidebarLayout state={state}>{children}</SidebarLayout>}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Drawer" component={DrawerScreen} />
+        <Stack.Screen name="Folder" component={FolderScreen} />
+        <Stack.Screen
+          name="DocumentViewer"
+          component={DocumentViewerScreen}
+          options={{ title: 'Document' }}
+        />
+        <Stack.Screen name="History" component={HistoryScreen} options={{ title: 'History' }} />
+        <Stack.Screen name="Search" component={SearchScreen} options={{ title: 'Search' }} />
+        <Stack.Screen name="Scan" component={ScanScreen} options={{ title: 'Scan' }} />
+        <Stack.Screen
+          name="ReviewScan"
+          component={ReviewScanScreen}
+          options={{ title: 'Review Scan' }}
+        />
+      </Stack.Navigator>
+    </AppNavigationContainer>
+  );
+}

@@ -1,0 +1,37 @@
+import { createLazyComponent } from '../utils/lazyComponent';
+
+export const AccountScreen = createLazyComponent(
+  async () => (await import('../screens/AccountScreen')).AccountScreen,
+);
+
+export const CreateBusinessScreen = createLazyComponent(
+  async () => (await import('../screens/CreateBusinessScreen')).CreateBusinessScreen,
+);
+
+export const DocumentViewerScreen = createLazyComponent(
+  async () => (await import('../screens/DocumentViewerScreen')).DocumentViewerScreen,
+);
+
+export const EmailLinkScreen = createLazyComponent(
+  async () => (await import('../screens/EmailLinkScreen')).EmailLinkScreen,
+);
+
+export const HistoryScreen = createLazyComponent(
+  async () => (await import('../screens/HistoryScreen')).HistoryScreen,
+);
+
+export const ReviewScanScreen = createLazyComponent(
+  async () => (await import('../screens/ReviewScanScreen')).ReviewScanScreen,
+);
+
+export const ScanScreen = createLazyComponent(
+  async () => (await import('../screens/ScanScreen')).ScanScreen,
+);
+
+export const SearchScreen = createLazyComponent(
+  async () => (await import('../screens/SearchScreen')).SearchScreen,
+);
+
+export const SignUpScreen = createLazyComponent(
+  async () => (await import('../screens/SignUpScreen')).SignUpScreen,
+);

@@ -1,0 +1,38 @@
+import { documentTypeFilterSchema } from '@drawerful/contract';
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RootStackParamList } from './types';
+
+/** Paths relative to the device's base path. */
+export type LinkingConfig = NonNullable<LinkingOptions<RootStackParamList>['config']>;
+
+export const signedOutLinkingConfig: LinkingConfig = {
+  initialRouteName: 'SignIn',
+  screens: {
+    // The wildcard shows Sign in at any member URL, so that URL survives a reload.
+    SignIn: { path: 'sign-in', alias: ['*'] },
+    SignUp: 'sign-up',
+    EmailLink: 'email-link',
+  },
+};
+
+export const onboardingLinkingConfig: LinkingConfig = {
+  screens: { CreateBusiness: 'create-business' },
+};
+
+export const memberLinkingConfig: LinkingConfig = {
+  // Puts the tabs under a screen that was opened by URL, so that it has a back destination.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { screens: { Cabinet: 'cabinet', FilingBasket: 'basket', Account: 'account' } },
+    Drawer: 'drawers/:drawerId',
+    Folder: {
+      path: 'folders/:folderId',
+      parse: { type: (value) => documentTypeFilterSchema.catch('all').parse(value) },
+    },
+    DocumentViewer: 'documents/:documentId',
+    History: 'documents/:documentId/history',
+    Search: 'search',
+    Scan: 'scan',
+    ReviewScan: 'scan/review',
+  },
+};

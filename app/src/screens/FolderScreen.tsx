@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { hasErrorCode } from '../api/errors';
+import { UnavailableState } from '../components/cabinet/UnavailableState';
+import { EmptyState, Header, Screen } from '../components/common';
+import { DocumentList } from '../components/documents/DocumentList';
+import { TypeFilterChips } from '../components/documents/TypeFilterChips';
+import { TYPE_FILTER_TEXTS } from '../components/documents/typeFilters';
+import { ListDetailLayout } from '../components/layout/ListDetailLayout';
+import { ScanButton } from '../components/layout/ScanButton';
+import { useCabinet } from '../hooks/useCabinet';
+import { useDocumentList } from '../hooks/useDocumentList';
+import { useDocumentSelection } from '../hooks/useDocumentSelection';
+import { useLayout } from '../hooks/useLayout';
+import { useScreenTitle } from '../hooks/useScreenTitle';
+import type { RootScreenProps } from '../navigation/types';
+import { formatCount, joinDetails } from '../utils/format';
+
+export function FolderScreen({ navigation, route }: RootScreenProps<'Folder'>): ReactElement {
+  const { folderId, type = 'all' } = route.params;
+  const { isWide } = useLayout();
+  const { selectedDocumentId, closeDocument } = useDocumentSelection();
+  const query = useDocumentList(folderId, type);
+  const { data: cabinet } = useCabinet();
+  const folder = cabinet?.folders.find(({ id }) => id === folderId);
+  const drawer = cabinet?.drawers.find(({ id }) => id === folder?.drawerId);
+  const title = folder?.name ?? 'Folder';
+  useScreenTitle(title);
+
+  const header = (
+    <Header
+      title={title}
+      subtitle={folder && joinDetails([drawer?.name, formatCount(folder.documentCount, 'paper')])}
+      onBack={isWide ? undefined : navigation.goBack}
+    />
+  );
+
+  if (hasErrorCode(query.error, 'forbidden')) {
+    return (
+      <Screen header={header}>
+        <UnavailableState kind="folder" />
+        <ScanButton />
+      </Screen>
+    );
+  }
+
+  const { emptyTitle, emptyHint } = TYPE_FILTER_TEXTS[type];
+  return (
+    <ListDetailLayout documentId={selectedDocumentId} onClose={closeDocument}>
+      <Screen header={header}>
+        <TypeFilterChips
+          value={type}
+          onChange={(value) => navigation.setParams({ type: value === 'all' ? undefined : value })}
+        />
+        <DocumentList
+          key={type}
+          folderId={folderId}
+          query={query}
+          emptyState={<EmptyState icon="folder-open-outline" title={emptyTitle} hint={emptyHint} />}
+        />
+        <ScanButton folderId={folderId} />
+      </Screen>
+    </ListDetailLayout>
+  );
+}
