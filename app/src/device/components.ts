@@ -1,7 +1,8 @@
-import type { DocumentDetail, Page } from '@drawerful/contract';
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { ScrollViewProps, ViewProps } from 'react-native';
 import type { IconName } from '../constants/icons';
+import type { Size } from '../utils/zoom';
+import type { RemoteFile } from './share';
 
 export interface IconGlyphProps {
   name: IconName;
@@ -16,8 +17,24 @@ export interface RemoteImageSource {
 
 export interface ZoomablePageProps {
   source: RemoteImageSource;
-  page: Page;
-  documentName: DocumentDetail['name'];
+  label: string;
+  /** The displayed size at scale 1. The component fills its parent and centers the image. */
+  fittedSize: Size;
+  scale: number;
+  /** False for a page that is rendered off screen, ahead of a swipe. */
+  isActive: boolean;
+  onScaleChange(scale: number): void;
+  onLoad(): void;
+  onError(): void;
+}
+
+export type ProtectedPdfError = 'wrong_password' | 'load_failed';
+
+export interface ProtectedPdfViewProps {
+  file: RemoteFile;
+  /** Nothing is downloaded or displayed while this is null. */
+  password: string | null;
+  onError(error: ProtectedPdfError): void;
 }
 
 export interface DateInputProps {
@@ -30,9 +47,13 @@ export interface DateInputProps {
 export interface DeviceComponents {
   /** Wraps the app in the platform's providers and overlays. Rendered inside the theme provider. */
   Root: ComponentType<PropsWithChildren>;
+  /** Wraps each screen, so that the platform can manage focus on navigation. */
+  ScreenContainer: ComponentType<PropsWithChildren<{ isFocused: boolean }>>;
   IconGlyph: ComponentType<IconGlyphProps>;
   KeyboardAwareScrollView: ComponentType<ScrollViewProps>;
   KeyboardAvoidingView: ComponentType<ViewProps>;
   ZoomablePage: ComponentType<ZoomablePageProps>;
+  /** Null on a platform that leaves password-protected PDFs to another program. */
+  ProtectedPdfView: ComponentType<ProtectedPdfViewProps> | null;
   DateInput: ComponentType<DateInputProps>;
 }

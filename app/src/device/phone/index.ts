@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseSync } from 'expo-sqlite';
+import type { Device } from '..';
+import { createInProcessCoordinator } from '../coordinator';
+import { DateInput } from './DateInput';
+import { fileStorage } from './fileStorage';
+import { IconGlyph } from './IconGlyph';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboardViews';
+import { createNetwork } from './network';
+import { picker } from './picker';
+import { ProtectedPdfView } from './ProtectedPdfView';
+import { Root } from './Root';
+import { scanner } from './scanner';
+import { ScreenContainer } from './ScreenContainer';
+import { share } from './share';
+import { createSqliteRecordStore } from './sqliteRecordStore';
+import { tokenStore } from './tokenStore';
+import { deleteDownloads } from './transfers';
+import { ZoomablePage } from './ZoomablePage';
+
+/** Call once per launch: it deletes the PDFs that the previous launch downloaded. */
+export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultServerUrl'>): Device {
+  deleteDownloads().catch(console.warn);
+
+  return {
+    defaultServerUrl,
+    createId: randomUUID,
+    components: {
+      Root,
+      ScreenContainer,
+      IconGlyph,
+      KeyboardAwareScrollView,
+      KeyboardAvoidingView,
+      ZoomablePage,
+      ProtectedPdfView,
+      DateInput,
+    },
+    coordinator: createInProcessCoordinator(),
+    files: fileStorage,
+    links: { prefixes: ['drawerful://'], basePath: '/app/' },
+    network: createNetwork(),
+    picker,
+    recordStore: createSqliteRecordStore(openDatabaseSync('drawerful.db')),
+    scanner,
+    settingsStore: AsyncStorage,
+    share,
+    tokenStore,
+  };
+}

@@ -1,0 +1,27 @@
+import { Platform } from 'react-native';
+import DocumentScanner from 'react-native-document-scanner-plugin';
+import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import type { Scanner } from '../scanner';
+
+const CAMERA_PERMISSION =
+  Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+const JPEG_QUALITY = 85;
+
+export const scanner: Scanner = {
+  async requestPermission() {
+    const status = await request(CAMERA_PERMISSION);
+    if (status === RESULTS.GRANTED) return 'granted';
+    return status === RESULTS.UNAVAILABLE ? 'unavailable' : 'denied';
+  },
+
+  openSettings: () => openSettings('application'),
+
+  async scanPages(onPage) {
+    const { scannedImages = [] } = await DocumentScanner.scanDocument({
+      croppedImageQuality: JPEG_QUALITY,
+    });
+    for (const uri of scannedImages) {
+      await onPage({ uri, name: null, modifiedAt: null });
+    }
+  },
+};

@@ -1,0 +1,16 @@
+import SystemShare from 'react-native-share';
+import type { Share } from '../share';
+import { convertPathToUri } from './paths';
+import { downloadFile } from './transfers';
+
+export const share: Share = {
+  // The receiving app may read the file after `open` resolves, so it is kept until the next launch.
+  async shareRemoteFile(file) {
+    const path = await downloadFile(file);
+    await SystemShare.open({
+      url: convertPathToUri(path),
+      type: file.mediaType,
+      failOnCancel: false,
+    });
+  },
+};

@@ -1,0 +1,30 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+import type { TokenStore } from '../stores';
+
+const KEYCHAIN_SERVICE = 'com.drawerful.app.session';
+const KEYCHAIN_ACCOUNT = 'session';
+
+export const tokenStore: TokenStore = {
+  async readToken() {
+    const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
+    return credentials ? credentials.password : null;
+  },
+
+  async writeToken(token) {
+    const result = await setGenericPassword(KEYCHAIN_ACCOUNT, token, {
+      service: KEYCHAIN_SERVICE,
+      // Readable by uploads while the phone is locked, and never restored to another device.
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
+    if (!result) throw new Error(`setGenericPassword failed for service "${KEYCHAIN_SERVICE}".`);
+  },
+
+  async clearToken() {
+    await resetGenericPassword({ service: KEYCHAIN_SERVICE });
+  },
+};
