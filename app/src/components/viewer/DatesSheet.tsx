@@ -1,0 +1,72 @@
+import { updateDocumentBodySchema, type DocumentDetail } from '@drawerful/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { getErrorMessage } from '../../api/errors';
+import { useUpdateDocument } from '../../hooks/useUpdateDocument';
+import { pickChangedFields } from '../../utils/changedFields';
+import { Button, DateField, Notice, Sheet } from '../common';
+import { DATE_FIELDS } from './dateFields';
+
+const datesSchema = updateDocumentBodySchema
+  .pick({ paperDate: true, dueDate: true, expiryDate: true })
+  .required();
+
+interface DatesSheetProps {
+  document: DocumentDetail;
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function DatesSheet({ document, isVisible, onClose }: DatesSheetProps): ReactElement {
+  const { id: documentId, paperDate, dueDate, expiryDate } = document;
+  const updateDocument = useUpdateDocument();
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(datesSchema),
+    values: { paperDate, dueDate, expiryDate },
+  });
+  const { isDirty } = formState;
+
+  const submitForm = handleSubmit((values) => {
+    if (!isDirty) return onClose();
+    const changes = pickChangedFields(values, document);
+    updateDocument.mutate({ documentId, changes }, { onSuccess: onClose });
+  });
+
+  function resetForm(): void {
+    reset();
+    updateDocument.reset();
+  }
+
+  return (
+    <Sheet
+      visible={isVisible}
+      title="Dates"
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
+      onClosed={resetForm}
+      footer={
+        <Button label="Save" loading={updateDocument.isPending} onPress={() => void submitForm()} />
+      }
+    >
+      {DATE_FIELDS.map(({ name, label }) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <DateField
+              label={label}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error && 'Choose a date.'}
+            />
+          )}
+        />
+      ))}
+      {updateDocument.isError && (
+        <Notice tone="error" icon="alert-circle" message={getErrorMessage(updateDocument.error)} />
+      )}
+    </Sheet>
+  );
+}

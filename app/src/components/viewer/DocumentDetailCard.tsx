@@ -1,0 +1,51 @@
+import type { DocumentDetail } from '@drawerful/contract';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCabinet } from '../../hooks/useCabinet';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { formatCalendarDate } from '../../utils/dates';
+import { Badge, Card, DetailRow } from '../common';
+import { DATE_FIELDS } from './dateFields';
+import { DatesSheet } from './DatesSheet';
+
+export function DocumentDetailCard({ document }: { document: DocumentDetail }): ReactElement {
+  const styles = useStyles(createStyles);
+  const { data: cabinet } = useCabinet();
+  const [isEditingDates, setIsEditingDates] = useState(false);
+  const folder = cabinet?.folders.find(({ id }) => id === document.folderId);
+  const drawer = cabinet?.drawers.find(({ id }) => id === folder?.drawerId);
+  const isLocked = Boolean(document.lockedTo ?? folder?.lockedTo ?? drawer?.lockedTo);
+
+  return (
+    <Card style={styles.card}>
+      {(isLocked || document.sensitive) && (
+        <View style={styles.badges}>
+          {isLocked && <Badge label="Locked" icon="lock" tone="neutral" />}
+          {document.sensitive && <Badge label="Sensitive" icon="shield-lock" tone="warning" />}
+        </View>
+      )}
+      {folder && drawer && <DetailRow label="Folder" value={`${drawer.name} › ${folder.name}`} />}
+      {DATE_FIELDS.map(({ name, label }) => {
+        const date = document[name];
+        return (
+          <DetailRow
+            key={name}
+            label={label}
+            value={date ? formatCalendarDate(date) : 'None'}
+            onPress={() => setIsEditingDates(true)}
+          />
+        );
+      })}
+      <DatesSheet
+        document={document}
+        isVisible={isEditingDates}
+        onClose={() => setIsEditingDates(false)}
+      />
+    </Card>
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  card: { paddingVertical: spacing.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.sm },
+}));

@@ -1,0 +1,78 @@
+import type { DocumentDetail } from '@drawerful/contract';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { getErrorMessage } from '../../api/errors';
+import { useMember } from '../../context/AuthContext';
+import { useCabinet } from '../../hooks/useCabinet';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { useUpdateDocument } from '../../hooks/useUpdateDocument';
+import { pickChangedFields } from '../../utils/changedFields';
+import { showErrorToast, showSuccessToast } from '../../utils/toast';
+import { Button, Card } from '../common';
+import { FilingFields } from '../filing/FilingFields';
+import { FOLDER_REQUIRED_MESSAGE, type FilingValues } from '../filing/filingForm';
+import { useFilingForm } from './useFilingForm';
+
+interface FilingCardProps {
+  document: DocumentDetail;
+  onFiled(): void;
+}
+
+export function FilingCard({ document, onFiled }: FilingCardProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { data: cabinet } = useCabinet();
+  const { mutate: updateDocument, isPending } = useUpdateDocument();
+  const member = useMember();
+  const hasSensitiveAccess = member.role === 'owner' || member.sensitiveAccess;
+  const form = useFilingForm(document);
+  const [name, sensitive] = form.watch(['name', 'sensitive']);
+  const hasEdits = name !== document.name || sensitive !== document.sensitive;
+
+  function saveValues(
+    values: FilingValues,
+    onSuccess: (savedDocument: DocumentDetail) => void,
+  ): void {
+    updateDocument(
+      { documentId: document.id, changes: pickChangedFields(values, document) },
+      { onSuccess, onError: (error) => showErrorToast(getErrorMessage(error)) },
+    );
+  }
+
+  const fileDocument = form.handleSubmit((values) => {
+    const folder = cabinet?.folders.find(({ id }) => id === values.folderId);
+    if (!folder) return form.setError('folderId', { message: FOLDER_REQUIRED_MESSAGE });
+    saveValues(values, () => {
+      showSuccessToast(`Filed in ${folder.name}`);
+      onFiled();
+    });
+  });
+
+  const saveInBasket = form.handleSubmit((values) => {
+    saveValues({ ...values, folderId: null }, (savedDocument) => {
+      // The server trims the name and replaces a blank one.
+      form.setValue('name', savedDocument.name);
+      showSuccessToast('Saved');
+    });
+  });
+
+  return (
+    <Card style={styles.card}>
+      <FormProvider {...form}>
+        <FilingFields isSensitiveLocked={document.sensitive && !hasSensitiveAccess} />
+      </FormProvider>
+      <Button label="File" loading={isPending} onPress={() => void fileDocument()} />
+      {hasEdits && (
+        <Button
+          label="Save without filing"
+          variant="text"
+          disabled={isPending}
+          onPress={() => void saveInBasket()}
+        />
+      )}
+    </Card>
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  card: { gap: spacing.ms },
+}));

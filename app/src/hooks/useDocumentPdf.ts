@@ -1,0 +1,30 @@
+import type { DocumentSummary } from '@drawerful/contract';
+import { useMutation } from '@tanstack/react-query';
+import { getErrorMessage } from '../api/errors';
+import { useApi } from '../context/ApiContext';
+import { useDevice } from '../context/DeviceContext';
+import type { RemoteFile } from '../device/share';
+import { buildFileName } from '../utils/fileName';
+import { showErrorToast } from '../utils/toast';
+
+interface DocumentPdf {
+  file: RemoteFile;
+  isSharing: boolean;
+  sharePdf(): void;
+}
+
+export function useDocumentPdf(document: Pick<DocumentSummary, 'id' | 'name'>): DocumentPdf {
+  const api = useApi();
+  const { share } = useDevice();
+  const file: RemoteFile = {
+    url: api.pages.getPdfUrl(document.id),
+    headers: api.client.getAuthHeaders(),
+    fileName: buildFileName(document.name, 'pdf'),
+    mediaType: 'application/pdf',
+  };
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => share.shareRemoteFile(file),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+  return { file, isSharing: isPending, sharePdf: () => mutate() };
+}
