@@ -1,0 +1,136 @@
+import { MAX_PAGES_PER_DOCUMENT, type Rotation } from '@drawerful/contract';
+import { and, eq, gte, lt } from 'drizzle-orm';
+import type { Actor } from '../access/actor';
+import { recordAuditEvent } from '../audit/recordEvent';
+import type { Transaction } from '../db/types';
+import { documents, type DocumentRow } from '../documents/tables';
+import { ApiError } from '../http/apiError';
+import type { ReceivedFile } from './receiveFile';
+import { filePages, files, pages, uploads } from './tables';
+import { enqueuePreviews } from './tasks';
+
+export interface Attachment extends ReceivedFile {
+  /** Locked by the caller's transaction. */
+  document: DocumentRow;
+  /** The index of the file's first page in the document. */
+  index: number;
+  rotation: Rotation;
+}
+
+/** Files may arrive out of order, so an index beyond `nextPageIndex` is available within the limit. */
+async function areIndexesAvailable(
+  transaction: Transaction,
+  { document, file, index }: Attachment,
+): Promise<boolean> {
+  if (index === document.nextPageIndex) return true;
+  if (index > document.nextPageIndex) return index < MAX_PAGES_PER_DOCUMENT;
+  const overlapCount = await transaction.$count(
+    pages,
+    and(
+      eq(pages.documentId, document.id),
+      gte(pages.index, index),
+      lt(pages.index, index + file.pageCount),
+    ),
+  );
+  return overlapCount === 0;
+}
+
+async function validateAttachment(transaction: Transaction, attachment: Attachment): Promise<void> {
+  const { document, file } = attachment;
+  if (!(await areIndexesAvailable(transaction, attachment))) {
+    throw new ApiError('page_index_conflict', { nextIndex: document.nextPageIndex });
+  }
+  const isOnlyFile = document.expectedFileCount === 1 && document.nextPageIndex === 0;
+  if (document.needsPassword || (file.needsPassword && !isOnlyFile)) {
+    throw new ApiError('password_protected');
+  }
+  if (document.pageCount + file.pageCount > MAX_PAGES_PER_DOCUMENT) {
+    throw new ApiError('too_many_pages');
+  }
+}
+
+async function insertPages(
+  transaction: Transaction,
+  { document, file, pageSizes, index, rotation }: Attachment,
+): Promise<void> {
+  await transaction.insert(files).values(file);
+  await transaction
+    .insert(filePages)
+    .values(pageSizes.map((size, pageIndex) => ({ fileId: file.id, index: pageIndex, ...size })));
+  await transaction.insert(pages).values(
+    pageSizes.map((_, filePageIndex) => ({
+      documentId: document.id,
+      index: index + filePageIndex,
+      position: index + filePageIndex,
+      rotation,
+      fileId: file.id,
+      filePageIndex,
+      createdAt: file.createdAt,
+    })),
+  );
+}
+
+/** Only the creator's files complete a document; a colleague's added page replaces none of them. */
+async function resolveStatus(
+  transaction: Transaction,
+  document: DocumentRow,
+): Promise<DocumentRow['status']> {
+  if (document.status !== 'uploading' && document.status !== 'failed') return document.status;
+  const receivedFileCount = await transaction.$count(
+    uploads,
+    and(eq(uploads.documentId, document.id), eq(uploads.uploadedBy, document.createdBy)),
+  );
+  if (receivedFileCount < document.expectedFileCount) return document.status;
+  return document.folderId === null ? 'basket' : 'filed';
+}
+
+async function updateDocument(
+  transaction: Transaction,
+  { document, file, index, rotation }: Attachment,
+): Promise<void> {
+  const isFirstPage = document.firstPageIndex === null || index < document.firstPageIndex;
+  await transaction
+    .update(documents)
+    .set({
+      status: await resolveStatus(transaction, document),
+      pageCount: document.pageCount + file.pageCount,
+      nextPageIndex: Math.max(document.nextPageIndex, index + file.pageCount),
+      ...(isFirstPage && { firstPageIndex: index, firstPageRotation: rotation }),
+      hasPdf: document.hasPdf || file.mediaType === 'application/pdf',
+      needsPassword: file.needsPassword,
+      reading: 'pending',
+      updatedAt: file.createdAt,
+    })
+    .where(eq(documents.id, document.id));
+}
+
+/** Adds a received file's pages to a document. Returns the index after its last page. */
+export async function attachFile(
+  transaction: Transaction,
+  actor: Actor,
+  attachment: Attachment,
+): Promise<number> {
+  const { document, file, index, rotation } = attachment;
+  const nextIndex = index + file.pageCount;
+
+  await validateAttachment(transaction, attachment);
+  await insertPages(transaction, attachment);
+  await transaction
+    .insert(uploads)
+    .values({ documentId: document.id, sha256: file.sha256, nextIndex, uploadedBy: actor.id });
+  await enqueuePreviews(transaction, { fileId: file.id, rotation });
+  // The "create" event covers the files that arrive before anyone else can see the document.
+  if (document.status !== 'uploading') {
+    await recordAuditEvent(transaction, {
+      actor,
+      action: 'add_page',
+      subjectType: 'document',
+      subjectId: document.id,
+      before: { pageCount: document.pageCount },
+      after: { pageCount: document.pageCount + file.pageCount },
+      at: file.createdAt,
+    });
+  }
+  await updateDocument(transaction, attachment);
+  return nextIndex;
+}

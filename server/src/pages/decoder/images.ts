@@ -1,0 +1,82 @@
+import { MAX_IMAGE_PIXELS, type Rotation } from '@drawerful/contract';
+import sharp, { type Sharp } from 'sharp';
+import { fitPreviewSize } from './sizes';
+import type { EncodedFile, InspectionResult, RenderOptions, Size } from './types';
+
+const PREVIEW_JPEG_QUALITY = 82;
+const VALIDATION_SIDE_PIXELS = 64;
+
+// No input is decoded twice by one pipeline, so libvips' cache would only retain memory.
+sharp.cache(false);
+
+class PixelLimitError extends Error {}
+
+interface OpenImage {
+  /** Upright, with transparency on white. */
+  pipeline: Sharp;
+  size: Size;
+}
+
+function checkPixelLimit({ width, height }: Size): void {
+  if (width * height > MAX_IMAGE_PIXELS) {
+    throw new PixelLimitError(`Image of ${width}x${height} exceeds ${MAX_IMAGE_PIXELS} pixels`);
+  }
+}
+
+/** sharp's prebuilt binaries have no HEVC decoder. libheif applies the orientation itself. */
+async function openHeic(bytes: Uint8Array): Promise<OpenImage> {
+  const { default: decodeHeic } = await import('heic-decode');
+  const images = await decodeHeic.all({ buffer: bytes });
+  try {
+    const [image] = images;
+    if (!image) throw new Error('The HEIC container holds no image');
+    checkPixelLimit(image);
+    const { width, height, data } = await image.decode();
+    return {
+      pipeline: sharp(data, { raw: { width, height, channels: 4 } }),
+      size: { width, height },
+    };
+  } finally {
+    images.dispose();
+  }
+}
+
+async function openJpegOrPng(bytes: Uint8Array): Promise<OpenImage> {
+  // The default `failOn` also rejects harmless warnings, which some phone cameras' JPEGs cause.
+  const pipeline = sharp(bytes, { failOn: 'truncated', autoOrient: true, limitInputPixels: false });
+  const { autoOrient: size } = await pipeline.metadata();
+  checkPixelLimit(size);
+  return { pipeline, size };
+}
+
+export async function openImage({ mediaType, bytes }: EncodedFile): Promise<OpenImage> {
+  const { pipeline, size } =
+    mediaType === 'image/heic' ? await openHeic(bytes) : await openJpegOrPng(bytes);
+  return { pipeline: pipeline.flatten({ background: 'white' }), size };
+}
+
+export async function inspectImage(file: EncodedFile): Promise<InspectionResult> {
+  try {
+    const { pipeline, size } = await openImage(file);
+    // A truncated file has a valid header, so every row is decoded, at the lowest resolution.
+    await pipeline
+      .resize(VALIDATION_SIDE_PIXELS, VALIDATION_SIDE_PIXELS, { fit: 'fill', kernel: 'linear' })
+      .raw()
+      .toBuffer();
+    return { needsPassword: false, pageSizes: [size] };
+  } catch (error) {
+    return { errorCode: error instanceof PixelLimitError ? 'image_too_large' : 'unreadable_file' };
+  }
+}
+
+export function encodePreview(pipeline: Sharp, rotation: Rotation): Promise<Uint8Array> {
+  return pipeline.rotate(rotation).jpeg({ quality: PREVIEW_JPEG_QUALITY }).toBuffer();
+}
+
+export async function renderImage(file: EncodedFile, options: RenderOptions): Promise<Uint8Array> {
+  const { pipeline, size } = await openImage(file);
+  const { width, height } = fitPreviewSize(size, options.size);
+  // A square bound gives the same result whether sharp rotates before or after resizing.
+  const longSide = Math.max(width, height);
+  return encodePreview(pipeline.resize(longSide, longSide, { fit: 'inside' }), options.rotation);
+}

@@ -1,0 +1,84 @@
+import type { MediaType } from '@drawerful/contract';
+import PQueue from 'p-queue';
+import { ApiError } from '../../http/apiError';
+import type { EncodedFile, FileInspection, PdfSection, RenderOptions } from './types';
+import { createWorkerPool } from './workerPool';
+
+const DEFAULT_TIMEOUT_MS = 60_000;
+const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
+/** Assembly can decode every file of a document, so its timeout grows with their number. */
+const ASSEMBLY_TIMEOUT_MS_PER_FILE = 5_000;
+const PRIORITY = { inspect: 2, render: 1, assemble: 0 };
+
+export interface SourceFile {
+  mediaType: MediaType;
+  /** Called when a worker is free, so that a queued file takes no memory. */
+  loadBytes(): Promise<Uint8Array>;
+}
+
+/** Decodes files in worker processes, which start on demand and exit when idle. */
+export interface Decoder {
+  /** Throws an `ApiError` if the file is unreadable or exceeds a limit. */
+  inspectFile(file: SourceFile): Promise<FileInspection>;
+  /** Returns an upright sRGB JPEG without metadata. */
+  renderPage(file: SourceFile, options: RenderOptions): Promise<Uint8Array>;
+  assemblePdf(title: string, sections: PdfSection<SourceFile>[]): Promise<Uint8Array>;
+  /** Runs callbacks one at a time, so that jobs leave the other workers free for requests. */
+  runInBackground(callback: () => Promise<unknown>): Promise<void>;
+  getWorkerCount(): number;
+  close(): Promise<void>;
+}
+
+export interface DecoderOptions {
+  timeoutMs?: number;
+  idleTimeoutMs?: number;
+}
+
+async function loadFile(file: SourceFile): Promise<EncodedFile> {
+  return { mediaType: file.mediaType, bytes: await file.loadBytes() };
+}
+
+async function loadSections(sections: PdfSection<SourceFile>[]): Promise<PdfSection[]> {
+  const loadedSections: PdfSection[] = [];
+  for (const { file, pages } of sections)
+    loadedSections.push({ file: await loadFile(file), pages });
+  return loadedSections;
+}
+
+export function createDecoder({
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+  idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS,
+}: DecoderOptions = {}): Decoder {
+  const pool = createWorkerPool(idleTimeoutMs);
+  const backgroundQueue = new PQueue({ concurrency: 1 });
+
+  return {
+    async inspectFile(file) {
+      const result = await pool.runOperation('inspectFile', () => loadFile(file), {
+        priority: PRIORITY.inspect,
+        timeoutMs,
+      });
+      if ('errorCode' in result) throw new ApiError(result.errorCode);
+      return result;
+    },
+    renderPage: (file, options) =>
+      pool.runOperation('renderPage', async () => ({ file: await loadFile(file), options }), {
+        priority: PRIORITY.render,
+        timeoutMs,
+      }),
+    assemblePdf: (title, sections) =>
+      pool.runOperation(
+        'assemblePdf',
+        async () => ({ title, sections: await loadSections(sections) }),
+        {
+          priority: PRIORITY.assemble,
+          timeoutMs: timeoutMs + sections.length * ASSEMBLY_TIMEOUT_MS_PER_FILE,
+        },
+      ),
+    async runInBackground(callback) {
+      await backgroundQueue.add(callback);
+    },
+    getWorkerCount: pool.getWorkerCount,
+    close: pool.close,
+  };
+}

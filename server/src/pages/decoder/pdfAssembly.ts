@@ -1,0 +1,55 @@
+import { degrees, PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
+import { appendImagePage } from './pdfImagePage';
+import { flattenPages, saveDocument, withDocument, type PdfiumDocument } from './pdfium';
+import { isolatePage } from './pdfPageIsolation';
+import type { PdfSection } from './types';
+
+/** Returns an unencrypted PDF of the given pages, with form values merged into their content. */
+function extractPages(source: PdfiumDocument, pageIndexes: number[]): Uint8Array {
+  const { library } = source;
+  flattenPages(source, pageIndexes);
+  const handle = library.FPDF_CreateNewDocument();
+  try {
+    const pageNumbers = pageIndexes.map((pageIndex) => pageIndex + 1).join(',');
+    if (!library.FPDF_ImportPages(handle, source.handle, pageNumbers, 0)) {
+      throw new Error(`FPDF_ImportPages failed for pageNumbers=${pageNumbers}`);
+    }
+    return saveDocument({ library, handle });
+  } finally {
+    library.FPDF_CloseDocument(handle);
+  }
+}
+
+async function appendPdfPages(pdf: PDFDocument, { file, pages }: PdfSection): Promise<PDFPage[]> {
+  const pageIndexes = pages.map((page) => page.pageIndex);
+  const { extractedBytes, sourcePageCount } = await withDocument(file.bytes, (source) => ({
+    extractedBytes: extractPages(source, pageIndexes),
+    sourcePageCount: source.library.FPDF_GetPageCount(source.handle),
+  }));
+
+  const extracted = await PDFDocument.load(extractedBytes, { updateMetadata: false });
+  if (pageIndexes.length < sourcePageCount) extracted.getPages().forEach(isolatePage);
+  const copiedPages = await pdf.copyPages(extracted, extracted.getPageIndices());
+  return copiedPages.map((page) => pdf.addPage(page));
+}
+
+function appendSection(pdf: PDFDocument, section: PdfSection): Promise<PDFPage[]> {
+  return section.file.mediaType === 'application/pdf'
+    ? appendPdfPages(pdf, section)
+    : Promise.all(section.pages.map(() => appendImagePage(pdf, section.file)));
+}
+
+export async function assembleSections(title: string, sections: PdfSection[]): Promise<Uint8Array> {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  pdf.setTitle(title);
+  pdf.setProducer('Drawerful');
+
+  for (const section of sections) {
+    const appendedPages = await appendSection(pdf, section);
+    appendedPages.forEach((page, index) => {
+      const rotation = section.pages[index]?.rotation ?? 0;
+      page.setRotation(degrees((page.getRotation().angle + rotation) % 360));
+    });
+  }
+  return pdf.save();
+}

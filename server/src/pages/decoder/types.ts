@@ -1,0 +1,33 @@
+import type { ErrorCode, MediaType, PageImageSize, Rotation } from '@drawerful/contract';
+
+// The messages between the server process and its decoder workers.
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface EncodedFile {
+  mediaType: MediaType;
+  bytes: Uint8Array;
+}
+
+export interface FileInspection {
+  needsPassword: boolean;
+  /** As displayed: pixels for an image, points for a PDF page. */
+  pageSizes: Size[];
+}
+
+export type InspectionResult = FileInspection | { errorCode: ErrorCode };
+
+export interface RenderOptions {
+  pageIndex: number;
+  rotation: Rotation;
+  size: PageImageSize;
+}
+
+/** Consecutive pages of an assembled PDF that come from one file. */
+export interface PdfSection<File = EncodedFile> {
+  file: File;
+  pages: { pageIndex: number; rotation: Rotation }[];
+}

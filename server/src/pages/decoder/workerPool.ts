@@ -1,0 +1,80 @@
+import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
+import PQueue from 'p-queue';
+import { Tinypool } from 'tinypool';
+import type * as decoderWorker from './decoderWorker';
+
+type Operations = typeof decoderWorker;
+
+/** Also bounds memory: only a running operation holds its file's bytes. */
+const MAX_WORKERS = 3;
+
+export interface WorkerPool {
+  /** Calls `loadInput` once a worker is free. The worker is killed after `timeoutMs`. */
+  runOperation<Name extends keyof Operations>(
+    name: Name,
+    loadInput: () => Promise<Parameters<Operations[Name]>[0]>,
+    options: { priority: number; timeoutMs: number },
+  ): Promise<Awaited<ReturnType<Operations[Name]>>>;
+  getWorkerCount(): number;
+  close(): Promise<void>;
+}
+
+/** The worker is a bundle beside the server's bundle, or TypeScript when the server is too. */
+function resolveWorkerEntry(): { filename: string; execArgv: string[] } {
+  if (!new URL(import.meta.url).pathname.endsWith('.ts')) {
+    return { filename: new URL('decoderWorker.js', import.meta.url).href, execArgv: [] };
+  }
+  const loaderUrl = pathToFileURL(createRequire(import.meta.url).resolve('tsx'));
+  return {
+    filename: new URL('decoderWorker.ts', import.meta.url).href,
+    execArgv: ['--import', loaderUrl.href],
+  };
+}
+
+/**
+ * Workers are processes rather than threads: only a process can be killed inside native code, and
+ * only its exit returns the decoders' memory to the operating system.
+ */
+export function createWorkerPool(idleTimeoutMs: number): WorkerPool {
+  const queue = new PQueue({ concurrency: MAX_WORKERS });
+  const pool = new Tinypool({
+    ...resolveWorkerEntry(),
+    runtime: 'child_process',
+    serialization: 'advanced',
+    minThreads: 0,
+    maxThreads: MAX_WORKERS,
+    idleTimeout: idleTimeoutMs,
+    // Workers parse untrusted files, so they inherit none of the server's secrets.
+    env: {},
+  });
+  // Emitted when a worker exits while idle or starting. Without a listener the server would crash.
+  pool.on('error', (error: Error) => {
+    process.emitWarning(error);
+    pool.cancelPendingTasks();
+  });
+  let isClosed = false;
+
+  return {
+    runOperation: (name, loadInput, { priority, timeoutMs }) =>
+      queue.add(
+        async () => {
+          const input = await loadInput();
+          if (isClosed) throw new Error(`Cannot run operation=${name}: the worker pool is closed`);
+          const signal = AbortSignal.timeout(timeoutMs);
+          try {
+            return await pool.run(input, { name, signal });
+          } catch (cause) {
+            const outcome = signal.aborted ? `exceeded timeoutMs=${timeoutMs}` : 'failed';
+            throw new Error(`Decoder operation=${name} ${outcome}`, { cause });
+          }
+        },
+        { priority },
+      ),
+    getWorkerCount: () => pool.threads.length,
+    async close() {
+      isClosed = true;
+      await pool.destroy();
+    },
+  };
+}

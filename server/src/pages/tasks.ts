@@ -1,0 +1,63 @@
+import type { Rotation } from '@drawerful/contract';
+import { and, eq, lte } from 'drizzle-orm';
+import type { Transaction } from '../db/types';
+import { documents } from '../documents/tables';
+import { defineTask, enqueueJob } from '../jobs/task';
+import { loadPreview } from './previews';
+import { files } from './tables';
+
+/** The pages that a viewer opens on. Later pages are rendered when first requested. */
+const PRERENDERED_PAGE_COUNT = 3;
+/** A request renders a missing preview itself, so more attempts would gain nothing. */
+const MAX_PREVIEW_ATTEMPTS = 2;
+const STALLED_UPLOAD_AGE_MS = 24 * 60 * 60_000;
+
+interface PreviewPayload {
+  fileId: string;
+  rotation: Rotation;
+}
+
+export const renderPreviewsTask = defineTask<PreviewPayload>({
+  name: 'render_previews',
+  async run(dependencies, { fileId, rotation }) {
+    const [file] = await dependencies.database.select().from(files).where(eq(files.id, fileId));
+    if (!file) throw new Error(`No file exists with fileId=${fileId}`);
+
+    await dependencies.decoder.runInBackground(async () => {
+      await loadPreview(dependencies, { file, filePageIndex: 0, rotation }, 'thumb');
+      const pageCount = Math.min(file.pageCount, PRERENDERED_PAGE_COUNT);
+      for (let filePageIndex = 0; filePageIndex < pageCount; filePageIndex += 1) {
+        await loadPreview(dependencies, { file, filePageIndex, rotation }, 'full');
+      }
+    });
+  },
+});
+
+export async function enqueuePreviews(
+  transaction: Transaction,
+  payload: PreviewPayload,
+): Promise<void> {
+  await enqueueJob(transaction, renderPreviewsTask, payload, { maxAttempts: MAX_PREVIEW_ATTEMPTS });
+}
+
+/** A "failed" document is listed with the pages that it has, and its upload can still finish. */
+export const markStalledUploadsTask = defineTask({
+  name: 'mark_stalled_uploads',
+  cron: '*/10 * * * *',
+  async run({ database, clock }) {
+    const now = clock.now();
+    const cutoff = new Date(now.getTime() - STALLED_UPLOAD_AGE_MS);
+    await database
+      .update(documents)
+      .set({ status: 'failed', updatedAt: now })
+      .where(and(eq(documents.status, 'uploading'), lte(documents.createdAt, cutoff)));
+  },
+});
+
+const deleteInterruptedWritesTask = defineTask({
+  name: 'delete_interrupted_writes',
+  cron: '17 * * * *',
+  run: ({ fileStore }) => fileStore.deleteInterruptedWrites(STALLED_UPLOAD_AGE_MS),
+});
+
+export const pageTasks = [renderPreviewsTask, markStalledUploadsTask, deleteInterruptedWritesTask];
