@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { AuthLayout } from '../components/auth/AuthLayout';
+import { SignInForm } from '../components/auth/SignInForm';
+import type { RootScreenProps } from '../navigation/types';
+
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
+  return (
+    <AuthLayout
+      title="Sign in"
+      footerText="New to Drawerful?"
+      footerAction={{ label: 'Sign up', onPress: () => navigation.navigate('SignUp') }}
+    >
+      <SignInForm
+        onEmailLinkPress={(email) =>
+          navigation.navigate('EmailLink', email ? { email } : undefined)
+        }
+      />
+    </AuthLayout>
+  );
+}
