@@ -41,7 +41,7 @@ const lightTones = {
   warning: '#976106',
   error: '#D40B2F',
   info: '#0B63F1',
-  neutral: '#616E83',
+  neutral: '#5F6C81',
   purple: '#7C3AED',
   pink: '#BE185D',
   orange: '#B93D0B',
@@ -72,7 +72,7 @@ const lightColors = {
   border: '#E2E8F0',
   inputOutline: '#8193AB',
   text: '#2D3748',
-  textSecondary: '#616E83',
+  textSecondary: '#5F6C81',
   /** Text and icons on a fill of any tone. */
   onPrimary: '#FFFFFF',
   hoverOverlay: 'rgba(45, 55, 72, 0.04)',
