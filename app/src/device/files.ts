@@ -1,3 +1,5 @@
+import type { MediaType } from '@drawerful/contract';
+
 /** A file outside lasting storage, from the scanner, a picker or another app. */
 export interface IncomingFile {
   /** A `file:` URI on the phone; an object URL in the browser. */
@@ -12,7 +14,7 @@ export interface IncomingFile {
 export interface StoredFile {
   key: string;
   name: string | null;
-  mediaType: string | null;
+  mediaType: MediaType;
   bytes: number;
   sha256: string;
 }
@@ -26,9 +28,17 @@ export interface FileRequest {
 }
 
 export interface FileStorage {
+  /** Returns the size of `file` and its first `headerLength` bytes, or fewer if it is shorter. */
+  inspectFile(
+    file: IncomingFile,
+    headerLength: number,
+  ): Promise<{ bytes: number; header: Uint8Array }>;
   /** Moves `file` into storage that survives a restart. */
-  storeFile(file: IncomingFile): Promise<StoredFile>;
+  storeFile(file: IncomingFile, mediaType: MediaType): Promise<StoredFile>;
+  /** Frees the temporary copy of a `file` that was refused. */
+  releaseFile(file: IncomingFile): Promise<void>;
   hasFile(key: string): Promise<boolean>;
+  /** Succeeds if the file is already gone. */
   deleteFile(key: string): Promise<void>;
   /** Returns a URI for `<Image>`. Call `release` when it is no longer displayed. */
   openPreview(key: string): Promise<{ uri: string; release(): void }>;

@@ -1,4 +1,5 @@
 import type { DeviceComponents } from './components';
+import type { Coordinator } from './coordinator';
 import type { FileStorage } from './files';
 import type { Network } from './network';
 import type { FilePicker, Scanner } from './scanner';
@@ -11,7 +12,12 @@ export interface Device {
   defaultServerUrl: string;
   /** Returns a random UUID. */
   createId(): string;
+  /** The origins or schemes of incoming links, and the path under which the screens' URLs lie. */
+  links: { prefixes: string[]; basePath: string };
+  /** Loads the app's code again; null where the code is bundled with the app. */
+  reloadApp: (() => void) | null;
   components: DeviceComponents;
+  coordinator: Coordinator;
   files: FileStorage;
   network: Network;
   picker: FilePicker;

@@ -1,0 +1,45 @@
+import type { Device } from '../../device';
+import type { IncomingFile } from '../../device/files';
+import { FileRefusedError } from '../fileIntake';
+
+export type CaptureSource = 'camera' | 'photos' | 'files';
+
+const SOURCE_ERROR_MESSAGES: Record<CaptureSource, string> = {
+  camera: 'The scanner stopped. Your earlier pages are safe. Try again.',
+  photos: "Your photos couldn't be opened. Try again.",
+  files: "Your files couldn't be opened. Try again.",
+};
+const SAVE_ERROR_MESSAGE = "This couldn't be saved. Check that the device has free space.";
+
+/**
+ * Opens `source` and passes each file to `saveFile`, in order. A file that fails does not stop the
+ * others. Resolves with a user-facing message for each failure.
+ */
+export async function captureFiles(
+  { picker, scanner }: Pick<Device, 'picker' | 'scanner'>,
+  source: CaptureSource,
+  saveFile: (file: IncomingFile) => Promise<void>,
+): Promise<string[]> {
+  const errorMessages: string[] = [];
+
+  async function handleFile(file: IncomingFile): Promise<void> {
+    try {
+      await saveFile(file);
+    } catch (error) {
+      const reason = error instanceof FileRefusedError ? error.message : SAVE_ERROR_MESSAGE;
+      errorMessages.push(file.name === null ? reason : `${file.name}: ${reason}`);
+    }
+  }
+
+  try {
+    if (source === 'camera') {
+      await scanner.scanPages(handleFile);
+    } else {
+      const files = await (source === 'photos' ? picker.pickPhotos() : picker.pickFiles());
+      for (const file of files) await handleFile(file);
+    }
+  } catch {
+    errorMessages.push(SOURCE_ERROR_MESSAGES[source]);
+  }
+  return errorMessages;
+}

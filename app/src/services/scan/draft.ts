@@ -1,0 +1,29 @@
+import { updateDocumentBodySchema, type DocumentSource } from '@drawerful/contract';
+import type * as z from 'zod';
+import type { StoredFile } from '../../device/files';
+import type { RecordChange } from '../../device/stores';
+
+export const DRAFT_COLLECTION = 'scanDrafts';
+
+export const draftFieldsSchema = updateDocumentBodySchema.omit({ paperDate: true }).required();
+export type DraftFields = z.infer<typeof draftFieldsSchema>;
+
+/** A document that has been captured but not yet filed. */
+export interface Draft {
+  id: string;
+  sequence: number;
+  source: DocumentSource;
+  /** ISO 8601. */
+  capturedAt: string;
+  /** Never empty: removing the last file deletes the draft. */
+  files: StoredFile[];
+  fields: DraftFields;
+}
+
+export function buildPutDraftChange(draft: Draft): RecordChange {
+  return { type: 'put', collection: DRAFT_COLLECTION, id: draft.id, value: draft };
+}
+
+export function buildDeleteDraftChange(draft: Draft): RecordChange {
+  return { type: 'delete', collection: DRAFT_COLLECTION, id: draft.id };
+}
