@@ -15,6 +15,7 @@ const REQUEST_TIMEOUT_MS = 30 * 60_000;
 /** Above the 60 s of common reverse proxies, so that they never reuse a closed socket. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 8_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 export interface RunningServer {
   url: string;
@@ -37,7 +38,10 @@ async function bindHttpServer(httpServer: Server, { host, port }: Settings): Pro
 
 async function closeHttpServer(httpServer: Server): Promise<void> {
   const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  // `close` ends only the keep-alive connections that are idle when it is called.
+  const interval = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
   await new Promise((resolve) => httpServer.close(resolve));
+  clearInterval(interval);
   clearTimeout(timeout);
 }
 

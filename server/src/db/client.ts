@@ -15,6 +15,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'drawerful',
+    // Visibility subqueries inflate cost estimates, and JIT then takes longer than the query.
+    options: '-c jit=off',
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });

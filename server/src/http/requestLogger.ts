@@ -3,7 +3,7 @@ import type { Logger } from '../logger';
 
 /** Returns the matched pattern, such as `/documents/:id`, or undefined if no route matched. */
 export function getRoutePattern(request: Request): string | undefined {
-  return request.route?.path;
+  return request.route?.path.toString();
 }
 
 /** Logs each request by its route pattern. URLs can hold sign-in codes and search terms. */

@@ -3,6 +3,9 @@ import express, { Router } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 import { rejectUnknownRoute } from './errorHandler';
 
+/** Has no capture group, so Express decodes nothing and any path under /app matches. */
+const SCREEN_PATH_PATTERN = /^\/app(?:\/|$)/;
+
 /** Serves the browser client that is built in `webRoot` under /app. */
 export function createWebClientRouter(webRoot: string): Router {
   const router = Router();
@@ -18,8 +21,8 @@ export function createWebClientRouter(webRoot: string): Router {
     }),
     rejectUnknownRoute,
   );
-  router.use('/app', express.static(webRoot, { index: false }));
-  router.get('/app/{*screenPath}', (_request, response) => {
+  router.use('/app', express.static(webRoot, { index: false, redirect: false }));
+  router.get(SCREEN_PATH_PATTERN, (_request, response) => {
     response.set('Cache-Control', 'no-cache').sendFile('index.html', { root: webRoot });
   });
   return router;

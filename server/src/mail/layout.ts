@@ -14,13 +14,13 @@ const FONT = "font-family:-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-s
 const STYLES = {
   body: 'margin:0;padding:32px 16px;background:#f8fafc',
   layout: 'max-width:480px;margin:0 auto',
-  brand: `${FONT};padding:0 4px 16px;font-size:20px;font-weight:700;color:#4f46e5`,
+  brand: `${FONT};padding:0 4px 16px;font-size:20px;font-weight:700;color:#5558f0`,
   card: `${FONT};padding:32px;background:#ffffff;border:1px solid #e2e8f0;border-radius:16px`,
   heading: 'margin:0 0 12px;font-size:22px;line-height:28px;color:#0f172a',
   paragraph: 'margin:0 0 20px;font-size:16px;line-height:24px;color:#334155',
-  code: 'margin:0 0 20px;padding:16px 8px;background:#eef2ff;border-radius:12px;text-align:center;font:700 28px Menlo,Consolas,monospace;letter-spacing:4px;color:#312e81',
+  code: 'margin:0 0 20px;padding:16px 8px;background:#f1f2fe;border-radius:12px;text-align:center;font:700 28px Menlo,Consolas,monospace;letter-spacing:4px;color:#312e81',
   button:
-    'display:block;padding:14px 24px;background:#4f46e5;border-radius:12px;text-align:center;font-size:16px;font-weight:600;text-decoration:none;color:#ffffff',
+    'display:block;padding:14px 24px;background:#5558f0;border-radius:12px;text-align:center;font-size:16px;font-weight:600;text-decoration:none;color:#ffffff',
   footnote: `${FONT};padding:16px 4px 0;font-size:13px;line-height:20px;color:#475569`,
 };
 
