@@ -1,0 +1,74 @@
+import axios from 'axios';
+import type { FileStorage } from '../files';
+import { DURABLE_WRITE, openDatabase } from './database';
+import { getIncomingBlob, releaseIncomingFile } from './incomingFiles';
+
+async function computeSha256(content: ArrayBuffer): Promise<string> {
+  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', content));
+  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+async function readBlob(key: string): Promise<Blob> {
+  const database = await openDatabase();
+  const blob = await database.get('files', key);
+  if (!blob) throw new Error(`No stored file has key ${key}.`);
+  return blob;
+}
+
+let persistenceRequest: Promise<boolean> | null = null;
+
+export const fileStorage: FileStorage = {
+  async inspectFile(file, headerLength) {
+    const blob = getIncomingBlob(file);
+    const header = new Uint8Array(await blob.slice(0, headerLength).arrayBuffer());
+    return { bytes: blob.size, header };
+  },
+
+  async storeFile(file, mediaType) {
+    // Exempts unsent pages from eviction. Not awaited, because Firefox prompts for it.
+    persistenceRequest ??= navigator.storage.persist();
+
+    // A chosen File refers to the disk, where it can change or disappear, so its bytes are copied.
+    const content = await getIncomingBlob(file).arrayBuffer();
+    const sha256 = await computeSha256(content);
+    const key = crypto.randomUUID();
+    const database = await openDatabase();
+    const transaction = database.transaction('files', 'readwrite', DURABLE_WRITE);
+    await Promise.all([
+      transaction.store.put(new Blob([content], { type: mediaType }), key),
+      transaction.done,
+    ]);
+    releaseIncomingFile(file);
+    return { key, name: file.name, mediaType, bytes: content.byteLength, sha256 };
+  },
+
+  async releaseFile(file) {
+    releaseIncomingFile(file);
+  },
+
+  async hasFile(key) {
+    const database = await openDatabase();
+    return (await database.count('files', key)) > 0;
+  },
+
+  async deleteFile(key) {
+    const database = await openDatabase();
+    await database.delete('files', key);
+  },
+
+  async openPreview(key) {
+    const uri = URL.createObjectURL(await readBlob(key));
+    return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+
+  async sendFile(key, { onProgress, ...request }) {
+    const response = await axios.request<string>({
+      ...request,
+      data: await readBlob(key),
+      responseType: 'text',
+      validateStatus: null,
+      onUploadProgress: (event) => onProgress?.(event.loaded),
+    });
+    return { status: response.status, body: response.data };
+  },
+};

@@ -1,0 +1,44 @@
+import { ScrollView, View } from 'react-native';
+import type { Device } from '..';
+import { createTabCoordinator } from './coordinator';
+import { DateInput } from './DateInput';
+import { filePicker } from './filePicker';
+import { fileStorage } from './fileStorage';
+import { IconGlyph } from './IconGlyph';
+import { network } from './network';
+import { recordStore } from './recordStore';
+import { Root } from './Root';
+import { scanner } from './scanner';
+import { ScreenContainer } from './ScreenContainer';
+import { share } from './share';
+import { cookieTokenStore, settingsStore } from './stores';
+import { ZoomablePage } from './ZoomablePage';
+
+export function createBrowserDevice({ basePath }: { basePath: string }): Device {
+  return {
+    defaultServerUrl: location.origin,
+    createId: () => crypto.randomUUID(),
+    links: { prefixes: [location.origin], basePath },
+    reloadApp: () => location.reload(),
+    components: {
+      Root,
+      IconGlyph,
+      // The browser itself scrolls a focused field clear of the keyboard.
+      KeyboardAwareScrollView: ScrollView,
+      KeyboardAvoidingView: View,
+      ScreenContainer,
+      ZoomablePage,
+      ProtectedPdfView: null,
+      DateInput,
+    },
+    coordinator: createTabCoordinator(),
+    files: fileStorage,
+    network,
+    picker: filePicker,
+    recordStore,
+    scanner,
+    settingsStore,
+    share,
+    tokenStore: cookieTokenStore,
+  };
+}

@@ -1,0 +1,38 @@
+import { createApiError, NetworkError } from '../../api/errors';
+import type { RemoteFile, Share } from '../share';
+
+/** Safari reads an object URL only after the user has confirmed the download. */
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+async function fetchFile({ url, headers, fileName, mediaType }: RemoteFile): Promise<File> {
+  const response = await fetch(url, { headers }).catch(() => {
+    throw new NetworkError();
+  });
+  if (!response.ok) throw createApiError(response.status, await response.json().catch(() => null));
+  return new File([await response.blob()], fileName, { type: mediaType });
+}
+
+function downloadFile(file: File): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(file);
+  link.download = file.name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+}
+
+export const share: Share = {
+  async shareRemoteFile(remoteFile) {
+    const file = await fetchFile(remoteFile);
+    // A desktop share sheet cannot save a file, so it is used on touch devices only.
+    const isTouchDevice = matchMedia('(pointer: coarse)').matches;
+    if (!isTouchDevice || !navigator.canShare?.({ files: [file] })) return downloadFile(file);
+
+    try {
+      await navigator.share({ files: [file] });
+    } catch (error) {
+      // The browser refuses to share if the tap's user activation expired during the fetch.
+      const isCancelled = error instanceof DOMException && error.name === 'AbortError';
+      if (!isCancelled) downloadFile(file);
+    }
+  },
+};
