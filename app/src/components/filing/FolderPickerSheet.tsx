@@ -1,0 +1,32 @@
+import type { Folder } from '@drawerful/contract';
+import type { ReactElement } from 'react';
+import { Sheet } from '../common';
+import { FolderOptions } from './FolderOptions';
+
+interface FolderPickerSheetProps {
+  isVisible: boolean;
+  title?: string;
+  selectedFolderId: string | null;
+  onSelect(folder: Folder): void;
+  /** Also called after `onSelect`. */
+  onClose(): void;
+}
+
+export function FolderPickerSheet({
+  isVisible,
+  title = 'Choose a folder',
+  selectedFolderId,
+  onSelect,
+  onClose,
+}: FolderPickerSheetProps): ReactElement {
+  function handleSelect(folder: Folder): void {
+    onSelect(folder);
+    onClose();
+  }
+
+  return (
+    <Sheet visible={isVisible} title={title} onClose={onClose}>
+      <FolderOptions selectedFolderId={selectedFolderId} onSelect={handleSelect} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useScanStack } from '../../context/ScanStackContext';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import type { CaptureSource } from '../../services/scan/captureFiles';
+import type { Draft } from '../../services/scan/draft';
+import { joinDetails } from '../../utils/format';
+import { ActionSheet, AppText, Card, IconButton } from '../common';
+import { describeFiles } from '../uploads/describeFiles';
+import { DiscardDialog } from '../uploads/DiscardDialog';
+import { PageGallery } from './PageGallery';
+
+interface DraftGalleryCardProps {
+  draft: Draft;
+  documentNumber: number;
+  /** What the Add page tile opens. */
+  defaultSource: CaptureSource;
+  onCapture(source: CaptureSource, draftId: string): void;
+}
+
+export function DraftGalleryCard({
+  draft,
+  documentNumber,
+  defaultSource,
+  onCapture,
+}: DraftGalleryCardProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const stack = useScanStack();
+  const [overlay, setOverlay] = useState<'menu' | 'discard' | null>(null);
+  const title = `Document ${documentNumber}`;
+
+  return (
+    <Card role="group" aria-label={title} style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="small" color="textSecondary" numberOfLines={2}>
+            {joinDetails([describeFiles(draft.files), draft.fields.name])}
+          </AppText>
+        </View>
+        <IconButton
+          icon="dots-horizontal"
+          label={`More actions for document ${documentNumber}`}
+          onPress={() => setOverlay('menu')}
+        />
+      </View>
+      <PageGallery
+        draft={draft}
+        documentNumber={documentNumber}
+        onAddPage={() => onCapture(defaultSource, draft.id)}
+      />
+      <ActionSheet
+        visible={overlay === 'menu'}
+        title={title}
+        actions={[
+          { label: 'Add photos', icon: 'image', onPress: () => onCapture('photos', draft.id) },
+          { label: 'Add files', icon: 'upload', onPress: () => onCapture('files', draft.id) },
+          {
+            label: 'Discard',
+            icon: 'delete',
+            destructive: true,
+            onPress: () => setOverlay('discard'),
+          },
+        ]}
+        onClose={() => setOverlay(null)}
+      />
+      <DiscardDialog
+        isVisible={overlay === 'discard'}
+        title="Discard this document?"
+        onDiscard={() => stack.discardDraft(draft.id)}
+        onClose={() => setOverlay(null)}
+      />
+    </Card>
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  card: { gap: spacing.ms },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,100 @@
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
+import { useMember } from '../../context/AuthContext';
+import { useScanStack } from '../../context/ScanStackContext';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import type { Destination, DraftForm } from '../../hooks/useDraftSubmission';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import type { Draft } from '../../services/scan/draft';
+import { AppText, Button, Card } from '../common';
+import { FilingFields } from '../filing/FilingFields';
+import { describeFiles } from '../uploads/describeFiles';
+import { DiscardDialog } from '../uploads/DiscardDialog';
+import { FilePreview } from '../uploads/FilePreview';
+import { formatDefaultName } from '../uploads/formatDefaultName';
+import { DraftDateFields } from './DraftDateFields';
+
+interface ReviewCardProps {
+  draft: Draft;
+  documentNumber: number;
+  /** False for a lone card, which the screen's action bar submits. */
+  hasSubmitButtons: boolean;
+  formRef: Ref<DraftForm>;
+  onSubmit(destination: Destination): void;
+}
+
+export function ReviewCard({
+  draft,
+  documentNumber,
+  hasSubmitButtons,
+  formRef,
+  onSubmit,
+}: ReviewCardProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const stack = useScanStack();
+  const { timeZone } = useMember();
+  const form = useDraftForm(draft);
+  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
+  const [firstFile] = draft.files;
+  const title = `Document ${documentNumber}`;
+
+  useImperativeHandle(formRef, () => form, [form]);
+
+  return (
+    <Card role="group" aria-label={title} style={styles.card}>
+      <View style={styles.header}>
+        {firstFile && <FilePreview file={firstFile} style={styles.thumbnail} />}
+        <View style={styles.title}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="small" color="textSecondary">
+            {describeFiles(draft.files)}
+          </AppText>
+        </View>
+        <Button
+          compact
+          variant="dangerText"
+          label="Discard"
+          onPress={() => setIsDiscardVisible(true)}
+        />
+      </View>
+      <FormProvider {...form}>
+        <FilingFields placeholder={formatDefaultName(draft.capturedAt, timeZone)} />
+      </FormProvider>
+      <DraftDateFields control={form.control} />
+      {hasSubmitButtons && (
+        <View style={styles.actions}>
+          <Button
+            compact
+            variant="outline"
+            label="Send to Filing Basket"
+            style={styles.action}
+            onPress={() => onSubmit('basket')}
+          />
+          <Button
+            compact
+            variant="secondary"
+            label="File now"
+            style={styles.action}
+            onPress={() => onSubmit('folder')}
+          />
+        </View>
+      )}
+      <DiscardDialog
+        isVisible={isDiscardVisible}
+        title="Discard this document?"
+        onDiscard={() => stack.discardDraft(draft.id)}
+        onClose={() => setIsDiscardVisible(false)}
+      />
+    </Card>
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  card: { gap: spacing.ms },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+  thumbnail: { width: 56, height: 72 },
+  title: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  action: { flexGrow: 1 },
+}));

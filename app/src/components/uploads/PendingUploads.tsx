@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { usePendingUploads, type UploadFilter } from '../../hooks/usePendingUploads';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { formatNumber } from '../../utils/format';
+import { AppText, SectionHeading } from '../common';
+import { PendingUploadRow } from './PendingUploadRow';
+
+/** The rows are not virtualized, and the queue can hold thousands of jobs. */
+const MAX_VISIBLE_ROWS = 20;
+
+interface PendingUploadsProps extends UploadFilter {
+  title?: string;
+}
+
+/** The unsent papers that match the filter, failed ones first. */
+export function PendingUploads({ title, ...filter }: PendingUploadsProps): ReactElement | null {
+  const styles = useStyles(createStyles);
+  const jobs = usePendingUploads(filter);
+  if (jobs.length === 0) return null;
+
+  const visibleJobs = [
+    ...jobs.filter(({ state }) => state === 'failed'),
+    ...jobs.filter(({ state }) => state !== 'failed'),
+  ].slice(0, MAX_VISIBLE_ROWS);
+  const hiddenCount = jobs.length - visibleJobs.length;
+
+  return (
+    <View style={styles.stack}>
+      {title !== undefined && <SectionHeading title={title} />}
+      <View role="list" aria-label="Papers not yet sent" style={styles.stack}>
+        {visibleJobs.map((job) => (
+          <PendingUploadRow key={job.localId} job={job} />
+        ))}
+      </View>
+      {hiddenCount > 0 && (
+        <AppText variant="small" color="textSecondary" align="center">
+          {formatNumber(hiddenCount)} more not yet sent
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  stack: { gap: spacing.sm },
+}));

@@ -1,0 +1,57 @@
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { AppState } from 'react-native';
+import { useRefreshAfterUpload } from '../hooks/useRefreshAfterUpload';
+import { useRequiredContext } from '../hooks/useRequiredContext';
+import { createRecordScope } from '../services/records/recordScope';
+import { createUploadQueue, type UploadQueue } from '../services/uploads/uploadQueue';
+import { createUploadTransport } from '../services/uploads/uploadTransport';
+import { useApi } from './ApiContext';
+import { useAuth, useScope } from './AuthContext';
+import { useDevice } from './DeviceContext';
+
+const UploadQueueContext = createContext<UploadQueue | null>(null);
+
+export function UploadQueueProvider({ children }: PropsWithChildren): ReactElement {
+  const api = useApi();
+  const device = useDevice();
+  const scope = useScope();
+  const { refreshMember } = useAuth();
+  const queue = useMemo(
+    () =>
+      createUploadQueue({
+        records: createRecordScope(device, scope),
+        transport: createUploadTransport(api, device.files, scope),
+        files: device.files,
+        network: device.network,
+        createId: device.createId,
+        onUnauthenticated: refreshMember,
+      }),
+    [api, device, scope, refreshMember],
+  );
+
+  useEffect(() => {
+    queue.start();
+    // Resumes a queue that a 401 paused, in case another tab has signed in again since.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') queue.start();
+    });
+    return () => {
+      subscription.remove();
+      queue.stop();
+      queue.close();
+    };
+  }, [queue]);
+  useRefreshAfterUpload(queue);
+
+  return <UploadQueueContext value={queue}>{children}</UploadQueueContext>;
+}
+
+export function useUploadQueue(): UploadQueue {
+  return useRequiredContext(UploadQueueContext, 'UploadQueueProvider');
+}

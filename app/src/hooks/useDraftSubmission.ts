@@ -1,0 +1,81 @@
+import { useRef, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { FOLDER_REQUIRED_MESSAGE } from '../components/filing/filingForm';
+import { useScanStack } from '../context/ScanStackContext';
+import type { Draft, DraftFields } from '../services/scan/draft';
+import { formatCount } from '../utils/format';
+import { showStorageError } from '../utils/storageError';
+import { showErrorToast, showSuccessToast } from '../utils/toast';
+import { useCabinet } from './useCabinet';
+
+export type Destination = 'folder' | 'basket';
+export type DraftForm = UseFormReturn<DraftFields>;
+
+interface DraftSubmission {
+  /** Pass null when the draft's card unmounts. */
+  registerForm(draftId: string, form: DraftForm | null): void;
+  /** Queues each valid draft. An invalid one stays, with its errors shown. */
+  submitDrafts(drafts: readonly Draft[], destination: Destination): void;
+}
+
+export function useDraftSubmission(): DraftSubmission {
+  const stack = useScanStack();
+  const { data: cabinet } = useCabinet();
+  const [formsByDraftId] = useState(() => new Map<string, DraftForm>());
+  const isSubmitting = useRef(false);
+
+  function isFolderChosen(folderId: string | null): boolean {
+    // Offline with no cached cabinet, a preselected folder cannot be checked; the server will.
+    return cabinet ? cabinet.folders.some(({ id }) => id === folderId) : folderId !== null;
+  }
+
+  async function validateForm(form: DraftForm, destination: Destination): Promise<boolean> {
+    if (!(await form.trigger(undefined, { shouldFocus: true }))) return false;
+    if (destination === 'basket' || isFolderChosen(form.getValues('folderId'))) return true;
+    form.setError('folderId', { message: FOLDER_REQUIRED_MESSAGE }, { shouldFocus: true });
+    return false;
+  }
+
+  async function queueValidDrafts(
+    drafts: readonly Draft[],
+    destination: Destination,
+  ): Promise<void> {
+    let queuedCount = 0;
+    for (const { id } of drafts) {
+      const form = formsByDraftId.get(id);
+      if (!form || !(await validateForm(form, destination))) continue;
+      const fields = form.getValues();
+      await stack.submitDraft(
+        id,
+        destination === 'basket' ? { ...fields, folderId: null } : fields,
+      );
+      queuedCount += 1;
+    }
+
+    const invalidCount = drafts.length - queuedCount;
+    if (invalidCount === 0) {
+      const subject = formatCount(queuedCount, 'document');
+      showSuccessToast(
+        destination === 'basket' ? `Sending ${subject} to the Filing Basket` : `Filing ${subject}`,
+      );
+    } else if (drafts.length > 1) {
+      showErrorToast(`Check the name and folder of ${formatCount(invalidCount, 'document')}.`);
+    }
+  }
+
+  return {
+    registerForm(draftId, form) {
+      if (form) formsByDraftId.set(draftId, form);
+      else formsByDraftId.delete(draftId);
+    },
+    submitDrafts(drafts, destination) {
+      if (isSubmitting.current) return;
+      isSubmitting.current = true;
+      queueValidDrafts(drafts, destination)
+        .catch(showStorageError)
+        .finally(() => {
+          isSubmitting.current = false;
+        });
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { UploadQueue } from '../services/uploads/uploadQueue';
+import { queryKeys } from './queryKeys';
+
+/** Limits list refetches while many small uploads complete in a row. */
+const LIST_REFRESH_INTERVAL_MS = 500;
+
+/** Invalidates the queries that a completed upload outdates. */
+export function useRefreshAfterUpload(queue: UploadQueue): void {
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let nextRefreshAt = 0;
+
+    async function refreshLists(): Promise<void> {
+      nextRefreshAt = Date.now() + LIST_REFRESH_INTERVAL_MS;
+      // Invalidation does not restart a list's first fetch, whose response may predate the upload.
+      await queryClient.cancelQueries({ queryKey: queryKeys.lists });
+      await queryClient.invalidateQueries({ queryKey: queryKeys.lists });
+    }
+
+    const unsubscribe = queue.subscribeToCompletion(({ documentId }) => {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.document(documentId) });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.history(documentId) });
+      clearTimeout(timer);
+      timer = setTimeout(refreshLists, Math.max(0, nextRefreshAt - Date.now()));
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [queue, queryClient]);
+}

@@ -1,0 +1,87 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { ActionBar, Button, Header, IconButton, LoadingState, Screen } from '../components/common';
+import { ReviewCard } from '../components/scan/ReviewCard';
+import { DiscardDialog } from '../components/uploads/DiscardDialog';
+import { useScanStack } from '../context/ScanStackContext';
+import { useDrafts } from '../hooks/useDrafts';
+import { useDraftSubmission } from '../hooks/useDraftSubmission';
+import { useLayout } from '../hooks/useLayout';
+import type { RootScreenProps } from '../navigation/types';
+
+export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>): ReactElement {
+  const stack = useScanStack();
+  const drafts = useDrafts();
+  const isFocused = useIsFocused();
+  const { isWide } = useLayout();
+  const { registerForm, submitDrafts } = useDraftSubmission();
+  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
+  const isLoaded = stack.getSnapshot() !== null;
+  const isFinished = isLoaded && drafts.length === 0;
+  const hasSeveralDrafts = drafts.length > 1;
+
+  const returnToScan = useCallback(
+    () => navigation.popTo('Scan', undefined, { merge: true }),
+    [navigation],
+  );
+
+  useEffect(() => {
+    if (isFinished && isFocused) returnToScan();
+  }, [isFinished, isFocused, returnToScan]);
+
+  async function discardAllDrafts(): Promise<void> {
+    for (const { id } of drafts) await stack.discardDraft(id);
+  }
+
+  const header = (
+    <Header
+      title="Review Scan"
+      actions={
+        hasSeveralDrafts && (
+          <IconButton
+            icon="delete-outline"
+            color="error"
+            label="Discard all"
+            onPress={() => setIsDiscardVisible(true)}
+          />
+        )
+      }
+      onBack={returnToScan}
+    />
+  );
+  const footer = drafts.length > 0 && (
+    <ActionBar direction={isWide ? 'row' : 'column'}>
+      <Button
+        variant="secondary"
+        label={hasSeveralDrafts ? 'Send all to Filing Basket' : 'Send to Filing Basket'}
+        onPress={() => submitDrafts(drafts, 'basket')}
+      />
+      <Button
+        label={hasSeveralDrafts ? 'File all now' : 'File now'}
+        onPress={() => submitDrafts(drafts, 'folder')}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <Screen scroll header={header} footer={footer}>
+      {!isLoaded && <LoadingState />}
+      {drafts.map((draft, index) => (
+        <ReviewCard
+          key={draft.id}
+          draft={draft}
+          documentNumber={index + 1}
+          hasSubmitButtons={hasSeveralDrafts}
+          formRef={(form) => registerForm(draft.id, form)}
+          onSubmit={(destination) => submitDrafts([draft], destination)}
+        />
+      ))}
+      <DiscardDialog
+        isVisible={isDiscardVisible}
+        title="Discard all documents?"
+        onDiscard={discardAllDrafts}
+        onClose={() => setIsDiscardVisible(false)}
+      />
+    </Screen>
+  );
+}
