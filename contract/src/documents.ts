@@ -112,6 +112,14 @@ export const documentEndpoints = {
     body: createDocumentBodySchema,
     response: documentDetailSchema,
   },
+  cancelUpload: {
+    method: 'delete',
+    path: '/documents/:id/upload',
+    summary: "Delete the caller's own unfinished document; any other id changes nothing",
+    access: 'member',
+    params: idParamsSchema,
+    status: 204,
+  },
   getDocument: {
     method: 'get',
     path: '/documents/:id',

@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './audit';
 export * from './cabinet';
 export * from './common';
+export * from './documentDefaults';
 export * from './documents';
 export * from './endpoint';
 export * from './endpoints';

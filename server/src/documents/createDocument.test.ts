@@ -36,6 +36,7 @@ describe('a new document', () => {
   it.each([
     ['America/Los_Angeles', '2026-03-14', '19:30'],
     ['Pacific/Kiritimati', '2026-03-15', '16:30'],
+    ['America/Noronha', '2026-03-15', '00:30'],
     ['Asia/Kolkata', '2026-03-15', '08:00'],
   ])(
     'takes its default name and date from the capture time in %s',

@@ -1,4 +1,9 @@
-import type { CreateDocumentBody, DocumentDetail } from '@drawerful/contract';
+import {
+  type CreateDocumentBody,
+  type DocumentDetail,
+  formatDefaultName,
+  formatDefaultPaperDate,
+} from '@drawerful/contract';
 import { eq } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { findVisibleDocument, findVisibleFolders } from '../access/loaders';
@@ -8,7 +13,6 @@ import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { indexDocumentName } from '../search/indexing';
-import { getDefaultName, getDefaultPaperDate } from './defaults';
 import { loadDestination } from './destination';
 import { loadDocumentDetail } from './getDocument';
 import { type DocumentValues, serializeDocumentDetail } from './serializers';
@@ -27,7 +31,7 @@ function buildRequestedValues(
     id: body.id,
     businessId: actor.businessId,
     folderId: body.folderId,
-    name: body.name || getDefaultName(capturedAt ?? createdAt, actor.timeZone),
+    name: body.name || formatDefaultName(capturedAt ?? createdAt, actor.timeZone),
     status: 'uploading',
     source: body.source,
     expectedFileCount: body.fileCount,
@@ -35,7 +39,7 @@ function buildRequestedValues(
     holdReason: null,
     reading: 'pending',
     lockedTo: null,
-    paperDate: body.paperDate ?? getDefaultPaperDate(capturedAt ?? createdAt, actor.timeZone),
+    paperDate: body.paperDate ?? formatDefaultPaperDate(capturedAt ?? createdAt, actor.timeZone),
     dueDate: body.dueDate ?? null,
     expiryDate: body.expiryDate ?? null,
     suggestedName: body.suggestedName || null,

@@ -1,5 +1,6 @@
 import { endpoints } from '@drawerful/contract';
 import { defineRoute, type Route } from '../http/route';
+import { cancelUpload } from './cancelUpload';
 import { createDocument } from './createDocument';
 import { getDocument } from './getDocument';
 import { listDocuments } from './listDocuments';
@@ -8,6 +9,9 @@ import { updateDocument } from './updateDocument';
 export const documentRoutes: Route[] = [
   defineRoute(endpoints.createDocument, ({ dependencies, actor, body }) =>
     createDocument(dependencies, actor, body),
+  ),
+  defineRoute(endpoints.cancelUpload, ({ dependencies, actor, params }) =>
+    cancelUpload(dependencies, actor, params.id),
   ),
   defineRoute(endpoints.getDocument, ({ dependencies, actor, params }) =>
     getDocument(dependencies, actor, params.id),

@@ -1,4 +1,8 @@
-import type { DocumentDetail, UpdateDocumentBody } from '@drawerful/contract';
+import {
+  type DocumentDetail,
+  formatDefaultName,
+  type UpdateDocumentBody,
+} from '@drawerful/contract';
 import { eq } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { loadVisibleDocument } from '../access/loaders';
@@ -7,7 +11,6 @@ import { recordAuditEvents } from '../audit/recordEvent';
 import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import { indexDocumentName } from '../search/indexing';
-import { getDefaultName } from './defaults';
 import { loadDestination } from './destination';
 import { loadDocumentDetail } from './getDocument';
 import { assertMayClearSensitivity } from './sensitivity';
@@ -38,7 +41,7 @@ async function resolveUpdate(
 ): Promise<Partial<DocumentRow>> {
   const values: Partial<DocumentRow> = { ...body };
   if (body.name === '') {
-    values.name = getDefaultName(current.capturedAt ?? current.createdAt, actor.timeZone);
+    values.name = formatDefaultName(current.capturedAt ?? current.createdAt, actor.timeZone);
   }
 
   const { folderId = current.folderId } = body;
