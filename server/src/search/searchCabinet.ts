@@ -12,7 +12,8 @@ import type { QueryExecutor } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import { countVisibleDocuments } from '../documents/counts';
 import { serializeDocumentSummaries } from '../documents/serializers';
-import { buildKeysetPage, decodeCursor } from '../http/pagination';
+import { decodeCursor } from '../http/cursor';
+import { buildKeysetPage } from '../http/pagination';
 import { findDocuments } from './findDocuments';
 import { filterFolders } from './folderMatching';
 import {
