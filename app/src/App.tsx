@@ -5,6 +5,7 @@ import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { ApiProvider } from './context/ApiContext';
 import { AuthProvider } from './context/AuthContext';
 import { DeviceProvider } from './context/DeviceContext';
+import { PasswordOfferProvider } from './context/PasswordOfferContext';
 import { QueryProvider } from './context/QueryProvider';
 import { ThemeProvider } from './context/ThemeContext';
 import type { Device } from './device';
@@ -21,7 +22,9 @@ export function App({ device }: { device: Device }): ReactElement {
               <ApiProvider>
                 <QueryProvider>
                   <AuthProvider>
-                    <RootNavigator />
+                    <PasswordOfferProvider>
+                      <RootNavigator />
+                    </PasswordOfferProvider>
                   </AuthProvider>
                 </QueryProvider>
               </ApiProvider>

@@ -7,6 +7,11 @@ export default defineConfig(({ mode }) =>
     root: import.meta.dirname,
     base: '/app/',
     plugins: [compression({ algorithms: ['brotliCompress', 'gzip'] })],
-    build: { outDir: '../dist/web', emptyOutDir: true, chunkSizeWarningLimit: 1_000 },
+    build: {
+      outDir: '../dist/web',
+      emptyOutDir: true,
+      sourcemap: 'hidden',
+      chunkSizeWarningLimit: 1_000,
+    },
   }),
 );

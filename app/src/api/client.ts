@@ -1,6 +1,7 @@
 import type { Endpoint } from '@drawerful/contract';
 import axios from 'axios';
 import type * as z from 'zod';
+import { createEmitter } from '../services/emitter';
 import { createApiError, NetworkError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -51,7 +52,7 @@ export function createApiClient(serverUrl: string): ApiClient {
     // A browser sends same-origin cookies regardless.
     withCredentials: false,
   });
-  const unauthenticatedListeners = new Set<() => void>();
+  const unauthenticatedEmitter = createEmitter();
   let authHeaders: Record<string, string> = {};
 
   async function request<E extends Endpoint>(
@@ -76,7 +77,7 @@ export function createApiClient(serverUrl: string): ApiClient {
       // A late 401 for an earlier session must not end the current one.
       const isCurrentSession = headers === authHeaders;
       if (apiError.code === 'unauthenticated' && isCurrentSession) {
-        unauthenticatedListeners.forEach((listener) => listener());
+        unauthenticatedEmitter.emit();
       }
       throw apiError;
     }
@@ -91,11 +92,6 @@ export function createApiClient(serverUrl: string): ApiClient {
     setToken(token) {
       authHeaders = token === null ? {} : { Authorization: `Bearer ${token}` };
     },
-    subscribeToUnauthenticated(listener) {
-      unauthenticatedListeners.add(listener);
-      return () => {
-        unauthenticatedListeners.delete(listener);
-      };
-    },
+    subscribeToUnauthenticated: unauthenticatedEmitter.subscribe,
   };
 }

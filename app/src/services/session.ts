@@ -2,6 +2,7 @@ import type { CurrentMember } from '@drawerful/contract';
 import type { Api } from '../api';
 import { ApiError, hasErrorCode, NetworkError } from '../api/errors';
 import type { Device } from '../device';
+import { createEmitter } from './emitter';
 import { createRecordCache } from './recordCache';
 
 const MEMBER_KEY = 'session.member';
@@ -41,7 +42,7 @@ export function buildScope(serverUrl: string, member: CurrentMember): string {
 
 export function createSession({ api, device, onScopeEnd }: SessionOptions): Session {
   const { recordStore, settingsStore, tokenStore } = device;
-  const listeners = new Set<() => void>();
+  const { emit, subscribe } = createEmitter();
   let state: SessionState = { status: 'loading', member: null };
   // Incremented with each token change, to discard responses that belong to an earlier token.
   let tokenVersion = 0;
@@ -55,7 +56,7 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
     const hasScopeEnded = previousScope !== null && previousScope !== getScope(nextState);
     if (hasScopeEnded) onScopeEnd();
     state = nextState;
-    listeners.forEach((listener) => listener());
+    emit();
     if (hasScopeEnded) await createRecordCache(recordStore, previousScope).clearValues();
   }
 
@@ -126,11 +127,6 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
       if (isCookieSession && !hasErrorCode(error, 'unauthenticated')) throw error;
     }
     await clear({ isUserInitiated: true });
-  }
-
-  function subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
   }
 
   return {
