@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@drawerful/contract';
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
 import { AuthLayout } from '../components/auth/AuthLayout';
 import { EmailCodeForm } from '../components/auth/EmailCodeForm';
@@ -26,7 +26,7 @@ export function EmailLinkScreen({ navigation, route }: RootScreenProps<'EmailLin
     return (
       <AuthLayout
         title="Check your e-mail"
-        description={`Open the link we sent to ${recipientEmail}, or type its ${SIGN_IN_CODE_LENGTH}-digit code here. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+        description={`Open the link we sent to ${recipientEmail}, or type the code here. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
         footerAction={{ label: 'Use another address', onPress: () => setRecipientEmail(null) }}
       >
         <EmailCodeForm email={recipientEmail} />

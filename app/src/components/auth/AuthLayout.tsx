@@ -1,7 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { AppText, BrandMark, Button, Card, Screen, type Action } from '../common';
+
+/** The height of the tallest form's page. All pages use it, so the mark has one position. */
+const MAX_CONTENT_HEIGHT = 720;
 
 interface AuthLayoutProps extends PropsWithChildren {
   title: string;
@@ -19,9 +22,11 @@ export function AuthLayout({
   children,
 }: AuthLayoutProps): ReactElement {
   const styles = useStyles(createStyles);
+  const paddingTop = Math.max(0, useWindowDimensions().height - MAX_CONTENT_HEIGHT) / 3;
+
   return (
     <Screen scroll>
-      <View style={styles.column}>
+      <View role="main" style={[styles.column, { paddingTop }]}>
         <View style={styles.brand}>
           <BrandMark />
           <AppText variant="display" align="center" maxFontSizeMultiplier={1.5} style={styles.name}>
@@ -33,7 +38,7 @@ export function AuthLayout({
         </View>
         <Card style={styles.card}>
           <View style={styles.titles}>
-            <AppText role="heading" variant="title">
+            <AppText role="heading" aria-level={1} variant="title">
               {title}
             </AppText>
             {description ? (
@@ -59,9 +64,7 @@ export function AuthLayout({
 
 const createStyles = defineStyles(({ radii, shadows, sizes, spacing }) => ({
   column: {
-    flexGrow: 1,
     alignSelf: 'center',
-    justifyContent: 'center',
     width: '100%',
     maxWidth: sizes.formWidth,
   },

@@ -21,8 +21,8 @@ export function FormTextField<Input extends FieldValues, Output>({
       name={name}
       render={({ field, fieldState }) => (
         <TextField
-          // Submitting moves the focus to the next or the invalid field, so it must not blur.
-          blurOnSubmit={!textFieldProps.onSubmitEditing}
+          // Keeps the keyboard open while the focus moves to the next field.
+          submitBehavior={textFieldProps.enterKeyHint === 'next' ? 'submit' : undefined}
           {...textFieldProps}
           ref={field.ref}
           value={field.value ?? ''}

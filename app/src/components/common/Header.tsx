@@ -50,6 +50,7 @@ export function Header({
             <>
               <AppText
                 role="heading"
+                aria-level={1}
                 variant="title"
                 align={textAlign}
                 numberOfLines={1}

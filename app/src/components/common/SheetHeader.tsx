@@ -39,15 +39,17 @@ export function SheetHeader({ title, hasHandle, onClose }: SheetHeaderProps): Re
         >
           {title}
         </AppText>
-        <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+        <IconButton filled icon="close" label="Close" color="textSecondary" onPress={onClose} />
       </View>
     </View>
   );
 }
 
 const createStyles = defineStyles(({ colors, radii, spacing }) => ({
-  header: { padding: spacing.sm },
+  header: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },
   handle: {
+    position: 'absolute',
+    top: spacing.sm,
     alignSelf: 'center',
     width: 40,
     height: spacing.xs,
@@ -55,5 +57,5 @@ const createStyles = defineStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.border,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, paddingHorizontal: spacing.sm },
+  title: { flex: 1, marginRight: spacing.sm },
 }));

@@ -43,7 +43,7 @@ function ToastMessage({
   }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !action && styles.nonInteractive]}>
       <Notice
         tone={tone}
         message={text1}
@@ -56,5 +56,6 @@ function ToastMessage({
 
 const createStyles = defineStyles(({ shadows }) => ({
   container: { maxWidth: '92%' },
+  nonInteractive: { pointerEvents: 'none' },
   toast: { maxWidth: sizes.sheetWidth, borderWidth: 1, boxShadow: shadows.floating },
 }));
