@@ -37,7 +37,7 @@ const reactBoundary = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/test-results/', 'app/ios/', 'app/android/', 'dev/.data/']),
+  globalIgnores(['**/dist/', '**/test-results/', 'app/ios/', 'app/android/']),
   js.configs.recommended,
   typescript.configs.strict,
   {

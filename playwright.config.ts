@@ -4,6 +4,7 @@ import { defineConfig } from '@playwright/test';
 // A test runs at phone width unless it is tagged @desktop (desktop width) or @both.
 export default defineConfig({
   testDir: 'test/e2e',
+  tsconfig: './test/tsconfig.json',
   globalSetup: './test/e2e/buildWebClient.ts',
   fullyParallel: true,
   workers: '100%',

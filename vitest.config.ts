@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{app,contract,dev,server,test}/**/*.test.ts'],
+    include: ['{app,bench,contract,dev,server,test}/**/*.test.ts'],
     maxWorkers: availableParallelism(),
     testTimeout: 60_000,
     hookTimeout: 60_000,

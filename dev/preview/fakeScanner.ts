@@ -1,0 +1,11 @@
+import type { Scanner } from '@drawerful/app/src/device/scanner';
+
+/** Each run returns one invoice page that the development server generates. */
+export const fakeScanner: Scanner = {
+  requestPermission: async () => 'granted',
+  openSettings: async () => {},
+  async scanPages(onPage) {
+    const response = await fetch('/preview/scan.jpg');
+    await onPage({ uri: URL.createObjectURL(await response.blob()), name: null, modifiedAt: null });
+  },
+};
