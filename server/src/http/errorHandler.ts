@@ -18,6 +18,10 @@ function convertToApiError(error: unknown): ApiError {
   if (error instanceof URIError && 'status' in error) {
     return new ApiError('forbidden');
   }
+  // Express's middleware sets `expose` on client errors, such as an unsatisfiable Range.
+  if (error instanceof Error && 'expose' in error && error.expose) {
+    return new ApiError('invalid_request');
+  }
   if (INVALID_CHARACTER_STATES.has(getSqlState(error))) {
     return new ApiError('invalid_request', {
       message: "This text has a character that can't be saved.",

@@ -61,3 +61,8 @@ test('an asset is cached as immutable', async () => {
 test('a missing asset gets 404', async () => {
   expect((await client.get('/app/assets/missing.js')).status).toBe(404);
 });
+
+test('a range beyond the end of an asset gets 400', async () => {
+  const response = await client.get('/app/assets/main-1a2b.js', { range: 'bytes=9999-' });
+  expect(response).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
+});
