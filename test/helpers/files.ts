@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
+import { PDFBool, PDFDocument, PDFName, StandardFonts } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 
 // Every generated file has a random id in its metadata, so no two have the same sha256.
@@ -60,4 +60,24 @@ export async function createPdf(options: PdfOptions = {}): Promise<Buffer> {
 
 export function computeSha256(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
+}
+
+/** Generates a PDF whose only visible content is the `value` of a borderless text field. */
+export async function createFormPdf(value: string, { hasAppearance = true } = {}): Promise<Buffer> {
+  const pdf = await PDFDocument.create();
+  pdf.setSubject(randomUUID());
+  const form = pdf.getForm();
+  const field = form.createTextField('city');
+  field.setText(value);
+  field.addToPage(pdf.addPage([612, 792]), { x: 72, y: 600, borderWidth: 0 });
+  if (!hasAppearance) {
+    field.acroField.getWidgets().forEach((widget) => widget.dict.delete(PDFName.of('AP')));
+    form.acroForm.dict.set(PDFName.of('NeedAppearances'), PDFBool.True);
+  }
+  return Buffer.from(await pdf.save({ updateFieldAppearances: false }));
+}
+
+/** Appends zeros, which decoders ignore, so that the file has `byteCount` bytes. */
+export function padFile(file: Buffer, byteCount: number): Buffer {
+  return Buffer.concat([file], byteCount);
 }

@@ -1,5 +1,6 @@
 import { MAX_IMAGE_PIXELS, type Rotation } from '@drawerful/contract';
 import sharp, { type Sharp } from 'sharp';
+import { isHeifTruncated } from './heifContainer';
 import { fitPreviewSize } from './sizes';
 import type { EncodedFile, InspectionResult, RenderOptions, Size } from './types';
 
@@ -25,6 +26,7 @@ function checkPixelLimit({ width, height }: Size): void {
 
 /** sharp's prebuilt binaries have no HEVC decoder. libheif applies the orientation itself. */
 async function openHeic(bytes: Uint8Array): Promise<OpenImage> {
+  if (isHeifTruncated(bytes)) throw new Error('The HEIF container is truncated');
   const { default: decodeHeic } = await import('heic-decode');
   const images = await decodeHeic.all({ buffer: bytes });
   try {

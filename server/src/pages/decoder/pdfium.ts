@@ -1,4 +1,3 @@
-/// <reference types="emscripten" />
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
