@@ -1,3 +1,4 @@
+import { createIncomingFile } from '@drawerful/app/src/device/browser/incomingFiles';
 import type { Scanner } from '@drawerful/app/src/device/scanner';
 
 /** Each run returns one invoice page that the development server generates. */
@@ -6,6 +7,6 @@ export const fakeScanner: Scanner = {
   openSettings: async () => {},
   async scanPages(onPage) {
     const response = await fetch('/preview/scan.jpg');
-    await onPage({ uri: URL.createObjectURL(await response.blob()), name: null, modifiedAt: null });
+    await onPage(createIncomingFile(await response.blob(), null));
   },
 };
