@@ -20,6 +20,7 @@ export function SheetHeader({ title, hasHandle, onClose }: SheetHeaderProps): Re
   return (
     <View
       onStartShouldSetResponder={() => hasHandle}
+      onResponderTerminationRequest={() => false}
       onResponderGrant={({ nativeEvent }) => {
         swipeStartYRef.current = nativeEvent.pageY;
       }}
@@ -57,5 +58,5 @@ const createStyles = defineStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.border,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, marginRight: spacing.sm },
+  title: { flex: 1, userSelect: 'none', marginRight: spacing.sm },
 }));
