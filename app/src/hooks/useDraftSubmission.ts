@@ -29,10 +29,14 @@ export function useDraftSubmission(): DraftSubmission {
     return cabinet ? cabinet.folders.some(({ id }) => id === folderId) : folderId !== null;
   }
 
-  async function validateForm(form: DraftForm, destination: Destination): Promise<boolean> {
-    if (!(await form.trigger(undefined, { shouldFocus: true }))) return false;
+  async function validateForm(
+    form: DraftForm,
+    destination: Destination,
+    shouldFocus: boolean,
+  ): Promise<boolean> {
+    if (!(await form.trigger(undefined, { shouldFocus }))) return false;
     if (destination === 'basket' || isFolderChosen(form.getValues('folderId'))) return true;
-    form.setError('folderId', { message: FOLDER_REQUIRED_MESSAGE }, { shouldFocus: true });
+    form.setError('folderId', { message: FOLDER_REQUIRED_MESSAGE }, { shouldFocus });
     return false;
   }
 
@@ -40,21 +44,22 @@ export function useDraftSubmission(): DraftSubmission {
     drafts: readonly Draft[],
     destination: Destination,
   ): Promise<void> {
-    let queuedCount = 0;
+    let invalidCount = 0;
     for (const { id } of drafts) {
       const form = formsByDraftId.get(id);
-      if (!form || !(await validateForm(form, destination))) continue;
+      if (!form || !(await validateForm(form, destination, invalidCount === 0))) {
+        invalidCount += 1;
+        continue;
+      }
       const fields = form.getValues();
       await stack.submitDraft(
         id,
         destination === 'basket' ? { ...fields, folderId: null } : fields,
       );
-      queuedCount += 1;
     }
 
-    const invalidCount = drafts.length - queuedCount;
     if (invalidCount === 0) {
-      const subject = formatCount(queuedCount, 'document');
+      const subject = formatCount(drafts.length, 'document');
       showSuccessToast(
         destination === 'basket' ? `Sending ${subject} to the Filing Basket` : `Filing ${subject}`,
       );

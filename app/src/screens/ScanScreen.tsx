@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActionBar, Button, Card, Header, Notice, Screen } from '../components/common';
 import { CAMERA_DENIED_MESSAGE } from '../components/scan/cameraText';
+import { CaptureErrors } from '../components/scan/CaptureErrors';
 import { DraftGalleryCard } from '../components/scan/DraftGalleryCard';
 import { ImportButtons } from '../components/scan/ImportButtons';
 import { ScanStart } from '../components/scan/ScanStart';
@@ -18,14 +19,22 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
   const hasDrafts = drafts.length > 0;
   const defaultSource = camera.permission === 'granted' ? 'camera' : 'files';
 
+  function finishScan(): void {
+    dismissErrors();
+    navigation.navigate('ReviewScan');
+  }
+
   const header = (
-    <Header
-      title="Scan"
-      subtitle={folder ? `Filing in ${folder.label}` : undefined}
-      backIcon="close"
-      backLabel="Close"
-      onBack={navigation.goBack}
-    />
+    <>
+      <Header
+        title="Scan"
+        subtitle={folder ? `Filing in ${folder.label}` : undefined}
+        backIcon="close"
+        backLabel="Close"
+        onBack={navigation.goBack}
+      />
+      <CaptureErrors messages={errorMessages} onDismiss={dismissErrors} />
+    </>
   );
   const footer = hasDrafts && (
     <ActionBar direction="row">
@@ -34,7 +43,7 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
         label="New document"
         onPress={() => capturePages(defaultSource)}
       />
-      <Button label="Finish" loading={isSaving} onPress={() => navigation.navigate('ReviewScan')} />
+      <Button label="Finish" loading={isSaving} onPress={finishScan} />
     </ActionBar>
   );
 
@@ -46,14 +55,6 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
           icon="camera-off-outline"
           message={CAMERA_DENIED_MESSAGE}
           action={{ label: 'Open Settings', onPress: camera.openSettings }}
-        />
-      )}
-      {errorMessages.length > 0 && (
-        <Notice
-          tone="error"
-          icon="alert-circle"
-          message={errorMessages.join('\n')}
-          action={{ label: 'Dismiss', onPress: dismissErrors }}
         />
       )}
       {!hasDrafts && (
@@ -73,7 +74,7 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
       {camera.permission !== null && camera.permission !== 'unavailable' && (
         <ImportButtons onCapture={capturePages} />
       )}
-      <PendingUploads title="Sending" />
+      <PendingUploads title="Not yet sent" />
     </Screen>
   );
 }

@@ -52,7 +52,7 @@ export function FilingFields({
         description={
           isFolderSensitive
             ? 'Everything in this folder is sensitive.'
-            : 'Hide it from people without sensitive access.'
+            : 'Only for people with sensitive access.'
         }
         value={sensitiveField.value}
         disabled={isFolderSensitive || isSensitiveLocked}

@@ -84,7 +84,7 @@ export function FolderOptions({ selectedFolderId, onSelect }: FolderOptionsProps
               {...getFolderAppearance(folder)}
               label={folder.name}
               selected={folder.id === selectedFolderId}
-              trailing={folder.sensitive && <Badge label="Sensitive" tone="warning" />}
+              trailing={folder.sensitive && <Badge label="Sensitive" tone="neutral" />}
               onPress={() => onSelect(folder)}
             />
           ))}

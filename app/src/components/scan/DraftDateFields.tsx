@@ -37,5 +37,5 @@ export function DraftDateFields({ control }: { control: Control<DraftFields> }):
 
 const createStyles = defineStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.ms },
-  column: { flexGrow: 1, flexBasis: 200 },
+  column: { flexGrow: 1, flexBasis: 150 },
 }));

@@ -9,6 +9,8 @@ import { AppText, Icon, Touchable } from '../common';
 import { FilePreview } from '../uploads/FilePreview';
 import { PagePreviewSheet } from './PagePreviewSheet';
 
+/** Four tiles fit across a card on a 390-point screen. */
+const TILE_WIDTH = 74;
 const LETTER_ASPECT_RATIO = 8.5 / 11;
 
 interface PageGalleryProps {
@@ -73,11 +75,11 @@ export function PageGallery({ draft, documentNumber, onAddPage }: PageGalleryPro
   );
 }
 
-const createStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
+const createStyles = defineStyles(({ colors, radii, spacing }) => ({
   gallery: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    width: sizes.thumbnail,
-    minHeight: sizes.thumbnail / LETTER_ASPECT_RATIO,
+    width: TILE_WIDTH,
+    minHeight: TILE_WIDTH / LETTER_ASPECT_RATIO,
     borderRadius: radii.md,
   },
   thumbnail: { flex: 1 },

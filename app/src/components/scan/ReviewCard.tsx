@@ -1,3 +1,4 @@
+import { formatDefaultName } from '@drawerful/contract';
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
@@ -12,7 +13,6 @@ import { FilingFields } from '../filing/FilingFields';
 import { describeFiles } from '../uploads/describeFiles';
 import { DiscardDialog } from '../uploads/DiscardDialog';
 import { FilePreview } from '../uploads/FilePreview';
-import { formatDefaultName } from '../uploads/formatDefaultName';
 import { DraftDateFields } from './DraftDateFields';
 
 interface ReviewCardProps {
@@ -59,7 +59,7 @@ export function ReviewCard({
         />
       </View>
       <FormProvider {...form}>
-        <FilingFields placeholder={formatDefaultName(draft.capturedAt, timeZone)} />
+        <FilingFields placeholder={formatDefaultName(new Date(draft.capturedAt), timeZone)} />
       </FormProvider>
       <DraftDateFields control={form.control} />
       {hasSubmitButtons && (

@@ -1,3 +1,4 @@
+import { formatDefaultName } from '@drawerful/contract';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMember } from '../../context/AuthContext';
@@ -7,7 +8,6 @@ import { AppText, Card } from '../common';
 import { describeFiles } from './describeFiles';
 import { FailedUploadActions } from './FailedUploadActions';
 import { FilePreview } from './FilePreview';
-import { formatDefaultName } from './formatDefaultName';
 import { UploadStatus } from './UploadStatus';
 
 export const PendingUploadRow = memo(function PendingUploadRow({
@@ -20,6 +20,7 @@ export const PendingUploadRow = memo(function PendingUploadRow({
   const [firstFile] = job.files;
   const hasFailed = job.state === 'failed';
   const contents = describeFiles(job.files);
+  const capturedAt = new Date(job.fields.capturedAt ?? Date.now());
 
   return (
     <Card role="listitem" style={styles.card}>
@@ -27,7 +28,7 @@ export const PendingUploadRow = memo(function PendingUploadRow({
         {firstFile && <FilePreview file={firstFile} style={styles.thumbnail} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>
-            {job.fields.name?.trim() || formatDefaultName(job.fields.capturedAt, timeZone)}
+            {job.fields.name?.trim() || formatDefaultName(capturedAt, timeZone)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {job.operation === 'append' ? `Adding ${contents}` : contents}

@@ -26,9 +26,9 @@ export function PendingUploads({ title, ...filter }: PendingUploadsProps): React
   const hiddenCount = jobs.length - visibleJobs.length;
 
   return (
-    <View style={styles.stack}>
+    <View style={styles.container}>
       {title !== undefined && <SectionHeading title={title} />}
-      <View role="list" aria-label="Papers not yet sent" style={styles.stack}>
+      <View role="list" aria-label="Papers not yet sent" style={styles.list}>
         {visibleJobs.map((job) => (
           <PendingUploadRow key={job.localId} job={job} />
         ))}
@@ -43,5 +43,6 @@ export function PendingUploads({ title, ...filter }: PendingUploadsProps): React
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
-  stack: { gap: spacing.sm },
+  container: { gap: spacing.sm, marginBottom: spacing.sm },
+  list: { gap: spacing.sm },
 }));

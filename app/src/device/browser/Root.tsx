@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { EmptyState, Screen } from '../../components/common';
+import { useSpaceKeyActivation } from './useSpaceKeyActivation';
 
 /** Requires a secure context, outside which browsers provide neither Web Crypto nor Web Locks. */
 export function Root({ children }: PropsWithChildren): ReactNode {
+  useSpaceKeyActivation();
   if (window.isSecureContext) return children;
 
   return (
