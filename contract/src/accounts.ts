@@ -106,6 +106,13 @@ export const accountEndpoints = {
     access: 'account',
     status: 204,
   },
+  getSession: {
+    method: 'get',
+    path: '/auth/session',
+    summary: 'Get the signed-in member, or null when signed out',
+    access: 'public',
+    response: z.object({ member: currentMemberSchema.nullable() }),
+  },
   getCurrentMember: {
     method: 'get',
     path: '/me',
