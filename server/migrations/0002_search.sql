@@ -21,3 +21,6 @@ WHEN (
   IS DISTINCT FROM (NEW.folder_id, NEW.paper_date, NEW.arrival_number)
 )
 EXECUTE FUNCTION sync_search_document();
+--> statement-breakpoint
+-- Keeps `terms` in the row up to the page size. Scanning out-of-line values is several times slower.
+ALTER TABLE search_documents SET (toast_tuple_target = 8160);
