@@ -29,7 +29,7 @@ body {
   flex-direction: column;
 }
 
-:focus-visible {
+:where(:focus-visible) {
   outline: 2px solid var(--focus-color);
   outline-offset: -2px;
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { LazyDocumentViewer } from '../components/layout/ListDetailLayout';
+import { ScanStackProvider } from '../context/ScanStackContext';
+import { UploadQueueProvider } from '../context/UploadQueueContext';
 import { usePreload } from '../hooks/usePreload';
 import { DrawerScreen } from '../screens/DrawerScreen';
 import { FolderScreen } from '../screens/FolderScreen';
@@ -32,29 +34,35 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
   usePreload(PRELOADED_COMPONENTS);
 
   return (
-    <AppNavigationContainer linkingConfig={memberLinkingConfig} initialPath={initialPath}>
-      <Stack.Navigator
-        screenOptions={stackScreenOptions}
-        screenLayout={renderScreenLayout}
-        layout={({ state, children }) => <SidebarLayout state={state}>{children}</SidebarLayout>}
-      >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Drawer" component={DrawerScreen} />
-        <Stack.Screen name="Folder" component={FolderScreen} />
-        <Stack.Screen
-          name="DocumentViewer"
-          component={DocumentViewerScreen}
-          options={{ title: 'Document' }}
-        />
-        <Stack.Screen name="History" component={HistoryScreen} options={{ title: 'History' }} />
-        <Stack.Screen name="Search" component={SearchScreen} options={{ title: 'Search' }} />
-        <Stack.Screen name="Scan" component={ScanScreen} options={{ title: 'Scan' }} />
-        <Stack.Screen
-          name="ReviewScan"
-          component={ReviewScanScreen}
-          options={{ title: 'Review Scan' }}
-        />
-      </Stack.Navigator>
-    </AppNavigationContainer>
+    <UploadQueueProvider>
+      <ScanStackProvider>
+        <AppNavigationContainer linkingConfig={memberLinkingConfig} initialPath={initialPath}>
+          <Stack.Navigator
+            screenOptions={stackScreenOptions}
+            screenLayout={renderScreenLayout}
+            layout={({ state, children }) => (
+              <SidebarLayout state={state}>{children}</SidebarLayout>
+            )}
+          >
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Drawer" component={DrawerScreen} />
+            <Stack.Screen name="Folder" component={FolderScreen} />
+            <Stack.Screen
+              name="DocumentViewer"
+              component={DocumentViewerScreen}
+              options={{ title: 'Document' }}
+            />
+            <Stack.Screen name="History" component={HistoryScreen} options={{ title: 'History' }} />
+            <Stack.Screen name="Search" component={SearchScreen} options={{ title: 'Search' }} />
+            <Stack.Screen name="Scan" component={ScanScreen} options={{ title: 'Scan' }} />
+            <Stack.Screen
+              name="ReviewScan"
+              component={ReviewScanScreen}
+              options={{ title: 'Review Scan' }}
+            />
+          </Stack.Navigator>
+        </AppNavigationContainer>
+      </ScanStackProvider>
+    </UploadQueueProvider>
   );
 }

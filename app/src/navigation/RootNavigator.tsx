@@ -1,16 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { LoadingState, Screen } from '../components/common';
+import { createLazyComponent } from '../components/layout/lazyComponent';
 import { useAuth } from '../context/AuthContext';
-import { ScanStackProvider } from '../context/ScanStackContext';
-import { UploadQueueProvider } from '../context/UploadQueueContext';
-import { MemberNavigator } from './MemberNavigator';
+import { usePreload } from '../hooks/usePreload';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
+
+const MemberNavigator = createLazyComponent(
+  async () => (await import('./MemberNavigator')).MemberNavigator,
+);
+const PRELOADED_NAVIGATORS = [MemberNavigator];
 
 /** Mounts one navigator per session stage, so no screen or route outlives its account. */
 export function RootNavigator(): ReactElement {
   const auth = useAuth();
   const [requestedPath, setRequestedPath] = useState<string>();
+  usePreload(PRELOADED_NAVIGATORS);
 
   if (auth.status === 'loading') {
     return (
@@ -30,10 +35,9 @@ export function RootNavigator(): ReactElement {
   if (auth.member.businessId === null) return <OnboardingNavigator />;
 
   return (
-    <UploadQueueProvider key={`${auth.member.id}|${auth.member.businessId}`}>
-      <ScanStackProvider>
-        <MemberNavigator initialPath={requestedPath} />
-      </ScanStackProvider>
-    </UploadQueueProvider>
+    <MemberNavigator
+      key={`${auth.member.id}|${auth.member.businessId}`}
+      initialPath={requestedPath}
+    />
   );
 }

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
-import { Suspense, type PropsWithChildren, type ReactElement } from 'react';
-import { LoadingState } from '../components/common';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary } from '../components/layout/ErrorBoundary';
 import { useDevice } from '../context/DeviceContext';
 
@@ -17,9 +16,7 @@ function ScreenLayout({ children }: PropsWithChildren): ReactElement {
 
   return (
     <components.ScreenContainer isFocused={isFocused}>
-      <ErrorBoundary reloadApp={reloadApp}>
-        <Suspense fallback={<LoadingState />}>{isRecent && children}</Suspense>
-      </ErrorBoundary>
+      <ErrorBoundary reloadApp={reloadApp}>{isRecent && children}</ErrorBoundary>
     </components.ScreenContainer>
   );
 }

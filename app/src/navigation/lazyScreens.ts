@@ -1,4 +1,4 @@
-import { createLazyComponent } from '../utils/lazyComponent';
+import { createLazyComponent } from '../components/layout/lazyComponent';
 
 export const AccountScreen = createLazyComponent(
   async () => (await import('../screens/AccountScreen')).AccountScreen,

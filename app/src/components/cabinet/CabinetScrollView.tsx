@@ -5,7 +5,6 @@ import { ScrollView } from 'react-native';
 import { sizes } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useCabinet } from '../../hooks/useCabinet';
-import { useLayout } from '../../hooks/useLayout';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
@@ -19,7 +18,6 @@ export function CabinetScrollView({
   children(cabinet: Cabinet): ReactNode;
 }): ReactElement {
   const styles = useStyles(createStyles);
-  const { isWide } = useLayout();
   const query = useCabinet();
   const scrollViewRef = useRef<ScrollView>(null);
   const refreshControl = usePullToRefresh(query.refetch);
@@ -37,7 +35,7 @@ export function CabinetScrollView({
       refreshControl={refreshControl}
       // Without it, the first tap in a sheet rendered by `children` only dismisses the keyboard.
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, isWide && styles.wideContent, { paddingBottom }]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <StaleDataNotice query={query} />
       {children(query.data)}
@@ -46,6 +44,5 @@ export function CabinetScrollView({
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
-  wideContent: { maxWidth: 1200, padding: spacing.lg },
+  content: { flexGrow: 1, maxWidth: 1200, gap: spacing.md, padding: spacing.md },
 }));

@@ -44,8 +44,9 @@ const createStyles = defineStyles(({ spacing }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   chips: {
     flexDirection: 'row',
-    columnGap: spacing.sm,
-    paddingTop: spacing.sm,
+    gap: spacing.xs,
+    paddingTop: spacing.ms,
+    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.md,
   },
   wrapping: { flexWrap: 'wrap' },

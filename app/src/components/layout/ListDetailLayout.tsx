@@ -1,9 +1,9 @@
-import { Suspense, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { createLazyComponent } from '../../utils/lazyComponent';
-import { EmptyState, LoadingState } from '../common';
+import { EmptyState } from '../common';
+import { createLazyComponent } from './lazyComponent';
 
 export const LazyDocumentViewer = createLazyComponent(
   async () => (await import('../viewer/DocumentViewer')).DocumentViewer,
@@ -32,9 +32,7 @@ export function ListDetailLayout({
       <View style={isWide ? styles.listPane : narrowListStyle}>{children}</View>
       {documentId ? (
         <View style={styles.pane}>
-          <Suspense fallback={<LoadingState />}>
-            <LazyDocumentViewer key={documentId} documentId={documentId} onClose={onClose} />
-          </Suspense>
+          <LazyDocumentViewer key={documentId} documentId={documentId} onClose={onClose} />
         </View>
       ) : (
         isWide && (
