@@ -27,6 +27,7 @@ export function getOriginalLocation(file: Pick<FileRow, 'id' | 'businessId'>): F
 export function createSourceFile(fileStore: FileStore, file: FileRow): SourceFile {
   return {
     mediaType: file.mediaType,
+    byteCount: file.byteCount,
     async loadBytes() {
       const bytes =
         recentOriginals.get(file.id) ?? (await fileStore.readFile(getOriginalLocation(file)));

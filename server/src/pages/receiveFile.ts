@@ -24,7 +24,11 @@ async function storeBuffered(
   { mediaType, content }: UploadStream,
 ): Promise<StoreResult> {
   const bytes = Buffer.concat(await Readable.from(content).toArray());
-  const inspection = decoder.inspectFile({ mediaType, loadBytes: async () => bytes });
+  const inspection = decoder.inspectFile({
+    mediaType,
+    byteCount: bytes.length,
+    loadBytes: async () => bytes,
+  });
   const write = fileStore.writeFile(location, bytes);
   // Both settle before either throws, so that the caller's cleanup cannot precede the write.
   await Promise.allSettled([inspection, write]);
@@ -34,11 +38,15 @@ async function storeBuffered(
 async function storeStreamed(
   { fileStore, decoder }: Dependencies,
   location: FileLocation,
-  { mediaType, content }: UploadStream,
+  { mediaType, content, getByteCount }: UploadStream,
 ): Promise<StoreResult> {
   const { keyVersion } = await fileStore.writeFile(location, content);
-  const loadBytes = (): Promise<Buffer> => fileStore.readFile(location);
-  return { ...(await decoder.inspectFile({ mediaType, loadBytes })), keyVersion };
+  const inspection = await decoder.inspectFile({
+    mediaType,
+    byteCount: getByteCount(),
+    loadBytes: () => fileStore.readFile(location),
+  });
+  return { ...inspection, keyVersion };
 }
 
 /** Validates, encrypts and stores an upload. If it throws, nothing remains stored. */

@@ -10,6 +10,8 @@ import { files } from './tables';
 const PRERENDERED_PAGE_COUNT = 3;
 /** A request renders a missing preview itself, so more attempts would gain nothing. */
 const MAX_PREVIEW_ATTEMPTS = 2;
+/** After jobs of the default priority, which a large import would otherwise delay. */
+const PREVIEW_JOB_PRIORITY = 10;
 const STALLED_UPLOAD_AGE_MS = 24 * 60 * 60_000;
 
 interface PreviewPayload {
@@ -37,7 +39,10 @@ export async function enqueuePreviews(
   transaction: Transaction,
   payload: PreviewPayload,
 ): Promise<void> {
-  await enqueueJob(transaction, renderPreviewsTask, payload, { maxAttempts: MAX_PREVIEW_ATTEMPTS });
+  await enqueueJob(transaction, renderPreviewsTask, payload, {
+    priority: PREVIEW_JOB_PRIORITY,
+    maxAttempts: MAX_PREVIEW_ATTEMPTS,
+  });
 }
 
 /** A "failed" document is listed with the pages that it has, and its upload can still finish. */

@@ -1,11 +1,15 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { copyFile, readFile, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { createOwner, uploadDocument, type MemberClient } from '@drawerful/test/helpers/cabinet';
 import { createJpeg } from '@drawerful/test/helpers/files';
 import { listFilePaths } from '@drawerful/test/helpers/pages';
 import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { createDiskStore } from './diskStore';
+import { createFileStore } from './fileStore';
 import { createKeyStore } from './keyStore';
 import { decryptText, encryptText } from './textCipher';
 
@@ -76,6 +80,31 @@ describe('files', () => {
     const { location } = await storeFile(content);
 
     expect(content.equals(await server.dependencies.fileStore.readFile(location))).toBe(true);
+  });
+
+  test("a driver's failure during a write rejects with its error", async () => {
+    const error = new Error('No space left on device');
+    const failingStore = {
+      ...createDiskStore(server.dependencies.settings.dataDirectory),
+      putObject: (_key: string, content: AsyncIterable<Uint8Array>) =>
+        pipeline(content, new Writable({ write: (_chunk, _encoding, done) => done(error) })),
+    };
+    const fileStore = createFileStore(failingStore, server.dependencies.keyStore);
+    const location = { businessId: owner.businessId, key: randomUUID() };
+
+    await expect(fileStore.writeFile(location, randomBytes(1_000_000))).rejects.toBe(error);
+  });
+
+  test('a read can be abandoned after its first chunk', async () => {
+    const content = randomBytes(1_000_000);
+    const stream = await server.dependencies.fileStore.openFile(
+      (await storeFile(content)).location,
+    );
+
+    const [firstChunk] = await stream.take(1).toArray();
+
+    expect(content.indexOf(firstChunk)).toBe(0);
+    expect(stream.destroyed).toBe(true);
   });
 
   test('an altered file fails to read', async () => {

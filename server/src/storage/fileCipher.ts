@@ -35,7 +35,17 @@ export async function* encryptFile(
     suiteId: SUITE_ID,
     frameLength: FRAME_BYTES,
   });
-  yield* pipeline(Readable.from(plaintext), cipher, new PassThrough(), ignorePipelineResult);
+  const input = Readable.from(plaintext);
+  const output = new PassThrough();
+  // Not `pipeline`, which destroys every stream on failure: destroying the SDK's encrypt stream
+  // raises an uncaught exception. An abandoned one is garbage-collected.
+  input.on('error', (error) => output.destroy(error));
+  cipher.on('error', (error) => output.destroy(error));
+  try {
+    yield* input.pipe(cipher).pipe(output);
+  } finally {
+    input.destroy();
+  }
 }
 
 export function decryptFile(keys: BusinessKeys, objectKey: string, encrypted: Readable): Readable {

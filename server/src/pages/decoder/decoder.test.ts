@@ -22,13 +22,13 @@ const decoder = createDecoder();
 afterAll(() => decoder.close());
 
 function renderPage(mediaType: MediaType, bytes: Uint8Array, rotation: Rotation = 0) {
-  const file = { mediaType, loadBytes: async () => bytes };
+  const file = { mediaType, byteCount: bytes.length, loadBytes: async () => bytes };
   return decoder.renderPage(file, { pageIndex: 0, rotation, size: 'full' });
 }
 
 /** Assembles a PDF from the first page of one file. */
 async function assembleFirstPage(mediaType: MediaType, bytes: Uint8Array) {
-  const file = { mediaType, loadBytes: async () => bytes };
+  const file = { mediaType, byteCount: bytes.length, loadBytes: async () => bytes };
   return Buffer.from(
     await decoder.assemblePdf('Title', [{ file, pages: [{ pageIndex: 0, rotation: 0 }] }]),
   );

@@ -1,11 +1,18 @@
 import { MAX_IMAGE_PIXELS, type Rotation } from '@drawerful/contract';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Sharp, type SharpOptions } from 'sharp';
 import { isHeifTruncated } from './heifContainer';
+import { hasSingleCompleteScan } from './jpegSegments';
 import { fitPreviewSize } from './sizes';
 import type { EncodedFile, InspectionResult, RenderOptions, Size } from './types';
 
 const PREVIEW_JPEG_QUALITY = 82;
 const VALIDATION_SIDE_PIXELS = 64;
+const INPUT_OPTIONS: SharpOptions = {
+  // The default also rejects harmless warnings, which some phone cameras' JPEGs cause.
+  failOn: 'truncated',
+  // `checkPixelLimit` applies the limit, with an error that can be told from a decoding failure.
+  limitInputPixels: false,
+};
 
 // No input is decoded twice by one pipeline, so libvips' cache would only retain memory.
 sharp.cache(false);
@@ -44,8 +51,7 @@ async function openHeic(bytes: Uint8Array): Promise<OpenImage> {
 }
 
 async function openJpegOrPng(bytes: Uint8Array): Promise<OpenImage> {
-  // The default `failOn` also rejects harmless warnings, which some phone cameras' JPEGs cause.
-  const pipeline = sharp(bytes, { failOn: 'truncated', autoOrient: true, limitInputPixels: false });
+  const pipeline = sharp(bytes, INPUT_OPTIONS).autoOrient();
   const { autoOrient: size } = await pipeline.metadata();
   checkPixelLimit(size);
   return { pipeline, size };
@@ -61,10 +67,12 @@ export async function inspectImage(file: EncodedFile): Promise<InspectionResult>
   try {
     const { pipeline, size } = await openImage(file);
     // A truncated file has a valid header, so every row is decoded, at the lowest resolution.
-    await pipeline
-      .resize(VALIDATION_SIDE_PIXELS, VALIDATION_SIDE_PIXELS, { fit: 'fill', kernel: 'linear' })
-      .raw()
-      .toBuffer();
+    // If a JPEG's markers show that it is complete, one pixel proves that its tables are usable.
+    const sample =
+      file.mediaType === 'image/jpeg' && hasSingleCompleteScan(file.bytes)
+        ? sharp(file.bytes, INPUT_OPTIONS).extract({ left: 0, top: 0, width: 1, height: 1 })
+        : pipeline.resize(VALIDATION_SIDE_PIXELS, VALIDATION_SIDE_PIXELS, { fit: 'fill' });
+    await sample.raw().toBuffer();
     return { needsPassword: false, pageSizes: [size] };
   } catch (error) {
     return { errorCode: error instanceof PixelLimitError ? 'image_too_large' : 'unreadable_file' };

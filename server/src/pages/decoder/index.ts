@@ -12,6 +12,7 @@ const PRIORITY = { inspect: 2, render: 1, assemble: 0 };
 
 export interface SourceFile {
   mediaType: MediaType;
+  byteCount: number;
   /** Called when a worker is free, so that a queued file takes no memory. */
   loadBytes(): Promise<Uint8Array>;
 }
@@ -57,6 +58,7 @@ export function createDecoder({
       const result = await pool.runOperation('inspectFile', () => loadFile(file), {
         priority: PRIORITY.inspect,
         timeoutMs,
+        byteCount: file.byteCount,
       });
       if ('errorCode' in result) throw new ApiError(result.errorCode);
       return result;
@@ -65,6 +67,7 @@ export function createDecoder({
       pool.runOperation('renderPage', async () => ({ file: await loadFile(file), options }), {
         priority: PRIORITY.render,
         timeoutMs,
+        byteCount: file.byteCount,
       }),
     assemblePdf: (title, sections) =>
       pool.runOperation(
@@ -73,6 +76,7 @@ export function createDecoder({
         {
           priority: PRIORITY.assemble,
           timeoutMs: timeoutMs + sections.length * ASSEMBLY_TIMEOUT_MS_PER_FILE,
+          byteCount: sections.reduce((total, { file }) => total + file.byteCount, 0),
         },
       ),
     async runInBackground(callback) {

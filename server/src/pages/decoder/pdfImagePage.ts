@@ -7,7 +7,7 @@ import {
   type PDFPage,
 } from '@cantoo/pdf-lib';
 import { openImage } from './images';
-import { stripJpegMetadata } from './jpegMetadata';
+import { stripJpegMetadata } from './jpegSegments';
 import { LETTER_SIZE } from './sizes';
 import type { EncodedFile, Size } from './types';
 

@@ -15,7 +15,7 @@ function renderJpeg(pool: WorkerPool, bytes: Buffer, timeoutMs = 60_000) {
       file: { mediaType: 'image/jpeg', bytes },
       options: { pageIndex: 0, rotation: 0, size: 'full' },
     }),
-    { priority: 0, timeoutMs },
+    { priority: 0, timeoutMs, byteCount: bytes.length },
   );
 }
 

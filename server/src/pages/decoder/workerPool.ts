@@ -8,13 +8,23 @@ type Operations = typeof decoderWorker;
 
 /** Also bounds memory: only a running operation holds its file's bytes. */
 const MAX_WORKERS = 3;
+/** An input is copied several times on its way to a worker, so larger ones run one at a time. */
+const LARGE_INPUT_BYTES = 16 * 1024 * 1024;
+
+interface OperationOptions {
+  /** Higher values run first. */
+  priority: number;
+  timeoutMs: number;
+  /** The size of the input's files. */
+  byteCount: number;
+}
 
 export interface WorkerPool {
   /** Calls `loadInput` once a worker is free. The worker is killed after `timeoutMs`. */
   runOperation<Name extends keyof Operations>(
     name: Name,
     loadInput: () => Promise<Parameters<Operations[Name]>[0]>,
-    options: { priority: number; timeoutMs: number },
+    options: OperationOptions,
   ): Promise<Awaited<ReturnType<Operations[Name]>>>;
   getWorkerCount(): number;
   close(): Promise<void>;
@@ -38,6 +48,7 @@ function resolveWorkerEntry(): { filename: string; execArgv: string[] } {
  */
 export function createWorkerPool(idleTimeoutMs: number): WorkerPool {
   const queue = new PQueue({ concurrency: MAX_WORKERS });
+  const largeInputQueue = new PQueue({ concurrency: 1 });
   const pool = new Tinypool({
     ...resolveWorkerEntry(),
     runtime: 'child_process',
@@ -55,22 +66,34 @@ export function createWorkerPool(idleTimeoutMs: number): WorkerPool {
   });
   let isClosed = false;
 
+  async function runInWorker<Result>(
+    name: string,
+    input: unknown,
+    timeoutMs: number,
+  ): Promise<Result> {
+    if (isClosed) throw new Error(`Cannot run operation=${name}: the worker pool is closed`);
+    const signal = AbortSignal.timeout(timeoutMs);
+    try {
+      return await pool.run(input, { name, signal });
+    } catch (cause) {
+      const outcome = signal.aborted ? `exceeded timeoutMs=${timeoutMs}` : 'failed';
+      throw new Error(`Decoder operation=${name} ${outcome}`, { cause });
+    }
+  }
+
+  function scheduleTask<Result>(
+    task: () => Promise<Result>,
+    { priority, byteCount }: OperationOptions,
+  ): Promise<Result> {
+    const enqueueTask = (): Promise<Result> => queue.add(task, { priority });
+    return byteCount > LARGE_INPUT_BYTES
+      ? largeInputQueue.add(enqueueTask, { priority })
+      : enqueueTask();
+  }
+
   return {
-    runOperation: (name, loadInput, { priority, timeoutMs }) =>
-      queue.add(
-        async () => {
-          const input = await loadInput();
-          if (isClosed) throw new Error(`Cannot run operation=${name}: the worker pool is closed`);
-          const signal = AbortSignal.timeout(timeoutMs);
-          try {
-            return await pool.run(input, { name, signal });
-          } catch (cause) {
-            const outcome = signal.aborted ? `exceeded timeoutMs=${timeoutMs}` : 'failed';
-            throw new Error(`Decoder operation=${name} ${outcome}`, { cause });
-          }
-        },
-        { priority },
-      ),
+    runOperation: (name, loadInput, options) =>
+      scheduleTask(async () => runInWorker(name, await loadInput(), options.timeoutMs), options),
     getWorkerCount: () => pool.threads.length,
     async close() {
       isClosed = true;
