@@ -1,0 +1,131 @@
+import type { Page } from '@playwright/test';
+import { createJpeg, createPdf } from '../helpers/files';
+import { expect, signIn, test } from './fixtures';
+
+// The browser offers its camera on touch devices only.
+test.use({ hasTouch: true });
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Presses a button and answers the file chooser that it opens. */
+async function chooseFiles(page: Page, buttonName: string, contentsByName: Record<string, Buffer>) {
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, buttonName).click();
+  const files = Object.entries(contentsByName).map(([name, buffer]) => ({
+    name,
+    buffer,
+    mimeType: 'application/octet-stream',
+  }));
+  await (await chooser).setFiles(files);
+}
+
+async function scanPage(page: Page, buttonName: string) {
+  await chooseFiles(page, buttonName, { 'image.jpg': await createJpeg() });
+}
+
+/** Opens Scan and closes the camera without taking a page. */
+async function openEmptyScan(page: Page) {
+  await chooseFiles(page, 'Scan', {});
+}
+
+test('a split stack reaches the Filing Basket as two documents', async ({ page, owner }) => {
+  await signIn(page, owner, '/app/basket');
+  await scanPage(page, 'Scan');
+  await scanPage(page, 'Add page to document 1');
+  await scanPage(page, 'New document');
+  await expect(page.getByText('Document 2')).toBeVisible();
+  await getButton(page, 'Finish').click();
+  await getButton(page, 'Send all to Filing Basket').click();
+
+  await expect(getButton(page, 'Scan pages')).toBeVisible();
+  await expect
+    .poll(async () => (await owner.get('/basket')).body.items)
+    .toMatchObject([
+      { status: 'basket', source: 'scan', pageCount: 1 },
+      { status: 'basket', source: 'scan', pageCount: 2 },
+    ]);
+});
+
+test('a scan and its typed name survive a reload', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await scanPage(page, 'Scan');
+  await getButton(page, 'Finish').click();
+  await page.getByLabel('Name', { exact: true }).fill('Fuel receipt');
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('Fuel receipt')).toBeVisible();
+
+  await page.reload();
+  await getButton(page, 'Finish').click();
+
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Fuel receipt');
+});
+
+test('a scan filed offline uploads once, with a second tab open', async ({
+  page,
+  context,
+  owner,
+}) => {
+  const secondTab = await context.newPage();
+  await signIn(secondTab, owner, `/app/folders/${owner.folderIds.AP}`);
+  await page.goto(`/app/folders/${owner.folderIds.AP}`);
+  await scanPage(page, 'Scan');
+  await getButton(page, 'Finish').click();
+  await expect(getButton(page, 'Folder: AP')).toBeVisible();
+
+  await context.setOffline(true);
+  await getButton(page, 'File now').click();
+  await expect(secondTab.getByText('Waiting for connection')).toBeVisible();
+  await context.setOffline(false);
+
+  await expect(secondTab.getByRole('button', { name: /Scan \d{4}-/ })).toBeVisible();
+  const { body } = await owner.get(`/folders/${owner.folderIds.AP}/documents`);
+  expect(body.items).toMatchObject([{ status: 'filed', pageCount: 1 }]);
+});
+
+test('a scan started in HR stays sensitive in the Filing Basket', async ({ page, owner }) => {
+  await signIn(page, owner, `/app/folders/${owner.folderIds.HR}`);
+  await scanPage(page, 'Scan');
+  await getButton(page, 'Finish').click();
+  await getButton(page, 'Send to Filing Basket').click();
+
+  await expect
+    .poll(async () => (await owner.get('/basket')).body.items)
+    .toMatchObject([{ status: 'basket', sensitive: true }]);
+});
+
+test('File now asks for a folder when none is chosen', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await scanPage(page, 'Scan');
+  await getButton(page, 'Finish').click();
+  await getButton(page, 'File now').click();
+
+  await expect(page.getByText('Choose a folder to file this in.')).toBeVisible();
+});
+
+test('a file of the wrong type is refused while the others are kept', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await openEmptyScan(page);
+  await chooseFiles(page, 'Choose files', {
+    'Notes.pdf': Buffer.from('plain text'),
+    'Lease.pdf': await createPdf(),
+  });
+
+  await expect(page.getByText("Notes.pdf: This file type can't be filed.")).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Document 1' })).toContainText('Lease');
+});
+
+test('discarding a damaged PDF leaves nothing in the Filing Basket', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await openEmptyScan(page);
+  await chooseFiles(page, 'Choose files', { 'Lease.pdf': (await createPdf()).subarray(0, 200) });
+  await getButton(page, 'Finish').click();
+  await getButton(page, 'Send to Filing Basket').click();
+  await expect(page.getByText('This file is damaged or cut off')).toBeVisible();
+
+  await getButton(page, 'Discard').click();
+  await page.locator('[aria-modal]').getByRole('button', { name: 'Discard' }).click();
+
+  await expect.poll(async () => (await owner.get('/basket')).body.items).toEqual([]);
+});
