@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { DocumentViewer } from '../components/viewer/DocumentViewer';
+import { useDocument } from '../hooks/useDocument';
+import { useScreenTitle } from '../hooks/useScreenTitle';
 import type { RootScreenProps } from '../navigation/types';
 
 export function DocumentViewerScreen({
   navigation,
   route,
 }: RootScreenProps<'DocumentViewer'>): ReactElement {
-  return (
-    <DocumentViewer documentId={route.params.documentId} onClose={() => navigation.goBack()} />
-  );
+  const { documentId } = route.params;
+  // This query mounts together with the viewer's, so they share one request and one "view" event.
+  const { data: document } = useDocument(documentId);
+  useScreenTitle(document?.name ?? 'Paper');
+
+  return <DocumentViewer documentId={documentId} onClose={() => navigation.goBack()} />;
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../../constants/icons';
 import { useTheme } from '../../context/ThemeContext';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { AppText, Icon, Touchable } from '../common';
 
@@ -20,15 +20,11 @@ export interface ToolbarAction {
 export function ActionToolbar({ actions }: { actions: ToolbarAction[] }): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
   const visibleActions = actions.filter((action) => !action.isHidden);
 
   return (
-    <View
-      role="group"
-      aria-label="Paper actions"
-      style={[styles.toolbar, { paddingBottom: insets.bottom }]}
-    >
+    <View role="group" aria-label="Paper actions" style={[styles.toolbar, { paddingBottom }]}>
       {visibleActions.map(({ label, icon, isBusy, onPress }) => (
         <Touchable
           key={label}

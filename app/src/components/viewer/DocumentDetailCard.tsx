@@ -4,9 +4,12 @@ import { View } from 'react-native';
 import { useCabinet } from '../../hooks/useCabinet';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatCalendarDate } from '../../utils/dates';
-import { Badge, Card, DetailRow } from '../common';
+import { AppText, Badge, Card, DetailRow } from '../common';
 import { DATE_FIELDS } from './dateFields';
 import { DatesSheet } from './DatesSheet';
+
+/** The header truncates longer names on a phone, so the card repeats them in full. */
+const MAX_HEADER_NAME_LENGTH = 24;
 
 export function DocumentDetailCard({ document }: { document: DocumentDetail }): ReactElement {
   const styles = useStyles(createStyles);
@@ -18,6 +21,11 @@ export function DocumentDetailCard({ document }: { document: DocumentDetail }): 
 
   return (
     <Card style={styles.card}>
+      {document.folderId !== null && document.name.length > MAX_HEADER_NAME_LENGTH && (
+        <AppText variant="bodyStrong" selectable style={styles.name}>
+          {document.name}
+        </AppText>
+      )}
       {(isLocked || document.sensitive) && (
         <View style={styles.badges}>
           {isLocked && <Badge label="Locked" icon="lock" tone="neutral" />}
@@ -47,5 +55,6 @@ export function DocumentDetailCard({ document }: { document: DocumentDetail }): 
 
 const createStyles = defineStyles(({ spacing }) => ({
   card: { paddingVertical: spacing.sm },
+  name: { paddingTop: spacing.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.sm },
 }));

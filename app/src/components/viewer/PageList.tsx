@@ -1,11 +1,12 @@
-import type { DocumentDetail, Page } from '@drawerful/contract';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import type { DocumentDetail } from '@drawerful/contract';
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { MIN_SCALE, type Size } from '../../utils/zoom';
 import { PageSlide } from './PageSlide';
 
-/** In viewport widths: the displayed page and one on each side. */
-const RENDER_WINDOW_SIZE = 3;
+/** The number of pages rendered on each side of the displayed page. */
+const OVERSCAN_COUNT = 1;
+const SCROLL_THROTTLE_MS = 16;
 
 interface PageListProps {
   document: DocumentDetail;
@@ -16,6 +17,10 @@ interface PageListProps {
   onScaleChange(scale: number): void;
 }
 
+/**
+ * Renders only the pages around `position`. FlatList is unsuitable: it renders a distant page after
+ * scrolling to it, and CSS scroll snapping cannot stop on a page that is not rendered.
+ */
 export function PageList({
   document,
   viewportSize,
@@ -24,53 +29,65 @@ export function PageList({
   onPositionChange,
   onScaleChange,
 }: PageListProps): ReactElement {
-  const listRef = useRef<FlatList<Page>>(null);
-  const scrolledPositionRef = useRef(position);
-  const [initialPosition] = useState(position);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrolledPositionRef = useRef(0);
   const { width } = viewportSize;
+  const pageCount = document.pages.length;
+  const firstPosition = Math.max(0, position - OVERSCAN_COUNT);
+  const renderedPages = document.pages.slice(firstPosition, position + OVERSCAN_COUNT + 1);
 
-  useEffect(() => {
-    if (scrolledPositionRef.current === position) return;
+  const scrollToPosition = useCallback(() => {
     scrolledPositionRef.current = position;
-    listRef.current?.scrollToIndex({ index: position, animated: false });
-  }, [position]);
+    scrollViewRef.current?.scrollTo({ x: position * width, animated: false });
+  }, [position, width]);
+
+  useLayoutEffect(() => {
+    // A position that came from a swipe must not interrupt that swipe.
+    if (scrolledPositionRef.current !== position) scrollToPosition();
+  }, [position, scrollToPosition]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, layoutMeasurement } = event.nativeEvent;
-    const nearestPosition = Math.round(contentOffset.x / width);
-    const isValid = layoutMeasurement.width > 0 && nearestPosition in document.pages;
-    if (!isValid || nearestPosition === scrolledPositionRef.current) return;
+    const isHidden = layoutMeasurement.width === 0;
+    const nearestPosition = Math.max(
+      0,
+      Math.min(pageCount - 1, Math.round(contentOffset.x / width)),
+    );
+    if (isHidden || nearestPosition === scrolledPositionRef.current) return;
     scrolledPositionRef.current = nearestPosition;
     onPositionChange(nearestPosition);
   }
 
   return (
-    <FlatList
-      ref={listRef}
-      data={document.pages}
-      keyExtractor={(page) => String(page.index)}
+    <ScrollView
+      ref={scrollViewRef}
       horizontal
       pagingEnabled
       scrollEnabled={scale === MIN_SCALE}
+      scrollEventThrottle={SCROLL_THROTTLE_MS}
       showsHorizontalScrollIndicator={false}
-      initialScrollIndex={initialPosition}
-      initialNumToRender={1}
-      windowSize={RENDER_WINDOW_SIZE}
-      getItemLayout={(_pages, index) => ({ index, length: width, offset: width * index })}
+      contentContainerStyle={{ width: pageCount * width, paddingLeft: firstPosition * width }}
+      onLayout={scrollToPosition}
       onScroll={handleScroll}
-      renderItem={({ item, index }) => (
-        <PageSlide
-          documentId={document.id}
-          page={item}
-          label={`Page ${index + 1} of ${document.name}`}
-          viewportSize={viewportSize}
-          isActive={index === position}
-          scale={index === position ? scale : MIN_SCALE}
-          onScaleChange={(nextScale) => {
-            if (index === position) onScaleChange(nextScale);
-          }}
-        />
-      )}
-    />
+    >
+      {renderedPages.map((page, offset) => {
+        const pagePosition = firstPosition + offset;
+        const isActive = pagePosition === position;
+        return (
+          <PageSlide
+            key={page.index}
+            documentId={document.id}
+            page={page}
+            label={`Page ${pagePosition + 1} of ${document.name}`}
+            viewportSize={viewportSize}
+            isActive={isActive}
+            scale={isActive ? scale : MIN_SCALE}
+            onScaleChange={(nextScale) => {
+              if (isActive) onScaleChange(nextScale);
+            }}
+          />
+        );
+      })}
+    </ScrollView>
   );
 }

@@ -42,6 +42,7 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
     network: createNetwork(),
     picker,
     recordStore: createSqliteRecordStore(openDatabaseSync('drawerful.db')),
+    reloadApp: null,
     scanner,
     settingsStore: AsyncStorage,
     share,
