@@ -80,6 +80,7 @@ export function ModalPanel({
 }
 
 function useSlideOffset(visible: boolean): Animated.Value {
+  const { hasNativeAnimationDriver } = useDevice();
   const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
   useEffect(() => {
     if (!visible) return;
@@ -88,11 +89,11 @@ function useSlideOffset(visible: boolean): Animated.Value {
         toValue,
         duration: SLIDE_DURATION_MS,
         easing: Easing.out(Easing.cubic),
-        useNativeDriver: true,
+        useNativeDriver: hasNativeAnimationDriver,
       }).start();
     animateTo(0);
     return () => animateTo(SLIDE_DISTANCE);
-  }, [offset, visible]);
+  }, [hasNativeAnimationDriver, offset, visible]);
   return offset;
 }
 

@@ -20,6 +20,7 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
     createId: () => crypto.randomUUID(),
     links: { prefixes: [location.origin], basePath },
     reloadApp: () => location.reload(),
+    hasNativeAnimationDriver: false,
     components: {
       Root,
       IconGlyph,

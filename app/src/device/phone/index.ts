@@ -43,6 +43,7 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
     picker,
     recordStore: createSqliteRecordStore(openDatabaseSync('drawerful.db')),
     reloadApp: null,
+    hasNativeAnimationDriver: true,
     scanner,
     settingsStore: AsyncStorage,
     share,
