@@ -8,16 +8,18 @@ import { Touchable } from './Touchable';
 interface ChipProps extends Action {
   /** When defined, the chip is a radio button; otherwise it is a plain button. */
   selected?: boolean;
+  /** Reduces the minimum padding and shares the row's remaining width with the other chips. */
+  flexible?: boolean;
 }
 
-export function Chip({ label, icon, selected, onPress }: ChipProps): ReactElement {
+export function Chip({ label, icon, selected, flexible, onPress }: ChipProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, flexible && styles.flexible, selected && styles.selected]}
     >
       {icon && <Icon name={icon} size={18} color={selected ? 'onPrimary' : 'textSecondary'} />}
       <AppText
@@ -46,6 +48,7 @@ const createStyles = defineStyles(({ colors, radii, spacing }) => ({
     outlineOffset: spacing.xxs,
     backgroundColor: colors.card,
   },
+  flexible: { flexGrow: 1, paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 }));

@@ -25,6 +25,7 @@ export function TypeFilterChips({ value, onChange }: TypeFilterChipsProps): Reac
           key={type}
           label={TYPE_FILTER_TEXTS[type].label}
           selected={type === value}
+          flexible={isWide}
           onPress={() => onChange(type)}
         />
       ))}
