@@ -36,7 +36,11 @@ function createAuthActions(api: Api, session: Session): AuthActions {
       await api.cabinet.createBusiness(name);
       await session.refreshMember();
     },
-    updateMember: async (body) => session.setMember(await api.account.updateCurrentMember(body)),
+    async updateMember(body) {
+      const member = await api.account.updateCurrentMember(body);
+      // The session can end while the request is in flight.
+      if (session.getState().member?.id === member.id) await session.setMember(member);
+    },
     refreshMember: session.revalidate,
   };
 }
