@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+import { type MemberClient, uploadDocument } from '../helpers/cabinet';
+import { expect, signIn, test } from './fixtures';
+
+function fileDocument(owner: MemberClient, name: string) {
+  return uploadDocument(owner, { name, folderId: owner.folderIds.AP });
+}
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+test('results follow the typed text and name their folder', async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme invoice');
+  await fileDocument(owner, 'Acme lease');
+  await signIn(page, owner, '/app/search');
+  await page.getByRole('searchbox').pressSequentially('acme inv', { delay: 130 });
+  await expect(getButton(page, /Acme invoice.*AP/)).toBeVisible();
+  await expect(getButton(page, /Acme lease/)).toBeHidden();
+});
+
+test('the query survives a reload', async ({ page, owner }) => {
+  await fileDocument(owner, 'AT&T 100% refund');
+  await signIn(page, owner, '/app/search');
+  await page.getByRole('searchbox').fill('AT&T 100%');
+  await expect(page).toHaveURL(/q=AT%26T/);
+  await page.reload();
+  await expect(page.getByRole('searchbox')).toHaveValue('AT&T 100%');
+  await expect(getButton(page, /AT&T 100% refund/)).toBeVisible();
+});
+
+test('a folder result opens the folder', async ({ page, owner }) => {
+  await signIn(page, owner, '/app/search?q=insur');
+  await getButton(page, /Insurance/).click();
+  await expect(page).toHaveURL(new RegExp(owner.folderIds.Insurance));
+});
+
+test('a submitted search becomes a chip that repeats it', async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme invoice');
+  await signIn(page, owner, '/app/search?q=acme');
+  await page.getByRole('searchbox').press('Enter');
+  await getButton(page, 'Clear search').click();
+  await getButton(page, 'acme').click();
+  await expect(getButton(page, /Acme invoice/)).toBeVisible();
+});
+
+test('opening a result records the search', async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme invoice');
+  await signIn(page, owner, '/app/search?q=acme');
+  await getButton(page, /Acme invoice/).click();
+  await expect
+    .poll(async () => (await owner.get('/search/recent')).body.items)
+    .toMatchObject([{ query: 'acme' }]);
+});
+
+test('scrolling reaches results after the first page', async ({ page, owner }) => {
+  await fileDocument(owner, 'Receipt oldest');
+  await Promise.all(
+    Array.from({ length: 31 }, (_, index) => fileDocument(owner, `Receipt ${index}`)),
+  );
+  await signIn(page, owner, '/app/search?q=receipt');
+  await getButton(page, /Receipt/)
+    .first()
+    .hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2_000);
+    await expect(getButton(page, /Receipt oldest/)).toBeInViewport({ timeout: 300 });
+  }).toPass();
+});
+
+test('a result opens beside the list', { tag: '@desktop' }, async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme invoice');
+  await signIn(page, owner, '/app/search?q=acme');
+  await getButton(page, /Acme invoice/).click();
+  await expect(page.getByRole('img', { name: 'Page 1 of Acme invoice' })).toBeVisible();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});
