@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { PDFBool, PDFDocument, PDFName, StandardFonts } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 
@@ -43,6 +44,11 @@ export function createJpeg(options: ImageOptions = {}): Promise<Buffer> {
 
 export function createPng(options: ImageOptions = {}): Promise<Buffer> {
   return createImage(options).png().toBuffer();
+}
+
+/** Returns the same picture at 96 by 128, encoded with libheif because sharp cannot write HEIC. */
+export function readHeicFixture(): Promise<Buffer> {
+  return readFile(new URL('../fixtures/marker.heic', import.meta.url));
 }
 
 /** Generates a PDF of US Letter pages with a text layer. */

@@ -49,25 +49,32 @@ async function validateAttachment(transaction: Transaction, attachment: Attachme
   }
 }
 
+/** Inserts the file and its pages in one statement, to save round trips on every upload. */
 async function insertPages(
   transaction: Transaction,
   { document, file, pageSizes, index, rotation }: Attachment,
 ): Promise<void> {
-  await transaction.insert(files).values(file);
+  const filePageRows = pageSizes.map((size, pageIndex) => ({
+    fileId: file.id,
+    index: pageIndex,
+    ...size,
+  }));
+  const pageRows = filePageRows.map((filePage) => ({
+    documentId: document.id,
+    index: index + filePage.index,
+    position: index + filePage.index,
+    rotation,
+    fileId: file.id,
+    filePageIndex: filePage.index,
+    createdAt: file.createdAt,
+  }));
   await transaction
-    .insert(filePages)
-    .values(pageSizes.map((size, pageIndex) => ({ fileId: file.id, index: pageIndex, ...size })));
-  await transaction.insert(pages).values(
-    pageSizes.map((_, filePageIndex) => ({
-      documentId: document.id,
-      index: index + filePageIndex,
-      position: index + filePageIndex,
-      rotation,
-      fileId: file.id,
-      filePageIndex,
-      createdAt: file.createdAt,
-    })),
-  );
+    .with(
+      transaction.$with('new_file').as(transaction.insert(files).values(file)),
+      transaction.$with('new_file_pages').as(transaction.insert(filePages).values(filePageRows)),
+    )
+    .insert(pages)
+    .values(pageRows);
 }
 
 /** Only the creator's files complete a document; a colleague's added page replaces none of them. */

@@ -8,7 +8,7 @@ import {
   uploadDocument,
   type MemberClient,
 } from '@drawerful/test/helpers/cabinet';
-import { createJpeg, createPdf } from '@drawerful/test/helpers/files';
+import { createJpeg, createPdf, readHeicFixture } from '@drawerful/test/helpers/files';
 import {
   findMarkerQuadrant,
   hasDarkPixels,
@@ -43,6 +43,15 @@ describe('images', () => {
     expect(await findMarkerQuadrant(image)).toBe('top-right');
     expect(await sharp(image).metadata()).toMatchObject({ width: 400, height: 300 });
     expect(document.pages).toMatchObject([{ width: 400, height: 300 }]);
+  });
+
+  test('a HEIC photo is served as a JPEG', async () => {
+    const { id } = await uploadDocument(owner, { files: [await readHeicFixture()] });
+
+    const { body: image } = await owner.get(`/documents/${id}/pages/0`);
+
+    expect(await sharp(image).metadata()).toMatchObject({ format: 'jpeg', width: 96, height: 128 });
+    expect(await findMarkerQuadrant(image)).toBe('top-left');
   });
 
   test('a thumbnail is a reduced JPEG', async () => {

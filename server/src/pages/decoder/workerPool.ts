@@ -5,6 +5,7 @@ import { Tinypool } from 'tinypool';
 import type * as decoderWorker from './decoderWorker';
 
 type Operations = typeof decoderWorker;
+type OperationResult<Name extends keyof Operations> = Awaited<ReturnType<Operations[Name]>>;
 
 /** Also bounds memory: only a running operation holds its file's bytes. */
 const MAX_WORKERS = 3;
@@ -25,7 +26,7 @@ export interface WorkerPool {
     name: Name,
     loadInput: () => Promise<Parameters<Operations[Name]>[0]>,
     options: OperationOptions,
-  ): Promise<Awaited<ReturnType<Operations[Name]>>>;
+  ): Promise<OperationResult<Name>>;
   getWorkerCount(): number;
   close(): Promise<void>;
 }
@@ -66,11 +67,11 @@ export function createWorkerPool(idleTimeoutMs: number): WorkerPool {
   });
   let isClosed = false;
 
-  async function runInWorker<Result>(
-    name: string,
+  async function runInWorker<Name extends keyof Operations>(
+    name: Name,
     input: unknown,
     timeoutMs: number,
-  ): Promise<Result> {
+  ): Promise<OperationResult<Name>> {
     if (isClosed) throw new Error(`Cannot run operation=${name}: the worker pool is closed`);
     const signal = AbortSignal.timeout(timeoutMs);
     try {
@@ -92,8 +93,11 @@ export function createWorkerPool(idleTimeoutMs: number): WorkerPool {
   }
 
   return {
-    runOperation: (name, loadInput, options) =>
-      scheduleTask(async () => runInWorker(name, await loadInput(), options.timeoutMs), options),
+    runOperation(name, loadInput, options) {
+      const runTask = async (): Promise<OperationResult<typeof name>> =>
+        runInWorker(name, await loadInput(), options.timeoutMs);
+      return scheduleTask(runTask, options);
+    },
     getWorkerCount: () => pool.threads.length,
     async close() {
       isClosed = true;
