@@ -48,7 +48,8 @@ const createStyles = defineStyles(({ colors, radii, spacing }) => ({
     outlineOffset: spacing.xxs,
     backgroundColor: colors.card,
   },
-  flexible: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  // maxWidth keeps a chip that wraps alone from filling its row.
+  flexible: { flexGrow: 1, maxWidth: '33%', paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 }));
