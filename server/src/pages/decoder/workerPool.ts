@@ -73,12 +73,16 @@ export function createWorkerPool(idleTimeoutMs: number): WorkerPool {
     timeoutMs: number,
   ): Promise<OperationResult<Name>> {
     if (isClosed) throw new Error(`Cannot run operation=${name}: the worker pool is closed`);
-    const signal = AbortSignal.timeout(timeoutMs);
+    const controller = new AbortController();
+    const { signal } = controller;
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
       return await pool.run(input, { name, signal });
     } catch (cause) {
       const outcome = signal.aborted ? `exceeded timeoutMs=${timeoutMs}` : 'failed';
       throw new Error(`Decoder operation=${name} ${outcome}`, { cause });
+    } finally {
+      clearTimeout(timer);
     }
   }
 
