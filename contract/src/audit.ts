@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  calendarDateSchema,
   createListSchema,
   idParamsSchema,
   idSchema,
@@ -21,18 +22,27 @@ export const auditActionSchema = z.enum([
   'view',
   'change_dates',
   'change_sensitivity',
+  'release_hold',
   'create_business',
   'create_drawer',
   'rename_drawer',
   'delete_drawer',
+  'restore_drawer',
   'create_folder',
   'rename_folder',
   'change_folder_sensitivity',
   'delete_folder',
+  'restore_folder',
+  'invite_member',
+  'revoke_invite',
+  'join_business',
+  'change_member',
+  'remove_member',
+  'leave_business',
 ]);
 export type AuditAction = z.infer<typeof auditActionSchema>;
 
-/** Replaces `folderId` in `before` and `after` when the caller may not see that folder. */
+/** Replaces the id of a folder or drawer in `before` and `after` when the caller may not see it. */
 export const HIDDEN_FOLDER_ID = 'hidden';
 
 const changedFieldsSchema = z.record(z.string(), z.unknown()).nullable();
@@ -54,6 +64,20 @@ export const auditEventSchema = z.object({
 });
 export type AuditEvent = z.infer<typeof auditEventSchema>;
 
+export const activityQuerySchema = listQuerySchema.extend({
+  actorId: idSchema.optional(),
+  /** Comma-separated. An event with any of these actions matches. */
+  actions: z
+    .string()
+    .transform((actions) => actions.split(','))
+    .pipe(z.array(auditActionSchema))
+    .optional(),
+  /** The first and last day, inclusive, in the caller's time zone. */
+  from: calendarDateSchema.optional(),
+  to: calendarDateSchema.optional(),
+});
+export type ActivityQuery = z.infer<typeof activityQuerySchema>;
+
 export const auditEndpoints = {
   listDocumentHistory: {
     method: 'get',
@@ -62,6 +86,14 @@ export const auditEndpoints = {
     access: 'member',
     params: idParamsSchema,
     query: listQuerySchema,
+    response: createListSchema(auditEventSchema),
+  },
+  listActivity: {
+    method: 'get',
+    path: '/activity',
+    summary: "List the business's audit events that the caller may see, newest first",
+    access: 'owner',
+    query: activityQuerySchema,
     response: createListSchema(auditEventSchema),
   },
 } as const satisfies Record<string, Endpoint>;
