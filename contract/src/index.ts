@@ -11,4 +11,5 @@ export * from './limits';
 export * from './pages';
 export * from './search';
 export * from './system';
+export * from './team';
 export * from './text';
