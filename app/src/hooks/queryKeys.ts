@@ -4,8 +4,10 @@ import type { DocumentTypeFilter } from '@drawerful/contract';
 export const queryKeys = {
   lists: ['lists'],
   cabinet: ['lists', 'cabinet'],
+  documentLists: ['lists', 'documents'],
   documentList: (folderId: string | null, type: DocumentTypeFilter) =>
     ['lists', 'documents', folderId, type] as const,
+  searches: ['lists', 'search'],
   search: (query: string) => ['lists', 'search', query] as const,
   document: (documentId: string) => ['document', documentId] as const,
   history: (documentId: string) => ['history', documentId] as const,
