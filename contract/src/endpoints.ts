@@ -5,11 +5,13 @@ import { documentEndpoints } from './documents';
 import { pageEndpoints } from './pages';
 import { searchEndpoints } from './search';
 import { systemEndpoints } from './system';
+import { teamEndpoints } from './team';
 
 /** Every endpoint of the API, by operation id. */
 export const endpoints = {
   ...systemEndpoints,
   ...accountEndpoints,
+  ...teamEndpoints,
   ...cabinetEndpoints,
   ...documentEndpoints,
   ...pageEndpoints,

@@ -19,6 +19,10 @@ export const ERROR_DEFINITIONS = {
   page_not_found: { status: 404, message: 'This paper has no such page.' },
   email_taken: { status: 409, message: 'This address already has an account. Sign in instead.' },
   already_member: { status: 409, message: 'You already belong to a business.' },
+  last_owner: {
+    status: 409,
+    message: 'A business needs an owner. Make someone else an owner first.',
+  },
   name_taken: { status: 409, message: 'That name is already in use here.' },
   not_empty: { status: 409, message: 'It still holds papers. Move or delete them first.' },
   always_sensitive: { status: 409, message: 'Papers in this folder are always sensitive.' },

@@ -6,6 +6,7 @@ import { createDocumentsApi, type DocumentsApi } from './services/documentsApi';
 import { createHistoryApi, type HistoryApi } from './services/historyApi';
 import { createPagesApi, type PagesApi } from './services/pagesApi';
 import { createSearchApi, type SearchApi } from './services/searchApi';
+import { createTeamApi, type TeamApi } from './services/teamApi';
 
 export interface Api {
   client: ApiClient;
@@ -16,6 +17,7 @@ export interface Api {
   history: HistoryApi;
   pages: PagesApi;
   search: SearchApi;
+  team: TeamApi;
 }
 
 export function createApi(serverUrl: string): Api {
@@ -29,5 +31,6 @@ export function createApi(serverUrl: string): Api {
     history: createHistoryApi(client),
     pages: createPagesApi(client),
     search: createSearchApi(client),
+    team: createTeamApi(client),
   };
 }

@@ -11,5 +11,7 @@ export const queryKeys = {
   search: (query: string) => ['lists', 'search', query] as const,
   document: (documentId: string) => ['document', documentId] as const,
   history: (documentId: string) => ['history', documentId] as const,
+  members: ['members'],
+  devices: ['devices'],
   recentSearches: ['recentSearches'],
 } as const;
