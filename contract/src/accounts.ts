@@ -1,5 +1,12 @@
 import * as z from 'zod';
-import { idSchema, nameSchema } from './common';
+import {
+  createListSchema,
+  idParamsSchema,
+  idSchema,
+  listQuerySchema,
+  nameSchema,
+  timestampSchema,
+} from './common';
 import type { Endpoint } from './endpoint';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
 
@@ -72,6 +79,19 @@ export const setPasswordBodySchema = z.object({
   /** Not required without a password, or in a session just started from a mailed code. */
   currentPassword: z.string().max(MAX_PASSWORD_LENGTH).optional(),
 });
+export const deleteAccountBodySchema = setPasswordBodySchema.pick({ currentPassword: true });
+
+/** One session of the account. */
+export const signedInDeviceSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  kind: z.enum(['phone', 'computer', 'other']),
+  isCurrent: z.boolean(),
+  createdAt: timestampSchema,
+  lastUsedAt: timestampSchema,
+});
+export type SignedInDevice = z.infer<typeof signedInDeviceSchema>;
+
 const tokenResponseSchema = z.object({ token: z.string() });
 
 export const accountEndpoints = {
@@ -137,6 +157,30 @@ export const accountEndpoints = {
     summary: 'Set or change the password',
     access: 'account',
     body: setPasswordBodySchema,
+    status: 204,
+  },
+  listDevices: {
+    method: 'get',
+    path: '/me/devices',
+    summary: 'List the signed-in devices: the current one, then by last use',
+    access: 'account',
+    query: listQuerySchema,
+    response: createListSchema(signedInDeviceSchema),
+  },
+  signOutDevice: {
+    method: 'delete',
+    path: '/me/devices/:id',
+    summary: "End one of the account's sessions",
+    access: 'account',
+    params: idParamsSchema,
+    status: 204,
+  },
+  deleteAccount: {
+    method: 'post',
+    path: '/me/deletion',
+    summary: 'Delete the account; its documents and audit events stay',
+    access: 'account',
+    body: deleteAccountBodySchema,
     status: 204,
   },
 } as const satisfies Record<string, Endpoint>;

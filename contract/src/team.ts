@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import { memberSchema, roleSchema } from './accounts';
+import { createListSchema, idParamsSchema, idSchema, listQuerySchema } from './common';
+import type { Endpoint } from './endpoint';
+
+const MAX_ALLOWED_ID_COUNT = 1000;
+
+/** Null allows all. */
+const allowedIdsSchema = z
+  .array(idSchema)
+  .max(MAX_ALLOWED_ID_COUNT, 'Choose 1,000 or fewer.')
+  .overwrite((ids) => [...new Set(ids)])
+  .nullable();
+
+export const memberAccessSchema = z.object({
+  role: roleSchema,
+  sensitiveAccess: z.boolean(),
+  allowedDrawerIds: allowedIdsSchema,
+  allowedFolderIds: allowedIdsSchema,
+});
+export type MemberAccess = z.infer<typeof memberAccessSchema>;
+
+export const teamEndpoints = {
+  listMembers: {
+    method: 'get',
+    path: '/members',
+    summary: "List the business's members by name",
+    access: 'member',
+    query: listQuerySchema,
+    response: createListSchema(memberSchema),
+  },
+  updateMember: {
+    method: 'patch',
+    path: '/members/:id',
+    summary: "Change a member's role or access",
+    access: 'owner',
+    params: idParamsSchema,
+    body: memberAccessSchema.partial(),
+    response: memberSchema,
+  },
+  removeMember: {
+    method: 'delete',
+    path: '/members/:id',
+    summary: 'Remove a member from the business',
+    access: 'owner',
+    params: idParamsSchema,
+    status: 204,
+  },
+  leaveBusiness: {
+    method: 'delete',
+    path: '/me/membership',
+    summary: 'Leave the business',
+    access: 'member',
+    status: 204,
+  },
+} as const satisfies Record<string, Endpoint>;
