@@ -2,7 +2,7 @@ import type { Endpoint } from '@drawerful/contract';
 import axios from 'axios';
 import type * as z from 'zod';
 import { createEmitter } from '../services/emitter';
-import { createApiError, NetworkError } from './errors';
+import { createApiError, NetworkError, type ApiError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -24,6 +24,14 @@ interface RequestInput<E extends Endpoint> extends UrlInput<E> {
   signal?: AbortSignal;
 }
 
+/** A request that the server answered with 403. */
+export interface AccessDenial {
+  method: Endpoint['method'];
+  /** The `id` parameter of the request's path, if it has one. */
+  itemId: string | undefined;
+  error: ApiError;
+}
+
 export interface ApiClient {
   serverUrl: string;
   /** Rejects with `ApiError` on an error status and with `NetworkError` on no response. */
@@ -35,6 +43,8 @@ export interface ApiClient {
   setToken(token: string | null): void;
   /** Calls `listener` when the server rejects the session. Returns the unsubscribe function. */
   subscribeToUnauthenticated(listener: () => void): () => void;
+  /** Calls `listener` on each 403, before the request rejects. Returns the unsubscribe function. */
+  subscribeToAccessDenied(listener: (denial: AccessDenial) => void): () => void;
 }
 
 function interpolatePath(path: string, params: object = {}): string {
@@ -42,6 +52,10 @@ function interpolatePath(path: string, params: object = {}): string {
     (result, [name, value]) => result.replace(`:${name}`, encodeURIComponent(String(value))),
     path,
   );
+}
+
+function getItemId(params: object = {}): string | undefined {
+  return 'id' in params ? String(params.id) : undefined;
 }
 
 export function createApiClient(serverUrl: string): ApiClient {
@@ -53,6 +67,7 @@ export function createApiClient(serverUrl: string): ApiClient {
     withCredentials: false,
   });
   const unauthenticatedEmitter = createEmitter();
+  const accessDeniedEmitter = createEmitter<[AccessDenial]>();
   let authHeaders: Record<string, string> = {};
 
   async function request<E extends Endpoint>(
@@ -74,10 +89,14 @@ export function createApiClient(serverUrl: string): ApiClient {
       if (!axios.isAxiosError(error) || signal?.aborted) throw error;
       if (!error.response) throw new NetworkError();
       const apiError = createApiError(error.response.status, error.response.data);
-      // A late 401 for an earlier session must not end the current one.
+      // A late 401 or 403 for an earlier session must not affect the current one.
       const isCurrentSession = headers === authHeaders;
       if (apiError.code === 'unauthenticated' && isCurrentSession) {
         unauthenticatedEmitter.emit();
+      }
+      if (apiError.status === 403 && isCurrentSession) {
+        const itemId = getItemId(params);
+        accessDeniedEmitter.emit({ method: endpoint.method, itemId, error: apiError });
       }
       throw apiError;
     }
@@ -93,5 +112,6 @@ export function createApiClient(serverUrl: string): ApiClient {
       authHeaders = token === null ? {} : { Authorization: `Bearer ${token}` };
     },
     subscribeToUnauthenticated: unauthenticatedEmitter.subscribe,
+    subscribeToAccessDenied: accessDeniedEmitter.subscribe,
   };
 }

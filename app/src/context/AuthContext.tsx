@@ -50,7 +50,15 @@ export function AuthProvider({ children }: PropsWithChildren): ReactElement {
   const device = useDevice();
   const queryClient = useQueryClient();
   const session = useMemo(
-    () => createSession({ api, device, onScopeEnd: () => queryClient.clear() }),
+    () =>
+      createSession({
+        api,
+        device,
+        onScopeEnd() {
+          queryClient.clear();
+          device.clearPageCache?.().catch(console.warn);
+        },
+      }),
     [api, device, queryClient],
   );
   const state = useSyncExternalStore(session.subscribe, session.getState);
@@ -60,6 +68,12 @@ export function AuthProvider({ children }: PropsWithChildren): ReactElement {
     void session.restore();
     return api.client.subscribeToUnauthenticated(() => void session.clear());
   }, [api, session]);
+
+  // A 403 can mean that the member's role has changed, or that the member was removed.
+  useEffect(
+    () => api.client.subscribeToAccessDenied(() => void session.revalidate()),
+    [api, session],
+  );
 
   useEffect(() => {
     if (!isSignedIn) return;

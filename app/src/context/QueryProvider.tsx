@@ -1,15 +1,14 @@
 import {
   focusManager,
-  MutationCache,
   onlineManager,
-  QueryCache,
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
-import { ApiError, hasErrorCode } from '../api/errors';
-import { queryKeys } from '../hooks/queryKeys';
+import { ApiError } from '../api/errors';
+import { applyAccessDenial } from './accessDenial';
+import { useApi } from './ApiContext';
 import { useDevice } from './DeviceContext';
 
 const MAX_RETRY_COUNT = 1;
@@ -20,39 +19,19 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 }
 
 function createQueryClient(): QueryClient {
-  // A forbidden item may still be in cached lists. Failed lists are skipped to prevent a loop.
-  function invalidateLoadedLists(): void {
-    void queryClient.invalidateQueries({
-      queryKey: queryKeys.lists,
-      predicate: (query) => query.state.status === 'success',
-    });
-  }
-
-  const queryClient = new QueryClient({
+  return new QueryClient({
     // "always" makes an offline request fail with a message instead of pausing behind a spinner.
     defaultOptions: {
       queries: { networkMode: 'always', refetchOnReconnect: true, retry: shouldRetry },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
-    queryCache: new QueryCache({
-      onError(error, query) {
-        if (!hasErrorCode(error, 'forbidden')) return;
-        query.setState({ data: undefined });
-        invalidateLoadedLists();
-      },
-    }),
-    mutationCache: new MutationCache({
-      onError(error) {
-        if (hasErrorCode(error, 'forbidden')) invalidateLoadedLists();
-      },
-    }),
   });
-  return queryClient;
 }
 
 /** Provides the query cache, which refetches on reconnection and on return to the foreground. */
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
-  const { network } = useDevice();
+  const { client } = useApi();
+  const { network, clearPageCache } = useDevice();
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
@@ -68,6 +47,16 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
     );
     return () => subscription.remove();
   }, []);
+
+  useEffect(
+    () =>
+      client.subscribeToAccessDenied((denial) => {
+        if (denial.error.code !== 'forbidden') return;
+        applyAccessDenial(queryClient, denial);
+        clearPageCache?.().catch(console.warn);
+      }),
+    [client, queryClient, clearPageCache],
+  );
 
   useEffect(() => () => queryClient.clear(), [queryClient]);
 

@@ -15,6 +15,11 @@ export interface RemoteImageSource {
   headers: Record<string, string>;
 }
 
+export interface ThumbnailImageProps {
+  source: RemoteImageSource;
+  onError(): void;
+}
+
 export interface ZoomablePageProps {
   source: RemoteImageSource;
   label: string;
@@ -52,6 +57,8 @@ export interface DeviceComponents {
   IconGlyph: ComponentType<IconGlyphProps>;
   KeyboardAwareScrollView: ComponentType<ScrollViewProps>;
   KeyboardAvoidingView: ComponentType<ViewProps>;
+  /** Fills its parent with a page image, and never writes that image to disk. */
+  ThumbnailImage: ComponentType<ThumbnailImageProps>;
   ZoomablePage: ComponentType<ZoomablePageProps>;
   /** Null on a platform that leaves password-protected PDFs to another program. */
   ProtectedPdfView: ComponentType<ProtectedPdfViewProps> | null;

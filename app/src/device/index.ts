@@ -16,6 +16,8 @@ export interface Device {
   links: { prefixes: string[]; basePath: string };
   /** Loads the app's code again; null where the code is bundled with the app. */
   reloadApp: (() => void) | null;
+  /** Deletes cached page images and downloaded PDFs; null where the app stores neither. */
+  clearPageCache: (() => Promise<void>) | null;
   /** The value for `Animated`'s `useNativeDriver` option. */
   hasNativeAnimationDriver: boolean;
   components: DeviceComponents;

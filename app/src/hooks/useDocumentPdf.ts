@@ -6,6 +6,7 @@ import { useDevice } from '../context/DeviceContext';
 import type { RemoteFile } from '../device/share';
 import { buildFileName } from '../utils/fileName';
 import { showErrorToast } from '../utils/toast';
+import { useAccessCheck } from './useAccessCheck';
 
 interface DocumentPdf {
   file: RemoteFile;
@@ -16,6 +17,7 @@ interface DocumentPdf {
 export function useDocumentPdf(document: Pick<DocumentSummary, 'id' | 'name'>): DocumentPdf {
   const api = useApi();
   const { share } = useDevice();
+  const checkAccess = useAccessCheck(document.id);
   const file: RemoteFile = {
     url: api.pages.getPdfUrl(document.id),
     headers: api.client.getAuthHeaders(),
@@ -24,7 +26,10 @@ export function useDocumentPdf(document: Pick<DocumentSummary, 'id' | 'name'>): 
   };
   const { mutate, isPending } = useMutation({
     mutationFn: () => share.shareRemoteFile(file),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError(error) {
+      showErrorToast(getErrorMessage(error));
+      checkAccess();
+    },
   });
   return { file, isSharing: isPending, sharePdf: () => mutate() };
 }

@@ -99,7 +99,7 @@ describe('caching', () => {
 
     const response = await owner.get(url, { 'if-none-match': headers.get('etag') });
 
-    expect(headers.get('cache-control')).toBe('private, no-cache');
+    expect(headers.get('cache-control')).toBe('private, no-store');
     expect(response.status).toBe(304);
   });
 

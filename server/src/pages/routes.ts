@@ -53,8 +53,8 @@ export const pageRoutes: Route[] = [
       size: query.size,
     });
     const etag = `"${getPreviewLocation(source, query.size).key}"`;
-    // With "no-cache" a client revalidates before each reuse, so visibility is checked every time.
-    const cacheHeaders = { ETag: etag, 'Cache-Control': 'private, no-cache' };
+    // "no-store" keeps pages out of HTTP caches, which outlive a sign-out or a loss of access.
+    const cacheHeaders = { ETag: etag, 'Cache-Control': 'private, no-store' };
     if (request.get('If-None-Match')?.includes(etag)) {
       response.status(304).set(cacheHeaders).end();
       return;

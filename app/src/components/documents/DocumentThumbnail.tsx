@@ -1,7 +1,9 @@
 import type { DocumentSummary } from '@drawerful/contract';
-import { useCallback, useState, type ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useApi } from '../../context/ApiContext';
+import { useDevice } from '../../context/DeviceContext';
+import { useAccessCheck } from '../../hooks/useAccessCheck';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { Icon } from '../common';
 
@@ -10,17 +12,22 @@ type ThumbnailDocument = Pick<DocumentSummary, 'id' | 'firstPage' | 'needsPasswo
 export function DocumentThumbnail({ document }: { document: ThumbnailDocument }): ReactElement {
   const styles = useStyles(createStyles);
   const api = useApi();
+  const { ThumbnailImage } = useDevice().components;
   const [hasFailed, setHasFailed] = useState(false);
-  const handleError = useCallback(() => setHasFailed(true), []);
   const { id, firstPage, needsPassword } = document;
+  const checkAccess = useAccessCheck(id);
+
+  function handleError(): void {
+    setHasFailed(true);
+    checkAccess();
+  }
 
   return (
     <View aria-hidden style={styles.frame}>
       {firstPage && !needsPassword && !hasFailed ? (
-        <Image
+        <ThumbnailImage
           source={api.pages.getImageSource(id, firstPage, 'thumb')}
           onError={handleError}
-          style={styles.image}
         />
       ) : (
         <Icon name={needsPassword ? 'file-lock' : 'file-document'} size={22} color="primary" />
@@ -41,5 +48,4 @@ const createStyles = defineStyles(({ colors, radii, tints }) => ({
     borderColor: colors.border,
     backgroundColor: tints.primary,
   },
-  image: { width: '100%', height: '100%' },
 }));

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useApi } from '../../context/ApiContext';
 import { useDevice } from '../../context/DeviceContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useAccessCheck } from '../../hooks/useAccessCheck';
 import { fitSize, type Size } from '../../utils/zoom';
 import { Button } from '../common';
 import { PagerMessage } from './PagerMessage';
@@ -31,10 +32,16 @@ export function PageSlide({
   const { colors, spacing } = useTheme();
   const { ZoomablePage } = useDevice().components;
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const checkAccess = useAccessCheck(documentId);
   const bounds = {
     width: viewportSize.width - 2 * spacing.ms,
     height: viewportSize.height - 2 * spacing.ms,
   };
+
+  function handleError(): void {
+    setStatus('failed');
+    checkAccess();
+  }
 
   return (
     <View aria-hidden={!isActive} style={[styles.slide, viewportSize]}>
@@ -62,7 +69,7 @@ export function PageSlide({
           isActive={isActive}
           onScaleChange={onScaleChange}
           onLoad={() => setStatus('loaded')}
-          onError={() => setStatus('failed')}
+          onError={handleError}
         />
       )}
     </View>

@@ -12,6 +12,7 @@ import { scanner } from './scanner';
 import { ScreenContainer } from './ScreenContainer';
 import { share } from './share';
 import { cookieTokenStore, settingsStore } from './stores';
+import { ThumbnailImage } from './ThumbnailImage';
 import { ZoomablePage } from './ZoomablePage';
 
 export function createBrowserDevice({ basePath }: { basePath: string }): Device {
@@ -20,6 +21,8 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
     createId: () => crypto.randomUUID(),
     links: { prefixes: [location.origin], basePath },
     reloadApp: () => location.reload(),
+    // The server sends page images and PDFs with `Cache-Control: no-store`.
+    clearPageCache: null,
     hasNativeAnimationDriver: false,
     components: {
       Root,
@@ -28,6 +31,7 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
       KeyboardAwareScrollView: ScrollView,
       KeyboardAvoidingView: View,
       ScreenContainer,
+      ThumbnailImage,
       ZoomablePage,
       ProtectedPdfView: null,
       DateInput,

@@ -8,6 +8,7 @@ import { fileStorage } from './fileStorage';
 import { IconGlyph } from './IconGlyph';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboardViews';
 import { createNetwork } from './network';
+import { clearPageCache } from './pageCache';
 import { picker } from './picker';
 import { ProtectedPdfView } from './ProtectedPdfView';
 import { Root } from './Root';
@@ -15,6 +16,7 @@ import { scanner } from './scanner';
 import { ScreenContainer } from './ScreenContainer';
 import { share } from './share';
 import { createSqliteRecordStore } from './sqliteRecordStore';
+import { ThumbnailImage } from './ThumbnailImage';
 import { tokenStore } from './tokenStore';
 import { deleteDownloads } from './transfers';
 import { ZoomablePage } from './ZoomablePage';
@@ -32,6 +34,7 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
       IconGlyph,
       KeyboardAwareScrollView,
       KeyboardAvoidingView,
+      ThumbnailImage,
       ZoomablePage,
       ProtectedPdfView,
       DateInput,
@@ -43,6 +46,7 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
     picker,
     recordStore: createSqliteRecordStore(openDatabaseSync('drawerful.db')),
     reloadApp: null,
+    clearPageCache,
     hasNativeAnimationDriver: true,
     scanner,
     settingsStore: AsyncStorage,
