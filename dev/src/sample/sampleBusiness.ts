@@ -7,6 +7,7 @@ import { eq } from 'drizzle-orm';
 import { formatCalendarDate, SAMPLE_BUSINESS_NAME } from './paperContent';
 import { renderPaperPdf, renderPaperScan } from './renderPaper';
 import { signUpPerson, uploadPages, type SamplePerson } from './sampleClient';
+import { addSampleColleagues, SAMPLE_COLLEAGUES } from './sampleColleagues';
 import { SAMPLE_PAPERS, type SamplePaper } from './samplePapers';
 
 const SAMPLE_OWNER: SamplePerson = {
@@ -14,7 +15,7 @@ const SAMPLE_OWNER: SamplePerson = {
   displayName: 'Maya Lindqvist',
   description: 'owner',
 };
-export const SAMPLE_PEOPLE = [SAMPLE_OWNER];
+export const SAMPLE_PEOPLE = [SAMPLE_OWNER, ...SAMPLE_COLLEAGUES];
 
 async function uploadPaper(
   client: AxiosInstance,
@@ -46,6 +47,7 @@ export async function ensureSampleBusiness(serverUrl: string, database: Database
   const ownerClient = await signUpPerson(serverUrl, SAMPLE_OWNER);
   await ownerClient.post('/businesses', { name: SAMPLE_BUSINESS_NAME });
   const { data: cabinet } = await ownerClient.get<Cabinet>('/cabinet');
+  await addSampleColleagues(serverUrl, ownerClient, cabinet);
   for (const paper of SAMPLE_PAPERS) {
     await uploadPaper(ownerClient, cabinet, paper);
   }
