@@ -6,6 +6,7 @@ import { pageEndpoints } from './pages';
 import { searchEndpoints } from './search';
 import { systemEndpoints } from './system';
 import { teamEndpoints } from './team';
+import { trashEndpoints } from './trash';
 
 /** Every endpoint of the API, by operation id. */
 export const endpoints = {
@@ -16,5 +17,6 @@ export const endpoints = {
   ...documentEndpoints,
   ...pageEndpoints,
   ...auditEndpoints,
+  ...trashEndpoints,
   ...searchEndpoints,
 };

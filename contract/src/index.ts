@@ -13,3 +13,4 @@ export * from './search';
 export * from './system';
 export * from './team';
 export * from './text';
+export * from './trash';

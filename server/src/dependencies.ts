@@ -1,6 +1,7 @@
 import { systemClock, type Clock } from './clock';
 import { createDatabase } from './db/client';
 import type { Database } from './db/types';
+import { createCursorCodec, type CursorCodec } from './http/cursor';
 import { createLogger, type Logger } from './logger';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createDecoder, type Decoder } from './pages/decoder';
@@ -18,6 +19,7 @@ export interface Dependencies {
   keyStore: KeyStore;
   fileStore: FileStore;
   decoder: Decoder;
+  cursorCodec: CursorCodec;
 }
 
 /** Creates the production adapters. None of them opens a connection until its first use. */
@@ -34,6 +36,7 @@ export function createDependencies(settings: Settings): Dependencies {
     keyStore,
     fileStore: createFileStore(createDiskStore(settings.dataDirectory), keyStore),
     decoder: createDecoder(),
+    cursorCodec: createCursorCodec(settings.encryptionKey),
   };
 }
 

@@ -6,6 +6,7 @@ import type { Route } from './http/route';
 import { pageRoutes } from './pages/routes';
 import { searchRoutes } from './search/routes';
 import { systemRoutes } from './system/routes';
+import { trashRoutes } from './trash/routes';
 
 export const routes: Route[] = [
   ...systemRoutes,
@@ -13,6 +14,7 @@ export const routes: Route[] = [
   ...cabinetRoutes,
   ...documentRoutes,
   ...auditRoutes,
+  ...trashRoutes,
   ...pageRoutes,
   ...searchRoutes,
 ];

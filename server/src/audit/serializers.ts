@@ -1,64 +1,46 @@
-import { type AuditEvent, HIDDEN_FOLDER_ID } from '@drawerful/contract';
+import type { AuditEvent } from '@drawerful/contract';
 import type { Actor } from '../access/actor';
-import { findVisibleFolders } from '../access/loaders';
-import type { FolderRow } from '../cabinet/tables';
 import type { QueryExecutor } from '../db/types';
-import type { AuditEventRow, ChangedFields } from './tables';
+import { findReferencedNames, listReferencedIds, redactHiddenContainers } from './references';
+import type { AuditEventRow } from './tables';
 
-/** An event whose subject the reader may see, with the current names of its actor and subject. */
+/** An event whose subject the reader may see. */
 export interface NamedEventRow extends AuditEventRow {
-  actorName: string | null;
-  subjectName: string;
-}
-
-function getFolderId(fields: ChangedFields | null): string | undefined {
-  return typeof fields?.folderId === 'string' ? fields.folderId : undefined;
-}
-
-function listFolderIds({ before, after }: AuditEventRow): string[] {
-  return [getFolderId(before), getFolderId(after)].filter((id) => id !== undefined);
-}
-
-function redactHiddenFolder(
-  fields: ChangedFields | null,
-  visibleFolders: Map<string, FolderRow>,
-): ChangedFields | null {
-  const folderId = getFolderId(fields);
-  const isHidden = folderId !== undefined && !visibleFolders.has(folderId);
-  return isHidden ? { ...fields, folderId: HIDDEN_FOLDER_ID } : fields;
+  /** The current name of the document, folder or drawer; null for other subjects. */
+  subjectName: string | null;
 }
 
 function buildNamesById(
   row: NamedEventRow,
-  visibleFolders: Map<string, FolderRow>,
+  visibleNames: Map<string, string>,
 ): Record<string, string> {
-  const namesById = { [row.subjectId]: row.subjectName };
-  if (row.actorId !== null && row.actorName !== null) namesById[row.actorId] = row.actorName;
-  for (const folderId of listFolderIds(row)) {
-    const folder = visibleFolders.get(folderId);
-    if (folder) namesById[folderId] = folder.name;
+  const namesById: Record<string, string> = {};
+  if (row.subjectName !== null) namesById[row.subjectId] = row.subjectName;
+  for (const id of listReferencedIds(row)) {
+    const name = visibleNames.get(id);
+    if (name !== undefined) namesById[id] = name;
   }
   return namesById;
 }
 
-/** Converts `rows` to API events. Neither the id nor the name of a hidden folder is included. */
+/** Converts `rows` to API events, without the id or name of any hidden folder or drawer. */
 export async function serializeAuditEvents(
   executor: QueryExecutor,
   actor: Actor,
   rows: NamedEventRow[],
 ): Promise<AuditEvent[]> {
-  const visibleFolders = await findVisibleFolders(executor, actor, rows.flatMap(listFolderIds));
+  const visibleNames = await findReferencedNames(executor, actor, rows);
   return rows.map((row) => ({
-    id: String(row.id),
+    id: row.publicId,
     businessId: row.businessId,
     documentId: row.documentId,
     subjectType: row.subjectType,
     subjectId: row.subjectId,
     actorId: row.actorId,
     action: row.action,
-    before: redactHiddenFolder(row.before, visibleFolders),
-    after: redactHiddenFolder(row.after, visibleFolders),
+    before: redactHiddenContainers(row.before, visibleNames),
+    after: redactHiddenContainers(row.after, visibleNames),
     at: row.at.toISOString(),
-    namesById: buildNamesById(row, visibleFolders),
+    namesById: buildNamesById(row, visibleNames),
   }));
 }

@@ -12,6 +12,8 @@ export const auditEvents = pgTable(
   'audit_events',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    /** The id in the API. Gaps in the sequential `id` would reveal hidden events. */
+    publicId: uuid().notNull().defaultRandom(),
     businessId: uuid()
       .notNull()
       .references(() => businesses.id),
@@ -26,6 +28,9 @@ export const auditEvents = pgTable(
   },
   (table) => [
     index('audit_events_document_index').on(table.documentId, table.id),
+    index('audit_events_business_index').on(table.businessId, table.at, table.id),
+    index('audit_events_actor_index').on(table.businessId, table.actorId, table.at, table.id),
+    index('audit_events_action_index').on(table.businessId, table.action, table.at, table.id),
     index('audit_events_view_index')
       .on(table.documentId, table.actorId, table.at)
       .where(sql`${table.action} = 'view'`),

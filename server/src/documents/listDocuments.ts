@@ -10,7 +10,6 @@ import type { Actor } from '../access/actor';
 import { loadVisibleFolder } from '../access/loaders';
 import { buildDocumentVisibility } from '../access/visibility';
 import type { Dependencies } from '../dependencies';
-import { decodeCursor } from '../http/cursor';
 import { buildKeysetPage } from '../http/pagination';
 import { serializeDocumentSummaries } from './serializers';
 import { type DocumentRow, documents } from './tables';
@@ -22,14 +21,13 @@ function getPosition(row: DocumentRow): z.infer<typeof positionSchema> {
   return [row.paperDate, row.arrivalNumber];
 }
 
-function buildCursorFilter(cursor: string): SQL {
-  const [paperDate, arrivalNumber] = decodeCursor(cursor, positionSchema);
+function buildPositionFilter([paperDate, arrivalNumber]: z.infer<typeof positionSchema>): SQL {
   return sql`(${documents.paperDate}, ${documents.arrivalNumber}) < (${paperDate}, ${arrivalNumber})`;
 }
 
 /** Lists the visible documents in `folderId` (null: the Filing Basket), newest first. */
 export async function listDocuments(
-  { database }: Dependencies,
+  { database, cursorCodec }: Dependencies,
   actor: Actor,
   folderId: string | null,
   { cursor, limit, type }: DocumentListQuery,
@@ -43,13 +41,13 @@ export async function listDocuments(
         buildDocumentVisibility(actor),
         folderId === null ? isNull(documents.folderId) : eq(documents.folderId, folderId),
         buildTypeFilters(documents)[type],
-        cursor ? buildCursorFilter(cursor) : undefined,
+        cursor ? buildPositionFilter(cursorCodec.decodeCursor(cursor, positionSchema)) : undefined,
       ),
     )
     // `folderId` is constant, but the planner does not infer that from IS NULL and would add a sort.
     .orderBy(desc(documents.folderId), desc(documents.paperDate), desc(documents.arrivalNumber))
     .limit(limit + 1);
 
-  const { items, nextCursor } = buildKeysetPage(rows, limit, getPosition);
+  const { items, nextCursor } = buildKeysetPage(cursorCodec, rows, limit, getPosition);
   return { items: await serializeDocumentSummaries(database, actor, items), nextCursor };
 }

@@ -8,7 +8,7 @@ import type { DocumentRow } from './tables';
 /** A document's columns, without the one that the database generates. */
 export type DocumentValues = Omit<DocumentRow, 'arrivalNumber'>;
 
-function findSuggestedFolders(
+export function findSuggestedFolders(
   executor: QueryExecutor,
   actor: Actor,
   rows: DocumentValues[],
@@ -17,7 +17,7 @@ function findSuggestedFolders(
   return findVisibleFolders(executor, actor, folderIds);
 }
 
-function buildSummary(
+export function buildSummary(
   row: DocumentValues,
   visibleFolders: Map<string, FolderRow>,
 ): DocumentSummary {

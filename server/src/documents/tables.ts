@@ -66,12 +66,16 @@ export const documents = pgTable(
   },
   // One partial index per type filter. Lists scan them backward: Drizzle declares a descending index
   // column NULLS LAST, which would not match ORDER BY ... DESC.
-  (table) =>
-    Object.entries(buildTypeFilters(table)).map(([type, typeFilter]) =>
+  (table) => [
+    ...Object.entries(buildTypeFilters(table)).map(([type, typeFilter]) =>
       index(`documents_list_${type}_index`)
         .on(table.businessId, table.folderId, table.paperDate, table.arrivalNumber)
         .where(sql`${table.deletedAt} is null and ${typeFilter}`),
     ),
+    index('documents_trash_index')
+      .on(table.businessId, table.deletedAt, table.arrivalNumber)
+      .where(sql`${table.deletedAt} is not null`),
+  ],
 );
 
 /**

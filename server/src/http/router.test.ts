@@ -3,7 +3,6 @@ import { ApiClient } from '@drawerful/test/helpers/apiClient';
 import { createOwner } from '@drawerful/test/helpers/cabinet';
 import { startTestServer } from '@drawerful/test/helpers/server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { encodeCursor } from './cursor';
 
 const JSON_HEADERS = { 'content-type': 'application/json' };
 
@@ -60,7 +59,7 @@ test('a NUL character in a name is saved as a space', async () => {
   expect(response.body.displayName).toBe('Ana Ruiz');
 });
 
-test.each(['%00', 'not-a-cursor', encodeCursor({ unexpected: '\0' })])(
+test.each(['%00', 'not-a-cursor', Buffer.from('["2027-01-08",1]').toString('base64url')])(
   'the cursor %s gets 400',
   async (cursor) => {
     expect((await owner.get(`/basket?cursor=${cursor}`)).status).toBe(400);

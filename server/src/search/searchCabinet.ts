@@ -12,7 +12,6 @@ import type { QueryExecutor } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import { countVisibleDocuments } from '../documents/counts';
 import { serializeDocumentSummaries } from '../documents/serializers';
-import { decodeCursor } from '../http/cursor';
 import { buildKeysetPage } from '../http/pagination';
 import { findDocuments } from './findDocuments';
 import { filterFolders } from './folderMatching';
@@ -62,7 +61,7 @@ async function serializeFolders(
 }
 
 async function searchInMode(
-  executor: QueryExecutor,
+  { database, cursorCodec }: Dependencies,
   actor: Actor,
   { words, visibleFolders, position, limit }: SearchRequest,
   mode: MatchMode,
@@ -71,23 +70,28 @@ async function searchInMode(
     nameCondition: CONDITION_BUILDERS[mode](word),
     folderIds: filterFolders(visibleFolders, [buildWholeWordCondition(word)]).map(({ id }) => id),
   }));
-  const documentRows = await findDocuments(executor, actor, {
+  const documentRows = await findDocuments(database, actor, {
     termQuery: buildTermQuery(actor.businessId, criteria),
     after: position,
     limit: limit + 1,
   });
-  const page = buildKeysetPage(documentRows, limit, ({ paperDate, arrivalNumber }) => ({
-    mode,
-    paperDate,
-    arrivalNumber,
-  }));
+  const page = buildKeysetPage(
+    cursorCodec,
+    documentRows,
+    limit,
+    ({ paperDate, arrivalNumber }) => ({
+      mode,
+      paperDate,
+      arrivalNumber,
+    }),
+  );
 
   const nameConditions = criteria.map(({ nameCondition }) => nameCondition);
   const folderRows = position ? [] : filterFolders(visibleFolders, nameConditions);
   return {
-    items: await serializeDocumentSummaries(executor, actor, page.items),
+    items: await serializeDocumentSummaries(database, actor, page.items),
     nextCursor: page.nextCursor,
-    folders: await serializeFolders(executor, actor, folderRows),
+    folders: await serializeFolders(database, actor, folderRows),
   };
 }
 
@@ -96,23 +100,24 @@ async function searchInMode(
  * per word is tolerated when nothing visible matches the query as typed.
  */
 export async function searchCabinet(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   actor: Actor,
   { q, cursor, limit }: SearchQuery,
 ): Promise<SearchResponse> {
   const words = parseDistinctWords(q);
   if (words.length === 0) return { items: [], nextCursor: null, folders: [] };
 
-  const position = cursor ? decodeCursor(cursor, positionSchema) : undefined;
+  const { database, cursorCodec } = dependencies;
+  const position = cursor ? cursorCodec.decodeCursor(cursor, positionSchema) : undefined;
   const visibleFolders = await listVisibleFolderRows(database, actor);
   const request = { words, visibleFolders, position, limit };
   const allowsTypos = words.length <= MAX_TYPO_WORD_COUNT && words.some(isTypoTolerant);
   if (position) {
-    return searchInMode(database, actor, request, allowsTypos ? position.mode : 'prefix');
+    return searchInMode(dependencies, actor, request, allowsTypos ? position.mode : 'prefix');
   }
 
-  const prefixResult = await searchInMode(database, actor, request, 'prefix');
+  const prefixResult = await searchInMode(dependencies, actor, request, 'prefix');
   const hasMatch = prefixResult.items.length > 0 || prefixResult.folders.length > 0;
   if (hasMatch || !allowsTypos) return prefixResult;
-  return searchInMode(database, actor, request, 'typo');
+  return searchInMode(dependencies, actor, request, 'typo');
 }
