@@ -4,6 +4,7 @@ import { createAuthApi, type AuthApi } from './services/authApi';
 import { createCabinetApi, type CabinetApi } from './services/cabinetApi';
 import { createDocumentsApi, type DocumentsApi } from './services/documentsApi';
 import { createHistoryApi, type HistoryApi } from './services/historyApi';
+import { createInvitesApi, type InvitesApi } from './services/invitesApi';
 import { createPagesApi, type PagesApi } from './services/pagesApi';
 import { createSearchApi, type SearchApi } from './services/searchApi';
 import { createTeamApi, type TeamApi } from './services/teamApi';
@@ -15,6 +16,7 @@ export interface Api {
   cabinet: CabinetApi;
   documents: DocumentsApi;
   history: HistoryApi;
+  invites: InvitesApi;
   pages: PagesApi;
   search: SearchApi;
   team: TeamApi;
@@ -29,6 +31,7 @@ export function createApi(serverUrl: string): Api {
     cabinet: createCabinetApi(client),
     documents: createDocumentsApi(client),
     history: createHistoryApi(client),
+    invites: createInvitesApi(client),
     pages: createPagesApi(client),
     search: createSearchApi(client),
     team: createTeamApi(client),

@@ -13,5 +13,6 @@ export const queryKeys = {
   history: (documentId: string) => ['history', documentId] as const,
   members: ['members'],
   devices: ['devices'],
+  invites: ['invites'],
   recentSearches: ['recentSearches'],
 } as const;

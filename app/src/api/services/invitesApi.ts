@@ -1,0 +1,30 @@
+import { endpoints, MAX_LIST_LIMIT } from '@drawerful/contract';
+import type { CreateInviteBody, CurrentMember, Invite } from '@drawerful/contract';
+import type { ApiClient } from '../client';
+
+export interface InvitesApi {
+  /** Fetches every page of the pending invites. */
+  listInvites(signal?: AbortSignal): Promise<Invite[]>;
+  createInvite(body: CreateInviteBody): Promise<Invite>;
+  revokeInvite(inviteId: string): Promise<void>;
+  acceptInvite(code: string): Promise<CurrentMember>;
+}
+
+export function createInvitesApi(client: ApiClient): InvitesApi {
+  return {
+    async listInvites(signal) {
+      const invites: Invite[] = [];
+      let cursor: string | undefined;
+      do {
+        const query = { cursor, limit: MAX_LIST_LIMIT };
+        const page = await client.request(endpoints.listInvites, { query, signal });
+        invites.push(...page.items);
+        cursor = page.nextCursor ?? undefined;
+      } while (cursor);
+      return invites;
+    },
+    createInvite: (body) => client.request(endpoints.createInvite, { body }),
+    revokeInvite: (id) => client.request(endpoints.revokeInvite, { params: { id } }),
+    acceptInvite: (code) => client.request(endpoints.acceptInvite, { body: { code } }),
+  };
+}
