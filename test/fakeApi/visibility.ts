@@ -102,12 +102,12 @@ export function canSeeDocument(
   return document.deletedAt === null && hasDocumentAccess(member, document, cabinet);
 }
 
+/** A deleted document that is still "uploading" is a canceled upload, which the Trash omits. */
 export function canSeeInTrash(
   member: MemberFields,
   document: DocumentFields,
   cabinet: CabinetFields,
 ): boolean {
-  return (
-    document.deletedAt !== null && isOwner(member) && hasDocumentAccess(member, document, cabinet)
-  );
+  const isInTrash = document.deletedAt !== null && document.status !== 'uploading';
+  return isInTrash && isOwner(member) && hasDocumentAccess(member, document, cabinet);
 }
