@@ -10,6 +10,8 @@ import {
   AccountScreen,
   DocumentViewerScreen,
   HistoryScreen,
+  InviteScreen,
+  MemberJoinScreen,
   ReviewScanScreen,
   ScanScreen,
   SearchScreen,
@@ -53,6 +55,8 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
               options={{ title: 'Document' }}
             />
             <Stack.Screen name="History" component={HistoryScreen} options={{ title: 'History' }} />
+            <Stack.Screen name="Invite" component={InviteScreen} options={{ title: 'Invite' }} />
+            <Stack.Screen name="Join" component={MemberJoinScreen} options={{ title: 'Join' }} />
             <Stack.Screen name="Search" component={SearchScreen} options={{ title: 'Search' }} />
             <Stack.Screen name="Scan" component={ScanScreen} options={{ title: 'Scan' }} />
             <Stack.Screen

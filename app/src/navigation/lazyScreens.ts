@@ -35,3 +35,19 @@ export const SearchScreen = createLazyComponent(
 export const SignUpScreen = createLazyComponent(
   async () => (await import('../screens/SignUpScreen')).SignUpScreen,
 );
+
+export const InviteScreen = createLazyComponent(
+  async () => (await import('../screens/InviteScreen')).InviteScreen,
+);
+
+export const MemberJoinScreen = createLazyComponent(
+  async () => (await import('../screens/MemberJoinScreen')).MemberJoinScreen,
+);
+
+export const OnboardingJoinScreen = createLazyComponent(
+  async () => (await import('../screens/OnboardingJoinScreen')).OnboardingJoinScreen,
+);
+
+export const SignedOutJoinScreen = createLazyComponent(
+  async () => (await import('../screens/SignedOutJoinScreen')).SignedOutJoinScreen,
+);

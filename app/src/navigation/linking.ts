@@ -12,11 +12,13 @@ export const signedOutLinkingConfig: LinkingConfig = {
     SignIn: { path: 'sign-in', alias: ['*'] },
     SignUp: 'sign-up',
     EmailLink: 'email-link',
+    Join: 'join',
   },
 };
 
 export const onboardingLinkingConfig: LinkingConfig = {
-  screens: { CreateBusiness: 'create-business' },
+  initialRouteName: 'CreateBusiness',
+  screens: { CreateBusiness: 'create-business', Join: 'join' },
 };
 
 export const memberLinkingConfig: LinkingConfig = {
@@ -32,6 +34,8 @@ export const memberLinkingConfig: LinkingConfig = {
     DocumentViewer: 'documents/:documentId',
     History: 'documents/:documentId/history',
     Search: 'search',
+    Invite: 'invite',
+    Join: 'join',
     Scan: 'scan',
     ReviewScan: 'scan/review',
   },

@@ -16,6 +16,8 @@ export type RootStackParamList = {
   SignUp: undefined;
   EmailLink: { email?: string; code?: string } | undefined;
   CreateBusiness: undefined;
+  Invite: undefined;
+  Join: { code?: string } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Drawer: { drawerId: string };
   Folder: { folderId: string; documentId?: string; type?: DocumentTypeFilter };
