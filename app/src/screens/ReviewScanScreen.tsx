@@ -4,6 +4,7 @@ import { ActionBar, Button, Header, IconButton, LoadingState, Screen } from '../
 import { ReviewCard } from '../components/scan/ReviewCard';
 import { DiscardDialog } from '../components/uploads/DiscardDialog';
 import { useScanStack } from '../context/ScanStackContext';
+import { useCanFile } from '../hooks/useCanFile';
 import { useDrafts } from '../hooks/useDrafts';
 import { useDraftSubmission } from '../hooks/useDraftSubmission';
 import { useLayout } from '../hooks/useLayout';
@@ -12,6 +13,7 @@ import type { RootScreenProps } from '../navigation/types';
 export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>): ReactElement {
   const stack = useScanStack();
   const drafts = useDrafts();
+  const canFile = useCanFile();
   const isFocused = useIsFocused();
   const { isWide } = useLayout();
   const { registerForm, submitDrafts } = useDraftSubmission();
@@ -52,14 +54,16 @@ export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>):
   const footer = drafts.length > 0 && (
     <ActionBar direction={isWide ? 'row' : 'column'}>
       <Button
-        variant="secondary"
+        variant={canFile ? 'secondary' : 'primary'}
         label={hasSeveralDrafts ? 'Send all to Filing Basket' : 'Send to Filing Basket'}
         onPress={() => submitDrafts(drafts, 'basket')}
       />
-      <Button
-        label={hasSeveralDrafts ? 'File all now' : 'File now'}
-        onPress={() => submitDrafts(drafts, 'folder')}
-      />
+      {canFile && (
+        <Button
+          label={hasSeveralDrafts ? 'File all now' : 'File now'}
+          onPress={() => submitDrafts(drafts, 'folder')}
+        />
+      )}
     </ActionBar>
   );
 

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
+import { useCanFile } from '../../hooks/useCanFile';
 import { useFilingFolder } from '../../hooks/useFilingFolder';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { FormTextField, SwitchRow } from '../common';
@@ -20,6 +21,7 @@ export function FilingFields({
   placeholder,
 }: FilingFieldsProps): ReactElement {
   const styles = useStyles(createStyles);
+  const canFile = useCanFile();
   const { control, setValue } = useFormContext<FilingValues>();
   const { field: folderField, fieldState: folderState } = useController({
     control,
@@ -41,12 +43,14 @@ export function FilingFields({
         placeholder={placeholder}
         autoComplete="off"
       />
-      <FolderField
-        ref={folderField.ref}
-        value={folderField.value}
-        error={folderState.error?.message}
-        onChange={folderField.onChange}
-      />
+      {canFile && (
+        <FolderField
+          ref={folderField.ref}
+          value={folderField.value}
+          error={folderState.error?.message}
+          onChange={folderField.onChange}
+        />
+      )}
       <SwitchRow
         label="Sensitive"
         description={

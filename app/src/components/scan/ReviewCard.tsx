@@ -4,6 +4,7 @@ import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { useMember } from '../../context/AuthContext';
 import { useScanStack } from '../../context/ScanStackContext';
+import { useCanFile } from '../../hooks/useCanFile';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import type { Destination, DraftForm } from '../../hooks/useDraftSubmission';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
@@ -34,6 +35,7 @@ export function ReviewCard({
   const styles = useStyles(createStyles);
   const stack = useScanStack();
   const { timeZone } = useMember();
+  const canFile = useCanFile();
   const form = useDraftForm(draft);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const [firstFile] = draft.files;
@@ -71,13 +73,15 @@ export function ReviewCard({
             style={styles.action}
             onPress={() => onSubmit('basket')}
           />
-          <Button
-            compact
-            variant="secondary"
-            label="File now"
-            style={styles.action}
-            onPress={() => onSubmit('folder')}
-          />
+          {canFile && (
+            <Button
+              compact
+              variant="secondary"
+              label="File now"
+              style={styles.action}
+              onPress={() => onSubmit('folder')}
+            />
+          )}
         </View>
       )}
       <DiscardDialog
