@@ -8,6 +8,7 @@ CREATE TABLE "accounts" (
 	"reminder_hour" smallint DEFAULT 8 NOT NULL,
 	"time_zone" text DEFAULT 'UTC' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
 	CONSTRAINT "accounts_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
@@ -22,6 +23,7 @@ CREATE TABLE "sessions" (
 	"account_id" uuid NOT NULL,
 	"token_hash" "bytea" NOT NULL,
 	"sign_in_method" text NOT NULL,
+	"user_agent" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
@@ -36,6 +38,7 @@ CREATE TABLE "sign_in_codes" (
 --> statement-breakpoint
 CREATE TABLE "audit_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"public_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
 	"document_id" uuid,
 	"subject_type" text NOT NULL,
@@ -114,6 +117,25 @@ CREATE TABLE "documents" (
 	"first_page_rotation" smallint DEFAULT 0 NOT NULL,
 	"has_pdf" boolean DEFAULT false NOT NULL,
 	"needs_password" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"code_hash" "bytea" NOT NULL,
+	"encrypted_code" "bytea" NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"sensitive_access" boolean DEFAULT false NOT NULL,
+	"allowed_drawer_ids" uuid[],
+	"allowed_folder_ids" uuid[],
+	"mailed" boolean DEFAULT false NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	"used_by" uuid,
+	CONSTRAINT "invites_code_hash_unique" UNIQUE("code_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "file_pages" (
@@ -201,6 +223,9 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_business_id_businesses_id_fk" 
 ALTER TABLE "documents" ADD CONSTRAINT "documents_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_created_by_accounts_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_deleted_by_accounts_id_fk" FOREIGN KEY ("deleted_by") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_accounts_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_accounts_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_pages" ADD CONSTRAINT "file_pages_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pages" ADD CONSTRAINT "pages_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -214,6 +239,9 @@ ALTER TABLE "members" ADD CONSTRAINT "members_id_accounts_id_fk" FOREIGN KEY ("i
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "audit_events_document_index" ON "audit_events" USING btree ("document_id","id");--> statement-breakpoint
+CREATE INDEX "audit_events_business_index" ON "audit_events" USING btree ("business_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_actor_index" ON "audit_events" USING btree ("business_id","actor_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_action_index" ON "audit_events" USING btree ("business_id","action","at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_view_index" ON "audit_events" USING btree ("document_id","actor_id","at") WHERE "audit_events"."action" = 'view';--> statement-breakpoint
 CREATE INDEX "drawers_business_index" ON "drawers" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "folders_drawer_index" ON "folders" USING btree ("drawer_id");--> statement-breakpoint
@@ -224,6 +252,8 @@ CREATE INDEX "documents_list_pdfs_index" ON "documents" USING btree ("business_i
 CREATE INDEX "documents_list_photos_index" ON "documents" USING btree ("business_id","folder_id","paper_date","arrival_number") WHERE "documents"."deleted_at" is null and "documents"."source" <> 'scan' and not "documents"."has_pdf" and "documents"."page_count" > 0;--> statement-breakpoint
 CREATE INDEX "documents_list_bills_index" ON "documents" USING btree ("business_id","folder_id","paper_date","arrival_number") WHERE "documents"."deleted_at" is null and "documents"."due_date" is not null;--> statement-breakpoint
 CREATE INDEX "documents_list_expiring_index" ON "documents" USING btree ("business_id","folder_id","paper_date","arrival_number") WHERE "documents"."deleted_at" is null and "documents"."expiry_date" is not null;--> statement-breakpoint
+CREATE INDEX "documents_trash_index" ON "documents" USING btree ("business_id","deleted_at","arrival_number") WHERE "documents"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "invites_business_index" ON "invites" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "search_documents_order_index" ON "search_documents" USING btree ("business_id","paper_date","arrival_number");--> statement-breakpoint
 CREATE INDEX "search_documents_terms_index" ON "search_documents" USING gin ("terms") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE UNIQUE INDEX "search_entries_query_index" ON "search_entries" USING btree ("member_id","query_hash");--> statement-breakpoint
