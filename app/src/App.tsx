@@ -5,6 +5,7 @@ import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { ApiProvider } from './context/ApiContext';
 import { AuthProvider } from './context/AuthContext';
 import { DeviceProvider } from './context/DeviceContext';
+import { JoinFlowProvider } from './context/JoinFlowContext';
 import { PasswordOfferProvider } from './context/PasswordOfferContext';
 import { QueryProvider } from './context/QueryProvider';
 import { ThemeProvider } from './context/ThemeContext';
@@ -23,7 +24,9 @@ export function App({ device }: { device: Device }): ReactElement {
                 <QueryProvider>
                   <AuthProvider>
                     <PasswordOfferProvider>
-                      <RootNavigator />
+                      <JoinFlowProvider>
+                        <RootNavigator />
+                      </JoinFlowProvider>
                     </PasswordOfferProvider>
                   </AuthProvider>
                 </QueryProvider>

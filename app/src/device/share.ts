@@ -6,6 +6,10 @@ export interface RemoteFile {
 }
 
 export interface Share {
+  /** Writes `text` to the clipboard. */
+  copyText(text: string): Promise<void>;
+  /** Opens the system share sheet, and resolves on cancellation too. Null where there is none. */
+  shareText: ((text: string) => Promise<void>) | null;
   /** Downloads `file` and hands it to the system share sheet, or saves it where there is none. */
   shareRemoteFile(file: RemoteFile): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { LoadingState, Screen } from '../components/common';
 import { createLazyComponent } from '../components/layout/lazyComponent';
 import { useAuth } from '../context/AuthContext';
+import { useJoinFlow } from '../context/JoinFlowContext';
 import { usePreload } from '../hooks/usePreload';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -14,6 +15,7 @@ const PRELOADED_NAVIGATORS = [MemberNavigator];
 /** Mounts one navigator per session stage, so no screen or route outlives its account. */
 export function RootNavigator(): ReactElement {
   const auth = useAuth();
+  const joinFlow = useJoinFlow();
   const [requestedPath, setRequestedPath] = useState<string>();
   usePreload(PRELOADED_NAVIGATORS);
 
@@ -32,12 +34,14 @@ export function RootNavigator(): ReactElement {
       />
     );
   }
-  if (auth.member.businessId === null) return <OnboardingNavigator />;
+  if (auth.member.businessId === null) {
+    return <OnboardingNavigator initialPath={joinFlow.initialPath} />;
+  }
 
   return (
     <MemberNavigator
       key={`${auth.member.id}|${auth.member.businessId}`}
-      initialPath={requestedPath}
+      initialPath={joinFlow.initialPath ?? requestedPath}
     />
   );
 }

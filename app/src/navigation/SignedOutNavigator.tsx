@@ -3,7 +3,12 @@ import { useDevice } from '../context/DeviceContext';
 import { usePreload } from '../hooks/usePreload';
 import { SignInScreen } from '../screens/SignInScreen';
 import { AppNavigationContainer } from './AppNavigationContainer';
-import { CreateBusinessScreen, EmailLinkScreen, SignUpScreen } from './lazyScreens';
+import {
+  CreateBusinessScreen,
+  EmailLinkScreen,
+  SignedOutJoinScreen,
+  SignUpScreen,
+} from './lazyScreens';
 import { signedOutLinkingConfig } from './linking';
 import { renderScreenLayout } from './ScreenLayout';
 import { Stack, stackScreenOptions } from './stack';
@@ -42,6 +47,7 @@ export function SignedOutNavigator({
           component={EmailLinkScreen}
           options={{ title: 'Sign in by e-mail' }}
         />
+        <Stack.Screen name="Join" component={SignedOutJoinScreen} options={{ title: 'Join' }} />
       </Stack.Navigator>
     </AppNavigationContainer>
   );

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { AuthLayout } from '../components/auth/AuthLayout';
 import { CreateBusinessForm } from '../components/auth/CreateBusinessForm';
+import { Button } from '../components/common';
 import { useMember } from '../context/AuthContext';
 import { useSignOut } from '../hooks/useSignOut';
+import type { RootScreenProps } from '../navigation/types';
 
-export function CreateBusinessScreen(): ReactElement {
+export function CreateBusinessScreen({
+  navigation,
+}: RootScreenProps<'CreateBusiness'>): ReactElement {
   const member = useMember();
   const signOut = useSignOut();
   return (
@@ -15,6 +19,11 @@ export function CreateBusinessScreen(): ReactElement {
       footerAction={{ label: 'Sign out', onPress: signOut.mutate }}
     >
       <CreateBusinessForm />
+      <Button
+        label="I have an invite code"
+        variant="secondary"
+        onPress={() => navigation.navigate('Join')}
+      />
     </AuthLayout>
   );
 }

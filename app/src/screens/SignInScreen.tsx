@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AuthLayout } from '../components/auth/AuthLayout';
 import { SignInForm } from '../components/auth/SignInForm';
+import { Button } from '../components/common';
 import type { RootScreenProps } from '../navigation/types';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
@@ -14,6 +15,11 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         onEmailLinkPress={(email) =>
           navigation.navigate('EmailLink', email ? { email } : undefined)
         }
+      />
+      <Button
+        label="I have an invite code"
+        variant="text"
+        onPress={() => navigation.navigate('Join')}
       />
     </AuthLayout>
   );

@@ -20,7 +20,21 @@ function downloadFile(file: File): void {
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
 }
 
+function isAbortError(error: unknown): boolean {
+  return error instanceof DOMException && error.name === 'AbortError';
+}
+
+async function shareText(text: string): Promise<void> {
+  try {
+    await navigator.share({ text });
+  } catch (error) {
+    if (!isAbortError(error)) throw error;
+  }
+}
+
 export const share: Share = {
+  copyText: async (text) => navigator.clipboard.writeText(text),
+  shareText: 'share' in navigator ? shareText : null,
   async shareRemoteFile(remoteFile) {
     const file = await fetchFile(remoteFile);
     // A desktop share sheet cannot save a file, so it is used on touch devices only.
@@ -31,8 +45,7 @@ export const share: Share = {
       await navigator.share({ files: [file] });
     } catch (error) {
       // The browser refuses to share if the tap's user activation expired during the fetch.
-      const isCancelled = error instanceof DOMException && error.name === 'AbortError';
-      if (!isCancelled) downloadFile(file);
+      if (!isAbortError(error)) downloadFile(file);
     }
   },
 };

@@ -1,0 +1,68 @@
+import { createInviteBodySchema, type Invite } from '@drawerful/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement, ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useCreateInvite } from '../../hooks/useInvites';
+import { ActionBar, Button, FormTextField, Notice, Screen } from '../common';
+import { AccessEditor } from '../team/AccessEditor';
+import { getAccessScope } from '../team/accessScope';
+
+const inviteFormSchema = createInviteBodySchema.pick({ email: true }).extend({
+  access: createInviteBodySchema
+    .omit({ email: true })
+    .required({ sensitiveAccess: true })
+    .refine(
+      (access) => access.role === 'owner' || getAccessScope(access) !== undefined,
+      'Choose what they can see.',
+    ),
+});
+
+interface InviteFormProps {
+  header: ReactNode;
+  onCreated(invite: Invite): void;
+}
+
+export function InviteForm({ header, onCreated }: InviteFormProps): ReactElement {
+  const { mutateAsync: createInvite } = useCreateInvite();
+  const form = useForm({
+    resolver: zodResolver(inviteFormSchema),
+    defaultValues: { email: '', access: { role: 'member', sensitiveAccess: false } },
+  });
+  const { field: accessField, fieldState: accessState } = useController({
+    control: form.control,
+    name: 'access',
+  });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async ({ email, access }) => onCreated(await createInvite({ email, ...access })),
+    { already_member: 'email' },
+  );
+
+  const footer = (
+    <ActionBar direction="column">
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
+      <Button label="Send invite" loading={isSubmitting} onPress={submitForm} />
+    </ActionBar>
+  );
+
+  return (
+    <Screen scroll header={header} footer={footer}>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Their e-mail address"
+        inputMode="email"
+        autoComplete="off"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <AccessEditor
+        value={accessField.value}
+        scopeError={accessState.error?.message}
+        onChange={accessField.onChange}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import type { Cabinet } from '@drawerful/contract';
+import type { ReactElement } from 'react';
+import { getFolderAppearance } from '../../constants/folderAppearance';
+import { useCabinet } from '../../hooks/useCabinet';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { AppText, Badge, Card, ErrorState, LoadingState, OptionRow } from '../common';
+import {
+  type AllowLists,
+  buildAllowLists,
+  getAccessScope,
+  listAllowedFolderIds,
+} from './accessScope';
+
+interface FolderChecklistProps {
+  value: AllowLists;
+  hasSensitiveAccess: boolean;
+  onChange(value: AllowLists): void;
+}
+
+function describeSelection(value: AllowLists): string {
+  if (getAccessScope(value) === 'sendInOnly')
+    return 'Until you check a folder, they can only send papers in.';
+  return value.allowedFolderIds === null
+    ? 'Folders added to these drawers later are included.'
+    : "Folders added later aren't included.";
+}
+
+export function FolderChecklist(props: FolderChecklistProps): ReactElement {
+  const { data: cabinet, error, refetch } = useCabinet();
+  if (!cabinet) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+  return <DrawerChecklists {...props} cabinet={cabinet} />;
+}
+
+function DrawerChecklists({
+  cabinet,
+  value,
+  hasSensitiveAccess,
+  onChange,
+}: FolderChecklistProps & { cabinet: Cabinet }): ReactElement {
+  const styles = useStyles(createStyles);
+  const selectedIds = listAllowedFolderIds(cabinet, value);
+
+  function areSelected(folderIds: string[]): boolean {
+    return folderIds.every((id) => selectedIds.includes(id));
+  }
+
+  function toggleFolders(folderIds: string[]): void {
+    const otherIds = selectedIds.filter((id) => !folderIds.includes(id));
+    const nextIds = areSelected(folderIds) ? otherIds : [...otherIds, ...folderIds];
+    onChange(buildAllowLists(cabinet, value, nextIds));
+  }
+
+  return (
+    <>
+      <AppText variant="small" color="textSecondary">
+        {describeSelection(value)}
+      </AppText>
+      {cabinet.drawers.map((drawer) => {
+        const folders = cabinet.folders.filter(({ drawerId }) => drawerId === drawer.id);
+        if (folders.length === 0) return null;
+        const folderIds = folders.map(({ id }) => id);
+        return (
+          <Card key={drawer.id} role="group" aria-label={drawer.name} style={styles.card}>
+            <OptionRow
+              multiple
+              icon="archive"
+              label={`All of ${drawer.name}`}
+              selected={areSelected(folderIds)}
+              onPress={() => toggleFolders(folderIds)}
+            />
+            {folders.map((folder) => {
+              const isSelected = selectedIds.includes(folder.id);
+              const isBlocked = isSelected && folder.sensitive && !hasSensitiveAccess;
+              return (
+                <OptionRow
+                  key={folder.id}
+                  {...getFolderAppearance(folder)}
+                  multiple
+                  label={folder.name}
+                  description={isBlocked ? 'Hidden until Sensitive papers is on' : undefined}
+                  trailing={folder.sensitive && <Badge label="Sensitive" tone="neutral" />}
+                  selected={isSelected}
+                  onPress={() => toggleFolders([folder.id])}
+                />
+              );
+            })}
+          </Card>
+        );
+      })}
+    </>
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  card: { gap: spacing.xxs, padding: spacing.xs },
+}));

@@ -1,0 +1,54 @@
+import type { Cabinet, Member } from '@drawerful/contract';
+
+export type AllowLists = Pick<Member, 'allowedDrawerIds' | 'allowedFolderIds'>;
+export type AccessScope = 'wholeCabinet' | 'chosenFolders' | 'sendInOnly';
+
+/** Returns undefined while the allow lists are unset. */
+export function getAccessScope({
+  allowedDrawerIds,
+  allowedFolderIds,
+}: Partial<AllowLists>): AccessScope | undefined {
+  if (allowedDrawerIds === undefined || allowedFolderIds === undefined) return undefined;
+  if (allowedDrawerIds === null && allowedFolderIds === null) return 'wholeCabinet';
+  if (allowedDrawerIds?.length === 0 || allowedFolderIds?.length === 0) return 'sendInOnly';
+  return 'chosenFolders';
+}
+
+/** Returns the ids of the folders of `cabinet` that both allow lists admit. */
+export function listAllowedFolderIds(
+  cabinet: Cabinet,
+  { allowedDrawerIds, allowedFolderIds }: AllowLists,
+): string[] {
+  return cabinet.folders
+    .filter(({ drawerId }) => allowedDrawerIds?.includes(drawerId) ?? true)
+    .filter(({ id }) => allowedFolderIds?.includes(id) ?? true)
+    .map(({ id }) => id);
+}
+
+function listHiddenIds(allowedIds: string[] | null, visibleItems: { id: string }[]): string[] {
+  return (allowedIds ?? []).filter((id) => !visibleItems.some((item) => item.id === id));
+}
+
+/**
+ * Builds the allow lists for `folderIds`. A selection of whole drawers gets no folder list, so it
+ * includes folders added later. Ids in `previous` that are hidden from `cabinet` are preserved.
+ */
+export function buildAllowLists(
+  cabinet: Cabinet,
+  previous: AllowLists,
+  folderIds: string[],
+): AllowLists {
+  const hiddenDrawerIds = listHiddenIds(previous.allowedDrawerIds, cabinet.drawers);
+  const hiddenFolderIds = listHiddenIds(previous.allowedFolderIds, cabinet.folders);
+  const drawerIds = new Set(
+    cabinet.folders.filter(({ id }) => folderIds.includes(id)).map(({ drawerId }) => drawerId),
+  );
+  const hasPartialDrawer = cabinet.folders.some(
+    ({ id, drawerId }) => drawerIds.has(drawerId) && !folderIds.includes(id),
+  );
+  const needsFolderList = hasPartialDrawer || hiddenFolderIds.length > 0;
+  return {
+    allowedDrawerIds: [...drawerIds, ...hiddenDrawerIds],
+    allowedFolderIds: needsFolderList ? [...folderIds, ...hiddenFolderIds] : null,
+  };
+}
