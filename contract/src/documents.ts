@@ -67,7 +67,7 @@ export const documentDetailSchema = documentSummarySchema.extend({
 });
 export type DocumentDetail = z.infer<typeof documentDetailSchema>;
 
-export const updateDocumentBodySchema = z
+const editableFieldsSchema = z
   .object({
     name: optionalNameSchema,
     folderId: idSchema.nullable(),
@@ -77,6 +77,11 @@ export const updateDocumentBodySchema = z
     expiryDate: calendarDateSchema.nullable(),
   })
   .partial();
+
+export const updateDocumentBodySchema = editableFieldsSchema.extend({
+  /** Confirms a move: the ids of the `gainingMembers` of a `move_confirmation_required` error. */
+  confirmedMemberIds: z.array(idSchema).optional(),
+});
 export type UpdateDocumentBody = z.infer<typeof updateDocumentBodySchema>;
 
 /** Bounded so that its calendar date has a four-digit year in every time zone. */
@@ -85,7 +90,7 @@ const captureTimeSchema = timestampSchema.refine(
   "Check this device's date and time.",
 );
 
-export const createDocumentBodySchema = updateDocumentBodySchema.extend({
+export const createDocumentBodySchema = editableFieldsSchema.extend({
   id: idSchema,
   folderId: idSchema.nullable(),
   source: documentSourceSchema,

@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts';
 import { auditEndpoints } from './audit';
 import { cabinetEndpoints } from './cabinet';
 import { documentEndpoints } from './documents';
+import { lockEndpoints } from './locks';
 import { pageEndpoints } from './pages';
 import { searchEndpoints } from './search';
 import { systemEndpoints } from './system';
@@ -16,6 +17,7 @@ export const endpoints = {
   ...cabinetEndpoints,
   ...documentEndpoints,
   ...pageEndpoints,
+  ...lockEndpoints,
   ...auditEndpoints,
   ...trashEndpoints,
   ...searchEndpoints,

@@ -26,6 +26,15 @@ export const ERROR_DEFINITIONS = {
   name_taken: { status: 409, message: 'That name is already in use here.' },
   not_empty: { status: 409, message: 'It still holds papers. Move or delete them first.' },
   always_sensitive: { status: 409, message: 'Papers in this folder are always sensitive.' },
+  no_owner_access: {
+    status: 409,
+    message:
+      'With this lock, no owner could open some of what is inside. Include the other owners.',
+  },
+  move_confirmation_required: {
+    status: 409,
+    message: 'This move shows the paper to people whom a lock keeps out.',
+  },
   document_id_conflict: { status: 409, message: 'This id is already in use.' },
   page_index_conflict: { status: 409, message: 'Another page is already at this position.' },
   file_too_large: { status: 413, message: 'This file is over the 50 MB limit.' },
@@ -55,5 +64,7 @@ export const errorResponseSchema = z.object({
   message: z.string(),
   /** Set with `page_index_conflict`: the first unused page index. */
   nextIndex: z.int().optional(),
+  /** Set with `move_confirmation_required`: the members who would gain access. */
+  gainingMembers: z.array(z.object({ id: z.string(), displayName: z.string() })).optional(),
 });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;

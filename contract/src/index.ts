@@ -8,6 +8,7 @@ export * from './endpoint';
 export * from './endpoints';
 export * from './errors';
 export * from './limits';
+export * from './locks';
 export * from './pages';
 export * from './search';
 export * from './system';

@@ -3,6 +3,7 @@ import { auditRoutes } from './audit/routes';
 import { cabinetRoutes } from './cabinet/routes';
 import { documentRoutes } from './documents/routes';
 import type { Route } from './http/route';
+import { lockRoutes } from './locks/routes';
 import { pageRoutes } from './pages/routes';
 import { searchRoutes } from './search/routes';
 import { systemRoutes } from './system/routes';
@@ -16,5 +17,6 @@ export const routes: Route[] = [
   ...auditRoutes,
   ...trashRoutes,
   ...pageRoutes,
+  ...lockRoutes,
   ...searchRoutes,
 ];

@@ -30,7 +30,7 @@ function applyUnlessExempt(isExempt: boolean, condition: SQL): SQL {
 }
 
 /** Locks apply to owners too. */
-function buildLockCondition(actor: Actor, lockedTo: SQLWrapper): SQL {
+export function buildLockCondition(actor: Actor, lockedTo: SQLWrapper): SQL {
   return sql`(${lockedTo} is null or ${actor.id} = any(${lockedTo}))`;
 }
 

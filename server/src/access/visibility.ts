@@ -1,4 +1,4 @@
-import { eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { eq, isNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { drawers, folders } from '../cabinet/tables';
 import { documents } from '../documents/tables';
 import type { Actor } from './actor';
@@ -9,27 +9,36 @@ import {
   type DocumentVisibilityColumns,
 } from './conditions';
 
+export interface VisibilityOptions {
+  /** Also matches deleted items, and items in deleted folders and drawers. */
+  includeDeleted?: boolean;
+}
+
 /** Drizzle's `and`, without `undefined` in its type: a missing predicate would match every row. */
 function joinConditions(conditions: SQL[]): SQL {
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
+function buildDeletionFilter(deletedAt: SQLWrapper, { includeDeleted }: VisibilityOptions): SQL {
+  return includeDeleted ? sql`true` : isNull(deletedAt);
+}
+
 /** Returns the predicate for the rows of `drawers` that `actor` may see. */
-export function buildDrawerVisibility(actor: Actor): SQL {
+export function buildDrawerVisibility(actor: Actor, options: VisibilityOptions = {}): SQL {
   return joinConditions([
     eq(drawers.businessId, actor.businessId),
-    isNull(drawers.deletedAt),
+    buildDeletionFilter(drawers.deletedAt, options),
     ...Object.values(buildDrawerConditions(actor)),
   ]);
 }
 
 /** Returns the predicate for the rows of `folders` that `actor` may see. It needs no join. */
-export function buildFolderVisibility(actor: Actor): SQL {
+export function buildFolderVisibility(actor: Actor, options: VisibilityOptions = {}): SQL {
   const visibleDrawerIds = sql`select ${drawers.id} from ${drawers}
-    where ${buildDrawerVisibility(actor)}`;
+    where ${buildDrawerVisibility(actor, options)}`;
   return joinConditions([
     sql`${folders.drawerId} in (${visibleDrawerIds})`,
-    isNull(folders.deletedAt),
+    buildDeletionFilter(folders.deletedAt, options),
     ...Object.values(buildFolderConditions(actor)),
   ]);
 }
@@ -41,12 +50,13 @@ export function buildFolderVisibility(actor: Actor): SQL {
 export function buildDocumentVisibility(
   actor: Actor,
   columns: DocumentVisibilityColumns = documents,
+  options: VisibilityOptions = {},
 ): SQL {
   const visibleFolderIds = sql`select ${folders.id} from ${folders}
-    where ${buildFolderVisibility(actor)}`;
+    where ${buildFolderVisibility(actor, options)}`;
   return joinConditions([
     eq(columns.businessId, actor.businessId),
-    isNull(columns.deletedAt),
+    buildDeletionFilter(columns.deletedAt, options),
     sql`(${columns.folderId} is null or ${columns.folderId} in (${visibleFolderIds}))`,
     ...Object.values(buildDocumentConditions(actor, columns)),
   ]);

@@ -6,11 +6,14 @@ import {
 import { eq } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { loadVisibleDocument } from '../access/loaders';
+import { listMemberVisibility } from '../access/memberVisibility';
 import { type ChangeKind, listChanges } from '../audit/changes';
 import { recordAuditEvents } from '../audit/recordEvent';
 import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
+import { assertMoveAllowed } from '../locks/moveRules';
 import { indexDocumentName } from '../search/indexing';
+import { acquireAccessLock } from '../team/accessLock';
 import { loadDestination } from './destination';
 import { loadDocumentDetail } from './getDocument';
 import { assertMayClearSensitivity } from './sensitivity';
@@ -58,33 +61,63 @@ async function resolveUpdate(
   return values;
 }
 
+/** Writes `values`, then checks their effect on visibility. A refusal rolls `transaction` back. */
+async function moveDocument(
+  transaction: Transaction,
+  actor: Actor,
+  id: string,
+  values: Partial<DocumentRow>,
+  confirmedMemberIds: string[],
+): Promise<void> {
+  const item = { type: 'document', id } as const;
+  const before = await listMemberVisibility(transaction, actor.businessId, item);
+  await transaction.update(documents).set(values).where(eq(documents.id, id));
+  const after = await listMemberVisibility(transaction, actor.businessId, item);
+  assertMoveAllowed(actor, { before, after }, confirmedMemberIds);
+}
+
+async function applyUpdate(
+  transaction: Transaction,
+  actor: Actor,
+  id: string,
+  { confirmedMemberIds = [], ...fields }: UpdateDocumentBody,
+  now: Date,
+): Promise<DocumentRow> {
+  const current = await loadVisibleDocument(transaction, actor, id, { forUpdate: true });
+  const values = { ...(await resolveUpdate(transaction, actor, current, fields)), updatedAt: now };
+  const updated = { ...current, ...values };
+  const changes = listChanges(DOCUMENT_CHANGE_KINDS, current, updated);
+  if (changes.length === 0) return current;
+
+  if (updated.folderId === current.folderId) {
+    await transaction.update(documents).set(values).where(eq(documents.id, id));
+  } else {
+    await moveDocument(transaction, actor, id, values, confirmedMemberIds);
+  }
+  if (updated.name !== current.name) await indexDocumentName(transaction, updated);
+  await recordAuditEvents(
+    transaction,
+    changes.map((change) => ({
+      ...change,
+      actor,
+      subjectType: 'document',
+      subjectId: id,
+      at: now,
+    })),
+  );
+  return updated;
+}
+
 /** Changes only the fields in `body`, and writes one audit event per kind of change. */
 export function updateDocument(
   { database, clock }: Dependencies,
-  actor: Actor,
+  requestActor: Actor,
   id: string,
   body: UpdateDocumentBody,
 ): Promise<DocumentDetail> {
   return database.transaction(async (transaction) => {
-    const current = await loadVisibleDocument(transaction, actor, id, { forUpdate: true });
-    const now = clock.now();
-    const values = { ...(await resolveUpdate(transaction, actor, current, body)), updatedAt: now };
-    const updated = { ...current, ...values };
-    const changes = listChanges(DOCUMENT_CHANGE_KINDS, current, updated);
-    if (changes.length === 0) return loadDocumentDetail(transaction, actor, current);
-
-    await transaction.update(documents).set(values).where(eq(documents.id, id));
-    if (updated.name !== current.name) await indexDocumentName(transaction, updated);
-    await recordAuditEvents(
-      transaction,
-      changes.map((change) => ({
-        ...change,
-        actor,
-        subjectType: 'document',
-        subjectId: id,
-        at: now,
-      })),
-    );
-    return loadDocumentDetail(transaction, actor, updated);
+    const actor = await acquireAccessLock(transaction, requestActor, 'shared');
+    const document = await applyUpdate(transaction, actor, id, body, clock.now());
+    return loadDocumentDetail(transaction, actor, document);
   });
 }
