@@ -7,11 +7,13 @@ import { lockRoutes } from './locks/routes';
 import { pageRoutes } from './pages/routes';
 import { searchRoutes } from './search/routes';
 import { systemRoutes } from './system/routes';
+import { teamRoutes } from './team/routes';
 import { trashRoutes } from './trash/routes';
 
 export const routes: Route[] = [
   ...systemRoutes,
   ...accountRoutes,
+  ...teamRoutes,
   ...cabinetRoutes,
   ...documentRoutes,
   ...auditRoutes,

@@ -3,18 +3,22 @@ import { LazyDocumentViewer } from '../components/layout/ListDetailLayout';
 import { ScanStackProvider } from '../context/ScanStackContext';
 import { UploadQueueProvider } from '../context/UploadQueueContext';
 import { usePreload } from '../hooks/usePreload';
+import { useResetOnAccessChange } from '../hooks/useResetOnAccessChange';
 import { DrawerScreen } from '../screens/DrawerScreen';
 import { FolderScreen } from '../screens/FolderScreen';
 import { AppNavigationContainer } from './AppNavigationContainer';
 import {
   AccountScreen,
+  DevicesScreen,
   DocumentViewerScreen,
   HistoryScreen,
   InviteScreen,
   MemberJoinScreen,
+  MemberScreen,
   ReviewScanScreen,
   ScanScreen,
   SearchScreen,
+  TeamScreen,
 } from './lazyScreens';
 import { memberLinkingConfig } from './linking';
 import { renderScreenLayout } from './ScreenLayout';
@@ -34,6 +38,7 @@ const PRELOADED_COMPONENTS = [
 
 export function MemberNavigator({ initialPath }: { initialPath?: string }): ReactElement {
   usePreload(PRELOADED_COMPONENTS);
+  useResetOnAccessChange();
 
   return (
     <UploadQueueProvider>
@@ -63,6 +68,17 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
               name="ReviewScan"
               component={ReviewScanScreen}
               options={{ title: 'Review Scan' }}
+            />
+            <Stack.Screen name="Team" component={TeamScreen} options={{ title: 'Team' }} />
+            <Stack.Screen
+              name="Member"
+              component={MemberScreen}
+              options={{ title: 'Team member' }}
+            />
+            <Stack.Screen
+              name="Devices"
+              component={DevicesScreen}
+              options={{ title: 'Signed-in devices' }}
             />
           </Stack.Navigator>
         </AppNavigationContainer>

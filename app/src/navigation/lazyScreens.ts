@@ -51,3 +51,15 @@ export const OnboardingJoinScreen = createLazyComponent(
 export const SignedOutJoinScreen = createLazyComponent(
   async () => (await import('../screens/SignedOutJoinScreen')).SignedOutJoinScreen,
 );
+
+export const DevicesScreen = createLazyComponent(
+  async () => (await import('../screens/DevicesScreen')).DevicesScreen,
+);
+
+export const MemberScreen = createLazyComponent(
+  async () => (await import('../screens/MemberScreen')).MemberScreen,
+);
+
+export const TeamScreen = createLazyComponent(
+  async () => (await import('../screens/TeamScreen')).TeamScreen,
+);

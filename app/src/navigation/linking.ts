@@ -38,5 +38,8 @@ export const memberLinkingConfig: LinkingConfig = {
     Join: 'join',
     Scan: 'scan',
     ReviewScan: 'scan/review',
+    Team: 'team',
+    Member: 'team/members/:memberId',
+    Devices: 'account/devices',
   },
 };

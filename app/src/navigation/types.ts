@@ -26,6 +26,9 @@ export type RootStackParamList = {
   Search: { q?: string; documentId?: string } | undefined;
   Scan: { folderId?: string } | undefined;
   ReviewScan: undefined;
+  Team: undefined;
+  Member: { memberId: string };
+  Devices: undefined;
 };
 
 export type RootNavigation = StackNavigationProp<RootStackParamList>;

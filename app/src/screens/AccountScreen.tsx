@@ -1,19 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { DeleteAccountSetting } from '../components/account/DeleteAccountSetting';
+import { LeaveBusinessSetting } from '../components/account/LeaveBusinessSetting';
 import { NameSetting } from '../components/account/NameSetting';
 import { PasswordSetting } from '../components/account/PasswordSetting';
 import { ProfileSummary } from '../components/account/ProfileSummary';
 import { SignOutButton } from '../components/account/SignOutButton';
 import { Header, Screen, SettingsGroup, SettingsRow } from '../components/common';
-import { useMember } from '../context/AuthContext';
+import { useAuth, useMember } from '../context/AuthContext';
+import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
+import { OWNER_SCREENS } from '../navigation/ownerScreens';
 
 export function AccountScreen(): ReactElement {
+  const navigation = useNavigation();
   const member = useMember();
+  // A promotion causes no 403, so nothing else would prompt a refresh.
+  useRefetchOnFocus(useAuth().refreshMember);
+
   return (
     <Screen scroll grouped header={<Header title="Account" />}>
       <ProfileSummary member={member} />
       <SettingsGroup title="Profile">
         <NameSetting />
         <PasswordSetting />
+        <SettingsRow
+          icon="devices"
+          tone="info"
+          title="Signed-in devices"
+          subtitle="See where you're signed in"
+          onPress={() => navigation.navigate('Devices')}
+        />
       </SettingsGroup>
       {member.businessName !== null && (
         <SettingsGroup title="Business">
@@ -23,8 +39,23 @@ export function AccountScreen(): ReactElement {
             title={member.businessName}
             subtitle={member.role === 'owner' ? "You're an owner" : "You're a member"}
           />
+          {member.role === 'owner' &&
+            OWNER_SCREENS.map(({ name, description, icon, tone }) => (
+              <SettingsRow
+                key={name}
+                icon={icon}
+                tone={tone}
+                title={name}
+                subtitle={description}
+                onPress={() => navigation.navigate(name)}
+              />
+            ))}{' '}
         </SettingsGroup>
       )}
+      <SettingsGroup title="Leaving">
+        <LeaveBusinessSetting />
+        <DeleteAccountSetting />
+      </SettingsGroup>
       <SignOutButton />
     </Screen>
   );

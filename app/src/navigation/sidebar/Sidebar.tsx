@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText, BrandMark, Button } from '../../components/common';
+import { useMember } from '../../context/AuthContext';
 import { useCabinet } from '../../hooks/useCabinet';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { OWNER_SCREENS } from '../ownerScreens';
 import { TABS, useTabCounts, type TabName } from '../tabs';
 import type { SidebarSelection } from './selection';
 import { SidebarDrawer } from './SidebarDrawer';
@@ -14,6 +16,7 @@ export function Sidebar({ selection }: { selection: SidebarSelection }): ReactEl
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { data: cabinet } = useCabinet();
+  const isOwner = useMember().role === 'owner';
   const tabCounts = useTabCounts();
 
   function renderTab(name: TabName): ReactElement {
@@ -60,7 +63,19 @@ export function Sidebar({ selection }: { selection: SidebarSelection }): ReactEl
           />
         ))}
       </ScrollView>
-      <View style={styles.bottom}>{renderTab('Account')}</View>
+      <View style={styles.bottom}>
+        {isOwner &&
+          OWNER_SCREENS.map(({ name, icon }) => (
+            <SidebarItem
+              key={name}
+              label={name}
+              icon={icon}
+              isSelected={selection.routeName === name}
+              destination={{ screen: name }}
+            />
+          ))}
+        {renderTab('Account')}
+      </View>
     </SafeAreaView>
   );
 }
