@@ -8,6 +8,7 @@ import { createInvitesApi, type InvitesApi } from './services/invitesApi';
 import { createPagesApi, type PagesApi } from './services/pagesApi';
 import { createSearchApi, type SearchApi } from './services/searchApi';
 import { createTeamApi, type TeamApi } from './services/teamApi';
+import { createTrashApi, type TrashApi } from './services/trashApi';
 
 export interface Api {
   client: ApiClient;
@@ -20,6 +21,7 @@ export interface Api {
   pages: PagesApi;
   search: SearchApi;
   team: TeamApi;
+  trash: TrashApi;
 }
 
 export function createApi(serverUrl: string): Api {
@@ -35,5 +37,6 @@ export function createApi(serverUrl: string): Api {
     pages: createPagesApi(client),
     search: createSearchApi(client),
     team: createTeamApi(client),
+    trash: createTrashApi(client),
   };
 }

@@ -9,6 +9,8 @@ export const queryKeys = {
     ['lists', 'documents', folderId, type] as const,
   searches: ['lists', 'search'],
   search: (query: string) => ['lists', 'search', query] as const,
+  trash: ['lists', 'trash'],
+  activity: (filter: object) => ['lists', 'activity', filter] as const,
   document: (documentId: string) => ['document', documentId] as const,
   history: (documentId: string) => ['history', documentId] as const,
   members: ['members'],

@@ -9,6 +9,7 @@ import { FolderScreen } from '../screens/FolderScreen';
 import { AppNavigationContainer } from './AppNavigationContainer';
 import {
   AccountScreen,
+  ActivityScreen,
   DevicesScreen,
   DocumentViewerScreen,
   HistoryScreen,
@@ -19,6 +20,7 @@ import {
   ScanScreen,
   SearchScreen,
   TeamScreen,
+  TrashScreen,
 } from './lazyScreens';
 import { memberLinkingConfig } from './linking';
 import { renderScreenLayout } from './ScreenLayout';
@@ -80,6 +82,12 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
               component={DevicesScreen}
               options={{ title: 'Signed-in devices' }}
             />
+            <Stack.Screen
+              name="Activity"
+              component={ActivityScreen}
+              options={{ title: 'Activity' }}
+            />
+            <Stack.Screen name="Trash" component={TrashScreen} options={{ title: 'Trash' }} />
           </Stack.Navigator>
         </AppNavigationContainer>
       </ScanStackProvider>

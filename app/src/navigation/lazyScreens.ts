@@ -4,6 +4,10 @@ export const AccountScreen = createLazyComponent(
   async () => (await import('../screens/AccountScreen')).AccountScreen,
 );
 
+export const ActivityScreen = createLazyComponent(
+  async () => (await import('../screens/ActivityScreen')).ActivityScreen,
+);
+
 export const CreateBusinessScreen = createLazyComponent(
   async () => (await import('../screens/CreateBusinessScreen')).CreateBusinessScreen,
 );
@@ -34,6 +38,10 @@ export const SearchScreen = createLazyComponent(
 
 export const SignUpScreen = createLazyComponent(
   async () => (await import('../screens/SignUpScreen')).SignUpScreen,
+);
+
+export const TrashScreen = createLazyComponent(
+  async () => (await import('../screens/TrashScreen')).TrashScreen,
 );
 
 export const InviteScreen = createLazyComponent(

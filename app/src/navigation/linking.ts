@@ -38,6 +38,8 @@ export const memberLinkingConfig: LinkingConfig = {
     Join: 'join',
     Scan: 'scan',
     ReviewScan: 'scan/review',
+    Activity: 'activity',
+    Trash: 'trash',
     Team: 'team',
     Member: 'team/members/:memberId',
     Devices: 'account/devices',

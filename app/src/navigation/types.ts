@@ -26,6 +26,8 @@ export type RootStackParamList = {
   Search: { q?: string; documentId?: string } | undefined;
   Scan: { folderId?: string } | undefined;
   ReviewScan: undefined;
+  Activity: undefined;
+  Trash: undefined;
   Team: undefined;
   Member: { memberId: string };
   Devices: undefined;

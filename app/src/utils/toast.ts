@@ -11,14 +11,26 @@ export interface ToastAction {
   onPress(): void;
 }
 
+export interface ToastProps {
+  action?: ToastAction;
+  isDismissible?: boolean;
+}
+
 let activeToast: ToastShowParams | null = null;
 
-function showToast(type: ToastType, message: string, action?: ToastAction): void {
+/** A toast with its own `durationMs` also gets a button that dismisses it. */
+function showToast(
+  type: ToastType,
+  message: string,
+  action?: ToastAction,
+  durationMs?: number,
+): void {
+  const defaultDurationMs = action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
   const toast: ToastShowParams = {
     type,
     text1: message,
-    props: { action },
-    visibilityTime: action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    props: { action, isDismissible: durationMs !== undefined } satisfies ToastProps,
+    visibilityTime: durationMs ?? defaultDurationMs,
     onHide: () => {
       if (activeToast === toast) activeToast = null;
     },
@@ -38,6 +50,10 @@ export function showInfoToast(message: string, action?: ToastAction): void {
 
 export function showErrorToast(message: string, action?: ToastAction): void {
   showToast('error', message, action);
+}
+
+export function showUndoToast(message: string, onUndo: () => void, durationMs: number): void {
+  showToast('info', message, { label: 'Undo', onPress: onUndo }, durationMs);
 }
 
 /** Shows the unexpired toast in the topmost host, so that it outlives the modal it appeared in. */

@@ -7,11 +7,16 @@ export interface HistoryApi {
     query: RequestQuery<typeof endpoints.listDocumentHistory>,
     signal?: AbortSignal,
   ): Promise<ListResponse<AuditEvent>>;
+  listActivity(
+    query: RequestQuery<typeof endpoints.listActivity>,
+    signal?: AbortSignal,
+  ): Promise<ListResponse<AuditEvent>>;
 }
 
 export function createHistoryApi(client: ApiClient): HistoryApi {
   return {
     listDocumentHistory: (id, query, signal) =>
       client.request(endpoints.listDocumentHistory, { params: { id }, query, signal }),
+    listActivity: (query, signal) => client.request(endpoints.listActivity, { query, signal }),
   };
 }

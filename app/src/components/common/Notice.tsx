@@ -7,6 +7,7 @@ import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { Action } from './action';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
 const TONE_ICONS: Partial<Record<Tone, IconName>> = {
@@ -21,9 +22,17 @@ interface NoticeProps {
   icon?: IconName;
   action?: Omit<Action, 'icon'>;
   style?: StyleProp<ViewStyle>;
+  onDismiss?(): void;
 }
 
-export function Notice({ message, tone = 'info', icon, action, style }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  tone = 'info',
+  icon,
+  action,
+  style,
+  onDismiss,
+}: NoticeProps): ReactElement {
   const styles = useStyles(createStyles);
   const { tints } = useTheme();
   return (
@@ -42,6 +51,11 @@ export function Notice({ message, tone = 'info', icon, action, style }: NoticePr
           </AppText>
         </Touchable>
       )}
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton icon="close" label="Dismiss" onPress={onDismiss} />
+        </View>
+      )}
     </View>
   );
 }
@@ -55,6 +69,7 @@ const createStyles = defineStyles(({ radii, spacing }) => ({
     borderRadius: radii.lg,
   },
   message: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: spacing.ms },
+  dismiss: { marginRight: -spacing.ms },
   action: {
     justifyContent: 'center',
     marginRight: -spacing.ms,

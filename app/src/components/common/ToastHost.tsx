@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { sizes, spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { restoreActiveToast, type ToastAction, type ToastType } from '../../utils/toast';
+import { restoreActiveToast, type ToastProps, type ToastType } from '../../utils/toast';
 import { Notice } from './Notice';
 
 const TOAST_CONFIG: ToastConfig = {
@@ -21,14 +21,14 @@ export function ToastHost(): ReactElement {
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + sizes.headerHeight + spacing.sm} />;
 }
 
-interface ToastMessageProps extends ToastConfigParams<{ action?: ToastAction }> {
+interface ToastMessageProps extends ToastConfigParams<ToastProps> {
   tone: ToastType;
 }
 
 function ToastMessage({
   tone,
   text1,
-  props: { action },
+  props: { action, isDismissible },
   isVisible,
   hide,
 }: ToastMessageProps): ReactElement | null {
@@ -48,6 +48,7 @@ function ToastMessage({
         tone={tone}
         message={text1}
         action={action && { label: action.label, onPress: runAction }}
+        onDismiss={isDismissible ? () => hide() : undefined}
         style={[styles.toast, { borderColor: colors[tone] }]}
       />
     </View>

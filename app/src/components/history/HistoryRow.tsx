@@ -4,18 +4,22 @@ import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatDayHeading, formatTime } from '../../utils/dates';
 import { formatCount } from '../../utils/format';
 import { AppText, ListRow, SectionHeading } from '../common';
-import { describeEvent, getActorName } from './describeEvent';
+import { describeEvent } from './describeEvent';
+import { formatSubject, getActorName } from './eventNames';
 import type { HistoryEntry } from './historyEntries';
 
 interface HistoryRowProps {
   entry: HistoryEntry;
   timeZone: string;
+  /** For lists that span several documents. */
+  showsDocumentName?: boolean;
 }
 
-export function HistoryRow({ entry, timeZone }: HistoryRowProps): ReactElement {
+export function HistoryRow({ entry, timeZone, showsDocumentName }: HistoryRowProps): ReactElement {
   const styles = useStyles(createStyles);
   const { event, eventCount, calendarDate, isFirstOfDay } = entry;
-  const { icon, tone, phrase, details = [] } = describeEvent(event);
+  const documentLabel = showsDocumentName && event.documentId ? formatSubject(event) : undefined;
+  const { icon, tone, phrase, details = [] } = describeEvent(event, documentLabel);
   const sentence = `${getActorName(event)} ${phrase}`;
 
   return (

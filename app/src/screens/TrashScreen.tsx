@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { EmptyState, Header, Screen } from '../components/common';
+import { PagedList } from '../components/documents/PagedList';
+import { TrashRow } from '../components/trash/TrashRow';
+import { useMember } from '../context/AuthContext';
+import { useLayout } from '../hooks/useLayout';
+import { useTrash } from '../hooks/useTrash';
+import type { RootScreenProps } from '../navigation/types';
+
+export function TrashScreen({ navigation }: RootScreenProps<'Trash'>): ReactElement {
+  const { timeZone } = useMember();
+  const { isWide } = useLayout();
+  const query = useTrash();
+
+  const header = (
+    <Header
+      title="Trash"
+      subtitle="Nothing here is ever erased"
+      onBack={isWide ? undefined : navigation.goBack}
+    />
+  );
+  return (
+    <Screen header={header}>
+      <PagedList
+        query={query}
+        items={query.data}
+        renderItem={({ item }) => <TrashRow item={item} timeZone={timeZone} />}
+        emptyState={
+          <EmptyState
+            icon="delete-outline"
+            title="The Trash is empty"
+            hint="Deleted papers wait here with all their pages. You can restore them at any time."
+          />
+        }
+      />
+    </Screen>
+  );
+}
