@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import type { ProtectedPdfError } from '../../device/components';
+import { useAccessCheck } from '../../hooks/useAccessCheck';
 import { useDocumentPdf } from '../../hooks/useDocumentPdf';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { Button } from '../common';
@@ -19,6 +20,7 @@ export function ProtectedDocument({ document }: { document: DocumentDetail }): R
   const styles = useStyles(createStyles);
   const { ProtectedPdfView } = useDevice().components;
   const { file, sharePdf, isSharing } = useDocumentPdf(document);
+  const checkAccess = useAccessCheck(document.id);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [password, setPassword] = useState<string | null>(null);
   const [error, setError] = useState<ProtectedPdfError | null>(null);
@@ -44,6 +46,7 @@ export function ProtectedDocument({ document }: { document: DocumentDetail }): R
   function handleError(nextError: ProtectedPdfError): void {
     setPassword(null);
     setError(nextError);
+    if (nextError === 'load_failed') checkAccess();
   }
 
   return (
