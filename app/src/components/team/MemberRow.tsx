@@ -2,12 +2,14 @@ import type { Member } from '@drawerful/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useMember } from '../../context/AuthContext';
 import { joinDetails, type Detail } from '../../utils/format';
-import { Avatar, ListRow, OptionRow } from '../common';
+import { AppText, Avatar, ListRow, OptionRow } from '../common';
 import { RoleBadge } from './RoleBadge';
 
 interface MemberRowProps {
   member: Pick<Member, 'id' | 'displayName' | 'role'>;
   details?: readonly Detail[];
+  /** A line below `details`. A checkbox row omits it. */
+  note?: string;
   /** Makes the row a checkbox. */
   selected?: boolean;
   disabled?: boolean;
@@ -19,6 +21,7 @@ interface MemberRowProps {
 export function MemberRow({
   member,
   details = [],
+  note,
   selected,
   disabled,
   trailing = <RoleBadge role={member.role} />,
@@ -36,7 +39,13 @@ export function MemberRow({
         leading={avatar}
         trailing={trailing}
         onPress={disabled ? undefined : onPress}
-      />
+      >
+        {note ? (
+          <AppText variant="captionStrong" color="textSecondary">
+            {note}
+          </AppText>
+        ) : null}
+      </ListRow>
     );
   }
   return (

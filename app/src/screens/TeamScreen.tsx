@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { ActionBar, Button, Header, Screen } from '../components/common';
+import { PendingInvites } from '../components/invites/PendingInvites';
+import { MemberList } from '../components/team/MemberList';
+import { OwnerOnly } from '../components/team/OwnerOnly';
+import { useMember } from '../context/AuthContext';
+import type { RootScreenProps } from '../navigation/types';
+
+export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElement {
+  const { businessName } = useMember();
+  return (
+    <OwnerOnly title="Team">
+      <Screen
+        scroll
+        header={
+          <Header
+            title="Team"
+            subtitle={businessName ?? undefined}
+            onBack={() => navigation.goBack()}
+          />
+        }
+        footer={
+          <ActionBar>
+            <Button
+              label="Invite"
+              icon="account-plus"
+              onPress={() => navigation.navigate('Invite')}
+            />
+          </ActionBar>
+        }
+      >
+        <MemberList />
+        <PendingInvites />
+      </Screen>
+    </OwnerOnly>
+  );
+}
