@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts';
 import { auditEndpoints } from './audit';
 import { cabinetEndpoints } from './cabinet';
 import { documentEndpoints } from './documents';
+import { inviteEndpoints } from './invites';
 import { lockEndpoints } from './locks';
 import { pageEndpoints } from './pages';
 import { searchEndpoints } from './search';
@@ -14,6 +15,7 @@ export const endpoints = {
   ...systemEndpoints,
   ...accountEndpoints,
   ...teamEndpoints,
+  ...inviteEndpoints,
   ...cabinetEndpoints,
   ...documentEndpoints,
   ...pageEndpoints,

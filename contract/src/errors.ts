@@ -17,6 +17,17 @@ export const ERROR_DEFINITIONS = {
   invalid_origin: { status: 403, message: "This request didn't come from Drawerful." },
   route_not_found: { status: 404, message: "There's nothing at this address." },
   page_not_found: { status: 404, message: 'This paper has no such page.' },
+  invite_not_found: { status: 404, message: "We don't know that code. Check it and try again." },
+  invite_used: { status: 409, message: 'This invite has already been used.' },
+  invite_expired: { status: 409, message: 'This invite has expired. Ask for a new one.' },
+  invite_revoked: {
+    status: 409,
+    message: 'This invite was canceled or replaced. Ask for a new one.',
+  },
+  invite_email_mismatch: {
+    status: 409,
+    message: 'This invite is for another e-mail address. Sign in with the one it was sent to.',
+  },
   email_taken: { status: 409, message: 'This address already has an account. Sign in instead.' },
   already_member: { status: 409, message: 'You already belong to a business.' },
   last_owner: {

@@ -41,6 +41,10 @@ export const inviteSchema = memberAccessSchema.extend({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
+/** `code` is null except for its creator: an owner who had read it could use it after removal. */
+export const pendingInviteSchema = inviteSchema.extend({ code: z.string().nullable() });
+export type PendingInvite = z.infer<typeof pendingInviteSchema>;
+
 export const createInviteBodySchema = memberAccessSchema
   .partial({ sensitiveAccess: true, allowedDrawerIds: true, allowedFolderIds: true })
   .extend({ email: emailSchema });
@@ -68,7 +72,7 @@ export const inviteEndpoints = {
     summary: 'List the invites that can still be accepted, newest first',
     access: 'owner',
     query: listQuerySchema,
-    response: createListSchema(inviteSchema),
+    response: createListSchema(pendingInviteSchema),
   },
   revokeInvite: {
     method: 'delete',

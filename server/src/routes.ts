@@ -3,6 +3,7 @@ import { auditRoutes } from './audit/routes';
 import { cabinetRoutes } from './cabinet/routes';
 import { documentRoutes } from './documents/routes';
 import type { Route } from './http/route';
+import { inviteRoutes } from './invites/routes';
 import { lockRoutes } from './locks/routes';
 import { pageRoutes } from './pages/routes';
 import { searchRoutes } from './search/routes';
@@ -14,6 +15,7 @@ export const routes: Route[] = [
   ...systemRoutes,
   ...accountRoutes,
   ...teamRoutes,
+  ...inviteRoutes,
   ...cabinetRoutes,
   ...documentRoutes,
   ...auditRoutes,

@@ -7,6 +7,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { lockBusinessAccess } from '../team/accessLock';
 import { findActor } from '../team/queries';
+import { members } from '../team/tables';
 import { leaveEmptyBusiness } from './emptyBusiness';
 import { hashInviteCode } from './inviteCodes';
 import { buildCreatorIsOwnerCondition, pickInviteAccess } from './queries';

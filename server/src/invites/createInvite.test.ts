@@ -68,6 +68,12 @@ it('lists only the latest invite for an address, with its code', async () => {
   expect((await owner.get('/invites')).body.items).toEqual([latestInvite]);
 });
 
+it("omits the code of another owner's invite", async () => {
+  const otherOwner = await addMember(server, owner, { role: 'owner' });
+  await createInvite(owner, email);
+  expect((await otherOwner.get('/invites')).body.items).toMatchObject([{ email, code: null }]);
+});
+
 it('omits a folder id that is hidden from the listing owner', async () => {
   const otherOwner = await addMember(server, owner, { role: 'owner' });
   const { AP, Bank } = owner.folderIds;

@@ -9,10 +9,11 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { encryptText } from '../storage/textCipher';
 import { acquireOwnerLock } from '../team/accessLock';
+import { loadVisibleIds } from '../team/allowedIds';
 import { listActors } from '../team/queries';
 import { generateInviteCode, hashInviteCode } from './inviteCodes';
 import { sendInviteMail } from './inviteMail';
-import { listVisibleContainerIds, pickInviteAccess, serializeInvite } from './queries';
+import { pickInviteAccess, serializeInvite } from './queries';
 import { revokeUnusedInvites } from './revokeInvite';
 import { type InviteRow, invites } from './tables';
 
@@ -23,9 +24,10 @@ async function validateInvite(
   actor: Actor,
   body: CreateInviteBody,
 ): Promise<void> {
-  const visibleIds = await listVisibleContainerIds(transaction, actor);
-  const allowedIds = [...(body.allowedDrawerIds ?? []), ...(body.allowedFolderIds ?? [])];
-  if (!allowedIds.every((id) => visibleIds.has(id))) throw new ApiError('forbidden');
+  const { drawerIds, folderIds } = await loadVisibleIds(transaction, actor);
+  const hasHiddenDrawer = body.allowedDrawerIds?.some((id) => !drawerIds.has(id));
+  const hasHiddenFolder = body.allowedFolderIds?.some((id) => !folderIds.has(id));
+  if (hasHiddenDrawer || hasHiddenFolder) throw new ApiError('forbidden');
 
   const currentMembers = await listActors(transaction, actor.businessId);
   if (currentMembers.some(({ email }) => email === body.email)) {
@@ -84,5 +86,5 @@ export async function createInvite(
   const row = await insertInvite(dependencies, actor, body, code);
   const mailed = await sendInviteMail(dependencies, actor, { email: row.email, code });
   await dependencies.database.update(invites).set({ mailed }).where(eq(invites.id, row.id));
-  return serializeInvite({ ...row, mailed }, code);
+  return { ...serializeInvite(row), mailed, code };
 }

@@ -1,10 +1,9 @@
-import type { Invite, MemberAccess } from '@drawerful/contract';
+import type { Invite, MemberAccess, PendingInvite } from '@drawerful/contract';
 import { and, desc, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
-import { listVisibleDrawerRows, listVisibleFolderRows } from '../cabinet/queries';
-import type { QueryExecutor } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import { decryptText } from '../storage/textCipher';
+import { loadVisibleIds, omitHiddenIds } from '../team/allowedIds';
 import { members } from '../team/tables';
 import { type InviteRow, invites } from './tables';
 
@@ -17,13 +16,12 @@ export function pickInviteAccess({
   return { role, sensitiveAccess, allowedDrawerIds, allowedFolderIds };
 }
 
-export function serializeInvite(row: InviteRow, code: string): Invite {
+export function serializeInvite(row: InviteRow): Omit<Invite, 'code'> {
   const { id, businessId, email, createdBy, usedBy, mailed } = row;
   const expiresAt = row.expiresAt.toISOString();
   return {
     id,
     businessId,
-    code,
     email,
     ...pickInviteAccess(row),
     createdBy,
@@ -31,16 +29,6 @@ export function serializeInvite(row: InviteRow, code: string): Invite {
     usedBy,
     mailed,
   };
-}
-
-/** Returns the ids of the drawers and folders that `actor` may see. */
-export async function listVisibleContainerIds(
-  executor: QueryExecutor,
-  actor: Actor,
-): Promise<Set<string>> {
-  const drawerRows = await listVisibleDrawerRows(executor, actor);
-  const folderRows = await listVisibleFolderRows(executor, actor);
-  return new Set([...drawerRows, ...folderRows].map(({ id }) => id));
 }
 
 /** An invite is valid only while its creator is an owner, so a former owner cannot return by one. */
@@ -54,9 +42,9 @@ export function buildCreatorIsOwnerCondition(): SQL {
 export async function listPendingInvites(
   { database, clock, keyStore }: Dependencies,
   actor: Actor,
-): Promise<Invite[]> {
+): Promise<PendingInvite[]> {
   const keys = await keyStore.getBusinessKeys(actor.businessId);
-  const visibleIds = await listVisibleContainerIds(database, actor);
+  const visibleIds = await loadVisibleIds(database, actor);
   const rows = await database
     .select()
     .from(invites)
@@ -71,8 +59,7 @@ export async function listPendingInvites(
     )
     .orderBy(desc(invites.createdAt), invites.id);
   return rows.map((row) => ({
-    ...serializeInvite(row, decryptText(keys, row.encryptedCode, row.id)),
-    allowedDrawerIds: row.allowedDrawerIds?.filter((id) => visibleIds.has(id)) ?? null,
-    allowedFolderIds: row.allowedFolderIds?.filter((id) => visibleIds.has(id)) ?? null,
+    ...omitHiddenIds(serializeInvite(row), visibleIds),
+    code: row.createdBy === actor.id ? decryptText(keys, row.encryptedCode, row.id) : null,
   }));
 }

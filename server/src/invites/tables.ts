@@ -12,7 +12,7 @@ export const invites = pgTable(
       .references(() => businesses.id),
     /** A keyed hash, for lookup by code. */
     codeHash: bytea().notNull().unique('invites_code_hash_unique'),
-    /** Kept so that owners can read the code of a pending invite. */
+    /** Kept so that its creator can read the code of a pending invite. */
     encryptedCode: bytea().notNull(),
     email: text().notNull(),
     role: text({ enum: ['owner', 'member'] }).notNull(),
