@@ -58,4 +58,32 @@ describe('describeEvent', () => {
       'Expiry date removed (was Mar 1, 2028)',
     ]);
   });
+
+  test('names the old and new members of a changed lock', () => {
+    const event = createEvent({
+      action: 'lock',
+      subjectType: 'folder',
+      subjectId: 'bank',
+      before: { lockedTo: ['dana'] },
+      after: { lockedTo: ['luis', 'dana'] },
+      namesById: { bank: 'Bank', dana: 'Dana', luis: 'Luis' },
+    });
+    expect(describeEvent(event)).toMatchObject({
+      phrase: 'changed the lock on the folder “Bank”',
+      details: ['Only for Dana, Luis', 'Was locked to Dana'],
+    });
+  });
+
+  test("gives the old and new values of a member's access", () => {
+    const event = createEvent({
+      action: 'change_member',
+      before: { allowedFolderIds: null, sensitiveAccess: true },
+      after: { allowedFolderIds: ['ap', 'hidden'], sensitiveAccess: false },
+      namesById: { ap: 'AP' },
+    });
+    expect(describeEvent(event).details).toEqual([
+      "Folders: AP, some you can't see (was all)",
+      'Sensitive papers: off (was on)',
+    ]);
+  });
 });
