@@ -18,6 +18,7 @@ interface CodeCredentials {
 export async function signInWithCode(
   dependencies: Dependencies,
   { email, code, timeZone }: CodeCredentials,
+  userAgent?: string,
 ): Promise<string> {
   if (!(await redeemSignInCode(dependencies, email, code))) {
     throw new ApiError('invalid_code');
@@ -44,6 +45,7 @@ export async function signInWithCode(
     return createSession(transaction, {
       accountId: account.id,
       signInMethod: 'email',
+      userAgent,
       createdAt: now,
     });
   });

@@ -2,6 +2,7 @@ import type { CurrentMember, Role } from '@drawerful/contract';
 import { eq, sql } from 'drizzle-orm';
 import { businesses } from '../cabinet/tables';
 import type { Dependencies } from '../dependencies';
+import { loadVisibleIds, omitHiddenIds } from '../team/allowedIds';
 import { members } from '../team/tables';
 import { accounts } from './tables';
 
@@ -25,6 +26,17 @@ export const currentMemberColumns = {
   allowedDrawerIds: members.allowedDrawerIds,
   allowedFolderIds: members.allowedFolderIds,
 };
+
+/** Returns `member` without the allowed ids that a lock or a sensitive mark hides from them. */
+export async function serializeCurrentMember(
+  { database }: Dependencies,
+  member: CurrentMember,
+): Promise<CurrentMember> {
+  const { businessId, allowedDrawerIds, allowedFolderIds } = member;
+  if (businessId === null || (allowedDrawerIds === null && allowedFolderIds === null))
+    return member;
+  return omitHiddenIds(member, await loadVisibleIds(database, { ...member, businessId }));
+}
 
 export async function updateProfile(
   { database }: Dependencies,

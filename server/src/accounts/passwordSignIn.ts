@@ -11,6 +11,7 @@ import { accounts } from './tables';
 export async function createAccount(
   { database, clock }: Dependencies,
   { password, ...profile }: z.output<typeof signUpBodySchema>,
+  userAgent?: string,
 ): Promise<string> {
   const passwordHash = await hashPassword(password);
   const createdAt = clock.now();
@@ -26,6 +27,7 @@ export async function createAccount(
     return createSession(transaction, {
       accountId: account.id,
       signInMethod: 'password',
+      userAgent,
       createdAt,
     });
   });
@@ -35,6 +37,7 @@ export async function createAccount(
 export async function signInWithPassword(
   { database, clock }: Dependencies,
   { email, password }: z.output<typeof logInBodySchema>,
+  userAgent?: string,
 ): Promise<string> {
   const [account] = await database.select().from(accounts).where(eq(accounts.email, email));
   const isMatch = await verifyPassword(account?.passwordHash ?? null, password);
@@ -55,6 +58,7 @@ export async function signInWithPassword(
     return createSession(transaction, {
       accountId: account.id,
       signInMethod: 'password',
+      userAgent,
       createdAt: clock.now(),
     });
   });

@@ -17,6 +17,8 @@ const LIMITS = {
   currentPassword: { perIp: 300, perEmailAndIp: 10, perEmail: 20 },
   code: { perIp: 300, perEmailAndIp: 10, perEmail: 20 },
   mail: { perIp: 150, perEmailAndIp: 5, perEmail: 10 },
+  inviteCode: { perIp: 1000, perEmailAndIp: 10, perEmail: 10 },
+  inviteMail: { perIp: 300, perEmailAndIp: 10, perEmail: 20 },
 };
 
 export interface Attempt {

@@ -1,9 +1,13 @@
 import { endpoints } from '@drawerful/contract';
 import { authenticateRequest } from '../http/authorization';
+import { paginateArray } from '../http/pagination';
 import { defineRoute, type Route } from '../http/route';
 import { clearSessionCookie, setSessionCookie } from '../http/sessionCookie';
 import { signInWithCode } from './codeSignIn';
-import { updateProfile } from './currentMember';
+import { serializeCurrentMember, updateProfile } from './currentMember';
+import { assertCurrentPassword } from './currentPassword';
+import { deleteAccount } from './deleteAccount';
+import { listDevices, signOutDevice } from './devices';
 import { createAccount, signInWithPassword } from './passwordSignIn';
 import { consumeAttempt, limitFailures } from './rateLimits';
 import { deleteSession } from './sessions';
@@ -15,7 +19,7 @@ export const accountRoutes: Route[] = [
     const token = await limitFailures(
       dependencies.database,
       { kind: 'signUp', email: body.email, ipAddress: request.ip },
-      () => createAccount(dependencies, body),
+      () => createAccount(dependencies, body, request.get('user-agent')),
     );
     setSessionCookie(response, dependencies.settings, token);
     return { token };
@@ -25,7 +29,7 @@ export const accountRoutes: Route[] = [
     const token = await limitFailures(
       dependencies.database,
       { kind: 'password', email: body.email, ipAddress: request.ip },
-      () => signInWithPassword(dependencies, body),
+      () => signInWithPassword(dependencies, body, request.get('user-agent')),
     );
     setSessionCookie(response, dependencies.settings, token);
     return { token };
@@ -42,7 +46,7 @@ export const accountRoutes: Route[] = [
     const token = await limitFailures(
       dependencies.database,
       { kind: 'code', email, ipAddress: request.ip },
-      () => signInWithCode(dependencies, { email, code, timeZone }),
+      () => signInWithCode(dependencies, { email, code, timeZone }, request.get('user-agent')),
     );
     setSessionCookie(response, dependencies.settings, token);
     return { token };
@@ -55,13 +59,15 @@ export const accountRoutes: Route[] = [
 
   defineRoute(endpoints.getSession, async ({ dependencies, request, response }) => {
     const session = await authenticateRequest(dependencies, request, response);
-    return { member: session?.member ?? null };
+    return { member: session ? await serializeCurrentMember(dependencies, session.member) : null };
   }),
 
-  defineRoute(endpoints.getCurrentMember, async ({ session }) => session.member),
+  defineRoute(endpoints.getCurrentMember, ({ dependencies, session }) =>
+    serializeCurrentMember(dependencies, session.member),
+  ),
 
-  defineRoute(endpoints.updateCurrentMember, ({ dependencies, session, body }) =>
-    updateProfile(dependencies, session.member, body),
+  defineRoute(endpoints.updateCurrentMember, async ({ dependencies, session, body }) =>
+    serializeCurrentMember(dependencies, await updateProfile(dependencies, session.member, body)),
   ),
 
   defineRoute(endpoints.setPassword, ({ dependencies, session, body, request }) =>
@@ -70,5 +76,26 @@ export const accountRoutes: Route[] = [
       { kind: 'currentPassword', email: session.member.email, ipAddress: request.ip },
       () => setPassword(dependencies, session, body),
     ),
+  ),
+
+  defineRoute(endpoints.listDevices, async ({ dependencies, session, query }) =>
+    paginateArray(await listDevices(dependencies, session), query),
+  ),
+
+  defineRoute(endpoints.signOutDevice, ({ dependencies, session, params }) =>
+    signOutDevice(dependencies, session.accountId, params.id),
+  ),
+
+  defineRoute(
+    endpoints.deleteAccount,
+    async ({ dependencies, session, body, request, response }) => {
+      await limitFailures(
+        dependencies.database,
+        { kind: 'currentPassword', email: session.member.email, ipAddress: request.ip },
+        () => assertCurrentPassword(dependencies, session, body.currentPassword),
+      );
+      await deleteAccount(dependencies, session.member);
+      clearSessionCookie(response, dependencies.settings);
+    },
   ),
 ];

@@ -12,6 +12,7 @@ import { accounts, sessions } from './tables';
 export const SESSION_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60_000;
 const RENEWAL_INTERVAL_MS = 5 * 60_000;
 const TOKEN_BYTES = 32;
+const MAX_USER_AGENT_LENGTH = 500;
 
 type SignInMethod = (typeof sessions.$inferSelect)['signInMethod'];
 
@@ -22,6 +23,10 @@ export interface Session {
   createdAt: Date;
   lastUsedAt: Date;
   member: CurrentMember;
+}
+
+interface NewSession extends Pick<Session, 'accountId' | 'signInMethod' | 'createdAt'> {
+  userAgent?: string;
 }
 
 function hashToken(token: string): Buffer {
@@ -71,12 +76,15 @@ export async function findSession(
 /** Inserts a session and returns its token. Only the token's hash is stored. */
 export async function createSession(
   executor: QueryExecutor,
-  session: Pick<Session, 'accountId' | 'signInMethod' | 'createdAt'>,
+  { userAgent, ...session }: NewSession,
 ): Promise<string> {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
-  await executor
-    .insert(sessions)
-    .values({ ...session, tokenHash: hashToken(token), lastUsedAt: session.createdAt });
+  await executor.insert(sessions).values({
+    ...session,
+    userAgent: userAgent?.slice(0, MAX_USER_AGENT_LENGTH),
+    tokenHash: hashToken(token),
+    lastUsedAt: session.createdAt,
+  });
   return token;
 }
 

@@ -22,6 +22,8 @@ export const accounts = pgTable('accounts', {
   reminderHour: smallint().notNull().default(8),
   timeZone: text().notNull().default('UTC'),
   createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+  /** A deleted account keeps its row, so that documents and audit events keep `displayName`. */
+  deletedAt: timestamp(TIMESTAMP_OPTIONS),
 });
 
 export const sessions = pgTable(
@@ -33,6 +35,7 @@ export const sessions = pgTable(
       .references(() => accounts.id),
     tokenHash: bytea().notNull().unique('sessions_token_hash_unique'),
     signInMethod: text({ enum: ['password', 'email'] }).notNull(),
+    userAgent: text(),
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
     lastUsedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
   },
