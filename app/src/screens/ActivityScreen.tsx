@@ -4,6 +4,7 @@ import { EmptyState, Header, Screen } from '../components/common';
 import { PagedList } from '../components/documents/PagedList';
 import { buildHistoryEntries } from '../components/history/historyEntries';
 import { HistoryRow } from '../components/history/HistoryRow';
+import { OwnerOnly } from '../components/team/OwnerOnly';
 import { useMember } from '../context/AuthContext';
 import { useActivity, type ActivityFilter } from '../hooks/useActivity';
 import { useLayout } from '../hooks/useLayout';
@@ -20,21 +21,25 @@ export function ActivityScreen({ navigation }: RootScreenProps<'Activity'>): Rea
   );
 
   return (
-    <Screen header={<Header title="Activity" onBack={isWide ? undefined : navigation.goBack} />}>
-      <ActivityFilterBar filter={filter} onChange={setFilter} />
-      <PagedList
-        query={query}
-        items={entries}
-        renderItem={({ item }) => <HistoryRow entry={item} timeZone={timeZone} showsDocumentName />}
-        emptyState={
-          <EmptyState
-            icon="history"
-            title="Nothing matches"
-            hint="Try another person, action or date."
-            action={{ label: 'Show all activity', onPress: () => setFilter({}) }}
-          />
-        }
-      />
-    </Screen>
+    <OwnerOnly title="Activity">
+      <Screen header={<Header title="Activity" onBack={isWide ? undefined : navigation.goBack} />}>
+        <ActivityFilterBar filter={filter} onChange={setFilter} />
+        <PagedList
+          query={query}
+          items={entries}
+          renderItem={({ item }) => (
+            <HistoryRow entry={item} timeZone={timeZone} showsDocumentName />
+          )}
+          emptyState={
+            <EmptyState
+              icon="history"
+              title="Nothing matches"
+              hint="Try another person, action or date."
+              action={{ label: 'Show all activity', onPress: () => setFilter({}) }}
+            />
+          }
+        />
+      </Screen>
+    </OwnerOnly>
   );
 }

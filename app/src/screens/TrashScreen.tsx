@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyState, Header, Screen } from '../components/common';
 import { PagedList } from '../components/documents/PagedList';
+import { OwnerOnly } from '../components/team/OwnerOnly';
 import { TrashRow } from '../components/trash/TrashRow';
 import { useMember } from '../context/AuthContext';
 import { useLayout } from '../hooks/useLayout';
@@ -20,19 +21,21 @@ export function TrashScreen({ navigation }: RootScreenProps<'Trash'>): ReactElem
     />
   );
   return (
-    <Screen header={header}>
-      <PagedList
-        query={query}
-        items={query.data}
-        renderItem={({ item }) => <TrashRow item={item} timeZone={timeZone} />}
-        emptyState={
-          <EmptyState
-            icon="delete-outline"
-            title="The Trash is empty"
-            hint="Deleted papers wait here with all their pages. You can restore them at any time."
-          />
-        }
-      />
-    </Screen>
+    <OwnerOnly title="Trash">
+      <Screen header={header}>
+        <PagedList
+          query={query}
+          items={query.data}
+          renderItem={({ item }) => <TrashRow item={item} timeZone={timeZone} />}
+          emptyState={
+            <EmptyState
+              icon="delete-outline"
+              title="The Trash is empty"
+              hint="Deleted papers wait here with all their pages. You can restore them at any time."
+            />
+          }
+        />
+      </Screen>
+    </OwnerOnly>
   );
 }
