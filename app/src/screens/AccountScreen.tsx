@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { DeleteAccountSetting } from '../components/account/DeleteAccountSetting';
-import { LeaveBusinessSetting } from '../components/account/LeaveBusinessSetting';
+import { LeavingSettings } from '../components/account/LeavingSettings';
 import { NameSetting } from '../components/account/NameSetting';
 import { PasswordSetting } from '../components/account/PasswordSetting';
 import { ProfileSummary } from '../components/account/ProfileSummary';
@@ -52,10 +51,7 @@ export function AccountScreen(): ReactElement {
             ))}{' '}
         </SettingsGroup>
       )}
-      <SettingsGroup title="Leaving">
-        <LeaveBusinessSetting />
-        <DeleteAccountSetting />
-      </SettingsGroup>
+      <LeavingSettings />
       <SignOutButton />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DeleteAccountButton } from '../components/account/DeleteAccountButton';
 import { AuthLayout } from '../components/auth/AuthLayout';
 import { CreateBusinessForm } from '../components/auth/CreateBusinessForm';
 import { Button } from '../components/common';
@@ -17,6 +18,7 @@ export function CreateBusinessScreen({
       description="Your cabinet starts with one drawer and ready-made folders for bills, taxes, insurance and more."
       footerText={`Signed in as ${member.email}`}
       footerAction={{ label: 'Sign out', onPress: signOut.mutate }}
+      belowFooter={<DeleteAccountButton />}
     >
       <CreateBusinessForm />
       <Button

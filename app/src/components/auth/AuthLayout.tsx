@@ -11,6 +11,7 @@ interface AuthLayoutProps extends PropsWithChildren {
   description?: string;
   footerText?: string;
   footerAction: Action;
+  belowFooter?: ReactElement;
 }
 
 /** The page of every screen before the cabinet: the brand, one form card and one alternative. */
@@ -19,6 +20,7 @@ export function AuthLayout({
   description,
   footerText,
   footerAction,
+  belowFooter,
   children,
 }: AuthLayoutProps): ReactElement {
   const styles = useStyles(createStyles);
@@ -57,6 +59,7 @@ export function AuthLayout({
           ) : null}
           <Button {...footerAction} compact variant="text" />
         </View>
+        {belowFooter}
       </View>
     </Screen>
   );
