@@ -63,6 +63,10 @@ export const folderSchema = z.object({
 });
 export type Folder = z.infer<typeof folderSchema>;
 
+export function isAlwaysSensitive({ defaultName }: Pick<Folder, 'defaultName'>): boolean {
+  return defaultName !== null && SENSITIVE_FOLDER_NAMES.includes(defaultName);
+}
+
 /** Every drawer and folder visible to the caller, for navigation and folder pickers. */
 export const cabinetSchema = z.object({
   drawers: z.array(drawerSchema),

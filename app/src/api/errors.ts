@@ -6,6 +6,7 @@ export class ApiError extends Error {
   readonly status: number;
   readonly code: ErrorCode;
   readonly nextIndex: number | undefined;
+  readonly gainingMembers: ErrorResponse['gainingMembers'];
 
   constructor(status: number, response: ErrorResponse) {
     super(response.message);
@@ -13,6 +14,7 @@ export class ApiError extends Error {
     this.status = status;
     this.code = response.code;
     this.nextIndex = response.nextIndex;
+    this.gainingMembers = response.gainingMembers;
   }
 }
 

@@ -5,6 +5,7 @@ import { createCabinetApi, type CabinetApi } from './services/cabinetApi';
 import { createDocumentsApi, type DocumentsApi } from './services/documentsApi';
 import { createHistoryApi, type HistoryApi } from './services/historyApi';
 import { createInvitesApi, type InvitesApi } from './services/invitesApi';
+import { createLocksApi, type LocksApi } from './services/locksApi';
 import { createPagesApi, type PagesApi } from './services/pagesApi';
 import { createSearchApi, type SearchApi } from './services/searchApi';
 import { createTeamApi, type TeamApi } from './services/teamApi';
@@ -18,6 +19,7 @@ export interface Api {
   documents: DocumentsApi;
   history: HistoryApi;
   invites: InvitesApi;
+  locks: LocksApi;
   pages: PagesApi;
   search: SearchApi;
   team: TeamApi;
@@ -34,6 +36,7 @@ export function createApi(serverUrl: string): Api {
     documents: createDocumentsApi(client),
     history: createHistoryApi(client),
     invites: createInvitesApi(client),
+    locks: createLocksApi(client),
     pages: createPagesApi(client),
     search: createSearchApi(client),
     team: createTeamApi(client),

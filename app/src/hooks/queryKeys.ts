@@ -13,6 +13,7 @@ export const queryKeys = {
   activity: (filter: object) => ['lists', 'activity', filter] as const,
   document: (documentId: string) => ['document', documentId] as const,
   history: (documentId: string) => ['history', documentId] as const,
+  itemAccess: (itemId: string) => ['itemAccess', itemId] as const,
   members: ['members'],
   devices: ['devices'],
   invites: ['invites'],

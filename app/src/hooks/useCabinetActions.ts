@@ -8,6 +8,7 @@ interface CabinetActions {
   deleteDrawer(drawerId: string): Promise<void>;
   createFolder(drawerId: string, name: string): Promise<void>;
   renameFolder(folderId: string, name: string): Promise<void>;
+  setFolderSensitivity(folderId: string, sensitive: boolean): Promise<void>;
   deleteFolder(folderId: string): Promise<void>;
 }
 
@@ -30,6 +31,8 @@ export function useCabinetActions(): CabinetActions {
     deleteDrawer: (drawerId) => refetchAfter(cabinet.deleteDrawer(drawerId)),
     createFolder: (drawerId, name) => refetchAfter(cabinet.createFolder(drawerId, { name })),
     renameFolder: (folderId, name) => refetchAfter(cabinet.updateFolder(folderId, { name })),
+    setFolderSensitivity: (folderId, sensitive) =>
+      refetchAfter(cabinet.updateFolder(folderId, { sensitive })),
     deleteFolder: (folderId) => refetchAfter(cabinet.deleteFolder(folderId)),
   };
 }

@@ -4,6 +4,7 @@ import { FolderList } from '../components/cabinet/FolderList';
 import { UnavailableState } from '../components/cabinet/UnavailableState';
 import { Header, Screen } from '../components/common';
 import { ScanButton } from '../components/layout/ScanButton';
+import { AccessHeaderActions } from '../components/locks/AccessHeaderActions';
 import { useCabinet } from '../hooks/useCabinet';
 import { useLayout } from '../hooks/useLayout';
 import { useScreenTitle } from '../hooks/useScreenTitle';
@@ -21,6 +22,7 @@ export function DrawerScreen({ navigation, route }: RootScreenProps<'Drawer'>): 
     <Header
       title={title}
       subtitle={drawer && formatCount(drawer.documentCount, 'paper')}
+      actions={drawer && <AccessHeaderActions item={{ ...drawer, type: 'drawer' }} />}
       onBack={isWide ? undefined : navigation.goBack}
     />
   );

@@ -7,6 +7,7 @@ import { TypeFilterChips } from '../components/documents/TypeFilterChips';
 import { TYPE_FILTER_TEXTS } from '../components/documents/typeFilters';
 import { ListDetailLayout } from '../components/layout/ListDetailLayout';
 import { ScanButton } from '../components/layout/ScanButton';
+import { AccessHeaderActions } from '../components/locks/AccessHeaderActions';
 import { useCabinet } from '../hooks/useCabinet';
 import { useDocumentList } from '../hooks/useDocumentList';
 import { useDocumentSelection } from '../hooks/useDocumentSelection';
@@ -30,6 +31,7 @@ export function FolderScreen({ navigation, route }: RootScreenProps<'Folder'>): 
     <Header
       title={title}
       subtitle={folder && joinDetails([drawer?.name, formatCount(folder.documentCount, 'paper')])}
+      actions={folder && <AccessHeaderActions item={{ ...folder, type: 'folder' }} />}
       onBack={isWide ? undefined : navigation.goBack}
     />
   );

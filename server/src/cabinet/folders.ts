@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Folder, type FolderBody, SENSITIVE_FOLDER_NAMES } from '@drawerful/contract';
+import { type Folder, type FolderBody, isAlwaysSensitive } from '@drawerful/contract';
 import { eq } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { loadVisibleDrawer, loadVisibleFolder } from '../access/loaders';
@@ -17,10 +17,6 @@ const FOLDER_CHANGE_KINDS: ChangeKind<FolderRow>[] = [
   { action: 'rename_folder', fields: ['name'] },
   { action: 'change_folder_sensitivity', fields: ['sensitive'] },
 ];
-
-function isAlwaysSensitive({ defaultName }: FolderRow): boolean {
-  return defaultName !== null && SENSITIVE_FOLDER_NAMES.includes(defaultName);
-}
 
 export async function listDrawerFolders(
   { database }: Dependencies,

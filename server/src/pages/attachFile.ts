@@ -106,6 +106,8 @@ async function updateDocument(
       hasPdf: document.hasPdf || file.mediaType === 'application/pdf',
       needsPassword: file.needsPassword,
       reading: 'pending',
+      // A release covers only the pages that existed at that time.
+      holdReason: document.folderId === null ? (document.holdReason ?? 'unread') : null,
       updatedAt: file.createdAt,
     })
     .where(eq(documents.id, document.id));

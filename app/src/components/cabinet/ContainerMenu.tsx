@@ -1,8 +1,12 @@
+import type { Drawer, Folder } from '@drawerful/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { showErrorToast, showSuccessToast } from '../../utils/toast';
 import { ActionSheet, Dialog, NameSheet } from '../common';
+import type { SheetAction } from '../common/ActionSheet';
+import type { AccessSheetName } from '../locks/AccessSheets';
+import { LazyAccessSheets } from '../locks/LazyAccessSheets';
 
 const DELETE_MESSAGES = {
   drawer: 'The drawer and its empty folders will be removed for everyone.',
@@ -11,8 +15,10 @@ const DELETE_MESSAGES = {
 
 interface ContainerMenuProps {
   kind: 'drawer' | 'folder';
-  container: { name: string; documentCount: number };
+  container: Drawer | Folder;
   visible: boolean;
+  /** Listed before Delete. */
+  extraActions?: SheetAction[];
   onRename(name: string): Promise<void>;
   onDelete(): Promise<void>;
   onClose(): void;
@@ -23,11 +29,13 @@ export function ContainerMenu({
   kind,
   container,
   visible,
+  extraActions = [],
   onRename,
   onDelete,
   onClose,
 }: ContainerMenuProps): ReactElement {
   const [action, setAction] = useState<'rename' | 'delete' | null>(null);
+  const [accessSheet, setAccessSheet] = useState<AccessSheetName | null>(null);
   const closeAction = (): void => setAction(null);
   const deletion = useMutation({
     mutationFn: onDelete,
@@ -46,6 +54,13 @@ export function ContainerMenu({
         actions={[
           { label: `Rename ${kind}`, icon: 'pencil', onPress: () => setAction('rename') },
           {
+            label: container.lockedTo ? 'Change lock' : `Lock ${kind}`,
+            icon: 'lock',
+            onPress: () => setAccessSheet('lock'),
+          },
+          { label: 'Who can see this?', icon: 'eye', onPress: () => setAccessSheet('visibility') },
+          ...extraActions,
+          {
             label: `Delete ${kind}`,
             icon: 'delete',
             description: hasDocuments ? `Only an empty ${kind} can be deleted.` : undefined,
@@ -62,6 +77,11 @@ export function ContainerMenu({
         submitLabel="Save"
         onSubmit={onRename}
         onClose={closeAction}
+      />
+      <LazyAccessSheets
+        item={{ ...container, type: kind }}
+        openSheet={accessSheet}
+        onClose={() => setAccessSheet(null)}
       />
       <Dialog
         destructive

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { getFolderAppearance } from '../../constants/folderAppearance';
 import { formatCount, joinDetails } from '../../utils/format';
 import { Badge, ContainerCard } from '../common';
+import { LockIcon } from '../locks/LockIcon';
 
 interface FolderCardProps {
   folder: Folder;
   drawerName?: string;
+  isDrawerLocked: boolean;
   onPress(): void;
   onMorePress?(): void;
 }
@@ -14,6 +16,7 @@ interface FolderCardProps {
 export function FolderCard({
   folder,
   drawerName,
+  isDrawerLocked,
   onPress,
   onMorePress,
 }: FolderCardProps): ReactElement {
@@ -24,8 +27,16 @@ export function FolderCard({
       {...getFolderAppearance(folder)}
       title={folder.name}
       subtitle={joinDetails([drawerName, countText])}
-      locked={folder.lockedTo !== null}
-      badge={folder.sensitive && <Badge label="Sensitive" tone="neutral" />}
+      badge={
+        <>
+          <LockIcon
+            hasOwnLock={folder.lockedTo !== null}
+            lockedContainer={isDrawerLocked ? 'drawer' : undefined}
+            size={16}
+          />
+          {folder.sensitive && <Badge label="Sensitive" tone="neutral" />}
+        </>
+      }
       onPress={onPress}
       onMorePress={onMorePress}
     />

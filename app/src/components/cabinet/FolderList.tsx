@@ -8,8 +8,8 @@ import { showSuccessToast } from '../../utils/toast';
 import { EmptyState, NameSheet, Notice } from '../common';
 import { NO_PAPERS_MESSAGE } from '../documents/typeFilters';
 import { CardGrid } from './CardGrid';
-import { ContainerMenu } from './ContainerMenu';
 import { FolderCard } from './FolderCard';
+import { FolderMenu } from './FolderMenu';
 
 interface FolderListProps {
   drawer: Drawer;
@@ -44,6 +44,7 @@ export function FolderList({ drawer, folders }: FolderListProps): ReactElement {
         renderCard={(folder) => (
           <FolderCard
             folder={folder}
+            isDrawerLocked={drawer.lockedTo !== null}
             onPress={() => navigation.navigate('Folder', { folderId: folder.id })}
             onMorePress={isOwner ? () => menu.open(folder) : undefined}
           />
@@ -67,16 +68,7 @@ export function FolderList({ drawer, folders }: FolderListProps): ReactElement {
         onSubmit={addFolder}
         onClose={() => setIsAdding(false)}
       />
-      {menuFolder && (
-        <ContainerMenu
-          kind="folder"
-          container={menuFolder}
-          visible={menu.isOpen}
-          onRename={(name) => actions.renameFolder(menuFolder.id, name)}
-          onDelete={() => actions.deleteFolder(menuFolder.id)}
-          onClose={menu.close}
-        />
-      )}
+      {menuFolder && <FolderMenu folder={menuFolder} visible={menu.isOpen} onClose={menu.close} />}
     </>
   );
 }

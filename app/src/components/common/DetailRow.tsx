@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 interface DetailRowProps {
   label: string;
-  value: string;
+  value?: string;
   onPress?(): void;
 }
 
@@ -15,7 +15,7 @@ export function DetailRow({ label, value, onPress }: DetailRowProps): ReactEleme
   const styles = useStyles(createStyles);
   const content = (
     <>
-      <AppText color="textSecondary" style={styles.label}>
+      <AppText color="textSecondary" style={value !== undefined && styles.label}>
         {label}
       </AppText>
       <AppText variant="bodyStrong" align="right" style={styles.value}>

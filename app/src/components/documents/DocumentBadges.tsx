@@ -11,10 +11,11 @@ interface DocumentBadge {
   tone: Tone;
 }
 
-function listBadges({ status, dueDate, expiryDate }: DocumentSummary): DocumentBadge[] {
+function listBadges({ status, holdReason, dueDate, expiryDate }: DocumentSummary): DocumentBadge[] {
   const badges: DocumentBadge[] = [];
   if (status === 'uploading') badges.push({ label: 'Still uploading', tone: 'info' });
   if (status === 'failed') badges.push({ label: 'Incomplete', tone: 'error' });
+  if (holdReason && status !== 'uploading') badges.push({ label: 'Held', tone: 'neutral' });
   if (dueDate) badges.push({ label: `Due ${formatCalendarDate(dueDate)}`, tone: 'warning' });
   if (expiryDate) badges.push({ label: `Expires ${formatCalendarDate(expiryDate)}`, tone: 'teal' });
   return badges;

@@ -2,8 +2,10 @@ import type { DocumentSummary } from '@drawerful/contract';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import type { ListRenderItem } from 'react-native';
+import { useCabinet } from '../../hooks/useCabinet';
 import { useDocumentSelection } from '../../hooks/useDocumentSelection';
 import { usePendingUploads } from '../../hooks/usePendingUploads';
+import { findLockedContainer } from '../locks/lockableItem';
 import { PendingUploads } from '../uploads/PendingUploads';
 import { DocumentRow } from './DocumentRow';
 import { PagedList } from './PagedList';
@@ -19,6 +21,8 @@ interface DocumentListProps {
 export function DocumentList({ folderId, query, emptyState }: DocumentListProps): ReactElement {
   const { selectedDocumentId, openDocument } = useDocumentSelection();
   const pendingJobs = usePendingUploads({ folderId });
+  const { data: cabinet } = useCabinet();
+  const lockedContainer = findLockedContainer(cabinet, folderId);
 
   // The server also lists the caller's unfinished uploads; those with a local job have a row above.
   const documents = useMemo(() => {
@@ -30,11 +34,12 @@ export function DocumentList({ folderId, query, emptyState }: DocumentListProps)
     ({ item }) => (
       <DocumentRow
         document={item}
+        lockedContainer={lockedContainer}
         isSelected={item.id === selectedDocumentId}
         onPress={openDocument}
       />
     ),
-    [openDocument, selectedDocumentId],
+    [lockedContainer, openDocument, selectedDocumentId],
   );
 
   return (

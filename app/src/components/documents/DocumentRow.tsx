@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { formatCalendarDate } from '../../utils/dates';
 import { formatCount } from '../../utils/format';
 import { Icon, ListRow } from '../common';
+import { LockIcon } from '../locks/LockIcon';
 import { DocumentBadges } from './DocumentBadges';
 import { DocumentThumbnail } from './DocumentThumbnail';
 
@@ -11,6 +12,7 @@ interface DocumentRowProps {
   isSelected?: boolean;
   /** The name of the document's folder or basket, for lists that span several. */
   location?: string;
+  lockedContainer?: 'folder' | 'drawer';
   /** Must be referentially stable, or every row renders again when a page is appended. */
   onPress(documentId: string): void;
 }
@@ -19,6 +21,7 @@ export const DocumentRow = memo(function DocumentRow({
   document,
   isSelected,
   location,
+  lockedContainer,
   onPress,
 }: DocumentRowProps): ReactElement {
   return (
@@ -33,7 +36,7 @@ export const DocumentRow = memo(function DocumentRow({
       trailing={
         <>
           {document.sensitive && <Icon name="shield-lock" size={18} label="Sensitive" />}
-          {document.lockedTo && <Icon name="lock" size={18} label="Locked" />}
+          <LockIcon hasOwnLock={document.lockedTo !== null} lockedContainer={lockedContainer} />
         </>
       }
       selected={isSelected}

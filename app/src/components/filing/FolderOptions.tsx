@@ -13,6 +13,8 @@ import {
   SearchBar,
   SectionHeading,
 } from '../common';
+import { findLockedContainer } from '../locks/lockableItem';
+import { LockIcon } from '../locks/LockIcon';
 
 interface FolderOptionsProps {
   selectedFolderId: string | null;
@@ -84,7 +86,15 @@ export function FolderOptions({ selectedFolderId, onSelect }: FolderOptionsProps
               {...getFolderAppearance(folder)}
               label={folder.name}
               selected={folder.id === selectedFolderId}
-              trailing={folder.sensitive && <Badge label="Sensitive" tone="neutral" />}
+              trailing={
+                <>
+                  <LockIcon
+                    hasOwnLock={folder.lockedTo !== null}
+                    lockedContainer={findLockedContainer(cabinet, folder.id)}
+                  />
+                  {folder.sensitive && <Badge label="Sensitive" tone="neutral" />}
+                </>
+              }
               onPress={() => onSelect(folder)}
             />
           ))}

@@ -10,6 +10,7 @@ interface FolderPickerSheetProps {
   onSelect(folder: Folder): void;
   /** Also called after `onSelect`. */
   onClose(): void;
+  onClosed?(): void;
 }
 
 export function FolderPickerSheet({
@@ -18,6 +19,7 @@ export function FolderPickerSheet({
   selectedFolderId,
   onSelect,
   onClose,
+  onClosed,
 }: FolderPickerSheetProps): ReactElement {
   function handleSelect(folder: Folder): void {
     onSelect(folder);
@@ -25,7 +27,7 @@ export function FolderPickerSheet({
   }
 
   return (
-    <Sheet visible={isVisible} title={title} onClose={onClose}>
+    <Sheet visible={isVisible} title={title} onClose={onClose} onClosed={onClosed}>
       <FolderOptions selectedFolderId={selectedFolderId} onSelect={handleSelect} />
     </Sheet>
   );

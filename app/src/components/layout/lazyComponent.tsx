@@ -2,7 +2,7 @@ import { useEffect, useState, type ComponentType, type ReactElement } from 'reac
 import { LoadingState, Screen } from '../common';
 
 export interface LazyComponent<Props> {
-  (props: Props): ReactElement;
+  (props: Props): ReactElement | null;
   preload(): Promise<unknown>;
 }
 
@@ -12,6 +12,7 @@ export interface LazyComponent<Props> {
  */
 export function createLazyComponent<Props extends object>(
   importComponent: () => Promise<ComponentType<Props>>,
+  { showsSpinner = true }: { showsSpinner?: boolean } = {},
 ): LazyComponent<Props> {
   let loadedComponent: ComponentType<Props> | undefined;
 
@@ -20,7 +21,7 @@ export function createLazyComponent<Props extends object>(
     return loadedComponent;
   }
 
-  function Lazy(props: Props): ReactElement {
+  function Lazy(props: Props): ReactElement | null {
     const [Component, setComponent] = useState(() => loadedComponent);
     const [importError, setImportError] = useState<Error>();
 
@@ -30,6 +31,7 @@ export function createLazyComponent<Props extends object>(
 
     if (importError) throw importError;
     if (Component) return <Component {...props} />;
+    if (!showsSpinner) return null;
     return (
       <Screen>
         <LoadingState />

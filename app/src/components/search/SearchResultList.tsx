@@ -7,6 +7,7 @@ import { FolderCard } from '../cabinet/FolderCard';
 import { SectionHeading } from '../common';
 import { DocumentRow } from '../documents/DocumentRow';
 import { PagedList } from '../documents/PagedList';
+import { findLockedContainer } from '../locks/lockableItem';
 import { getDrawerName, getLocationName } from './locationNames';
 import { SearchMessage } from './SearchMessage';
 
@@ -35,6 +36,7 @@ export function SearchResultList({
         <FolderCard
           key={folder.id}
           folder={folder}
+          isDrawerLocked={findLockedContainer(cabinet, folder.id) === 'drawer'}
           drawerName={getDrawerName(cabinet, folder)}
           onPress={() => onOpenFolder(folder.id)}
         />
@@ -58,6 +60,7 @@ export function SearchResultList({
         <DocumentRow
           document={document}
           location={getLocationName(cabinet, document.folderId)}
+          lockedContainer={findLockedContainer(cabinet, document.folderId)}
           isSelected={document.id === selectedDocumentId}
           onPress={onOpenDocument}
         />

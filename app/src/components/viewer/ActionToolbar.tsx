@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -8,62 +8,91 @@ import { AppText, Icon, Touchable } from '../common';
 
 const ICON_SIZE = 24;
 const MAX_ACTION_WIDTH = 112;
+const SIDE_TOOLBAR_WIDTH = 84;
 
 export interface ToolbarAction {
   label: string;
   icon: IconName;
   isHidden?: boolean;
   isBusy?: boolean;
+  isDestructive?: boolean;
   onPress(): void;
 }
 
-export function ActionToolbar({ actions }: { actions: ToolbarAction[] }): ReactElement {
+interface ActionToolbarProps {
+  actions: ToolbarAction[];
+  position: 'bottom' | 'side';
+}
+
+export function ActionToolbar({ actions, position }: ActionToolbarProps): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const paddingBottom = useBottomInset();
-  const visibleActions = actions.filter((action) => !action.isHidden);
+  const isAtBottom = position === 'bottom';
 
+  function renderAction({
+    label,
+    icon,
+    isBusy,
+    isDestructive,
+    onPress,
+  }: ToolbarAction): ReactElement {
+    const color = isDestructive ? 'error' : 'primary';
+    return (
+      <Touchable
+        key={label}
+        aria-label={label}
+        aria-busy={isBusy}
+        disabled={isBusy}
+        style={[
+          styles.action,
+          isAtBottom ? styles.bottomAction : styles.sideAction,
+          isDestructive && styles.destructiveAction,
+        ]}
+        onPress={onPress}
+      >
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={colors[color]} style={styles.spinner} />
+        ) : (
+          <Icon name={icon} size={ICON_SIZE} color={color} />
+        )}
+        <AppText variant="captionStrong" color={color} align="center">
+          {label}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  const buttons = actions.filter((action) => !action.isHidden).map(renderAction);
   return (
-    <View role="group" aria-label="Paper actions" style={[styles.toolbar, { paddingBottom }]}>
-      {visibleActions.map(({ label, icon, isBusy, onPress }) => (
-        <Touchable
-          key={label}
-          aria-label={label}
-          aria-busy={isBusy}
-          disabled={isBusy}
-          style={styles.action}
-          onPress={onPress}
-        >
-          {isBusy ? (
-            <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />
-          ) : (
-            <Icon name={icon} size={ICON_SIZE} color="primary" />
-          )}
-          <AppText variant="captionStrong" color="primary" align="center">
-            {label}
-          </AppText>
-        </Touchable>
-      ))}
+    <View
+      role="group"
+      aria-label="Paper actions"
+      style={[styles.toolbar, isAtBottom ? styles.bottom : styles.side, { paddingBottom }]}
+    >
+      {isAtBottom ? (
+        buttons
+      ) : (
+        <ScrollView contentContainerStyle={styles.sideContent}>{buttons}</ScrollView>
+      )}
     </View>
   );
 }
 
 const createStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
-  toolbar: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    backgroundColor: colors.card,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
+  toolbar: { borderColor: colors.border, backgroundColor: colors.card },
+  bottom: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: 1 },
+  side: { width: SIDE_TOOLBAR_WIDTH, borderLeftWidth: 1 },
+  sideContent: { flexGrow: 1, padding: spacing.xs },
   action: {
-    flex: 1,
-    maxWidth: MAX_ACTION_WIDTH,
     minHeight: sizes.tabBarHeight,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
     borderRadius: radii.md,
   },
+  bottomAction: { flex: 1, maxWidth: MAX_ACTION_WIDTH },
+  sideAction: { paddingVertical: spacing.ms, paddingHorizontal: spacing.sm },
+  destructiveAction: { marginTop: 'auto' },
   spinner: { height: ICON_SIZE },
 }));

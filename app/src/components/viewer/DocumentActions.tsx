@@ -1,88 +1,57 @@
-import type { DocumentDetail, Folder } from '@drawerful/contract';
-import { useNavigation } from '@react-navigation/native';
+import type { DocumentDetail } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
-import { useDocumentPdf } from '../../hooks/useDocumentPdf';
 import { useUpdateDocument } from '../../hooks/useUpdateDocument';
-import { showErrorToast, showSuccessToast } from '../../utils/toast';
-import { NameSheet } from '../common';
-import { FolderPickerSheet } from '../filing/FolderPickerSheet';
+import { NameSheet, Sheet } from '../common';
+import { toLockableDocument } from '../locks/lockableItem';
+import { LockEditor } from '../locks/LockEditor';
+import { VisibilitySheet } from '../locks/VisibilitySheet';
 import { AddPagesSheet } from '../scan/AddPagesSheet';
-import { ActionToolbar, type ToolbarAction } from './ActionToolbar';
+import { ActionToolbar } from './ActionToolbar';
+import { DocumentDetails } from './DocumentDetails';
+import { MoveSheet } from './MoveSheet';
+import { useToolbarActions, type ViewerSheetName } from './useToolbarActions';
+import type { ViewerLayout } from './viewerLayout';
 
-export function DocumentActions({ document }: { document: DocumentDetail }): ReactElement {
-  const navigation = useNavigation();
+interface DocumentActionsProps {
+  document: DocumentDetail;
+  layout: ViewerLayout;
+  onCloseViewer(): void;
+}
+
+export function DocumentActions({
+  document,
+  layout,
+  onCloseViewer,
+}: DocumentActionsProps): ReactElement {
   const { mutateAsync: updateDocument } = useUpdateDocument();
-  const { sharePdf, isSharing } = useDocumentPdf(document);
-  const [openSheet, setOpenSheet] = useState<'rename' | 'move' | 'addPage' | null>(null);
+  const [openSheet, setOpenSheet] = useState<ViewerSheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const documentId = document.id;
-  // A basket entry's filing form has the name and folder fields instead.
-  const isInBasket = document.folderId === null;
-
-  async function moveDocument(folder: Folder): Promise<void> {
-    closeSheet();
-    if (folder.id === document.folderId) return;
-    try {
-      await updateDocument({ documentId, changes: { folderId: folder.id } });
-      showSuccessToast(`Moved to ${folder.name}`);
-    } catch (error) {
-      showErrorToast(getErrorMessage(error));
-    }
-  }
-
-  const actions: ToolbarAction[] = [
-    {
-      label: 'Rename',
-      icon: 'pencil',
-      isHidden: isInBasket,
-      onPress: () => setOpenSheet('rename'),
-    },
-    {
-      label: 'Move',
-      icon: 'folder-move',
-      isHidden: isInBasket,
-      onPress: () => setOpenSheet('move'),
-    },
-    {
-      label: 'Add page',
-      icon: 'file-plus',
-      isHidden: document.needsPassword,
-      onPress: () => setOpenSheet('addPage'),
-    },
-    {
-      label: 'Share',
-      icon: 'share-variant',
-      isBusy: isSharing,
-      isHidden: document.pages.length === 0,
-      onPress: sharePdf,
-    },
-    {
-      label: 'History',
-      icon: 'history',
-      onPress: () => navigation.navigate('History', { documentId }),
-    },
-  ];
+  const actions = useToolbarActions({
+    document,
+    layout,
+    onOpenSheet: setOpenSheet,
+    onDeleted: onCloseViewer,
+  });
+  const item = toLockableDocument(document);
 
   return (
     <>
-      <ActionToolbar actions={actions} />
+      <ActionToolbar actions={actions} position={layout === 'sideToolbar' ? 'side' : 'bottom'} />
+      <Sheet visible={openSheet === 'details'} title="Details" onClose={closeSheet}>
+        <DocumentDetails document={document} onCloseViewer={onCloseViewer} />
+      </Sheet>
       <NameSheet
         visible={openSheet === 'rename'}
         title="Rename paper"
         initialName={document.name}
         submitLabel="Save"
-        onSubmit={(name) => updateDocument({ documentId, changes: { name } })}
+        onSubmit={(name) => updateDocument({ documentId: document.id, changes: { name } })}
         onClose={closeSheet}
       />
-      <FolderPickerSheet
-        isVisible={openSheet === 'move'}
-        title="Move to"
-        selectedFolderId={document.folderId}
-        onSelect={(folder) => void moveDocument(folder)}
-        onClose={closeSheet}
-      />
+      <MoveSheet document={document} isVisible={openSheet === 'move'} onClose={closeSheet} />
       <AddPagesSheet document={document} isVisible={openSheet === 'addPage'} onClose={closeSheet} />
+      <LockEditor item={item} isVisible={openSheet === 'lock'} onClose={closeSheet} />
+      <VisibilitySheet item={item} isVisible={openSheet === 'visibility'} onClose={closeSheet} />
     </>
   );
 }

@@ -5,26 +5,27 @@ import { useDevice } from '../../context/DeviceContext';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { Size } from '../../utils/zoom';
+import { DeleteDocumentButton } from '../trash/DeleteDocumentButton';
 import { DocumentActions } from './DocumentActions';
-import { DocumentDetailCard } from './DocumentDetailCard';
+import { DocumentDetails } from './DocumentDetails';
 import { DocumentNotices } from './DocumentNotices';
-import { FilingCard } from './FilingCard';
 import { PagePager } from './PagePager';
 import { ProtectedDocument } from './ProtectedDocument';
-import { getStackedPagerHeight, SIDE_PANEL_BREAKPOINT, SIDE_PANEL_WIDTH } from './viewerLayout';
+import { getStackedPagerHeight, SIDE_PANEL_WIDTH, type ViewerLayout } from './viewerLayout';
 
 interface DocumentContentProps {
   document: DocumentDetail;
-  onFiled(): void;
+  layout: ViewerLayout;
+  onClose(): void;
 }
 
-/** Lays the details out beside the pages when there is room, and below them otherwise. */
-export function DocumentContent({ document, onFiled }: DocumentContentProps): ReactElement {
+export function DocumentContent({ document, layout, onClose }: DocumentContentProps): ReactElement {
   const styles = useStyles(createStyles);
   const { KeyboardAwareScrollView } = useDevice().components;
   const [bodySize, handleBodyLayout] = useMeasuredSize();
   const [position, setPosition] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);
+  const hasSideToolbar = layout === 'sideToolbar';
 
   const pages = document.needsPassword ? (
     <ProtectedDocument document={document} />
@@ -34,19 +35,20 @@ export function DocumentContent({ document, onFiled }: DocumentContentProps): Re
       position={Math.min(position, document.pages.length - 1)}
       isExpanded={isExpanded}
       onPositionChange={setPosition}
-      onExpandedChange={setIsExpanded}
+      onExpandedChange={hasSideToolbar ? undefined : setIsExpanded}
     />
   );
 
   const details = (
     <View style={[styles.details, isExpanded && styles.hidden]}>
-      {document.folderId === null && <FilingCard document={document} onFiled={onFiled} />}
-      <DocumentDetailCard document={document} />
+      <DocumentDetails document={document} onCloseViewer={onClose} />
+      <DeleteDocumentButton document={document} onDeleted={onClose} />
     </View>
   );
 
   function renderBody(size: Size): ReactElement {
-    if (size.width >= SIDE_PANEL_BREAKPOINT) {
+    if (hasSideToolbar) return pages;
+    if (layout === 'sidePanel') {
       return (
         <View style={styles.columns}>
           <View style={styles.fill}>{pages}</View>
@@ -68,10 +70,12 @@ export function DocumentContent({ document, onFiled }: DocumentContentProps): Re
   return (
     <>
       <DocumentNotices document={document} />
-      <View style={styles.fill} onLayout={handleBodyLayout}>
-        {bodySize && renderBody(bodySize)}
+      <View style={hasSideToolbar ? styles.columns : styles.fill}>
+        <View style={styles.fill} onLayout={handleBodyLayout}>
+          {bodySize && renderBody(bodySize)}
+        </View>
+        <DocumentActions document={document} layout={layout} onCloseViewer={onClose} />
       </View>
-      <DocumentActions document={document} />
     </>
   );
 }

@@ -1,10 +1,10 @@
 import type { DocumentDetail } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useCabinet } from '../../hooks/useCabinet';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatCalendarDate } from '../../utils/dates';
-import { AppText, Badge, Card, DetailRow } from '../common';
+import { AppText, Card, DetailRow } from '../common';
+import { AccessBadges } from './AccessBadges';
 import { DATE_FIELDS } from './dateFields';
 import { DatesSheet } from './DatesSheet';
 
@@ -17,7 +17,6 @@ export function DocumentDetailCard({ document }: { document: DocumentDetail }): 
   const [isEditingDates, setIsEditingDates] = useState(false);
   const folder = cabinet?.folders.find(({ id }) => id === document.folderId);
   const drawer = cabinet?.drawers.find(({ id }) => id === folder?.drawerId);
-  const isLocked = Boolean(document.lockedTo ?? folder?.lockedTo ?? drawer?.lockedTo);
 
   return (
     <Card style={styles.card}>
@@ -26,12 +25,7 @@ export function DocumentDetailCard({ document }: { document: DocumentDetail }): 
           {document.name}
         </AppText>
       )}
-      {(isLocked || document.sensitive) && (
-        <View style={styles.badges}>
-          {isLocked && <Badge label="Locked" icon="lock" tone="neutral" />}
-          {document.sensitive && <Badge label="Sensitive" icon="shield-lock" tone="warning" />}
-        </View>
-      )}
+      <AccessBadges document={document} style={styles.badges} />
       {folder && drawer && <DetailRow label="Folder" value={`${drawer.name} › ${folder.name}`} />}
       {DATE_FIELDS.map(({ name, label }) => {
         const date = document[name];
@@ -56,5 +50,5 @@ export function DocumentDetailCard({ document }: { document: DocumentDetail }): 
 const createStyles = defineStyles(({ spacing }) => ({
   card: { paddingVertical: spacing.sm },
   name: { paddingTop: spacing.sm },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.sm },
+  badges: { paddingTop: spacing.sm },
 }));

@@ -6,6 +6,7 @@ import { usePendingUploads } from '../../hooks/usePendingUploads';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { Notice } from '../common';
 import { PendingUploads } from '../uploads/PendingUploads';
+import { HoldNotice } from './HoldNotice';
 
 const STATUS_MESSAGES: Partial<Record<DocumentDetail['status'], string>> = {
   uploading: 'Some pages of this paper are still being sent.',
@@ -18,7 +19,9 @@ export function DocumentNotices({ document }: { document: DocumentDetail }): Rea
   const isOnline = useIsOnline();
   const pendingUploads = usePendingUploads({ documentId: document.id });
   const statusMessage = STATUS_MESSAGES[document.status];
-  if (isOnline && !statusMessage && pendingUploads.length === 0) return null;
+  // Each file that arrives renews the hold, so an unfinished upload offers no Release.
+  const holdReason = document.status === 'uploading' ? null : document.holdReason;
+  if (isOnline && !statusMessage && !holdReason && pendingUploads.length === 0) return null;
 
   return (
     <ScrollView style={styles.container} contentContainerStyle={styles.content}>
@@ -32,6 +35,7 @@ export function DocumentNotices({ document }: { document: DocumentDetail }): Rea
       {statusMessage !== undefined && (
         <Notice tone="warning" icon="alert" message={statusMessage} />
       )}
+      {holdReason && <HoldNotice document={document} reason={holdReason} />}
       <PendingUploads documentId={document.id} />
     </ScrollView>
   );

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../api/errors';
 import { useDocument } from '../../hooks/useDocument';
 import { useLayout } from '../../hooks/useLayout';
-import { EmptyState, ErrorState, Header, LoadingState, Screen } from '../common';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { EmptyState, ErrorState, LoadingState, Screen } from '../common';
 import { DocumentContent } from './DocumentContent';
+import { ViewerHeader } from './ViewerHeader';
+import { getViewerLayout } from './viewerLayout';
 
 interface DocumentViewerProps {
   documentId: string;
@@ -15,10 +19,15 @@ export function DocumentViewer({ documentId, onClose }: DocumentViewerProps): Re
   const { data, error, refetch } = useDocument(documentId);
   const isForbidden = hasErrorCode(error, 'forbidden');
   const document = isForbidden ? undefined : data;
+  const [size, handleLayout] = useMeasuredSize();
+  const layout = document && getViewerLayout(document, size?.width ?? 0, isWide);
 
   function renderBody(): ReactElement {
-    if (document)
-      return <DocumentContent key={document.id} document={document} onFiled={onClose} />;
+    if (document && layout) {
+      return (
+        <DocumentContent key={document.id} document={document} layout={layout} onClose={onClose} />
+      );
+    }
     if (isForbidden) {
       return (
         <EmptyState
@@ -33,13 +42,15 @@ export function DocumentViewer({ documentId, onClose }: DocumentViewerProps): Re
     return <LoadingState />;
   }
 
-  const header = (
-    <Header
-      title={document?.name ?? 'Paper'}
-      onBack={onClose}
-      backLabel={isWide ? 'Close paper' : 'Back'}
-      backIcon={isWide ? 'close' : 'arrow-left'}
-    />
+  return (
+    <View style={styles.viewer} onLayout={handleLayout}>
+      <Screen header={<ViewerHeader document={document} layout={layout} onClose={onClose} />}>
+        {renderBody()}
+      </Screen>
+    </View>
   );
-  return <Screen header={header}>{renderBody()}</Screen>;
 }
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1 },
+});

@@ -2,8 +2,9 @@ import type { DocumentDetail } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { getErrorMessage } from '../../api/errors';
-import { useMember } from '../../context/AuthContext';
 import { useCabinet } from '../../hooks/useCabinet';
+import { useCanFile } from '../../hooks/useCanFile';
+import { useHasSensitiveAccess } from '../../hooks/useHasSensitiveAccess';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useUpdateDocument } from '../../hooks/useUpdateDocument';
 import { pickChangedFields } from '../../utils/changedFields';
@@ -22,8 +23,8 @@ export function FilingCard({ document, onFiled }: FilingCardProps): ReactElement
   const styles = useStyles(createStyles);
   const { data: cabinet } = useCabinet();
   const { mutate: updateDocument, isPending } = useUpdateDocument();
-  const member = useMember();
-  const hasSensitiveAccess = member.role === 'owner' || member.sensitiveAccess;
+  const canFile = useCanFile();
+  const hasSensitiveAccess = useHasSensitiveAccess();
   const form = useFilingForm(document);
   const [name, sensitive] = form.watch(['name', 'sensitive']);
   const hasEdits = name !== document.name || sensitive !== document.sensitive;
@@ -60,11 +61,11 @@ export function FilingCard({ document, onFiled }: FilingCardProps): ReactElement
       <FormProvider {...form}>
         <FilingFields isSensitiveLocked={document.sensitive && !hasSensitiveAccess} />
       </FormProvider>
-      <Button label="File" loading={isPending} onPress={() => void fileDocument()} />
+      {canFile && <Button label="File" loading={isPending} onPress={() => void fileDocument()} />}
       {hasEdits && (
         <Button
-          label="Save without filing"
-          variant="text"
+          label={canFile ? 'Save without filing' : 'Save'}
+          variant={canFile ? 'text' : 'primary'}
           disabled={isPending}
           onPress={() => void saveInBasket()}
         />

@@ -14,7 +14,7 @@ interface PagePagerProps {
   position: number;
   isExpanded: boolean;
   onPositionChange(position: number): void;
-  onExpandedChange(isExpanded: boolean): void;
+  onExpandedChange?(isExpanded: boolean): void;
 }
 
 export function PagePager({

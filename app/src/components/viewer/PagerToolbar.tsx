@@ -16,7 +16,8 @@ interface PagerToolbarProps {
   isExpanded: boolean;
   onPositionChange(position: number): void;
   onScaleChange(scale: number): void;
-  onExpandedChange(isExpanded: boolean): void;
+  /** Omit it when there are no details to hide. */
+  onExpandedChange?(isExpanded: boolean): void;
 }
 
 export function PagerToolbar({
@@ -81,12 +82,14 @@ export function PagerToolbar({
           disabled={scale >= MAX_SCALE}
           onPress={() => onScaleChange(clampScale(scale * ZOOM_STEP))}
         />
-        <IconButton
-          icon={isExpanded ? 'fullscreen-exit' : 'fullscreen'}
-          label={isExpanded ? 'Show details' : 'Hide details'}
-          color="onViewer"
-          onPress={() => onExpandedChange(!isExpanded)}
-        />
+        {onExpandedChange && (
+          <IconButton
+            icon={isExpanded ? 'fullscreen-exit' : 'fullscreen'}
+            label={isExpanded ? 'Show details' : 'Hide details'}
+            color="onViewer"
+            onPress={() => onExpandedChange(!isExpanded)}
+          />
+        )}
       </View>
       <GoToPageSheet
         isVisible={isSheetVisible}

@@ -1,15 +1,38 @@
 import type { DocumentDetail } from '@drawerful/contract';
 import type { Size } from '../../utils/zoom';
 
-export const SIDE_PANEL_BREAKPOINT = 720;
 export const SIDE_PANEL_WIDTH = 312;
 export const PAGER_TOOLBAR_HEIGHT = 48;
 
+/**
+ * - `stacked`: the details are below the pages, and the toolbar is at the bottom.
+ * - `sidePanel`: the details are beside the pages, and the toolbar is at the bottom.
+ * - `sideToolbar`: the pages take the full height, and the details open in a sheet.
+ */
+export type ViewerLayout = 'stacked' | 'sidePanel' | 'sideToolbar';
+
+const MIN_SIDE_PANEL_LAYOUT_WIDTH = 720;
+const MIN_SIDE_TOOLBAR_LAYOUT_WIDTH = 400;
+/** Above this width, a side panel no longer makes a portrait page smaller. */
+const MAX_SIDE_TOOLBAR_LAYOUT_WIDTH = 1050;
 const MIN_PAGER_HEIGHT = 280;
 const PROTECTED_PAGER_HEIGHT = 420;
 const FILED_HEIGHT_RATIO = 0.76;
 /** Leaves the filing form and its File button on screen. */
 const BASKET_HEIGHT_RATIO = 0.46;
+
+export function getViewerLayout(
+  document: DocumentDetail,
+  viewerWidth: number,
+  isWide: boolean,
+): ViewerLayout {
+  // A basket entry's filing form must stay on screen with its pages.
+  const isFiled = document.folderId !== null;
+  const fitsSideToolbar =
+    viewerWidth >= MIN_SIDE_TOOLBAR_LAYOUT_WIDTH && viewerWidth <= MAX_SIDE_TOOLBAR_LAYOUT_WIDTH;
+  if (isWide && isFiled && fitsSideToolbar) return 'sideToolbar';
+  return viewerWidth >= MIN_SIDE_PANEL_LAYOUT_WIDTH ? 'sidePanel' : 'stacked';
+}
 
 /** Returns the height of a pager that has the details below it, within `bodySize`. */
 export function getStackedPagerHeight(document: DocumentDetail, bodySize: Size): number {
