@@ -71,7 +71,7 @@ export function Sidebar({ selection }: { selection: SidebarSelection }): ReactEl
               label={name}
               icon={icon}
               isSelected={selection.routeName === name}
-              destination={{ screen: name }}
+              destination={{ screen: name, params: undefined }}
             />
           ))}
         {renderTab('Account')}
