@@ -5,7 +5,9 @@ import type { RecordChange } from '../../device/stores';
 
 export const DRAFT_COLLECTION = 'scanDrafts';
 
-export const draftFieldsSchema = updateDocumentBodySchema.omit({ paperDate: true }).required();
+export const draftFieldsSchema = updateDocumentBodySchema
+  .pick({ name: true, folderId: true, sensitive: true, dueDate: true, expiryDate: true })
+  .required();
 export type DraftFields = z.infer<typeof draftFieldsSchema>;
 
 /** A document that has been captured but not yet filed. */
