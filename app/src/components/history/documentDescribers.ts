@@ -10,6 +10,13 @@ function getFolderName(event: AuditEvent, folderId: unknown): string {
   return event.namesById[folderId] ?? 'another folder';
 }
 
+/** Includes the original name only if the document has been renamed since. */
+function describeOrigin(event: AuditEvent): string {
+  const folderName = getFolderName(event, event.after?.folderId);
+  if (event.after?.name === event.namesById[event.subjectId]) return `In ${folderName}`;
+  return `As “${event.after?.name}” in ${folderName}`;
+}
+
 function describeDateChanges({ before, after }: AuditEvent): string[] {
   return DATE_FIELDS.flatMap(({ name, label }) => {
     const [oldDate, newDate] = [before?.[name], after?.[name]].map((date) =>
@@ -27,7 +34,7 @@ export const DOCUMENT_DESCRIBERS = {
     icon: 'file-document',
     tone: 'success',
     phrase: event.after?.source === 'scan' ? `scanned ${document}` : `added ${document}`,
-    details: [`As “${event.after?.name}” in ${getFolderName(event, event.after?.folderId)}`],
+    details: [describeOrigin(event)],
   }),
   rename: (event, document = 'it') => ({
     icon: 'pencil',
