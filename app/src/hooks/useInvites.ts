@@ -1,11 +1,11 @@
-import type { CreateInviteBody, Invite } from '@drawerful/contract';
+import type { CreateInviteBody, Invite, PendingInvite } from '@drawerful/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../context/ApiContext';
 import { queryKeys } from './queryKeys';
 
 /** Returns the pending invites, newest first. For owners only. */
-export function useInvites(): UseQueryResult<Invite[]> {
+export function useInvites(): UseQueryResult<PendingInvite[]> {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.invites,

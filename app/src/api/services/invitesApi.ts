@@ -1,10 +1,10 @@
 import { endpoints, MAX_LIST_LIMIT } from '@drawerful/contract';
-import type { CreateInviteBody, CurrentMember, Invite } from '@drawerful/contract';
+import type { CreateInviteBody, CurrentMember, Invite, PendingInvite } from '@drawerful/contract';
 import type { ApiClient } from '../client';
 
 export interface InvitesApi {
   /** Fetches every page of the pending invites. */
-  listInvites(signal?: AbortSignal): Promise<Invite[]>;
+  listInvites(signal?: AbortSignal): Promise<PendingInvite[]>;
   createInvite(body: CreateInviteBody): Promise<Invite>;
   revokeInvite(inviteId: string): Promise<void>;
   acceptInvite(code: string): Promise<CurrentMember>;
@@ -13,7 +13,7 @@ export interface InvitesApi {
 export function createInvitesApi(client: ApiClient): InvitesApi {
   return {
     async listInvites(signal) {
-      const invites: Invite[] = [];
+      const invites: PendingInvite[] = [];
       let cursor: string | undefined;
       do {
         const query = { cursor, limit: MAX_LIST_LIMIT };

@@ -21,7 +21,7 @@ export function SendInOnlyHome({ basketCount }: { basketCount: number }): ReactE
       <EmptyState
         icon="line-scan"
         title="Tap Scan to send in a paper"
-        hint="You'll see it in the Filing Basket until a colleague files it."
+        hint="It waits in the Filing Basket, where you can see it until a colleague files it."
       />
     </>
   );

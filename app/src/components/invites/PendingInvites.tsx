@@ -1,4 +1,4 @@
-import type { Invite } from '@drawerful/contract';
+import type { PendingInvite } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMember } from '../../context/AuthContext';
@@ -10,13 +10,14 @@ import { formatDate } from '../../utils/dates';
 import { ListRow, Notice, SectionHeading, Sheet } from '../common';
 import { RoleBadge } from '../team/RoleBadge';
 import { InviteCodeCard } from './InviteCodeCard';
+import { RevokeInviteButton } from './RevokeInviteButton';
 
 /** The invites that can still be accepted. Each row opens its code card. */
 export function PendingInvites(): ReactElement {
   const styles = useStyles(createStyles);
   const { timeZone } = useMember();
   const { data: invites = [], isError, refetch } = useInvites();
-  const { item: selectedInvite, ...sheet } = useItemMenu<Invite>();
+  const { item: selectedInvite, ...sheet } = useItemMenu<PendingInvite>();
   useRefetchOnFocus(refetch);
 
   return (
@@ -45,7 +46,20 @@ export function PendingInvites(): ReactElement {
       ))}
       {selectedInvite && (
         <Sheet visible={sheet.isOpen} title="Invite" onClose={sheet.close}>
-          <InviteCodeCard invite={selectedInvite} onRevoked={sheet.close} />
+          {selectedInvite.code === null ? (
+            <>
+              <Notice
+                tone="info"
+                message={`Another owner invited ${selectedInvite.email}, and only they can see the code. Invite this person again to replace it.`}
+              />
+              <RevokeInviteButton invite={selectedInvite} onRevoked={sheet.close} />
+            </>
+          ) : (
+            <InviteCodeCard
+              invite={{ ...selectedInvite, code: selectedInvite.code }}
+              onRevoked={sheet.close}
+            />
+          )}
         </Sheet>
       )}
     </View>

@@ -1,4 +1,4 @@
-import type { Invite } from '@drawerful/contract';
+import type { PendingInvite } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { useRevokeInvite } from '../../hooks/useInvites';
@@ -6,7 +6,7 @@ import { showSuccessToast } from '../../utils/toast';
 import { Button, Dialog, Notice } from '../common';
 
 interface RevokeInviteButtonProps {
-  invite: Invite;
+  invite: PendingInvite;
   /** Called after the dialog has closed, because iOS dismisses one modal at a time. */
   onRevoked(): void;
 }

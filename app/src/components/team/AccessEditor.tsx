@@ -109,22 +109,22 @@ export function AccessEditor<Value extends AccessDraft>({
             error={scopeError}
             onSelect={selectScope}
           />
-          {scope !== 'sendInOnly' && (
-            <Card>
-              <SwitchRow
-                label="Sensitive papers"
-                description="HR, medical, I-9, legal and anything marked sensitive"
-                value={sensitiveAccess}
-                onValueChange={(isOn) => onChange({ ...value, sensitiveAccess: isOn })}
-              />
-            </Card>
-          )}
           {scope === 'chosenFolders' && (
             <FolderChecklist
               value={{ allowedDrawerIds, allowedFolderIds }}
               hasSensitiveAccess={sensitiveAccess}
               onChange={selectFolders}
             />
+          )}
+          {scope !== 'sendInOnly' && (
+            <Card>
+              <SwitchRow
+                label="Sensitive papers"
+                description="Such as HR, medical, I-9 and legal"
+                value={sensitiveAccess}
+                onValueChange={(isOn) => onChange({ ...value, sensitiveAccess: isOn })}
+              />
+            </Card>
           )}
         </>
       )}

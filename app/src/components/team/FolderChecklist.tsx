@@ -47,7 +47,7 @@ function DrawerChecklists({
   function toggleFolders(folderIds: string[]): void {
     const otherIds = selectedIds.filter((id) => !folderIds.includes(id));
     const nextIds = areSelected(folderIds) ? otherIds : [...otherIds, ...folderIds];
-    onChange(buildAllowLists(cabinet, value, nextIds));
+    onChange(buildAllowLists(cabinet, nextIds));
   }
 
   return (

@@ -25,30 +25,19 @@ export function listAllowedFolderIds(
     .map(({ id }) => id);
 }
 
-function listHiddenIds(allowedIds: string[] | null, visibleItems: { id: string }[]): string[] {
-  return (allowedIds ?? []).filter((id) => !visibleItems.some((item) => item.id === id));
-}
-
 /**
  * Builds the allow lists for `folderIds`. A selection of whole drawers gets no folder list, so it
- * includes folders added later. Ids in `previous` that are hidden from `cabinet` are preserved.
+ * includes folders added later.
  */
-export function buildAllowLists(
-  cabinet: Cabinet,
-  previous: AllowLists,
-  folderIds: string[],
-): AllowLists {
-  const hiddenDrawerIds = listHiddenIds(previous.allowedDrawerIds, cabinet.drawers);
-  const hiddenFolderIds = listHiddenIds(previous.allowedFolderIds, cabinet.folders);
+export function buildAllowLists(cabinet: Cabinet, folderIds: string[]): AllowLists {
   const drawerIds = new Set(
     cabinet.folders.filter(({ id }) => folderIds.includes(id)).map(({ drawerId }) => drawerId),
   );
   const hasPartialDrawer = cabinet.folders.some(
     ({ id, drawerId }) => drawerIds.has(drawerId) && !folderIds.includes(id),
   );
-  const needsFolderList = hasPartialDrawer || hiddenFolderIds.length > 0;
   return {
-    allowedDrawerIds: [...drawerIds, ...hiddenDrawerIds],
-    allowedFolderIds: needsFolderList ? [...folderIds, ...hiddenFolderIds] : null,
+    allowedDrawerIds: [...drawerIds],
+    allowedFolderIds: hasPartialDrawer ? folderIds : null,
   };
 }
