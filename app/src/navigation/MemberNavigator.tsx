@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LazyDocumentViewer } from '../components/layout/ListDetailLayout';
+import { LazyAccessSheets } from '../components/locks/LazyAccessSheets';
 import { ScanStackProvider } from '../context/ScanStackContext';
 import { UploadQueueProvider } from '../context/UploadQueueContext';
 import { usePreload } from '../hooks/usePreload';
@@ -33,6 +34,7 @@ const PRELOADED_COMPONENTS = [
   ReviewScanScreen,
   DocumentViewerScreen,
   LazyDocumentViewer,
+  LazyAccessSheets,
   SearchScreen,
   HistoryScreen,
   AccountScreen,

@@ -72,6 +72,9 @@ export const documents = pgTable(
         .on(table.businessId, table.folderId, table.paperDate, table.arrivalNumber)
         .where(sql`${table.deletedAt} is null and ${typeFilter}`),
     ),
+    index('documents_locked_index')
+      .on(table.businessId)
+      .where(sql`${table.lockedTo} is not null`),
     index('documents_trash_index')
       .on(table.businessId, table.deletedAt, table.arrivalNumber)
       .where(sql`${table.deletedAt} is not null`),

@@ -2,6 +2,7 @@ import type { DocumentDetail } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { getErrorMessage } from '../../api/errors';
+import { useAccessCheck } from '../../hooks/useAccessCheck';
 import { useCabinet } from '../../hooks/useCabinet';
 import { useCanFile } from '../../hooks/useCanFile';
 import { useHasSensitiveAccess } from '../../hooks/useHasSensitiveAccess';
@@ -25,6 +26,7 @@ export function FilingCard({ document, onFiled }: FilingCardProps): ReactElement
   const { mutate: updateDocument, isPending } = useUpdateDocument();
   const canFile = useCanFile();
   const hasSensitiveAccess = useHasSensitiveAccess();
+  const checkAccess = useAccessCheck(document.id);
   const form = useFilingForm(document);
   const [name, sensitive] = form.watch(['name', 'sensitive']);
   const hasEdits = name !== document.name || sensitive !== document.sensitive;
@@ -35,7 +37,14 @@ export function FilingCard({ document, onFiled }: FilingCardProps): ReactElement
   ): void {
     updateDocument(
       { documentId: document.id, changes: pickChangedFields(values, document) },
-      { onSuccess, onError: (error) => showErrorToast(getErrorMessage(error)) },
+      {
+        onSuccess(savedDocument) {
+          // The sensitive mark can hide the document from the member who set it.
+          if (savedDocument.sensitive) checkAccess();
+          onSuccess(savedDocument);
+        },
+        onError: (error) => showErrorToast(getErrorMessage(error)),
+      },
     );
   }
 

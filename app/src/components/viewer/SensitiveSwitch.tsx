@@ -1,6 +1,7 @@
 import type { DocumentDetail } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors';
+import { useAccessCheck } from '../../hooks/useAccessCheck';
 import { useFilingFolder } from '../../hooks/useFilingFolder';
 import { useHasSensitiveAccess } from '../../hooks/useHasSensitiveAccess';
 import { useItemMenu } from '../../hooks/useItemMenu';
@@ -30,6 +31,7 @@ export function SensitiveSwitch({ document, onAccessLost }: SensitiveSwitchProps
   const hasSensitiveAccess = useHasSensitiveAccess();
   const isFolderSensitive = useFilingFolder(document.folderId)?.sensitive ?? false;
   const { mutate: updateDocument, isPending } = useUpdateDocument();
+  const checkAccess = useAccessCheck(document.id);
   const confirmation = useItemMenu<{ sensitive: boolean }>();
   const isConfirmingMark = confirmation.item?.sensitive ?? false;
 
@@ -39,7 +41,10 @@ export function SensitiveSwitch({ document, onAccessLost }: SensitiveSwitchProps
       {
         onSuccess() {
           showSuccessToast(sensitive ? 'Marked sensitive' : 'No longer sensitive');
-          if (sensitive && !hasSensitiveAccess) onAccessLost();
+          if (hasSensitiveAccess) return;
+          // The resulting 403 evicts the document and its pages from the caches.
+          checkAccess();
+          onAccessLost();
         },
         onError: (error) => showErrorToast(getErrorMessage(error)),
         onSettled: confirmation.close,
