@@ -252,6 +252,7 @@ CREATE INDEX "documents_list_pdfs_index" ON "documents" USING btree ("business_i
 CREATE INDEX "documents_list_photos_index" ON "documents" USING btree ("business_id","folder_id","paper_date","arrival_number") WHERE "documents"."deleted_at" is null and "documents"."source" <> 'scan' and not "documents"."has_pdf" and "documents"."page_count" > 0;--> statement-breakpoint
 CREATE INDEX "documents_list_bills_index" ON "documents" USING btree ("business_id","folder_id","paper_date","arrival_number") WHERE "documents"."deleted_at" is null and "documents"."due_date" is not null;--> statement-breakpoint
 CREATE INDEX "documents_list_expiring_index" ON "documents" USING btree ("business_id","folder_id","paper_date","arrival_number") WHERE "documents"."deleted_at" is null and "documents"."expiry_date" is not null;--> statement-breakpoint
+CREATE INDEX "documents_locked_index" ON "documents" USING btree ("business_id") WHERE "documents"."locked_to" is not null;--> statement-breakpoint
 CREATE INDEX "documents_trash_index" ON "documents" USING btree ("business_id","deleted_at","arrival_number") WHERE "documents"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "invites_business_index" ON "invites" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "search_documents_order_index" ON "search_documents" USING btree ("business_id","paper_date","arrival_number");--> statement-breakpoint
