@@ -1,0 +1,22 @@
+import { endpoints } from '@drawerful/contract';
+import { listMembers, paginateItems } from './queries';
+import { defineFakeRoute, FakeApiError } from './route';
+import { insertSession } from './store';
+
+export const accountRoutes = [
+  defineFakeRoute(endpoints.logIn, ({ store, body }) => {
+    const member = store.members.find(({ email }) => email === body.email);
+    if (!member || member.password !== body.password) throw new FakeApiError('invalid_credentials');
+    return { token: insertSession(store, member) };
+  }),
+
+  defineFakeRoute(endpoints.logOut, ({ store, token }) => {
+    store.membersByToken.delete(token);
+  }),
+
+  defineFakeRoute(endpoints.getSession, ({ member }) => ({ member: member ?? null })),
+
+  defineFakeRoute(endpoints.listMembers, ({ store, query }) =>
+    paginateItems(listMembers(store), query),
+  ),
+];
