@@ -3,6 +3,7 @@ import { NetworkError } from '@drawerful/app/src/api/errors';
 import { createRecordCache } from '@drawerful/app/src/services/recordCache';
 import { buildScope, createSession } from '@drawerful/app/src/services/session';
 import { afterAll, expect, test, vi } from 'vitest';
+import { createFakeSettingsStore, createFakeTokenStore } from '../fakeDevice/stores';
 import { createOwner } from '../helpers/cabinet';
 import { createMemoryDevice } from '../helpers/memoryDevice';
 import { startTestServer } from '../helpers/server';
@@ -11,18 +12,11 @@ const server = await startTestServer();
 afterAll(() => server.close());
 
 function createDevice() {
-  const values = new Map<string, string>();
-  const settingsStore = {
-    getItem: async (key: string) => values.get(key) ?? null,
-    setItem: async (key: string, value: string) => void values.set(key, value),
-    removeItem: async (key: string) => void values.delete(key),
+  return {
+    recordStore: createMemoryDevice().recordStore,
+    settingsStore: createFakeSettingsStore(),
+    tokenStore: createFakeTokenStore(),
   };
-  const tokenStore = {
-    readToken: () => settingsStore.getItem('token'),
-    writeToken: (token: string) => settingsStore.setItem('token', token),
-    clearToken: () => settingsStore.removeItem('token'),
-  };
-  return { recordStore: createMemoryDevice().recordStore, settingsStore, tokenStore };
 }
 
 function launchApp(device = createDevice()) {

@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+import { addMember, setLock, setMemberAccess, uploadDocument } from '../helpers/cabinet';
+import { createPdf } from '../helpers/files';
+import { expect, signIn, test } from './fixtures';
+
+const DOCUMENT_NAME = 'Bonus schedule';
+
+/** Fails list and search requests, so that only the app's own cache eviction can change a list. */
+function blockListRequests(page: Page) {
+  return page.route(
+    ({ pathname }) => /^\/(folders\/.+\/documents|search)$/.test(pathname),
+    (route) => route.abort(),
+  );
+}
+
+test('a 403 removes a document from a list that cannot be refetched', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const member = await addMember(server, owner);
+  const folderId = owner.folderIds.AP;
+  const { id } = await uploadDocument(owner, { name: DOCUMENT_NAME, folderId });
+  await uploadDocument(owner, { name: 'Fuel invoice', folderId });
+  await signIn(page, member, `/app/folders/${folderId}`);
+  await expect(page.locator(`img[src*="${id}"]`)).toHaveJSProperty('complete', true);
+  await blockListRequests(page);
+  await setLock(server, 'document', id, [owner]);
+
+  await page.getByText(DOCUMENT_NAME).click();
+  await page.getByRole('button', { name: 'Go back' }).click();
+
+  await expect(page.getByText('Fuel invoice')).toBeVisible();
+  await expect(page.getByText(DOCUMENT_NAME)).toHaveCount(0);
+});
+
+test('a 403 on a page image removes the open document', async ({ page, server, owner }) => {
+  const member = await addMember(server, owner);
+  const files = [await createPdf({ pageTexts: ['One', 'Two', 'Three'] })];
+  const { id } = await uploadDocument(owner, {
+    name: DOCUMENT_NAME,
+    folderId: owner.folderIds.AP,
+    files,
+  });
+  await signIn(page, member, `/app/documents/${id}`);
+  const pageImages = page.locator(`img[src*="${id}"]`);
+  await expect(pageImages.nth(0)).toHaveJSProperty('complete', true);
+  await expect(pageImages.nth(1)).toHaveJSProperty('complete', true);
+  await setLock(server, 'document', id, [owner]);
+
+  await page.getByRole('button', { name: 'Next page' }).click();
+
+  await expect(page.getByText("This paper isn't available")).toBeVisible();
+  await expect(pageImages).toHaveCount(0);
+  await expect(page.getByText(DOCUMENT_NAME)).toHaveCount(0);
+  await expect(page).not.toHaveTitle(new RegExp(DOCUMENT_NAME));
+});
+
+test("a displayed page is not in the browser's HTTP cache", async ({ page, owner }) => {
+  const { id } = await uploadDocument(owner);
+  await signIn(page, owner, `/app/documents/${id}`);
+  const pageImage = page.locator(`img[src*="${id}"]`);
+  await expect(pageImage).toHaveJSProperty('complete', true);
+
+  const isCached = await pageImage.evaluate((image: HTMLImageElement) =>
+    fetch(image.src, { cache: 'only-if-cached', mode: 'same-origin' }).then(
+      (response) => response.ok,
+      () => false,
+    ),
+  );
+
+  expect(isCached).toBe(false);
+});
+
+test("a 403 removes a demoted owner's controls", async ({ page, server, owner }) => {
+  const secondOwner = await addMember(server, owner, { role: 'owner' });
+  await signIn(page, secondOwner);
+  await page.getByRole('button', { name: 'Add drawer' }).click();
+  await page.getByRole('textbox').fill('Archive');
+  await setMemberAccess(server, secondOwner, { role: 'member' });
+
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+
+  await expect(page.getByText('Only an owner can do this.')).toBeVisible();
+  await expect(page.getByText('Add drawer')).toHaveCount(0);
+});

@@ -1,0 +1,24 @@
+import type { Device } from '@drawerful/app/src/device';
+import type { IncomingFile } from '@drawerful/app/src/device/files';
+import { createMemoryDevice } from '../helpers/memoryDevice';
+import { createFakePicker, createFakeScanner } from './capture';
+import { fakeComponents } from './components';
+import { createFakeDownloads } from './downloads';
+import { createFakeSettingsStore, createFakeTokenStore } from './stores';
+
+/** Creates a phone without native code. Its scanner and pickers return `incomingFiles`. */
+export function createFakeDevice(serverUrl: string, incomingFiles: IncomingFile[] = []) {
+  return {
+    ...createMemoryDevice(),
+    ...createFakeDownloads(),
+    defaultServerUrl: serverUrl,
+    links: { prefixes: ['drawerful://'], basePath: '/app/' },
+    reloadApp: null,
+    hasNativeAnimationDriver: true,
+    components: fakeComponents,
+    picker: createFakePicker(incomingFiles),
+    scanner: createFakeScanner(incomingFiles),
+    settingsStore: createFakeSettingsStore(),
+    tokenStore: createFakeTokenStore(),
+  } satisfies Device;
+}

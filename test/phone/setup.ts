@@ -1,0 +1,11 @@
+import { jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+
+// The library's own mock: its provider renders nothing until native code reports the insets.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+// With an empty cache, Babel compiles a lazily imported screen while a query waits for it.
+configure({ asyncUtilTimeout: 30_000 });
