@@ -3,7 +3,7 @@ import type { Request } from 'express';
 import type * as z from 'zod';
 import type { Store, StoredMember } from './store';
 
-type SchemaOutput<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+type SchemaOutput<Schema> = Schema extends z.ZodType ? z.output<Schema> : unknown;
 
 interface RouteContext<E extends Endpoint> {
   store: Store;
