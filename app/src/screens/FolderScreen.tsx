@@ -31,7 +31,14 @@ export function FolderScreen({ navigation, route }: RootScreenProps<'Folder'>): 
     <Header
       title={title}
       subtitle={folder && joinDetails([drawer?.name, formatCount(folder.documentCount, 'paper')])}
-      actions={folder && <AccessHeaderActions item={{ ...folder, type: 'folder' }} />}
+      actions={
+        folder && (
+          <AccessHeaderActions
+            item={{ ...folder, type: 'folder' }}
+            hasInheritedLock={Boolean(drawer?.lockedTo)}
+          />
+        )
+      }
       onBack={isWide ? undefined : navigation.goBack}
     />
   );

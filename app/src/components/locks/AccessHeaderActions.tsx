@@ -13,12 +13,21 @@ const LABELS = {
   document: { lock: 'Lock', visibility: 'Who can see this paper?' },
 };
 
+interface AccessHeaderActionsProps {
+  item: LockableItem;
+  hasInheritedLock?: boolean;
+}
+
 /** An owner's header buttons. A narrow header has room for Lock only. */
-export function AccessHeaderActions({ item }: { item: LockableItem }): ReactElement | null {
+export function AccessHeaderActions({
+  item,
+  hasInheritedLock,
+}: AccessHeaderActionsProps): ReactElement | null {
   const { role } = useMember();
   const { isWide } = useLayout();
   const sheet = useItemMenu<AccessSheetName>();
   if (role !== 'owner') return null;
+  const iconWithoutOwnLock = hasInheritedLock ? 'lock-outline' : 'lock-open-variant';
 
   return (
     <>
@@ -31,7 +40,7 @@ export function AccessHeaderActions({ item }: { item: LockableItem }): ReactElem
         />
       )}
       <IconButton
-        icon={item.lockedTo ? 'lock' : 'lock-open-variant'}
+        icon={item.lockedTo ? 'lock' : iconWithoutOwnLock}
         label={LABELS[item.type].lock}
         color="primary"
         onPress={() => sheet.open('lock')}

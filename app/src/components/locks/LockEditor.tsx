@@ -11,9 +11,9 @@ import type { LockableItem } from './lockableItem';
 import { LockMemberList } from './LockMemberList';
 
 const HINTS: Record<LockableType, string> = {
-  drawer: 'Only the people you choose can see this drawer and everything in it.',
-  folder: 'Only the people you choose can see this folder and its papers.',
-  document: 'Only the people you choose can see this paper.',
+  drawer: 'Only you and the people you choose can see this drawer and everything in it.',
+  folder: 'Only you and the people you choose can see this folder and its papers.',
+  document: 'Only you and the people you choose can see this paper.',
 };
 
 interface LockEditorProps {

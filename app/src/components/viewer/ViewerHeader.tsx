@@ -7,7 +7,7 @@ import { formatCalendarDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { Header } from '../common';
 import { AccessHeaderActions } from '../locks/AccessHeaderActions';
-import { toLockableDocument } from '../locks/lockableItem';
+import { findLockedContainer, toLockableDocument } from '../locks/lockableItem';
 import { getLocationName } from '../search/locationNames';
 import { AccessBadges } from './AccessBadges';
 import type { ViewerLayout } from './viewerLayout';
@@ -38,7 +38,12 @@ export function ViewerHeader({ document, layout, onClose }: ViewerHeaderProps): 
   function renderActions(): ReactNode {
     if (hasSummary) return <AccessBadges document={document} style={styles.badges} />;
     if (document && layout) {
-      return <AccessHeaderActions item={toLockableDocument(document)} />;
+      return (
+        <AccessHeaderActions
+          item={toLockableDocument(document)}
+          hasInheritedLock={findLockedContainer(cabinet, document.folderId) !== undefined}
+        />
+      );
     }
     return null;
   }
