@@ -12,7 +12,7 @@ async function deleteInvoice(page: Page, member: MemberClient) {
   await signIn(page, member, `/app/folders/${member.folderIds.AP}`);
   await getInvoiceRow(page).click();
   await page.getByRole('button', { name: 'Delete paper' }).click();
-  await expect(page.getByText('No papers yet')).toBeVisible();
+  await expect(page.getByText('No papers yet').filter({ visible: true })).toBeVisible();
 }
 
 test(
