@@ -1,3 +1,4 @@
+import type { MemberAccess, UpdateDocumentBody } from '@drawerful/contract';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import {
   addMember,
@@ -47,11 +48,11 @@ async function fetchMemberView() {
   return { statuses, searchResults, documentCount: cabinet.drawers[0]?.documentCount ?? 0 };
 }
 
-function updateMember(access) {
+function updateMember(access: Partial<MemberAccess>) {
   return requireSuccess(owner.patch(`/members/${member.memberId}`, access));
 }
 
-function updateDocument(fields) {
+function updateDocument(fields: UpdateDocumentBody) {
   return requireSuccess(owner.patch(documentPath, fields));
 }
 
@@ -61,36 +62,39 @@ function updateLock(itemPath: string, isLocked: boolean) {
 }
 
 describe.each([
-  { change: "the document's lock", setHidden: (isHidden) => updateLock(documentPath, isHidden) },
+  {
+    change: "the document's lock",
+    setHidden: (isHidden: boolean) => updateLock(documentPath, isHidden),
+  },
   {
     change: "the folder's lock",
-    setHidden: (isHidden) => updateLock(`/folders/${owner.folderIds.AP}`, isHidden),
+    setHidden: (isHidden: boolean) => updateLock(`/folders/${owner.folderIds.AP}`, isHidden),
   },
   {
     change: "the drawer's lock",
-    setHidden: (isHidden) => updateLock(`/drawers/${owner.drawerId}`, isHidden),
+    setHidden: (isHidden: boolean) => updateLock(`/drawers/${owner.drawerId}`, isHidden),
   },
   {
     change: 'the allowed drawers',
-    setHidden: (isHidden) => updateMember({ allowedDrawerIds: isHidden ? [] : null }),
+    setHidden: (isHidden: boolean) => updateMember({ allowedDrawerIds: isHidden ? [] : null }),
   },
   {
     change: 'the allowed folders',
-    setHidden: (isHidden) => updateMember({ allowedFolderIds: isHidden ? [] : null }),
+    setHidden: (isHidden: boolean) => updateMember({ allowedFolderIds: isHidden ? [] : null }),
   },
   {
     change: "the document's sensitivity",
-    setHidden: (isHidden) => updateDocument({ sensitive: isHidden }),
+    setHidden: (isHidden: boolean) => updateDocument({ sensitive: isHidden }),
   },
   {
     change: "the member's sensitive access",
     isSensitive: true,
-    setHidden: (isHidden) => updateMember({ sensitiveAccess: !isHidden }),
+    setHidden: (isHidden: boolean) => updateMember({ sensitiveAccess: !isHidden }),
   },
   {
     change: "the member's role",
     isSensitive: true,
-    setHidden: (isHidden) => updateMember({ role: isHidden ? 'member' : 'owner' }),
+    setHidden: (isHidden: boolean) => updateMember({ role: isHidden ? 'member' : 'owner' }),
   },
 ])('a change of $change', ({ isSensitive = false, setHidden }) => {
   beforeEach(async () => {
@@ -128,7 +132,7 @@ it("refuses a demoted owner's next request to an owner's endpoint", async () => 
 it('refuses to revalidate a page image that was cached before a lock', async () => {
   const pagePath = `${documentPath}/pages/0`;
   const { headers } = await member.get(pagePath);
-  const conditionalHeaders = { 'If-None-Match': headers.get('ETag') };
+  const conditionalHeaders = { 'If-None-Match': headers.get('ETag') ?? '' };
   expect((await member.get(pagePath, conditionalHeaders)).status).toBe(304);
   await updateLock(documentPath, true);
   expect((await member.get(pagePath, conditionalHeaders)).status).toBe(403);

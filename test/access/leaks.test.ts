@@ -32,8 +32,9 @@ afterAll(() => server.close());
 const ALL_CASES = Object.entries(LEAK_CASES).flatMap(([endpointName, leakCases]) =>
   leakCases.map((leakCase, index) => ({
     ...leakCase,
+    endpointName,
     label: `${endpointName}[${index}]`,
-    endpoint: endpoints[endpointName] as Endpoint,
+    endpoint: endpoints[endpointName as keyof typeof endpoints] as Endpoint,
   })),
 );
 
@@ -107,8 +108,8 @@ function getStatuses(results: CaseResult[]) {
 }
 
 it('has a case in leakCases.ts for every endpoint', () => {
-  const coveredNames = Object.keys(LEAK_CASES).filter((name) => LEAK_CASES[name].length > 0);
-  expect(coveredNames.sort()).toEqual(Object.keys(endpoints).sort());
+  const coveredNames = new Set(ALL_CASES.map(({ endpointName }) => endpointName));
+  expect(coveredNames).toEqual(new Set(Object.keys(endpoints)));
 });
 
 describe.each(HIDING_SCENARIOS)('a document $description', (scenario) => {

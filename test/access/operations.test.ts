@@ -1,7 +1,8 @@
 // Random locks, moves, deletions and changes of access, all sent through the API.
+import type { Cabinet, DocumentSummary, ItemAccess } from '@drawerful/contract';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, it } from 'vitest';
-import { canSeeDocument } from '../fakeApi/visibility';
+import { afterAll, assert, beforeAll, expect, it } from 'vitest';
+import { canSeeDocument, type MemberFields } from '../fakeApi/visibility';
 import type { ApiClient } from '../helpers/apiClient';
 import { requireSuccess } from '../helpers/cabinet';
 import { startTestServer, type TestServer } from '../helpers/server';
@@ -12,7 +13,7 @@ import {
   listUnreachableDocuments,
   loadBusinessState,
 } from './businessState';
-import { generateBusiness, insertBusiness } from './randomBusiness';
+import { generateBusiness, type GeneratedValue, insertBusiness } from './randomBusiness';
 import {
   chooseActor,
   OPERATION_WEIGHTS,
@@ -23,11 +24,19 @@ import {
 const BUSINESS_COUNT = 12;
 const OPERATION_COUNT = 40;
 
+const runArbitrary = fc.record({
+  plan: generateBusiness({ hasLocks: false }),
+  operations: fc.array(operationArbitrary, {
+    minLength: OPERATION_COUNT,
+    maxLength: OPERATION_COUNT,
+  }),
+});
+
 let server: TestServer;
 const runs: Awaited<ReturnType<typeof runOperations>>[] = [];
 
 /** Returns the state before and after each operation, and the final state. */
-async function runOperations({ plan, operations }) {
+async function runOperations({ plan, operations }: GeneratedValue<typeof runArbitrary>) {
   const business = await insertBusiness(server, plan);
   const steps = [];
   let state = await loadBusinessState(server, business.businessId);
@@ -43,13 +52,6 @@ async function runOperations({ plan, operations }) {
 
 beforeAll(async () => {
   server = await startTestServer();
-  const runArbitrary = fc.record({
-    plan: generateBusiness({ hasLocks: false }),
-    operations: fc.array(operationArbitrary, {
-      minLength: OPERATION_COUNT,
-      maxLength: OPERATION_COUNT,
-    }),
-  });
   for (const run of fc.sample(runArbitrary, { seed: 1, numRuns: BUSINESS_COUNT, unbiased: true })) {
     runs.push(await runOperations(run));
   }
@@ -67,23 +69,24 @@ function listViewers() {
   );
 }
 
-async function fetchItems(client: ApiClient, path: string) {
+async function fetchItems(client: ApiClient, path: string): Promise<DocumentSummary[]> {
   const { items } = await requireSuccess(client.get(`${path}?limit=100`));
   return items;
 }
 
 /** Fetches the cabinet and the documents of the basket and of every listed folder. */
 async function fetchLists(client: ApiClient) {
-  const cabinet = await requireSuccess(client.get('/cabinet'));
+  const cabinet: Cabinet = await requireSuccess(client.get('/cabinet'));
   const paths = ['/basket', ...cabinet.folders.map(({ id }) => `/folders/${id}/documents`)];
   const documentLists = await Promise.all(paths.map((path) => fetchItems(client, path)));
   return { ...cabinet, documents: documentLists.flat() };
 }
 
 /** Only a lock hides a finished document from an owner, so this tests the member as one. */
-function isLockedOut(member, documentId: string, state: BusinessState) {
-  const document = { ...state.documents.find(({ id }) => id === documentId), status: 'filed' };
-  return !canSeeDocument({ ...member, role: 'owner' }, document, state);
+function isLockedOut(member: MemberFields, documentId: string, state: BusinessState) {
+  const document = state.documents.find(({ id }) => id === documentId);
+  assert(document);
+  return !canSeeDocument({ ...member, role: 'owner' }, { ...document, status: 'filed' }, state);
 }
 
 it('exercises every type of operation and every reason for a refusal', () => {
@@ -137,7 +140,7 @@ it('lists for each member what the plain-function rule allows', async () => {
 it('returns counts that equal the lengths of the lists', async () => {
   for (const { client } of listViewers()) {
     const { drawers, folders, documents, basketCount } = await fetchLists(client);
-    const countListed = (folderIds) =>
+    const countListed = (folderIds: (string | null)[]) =>
       documents.filter(({ folderId }) => folderIds.includes(folderId)).length;
 
     expect(basketCount).toBe(countListed([null]));
@@ -156,8 +159,9 @@ it.each(['drawers', 'folders', 'documents'] as const)(
   async (collection) => {
     for (const { state, getClient } of runs) {
       const owner = state.members.find(({ role }) => role === 'owner');
+      assert(owner);
       for (const id of computeExpectedIds(owner, state)[collection]) {
-        const { members } = await requireSuccess(
+        const { members }: ItemAccess = await requireSuccess(
           getClient(owner.id).get(`/${collection}/${id}/access`),
         );
         const reportedViewers = members.filter((member) => member.failedConditions.length === 0);
