@@ -7,6 +7,7 @@ import type { Dependencies } from '../dependencies';
 import { acquireAccessLock } from '../team/accessLock';
 import { endMembership } from '../team/membership';
 import { members } from '../team/tables';
+import { acquireAccountLock } from './accountLock';
 import { accounts, sessions, signInCodes } from './tables';
 
 async function deleteMembership(transaction: Transaction, actor: Actor, now: Date): Promise<void> {
@@ -33,9 +34,10 @@ export function deleteAccount(
   { database, clock }: Dependencies,
   account: CurrentMember,
 ): Promise<void> {
-  const { id, businessId, email } = account;
+  const { id, email } = account;
   const now = clock.now();
   return database.transaction(async (transaction) => {
+    const { businessId } = await acquireAccountLock(transaction, id);
     if (businessId !== null) await deleteMembership(transaction, { ...account, businessId }, now);
     await transaction
       .update(accounts)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Business } from '@drawerful/contract';
+import { acquireAccountLock } from '../accounts/accountLock';
 import { recordAuditEvent } from '../audit/recordEvent';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
@@ -20,6 +21,7 @@ export function createBusiness(
   const now = clock.now();
 
   return database.transaction(async (transaction) => {
+    await acquireAccountLock(transaction, accountId);
     await transaction.insert(businesses).values({ id: businessId, name, createdAt: now });
     const [member] = await transaction
       .insert(members)

@@ -1,5 +1,6 @@
 import type { CurrentMember } from '@drawerful/contract';
 import { and, eq } from 'drizzle-orm';
+import { acquireAccountLock } from '../accounts/accountLock';
 import { recordAuditEvent } from '../audit/recordEvent';
 import { businesses } from '../cabinet/tables';
 import type { Transaction } from '../db/types';
@@ -47,8 +48,9 @@ export function acceptInvite(
     if (!match) throw new ApiError('invite_not_found');
     const { inviteId, businessId, businessName } = match;
 
+    const { businessId: previousBusinessId } = await acquireAccountLock(transaction, account.id);
     // Sorted, so that two owners who accept each other's invites cannot deadlock.
-    const affectedBusinessIds = [businessId, account.businessId].filter((id) => id !== null).sort();
+    const affectedBusinessIds = [businessId, previousBusinessId].filter((id) => id !== null).sort();
     for (const id of affectedBusinessIds) await lockBusinessAccess(transaction, id, 'exclusive');
 
     const now = clock.now();
@@ -56,7 +58,7 @@ export function acceptInvite(
       await loadAcceptableInvite(transaction, inviteId, account.email, now),
     );
     const previousMembership =
-      account.businessId && (await findActor(transaction, account.businessId, account.id));
+      previousBusinessId && (await findActor(transaction, previousBusinessId, account.id));
     if (previousMembership) await leaveEmptyBusiness(transaction, previousMembership, now);
 
     const [member] = await transaction
