@@ -27,6 +27,25 @@ test('an invite is not sent until its access is chosen', async ({ page, owner })
   await expect(page.getByText('Choose what they can see.')).toBeVisible();
 });
 
+test('going back from a half-filled invite asks before discarding it', async ({ page, owner }) => {
+  await signIn(page, owner, '/app/invite');
+  await fillField(page, 'Their e-mail address', 'dana@example');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(page.getByRole('textbox', { name: 'Their e-mail address' })).toHaveValue(
+    'dana@example',
+  );
+});
+
+test('a sent invite closes without a discard confirmation', async ({ page, owner }) => {
+  await signIn(page, owner, '/app/invite');
+  await fillField(page, 'Their e-mail address', createEmailAddress());
+  await page.getByRole('radio', { name: 'Whole cabinet' }).click();
+  await getButton(page, 'Send invite').click();
+  await getButton(page, 'Done').click();
+  await expect(page).toHaveURL('/app/team');
+});
+
 test('an invite carries the chosen folders', async ({ page, owner }) => {
   await signIn(page, owner, '/app/invite');
   await fillField(page, 'Their e-mail address', createEmailAddress());

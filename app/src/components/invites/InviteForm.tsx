@@ -5,6 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCreateInvite } from '../../hooks/useInvites';
 import { ActionBar, Button, FormTextField, Notice, Screen } from '../common';
+import { UnsavedChangesGuard } from '../layout/UnsavedChangesGuard';
 import { AccessEditor } from '../team/AccessEditor';
 import { getAccessScope } from '../team/accessScope';
 
@@ -63,6 +64,7 @@ export function InviteForm({ header, onCreated }: InviteFormProps): ReactElement
         scopeError={accessState.error?.message}
         onChange={accessField.onChange}
       />
+      <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty} />
     </Screen>
   );
 }
