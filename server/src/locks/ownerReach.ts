@@ -13,7 +13,7 @@ import {
 import { type Actor, isOwner } from '../access/actor';
 import { buildLockCondition } from '../access/conditions';
 import { LOCKABLE_TABLES } from '../access/items';
-import { recordAuditEvent } from '../audit/recordEvent';
+import { recordAuditEvents } from '../audit/recordEvent';
 import { drawers, folders } from '../cabinet/tables';
 import type { Transaction } from '../db/types';
 import { documents } from '../documents/tables';
@@ -131,18 +131,27 @@ export async function restoreOwnerReach(
   const ownerIds = owners.map((owner) => owner.id);
   for (const type of LOCKABLE_TYPES) {
     const table = LOCKABLE_TABLES[type];
-    for (const item of await listUnreachableItems(transaction, businessId, owners, type)) {
-      const lockedTo = [...new Set([...(item.lockedTo ?? []), ...ownerIds])];
-      await transaction.update(table).set({ lockedTo }).where(eq(table.id, item.id));
-      await recordAuditEvent(transaction, {
+    const items = await listUnreachableItems(transaction, businessId, owners, type);
+    const repairs = items.map(({ id, lockedTo }) => ({
+      id,
+      before: lockedTo,
+      after: [...new Set([...(lockedTo ?? []), ...ownerIds])],
+    }));
+    await transaction.execute(sql`
+      update ${table} set locked_to = repair.after
+      from jsonb_to_recordset(${JSON.stringify(repairs)}) as repair (id uuid, after uuid[])
+      where ${table.id} = repair.id`);
+    await recordAuditEvents(
+      transaction,
+      repairs.map(({ id, before, after }) => ({
         actor: { id: null, businessId },
         action: 'lock',
         subjectType: type,
-        subjectId: item.id,
-        before: { lockedTo: item.lockedTo },
-        after: { lockedTo },
+        subjectId: id,
+        before: { lockedTo: before },
+        after: { lockedTo: after },
         at: now,
-      });
-    }
+      })),
+    );
   }
 }
