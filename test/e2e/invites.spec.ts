@@ -167,3 +167,18 @@ test('a "Send in only" member is offered only the Filing Basket', async ({
   await expect(getButton(page, 'Send to Filing Basket')).toBeVisible();
   await expect(getButton(page, 'File now')).toBeHidden();
 });
+
+test(
+  'a half-filled invite survives sidebar navigation',
+  { tag: '@desktop' },
+  async ({ page, owner }) => {
+    await signIn(page, owner, '/app/invite');
+    await fillField(page, 'Their e-mail address', 'dana@example');
+    await page.getByRole('navigation').getByText('Trash').click();
+    await expect(page).toHaveURL('/app/trash');
+    await page.goBack();
+    await expect(page.getByRole('textbox', { name: 'Their e-mail address' })).toHaveValue(
+      'dana@example',
+    );
+  },
+);

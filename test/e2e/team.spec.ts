@@ -84,3 +84,9 @@ test('a person signs out another device', async ({ page, owner }) => {
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeHidden();
   expect((await owner.get('/me')).status).toBe(401);
 });
+
+test('Team has no Back button beside the sidebar', { tag: '@desktop' }, async ({ page, owner }) => {
+  await signIn(page, owner, '/app/team');
+  await expect(page.getByRole('button', { name: 'Invite', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Back' })).toBeHidden();
+});

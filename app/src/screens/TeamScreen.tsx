@@ -4,10 +4,12 @@ import { PendingInvites } from '../components/invites/PendingInvites';
 import { MemberList } from '../components/team/MemberList';
 import { OwnerOnly } from '../components/team/OwnerOnly';
 import { useMember } from '../context/AuthContext';
+import { useLayout } from '../hooks/useLayout';
 import type { RootScreenProps } from '../navigation/types';
 
 export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElement {
   const { businessName } = useMember();
+  const { isWide } = useLayout();
   return (
     <OwnerOnly title="Team">
       <Screen
@@ -16,7 +18,7 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElemen
           <Header
             title="Team"
             subtitle={businessName ?? undefined}
-            onBack={() => navigation.goBack()}
+            onBack={isWide ? undefined : navigation.goBack}
           />
         }
         footer={
