@@ -1,4 +1,4 @@
-import type { MediaType } from '@drawerful/contract';
+import type { MediaType, PageImageSize, Rotation } from '@drawerful/contract';
 
 /** A file outside lasting storage, from the scanner, a picker or another app. */
 export interface IncomingFile {
@@ -17,6 +17,8 @@ export interface StoredFile {
   mediaType: MediaType;
   bytes: number;
   sha256: string;
+  /** Clockwise degrees, applied on display and by the server. The bytes never change. */
+  rotation?: Rotation;
 }
 
 export interface FileRequest {
@@ -40,8 +42,11 @@ export interface FileStorage {
   hasFile(key: string): Promise<boolean>;
   /** Succeeds if the file is already gone. */
   deleteFile(key: string): Promise<void>;
-  /** Returns a URI for `<Image>`. Call `release` when it is no longer displayed. */
-  openPreview(key: string): Promise<{ uri: string; release(): void }>;
+  /**
+   * Returns a URI for `<Image>`. Call `release` when it is no longer displayed. A "thumb" is
+   * downscaled on a platform whose `<Image>` would decode it at full size.
+   */
+  openPreview(key: string, size?: PageImageSize): Promise<{ uri: string; release(): void }>;
   /** Streams a stored file as a request body. Rejects only when no response arrives. */
   sendFile(key: string, request: FileRequest): Promise<{ status: number; body: string }>;
 }

@@ -24,7 +24,8 @@ export type RootStackParamList = {
   DocumentViewer: { documentId: string };
   History: { documentId: string };
   Search: { q?: string; documentId?: string } | undefined;
-  Scan: { folderId?: string } | undefined;
+  /** `resume` opens the scanner again on a Scan screen that is already mounted. */
+  Scan: { folderId?: string; resume?: boolean } | undefined;
   ReviewScan: undefined;
   Activity: undefined;
   Trash: undefined;
