@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/common';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { SignedOutShareSheet } from './components/shareIn/SignedOutShareSheet';
 import { ApiProvider } from './context/ApiContext';
 import { AuthProvider } from './context/AuthContext';
 import { DeviceProvider } from './context/DeviceContext';
@@ -26,6 +27,7 @@ export function App({ device }: { device: Device }): ReactElement {
                     <PasswordOfferProvider>
                       <JoinFlowProvider>
                         <RootNavigator />
+                        <SignedOutShareSheet />
                       </JoinFlowProvider>
                     </PasswordOfferProvider>
                   </AuthProvider>

@@ -4,6 +4,7 @@ import { createMemoryDevice } from '../helpers/memoryDevice';
 import { createFakePicker, createFakeScanner } from './capture';
 import { fakeComponents } from './components';
 import { createFakeDownloads } from './downloads';
+import { createFakeSharedInbox } from './sharedInbox';
 import { createFakeSettingsStore, createFakeTokenStore } from './stores';
 
 /** Creates a phone without native code. Its scanner and pickers return `incomingFiles`. */
@@ -19,6 +20,7 @@ export function createFakeDevice(serverUrl: string, incomingFiles: IncomingFile[
     picker: createFakePicker(incomingFiles),
     scanner: createFakeScanner(incomingFiles),
     settingsStore: createFakeSettingsStore(),
+    sharedInbox: createFakeSharedInbox(),
     tokenStore: createFakeTokenStore(),
   } satisfies Device;
 }

@@ -4,6 +4,7 @@ import type { FileStorage } from './files';
 import type { Network } from './network';
 import type { FilePicker, Scanner } from './scanner';
 import type { Share } from './share';
+import type { SharedInbox } from './sharedInbox';
 import type { RecordStore, SettingsStore, TokenStore } from './stores';
 
 /** Everything that differs by platform. An entry point builds one and passes it to `App`. */
@@ -29,5 +30,6 @@ export interface Device {
   scanner: Scanner;
   settingsStore: SettingsStore;
   share: Share;
+  sharedInbox: SharedInbox;
   tokenStore: TokenStore;
 }

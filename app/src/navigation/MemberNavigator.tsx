@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { LazyDocumentViewer } from '../components/layout/ListDetailLayout';
 import { LazyAccessSheets } from '../components/locks/LazyAccessSheets';
+import { ShareInSheet } from '../components/shareIn/ShareInSheet';
 import { ScanStackProvider } from '../context/ScanStackContext';
 import { UploadQueueProvider } from '../context/UploadQueueContext';
 import { usePreload } from '../hooks/usePreload';
@@ -91,6 +92,7 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
             />
             <Stack.Screen name="Trash" component={TrashScreen} options={{ title: 'Trash' }} />
           </Stack.Navigator>
+          <ShareInSheet />
         </AppNavigationContainer>
       </ScanStackProvider>
     </UploadQueueProvider>

@@ -11,6 +11,7 @@ import { Root } from './Root';
 import { scanner } from './scanner';
 import { ScreenContainer } from './ScreenContainer';
 import { share } from './share';
+import { sharedInbox } from './sharedInbox';
 import { cookieTokenStore, settingsStore } from './stores';
 import { ThumbnailImage } from './ThumbnailImage';
 import { ZoomablePage } from './ZoomablePage';
@@ -44,6 +45,7 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
     scanner,
     settingsStore,
     share,
+    sharedInbox,
     tokenStore: cookieTokenStore,
   };
 }

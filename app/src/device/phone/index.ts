@@ -15,6 +15,7 @@ import { Root } from './Root';
 import { scanner } from './scanner';
 import { ScreenContainer } from './ScreenContainer';
 import { share } from './share';
+import { sharedInbox } from './sharedInbox';
 import { createSqliteRecordStore } from './sqliteRecordStore';
 import { ThumbnailImage } from './ThumbnailImage';
 import { tokenStore } from './tokenStore';
@@ -51,6 +52,7 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
     scanner,
     settingsStore: AsyncStorage,
     share,
+    sharedInbox,
     tokenStore,
   };
 }

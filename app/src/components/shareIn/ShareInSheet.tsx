@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { usePendingUploads } from '../../hooks/usePendingUploads';
+import { useSentShareIds } from '../../hooks/useSentShareIds';
+import { useShareIn } from '../../hooks/useShareIn';
+import type { RootNavigation } from '../../navigation/types';
+import { showErrorToast } from '../../utils/toast';
+import { AppText, Button, ListRow, Sheet } from '../common';
+import { ShareResultRow } from './ShareResultRow';
+import { SHARE_SHEET_TITLE, SIGN_IN_MESSAGE, UNNAMED_FILE_TITLE } from './shareText';
+
+/** Opens when another app shares files, and shows the outcome of each. */
+export function ShareInSheet(): ReactElement | null {
+  const navigation = useNavigation<RootNavigation>();
+  const sentIds = useSentShareIds();
+  const { unconfirmedEntries, results, isConfirming, confirmEntries, dismissShares } = useShareIn();
+  const jobs = usePendingUploads().filter((job) => results.some(({ id }) => id === job.localId));
+  const needsConfirmation = unconfirmedEntries.length > 0;
+
+  // The sheet unmounts with queued jobs only when the server has ended the session.
+  const reportSessionEnd = useEffectEvent(() => {
+    if (jobs.length > 0) showErrorToast(SIGN_IN_MESSAGE);
+  });
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
+  useEffect(() => () => reportSessionEnd(), []);
+
+  if (!needsConfirmation && results.length === 0) return null;
+
+  function openBasket(): void {
+    dismissShares();
+    navigation.navigate('Tabs', { screen: 'FilingBasket' }, { pop: true });
+  }
+
+  const footer = needsConfirmation ? (
+    <>
+      <Button
+        label="Send to Filing Basket"
+        icon="inbox-arrow-down"
+        loading={isConfirming}
+        onPress={() => void confirmEntries()}
+      />
+      <Button label="Don't send" variant="text" disabled={isConfirming} onPress={dismissShares} />
+    </>
+  ) : (
+    <>
+      <Button label="Done" onPress={dismissShares} />
+      {results.some(({ errorMessage }) => errorMessage === null) && (
+        <Button label="Open Filing Basket" variant="text" onPress={openBasket} />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet visible title={SHARE_SHEET_TITLE} footer={footer} onClose={dismissShares}>
+      {unconfirmedEntries.map(({ id, name }) => (
+        <ListRow key={id} icon="file-document" title={name ?? UNNAMED_FILE_TITLE} />
+      ))}
+      {results.map((result) => (
+        <ShareResultRow
+          key={result.id}
+          result={result}
+          job={jobs.find((job) => job.localId === result.id)}
+          isSent={sentIds.includes(result.id)}
+        />
+      ))}
+      {jobs.some((job) => job.state !== 'failed') && (
+        <AppText variant="small" color="textSecondary">
+          Saved on this device. You can close this, and Drawerful will finish sending.
+        </AppText>
+      )}
+    </Sheet>
+  );
+}
