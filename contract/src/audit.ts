@@ -23,6 +23,7 @@ export const auditActionSchema = z.enum([
   'change_dates',
   'change_sensitivity',
   'release_hold',
+  'finish_upload',
   'create_business',
   'create_drawer',
   'rename_drawer',

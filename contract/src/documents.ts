@@ -125,6 +125,14 @@ export const documentEndpoints = {
     params: idParamsSchema,
     status: 204,
   },
+  finishUpload: {
+    method: 'post',
+    path: '/documents/:id/finish',
+    summary: 'Complete an unfinished document with the pages that it has; a repeat changes nothing',
+    access: 'member',
+    params: idParamsSchema,
+    response: z.object({ id: idSchema }),
+  },
   getDocument: {
     method: 'get',
     path: '/documents/:id',

@@ -48,6 +48,7 @@ export const ERROR_DEFINITIONS = {
   },
   document_id_conflict: { status: 409, message: 'This id is already in use.' },
   page_index_conflict: { status: 409, message: 'Another page is already at this position.' },
+  no_pages: { status: 409, message: 'This paper has no pages. Add a page or delete it.' },
   file_too_large: { status: 413, message: 'This file is over the 50 MB limit.' },
   image_too_large: { status: 413, message: 'This image is over the 210 megapixel limit.' },
   too_many_pages: { status: 413, message: 'A document can have at most 2,000 pages.' },

@@ -6,6 +6,7 @@ import {
   type MemberClient,
   requireSuccess,
   setMemberAccess,
+  updateDocumentRow,
   uploadDocument,
 } from '@drawerful/test/helpers/cabinet';
 import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
@@ -62,4 +63,18 @@ it("leaves another member's unfinished document unchanged", async () => {
   const { id } = await createDocument(member, { name: 'Invoice' });
   await requireSuccess(owner.delete(`/documents/${id}/upload`));
   expect(await listNames(member, '/basket')).toEqual(['Invoice']);
+});
+
+it('removes an incomplete document without pages', async () => {
+  const { id } = await createDocument(owner);
+  await updateDocumentRow(server, id, { status: 'failed' });
+  await owner.delete(`/documents/${id}/upload`);
+  expect(await listNames(owner, '/basket')).toEqual([]);
+});
+
+it('leaves an incomplete document with pages unchanged', async () => {
+  const { id } = await uploadDocument(owner, { name: 'Invoice' });
+  await updateDocumentRow(server, id, { status: 'failed' });
+  await owner.delete(`/documents/${id}/upload`);
+  expect(await listNames(owner, '/basket')).toEqual(['Invoice']);
 });

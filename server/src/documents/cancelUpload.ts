@@ -1,12 +1,13 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, or } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { recordAuditEvent } from '../audit/recordEvent';
 import type { Dependencies } from '../dependencies';
 import { documents } from './tables';
 
 /**
- * Soft-deletes the actor's own "uploading" document, even if its folder is now hidden. Any other
- * `id` is a no-op with the same result, so the call is repeatable and reveals nothing.
+ * Soft-deletes the actor's own unfinished document, even if its folder is now hidden, unless
+ * colleagues can already see pages of it. Any other `id` is a no-op with the same result, so the
+ * call is repeatable and reveals nothing.
  */
 export function cancelUpload(
   { database, clock }: Dependencies,
@@ -23,7 +24,10 @@ export function cancelUpload(
           eq(documents.id, id),
           eq(documents.businessId, actor.businessId),
           eq(documents.createdBy, actor.id),
-          eq(documents.status, 'uploading'),
+          or(
+            eq(documents.status, 'uploading'),
+            and(eq(documents.status, 'failed'), eq(documents.pageCount, 0)),
+          ),
           isNull(documents.deletedAt),
         ),
       )

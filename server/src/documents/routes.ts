@@ -2,6 +2,7 @@ import { endpoints } from '@drawerful/contract';
 import { defineRoute, type Route } from '../http/route';
 import { cancelUpload } from './cancelUpload';
 import { createDocument } from './createDocument';
+import { finishUpload } from './finishUpload';
 import { getDocument } from './getDocument';
 import { listDocuments } from './listDocuments';
 import { updateDocument } from './updateDocument';
@@ -13,6 +14,10 @@ export const documentRoutes: Route[] = [
   defineRoute(endpoints.cancelUpload, ({ dependencies, actor, params }) =>
     cancelUpload(dependencies, actor, params.id),
   ),
+  defineRoute(endpoints.finishUpload, async ({ dependencies, actor, params }) => {
+    await finishUpload(dependencies, actor, params.id);
+    return { id: params.id };
+  }),
   defineRoute(endpoints.getDocument, ({ dependencies, actor, params }) =>
     getDocument(dependencies, actor, params.id),
   ),

@@ -13,6 +13,7 @@ type DocumentList = ListResponse<DocumentSummary>;
 
 export interface DocumentsApi {
   createDocument(body: CreateDocumentBody): Promise<DocumentDetail>;
+  finishUpload(documentId: string): Promise<{ id: string }>;
   /** Each call writes a "view" audit event. */
   getDocument(documentId: string, signal?: AbortSignal): Promise<DocumentDetail>;
   updateDocument(documentId: string, body: UpdateDocumentBody): Promise<DocumentDetail>;
@@ -27,6 +28,7 @@ export interface DocumentsApi {
 export function createDocumentsApi(client: ApiClient): DocumentsApi {
   return {
     createDocument: (body) => client.request(endpoints.createDocument, { body }),
+    finishUpload: (id) => client.request(endpoints.finishUpload, { params: { id } }),
     getDocument: (id, signal) => client.request(endpoints.getDocument, { params: { id }, signal }),
     updateDocument: (id, body) =>
       client.request(endpoints.updateDocument, { params: { id }, body }),

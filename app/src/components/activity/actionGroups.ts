@@ -3,7 +3,7 @@ import type { FilterOption } from './OptionFilter';
 
 /** The options of the action filter. Each audit action is in exactly one group. */
 export const ACTION_GROUPS: FilterOption<AuditAction[]>[] = [
-  { label: 'Added', icon: 'file-plus', value: ['create', 'add_page'] },
+  { label: 'Added', icon: 'file-plus', value: ['create', 'add_page', 'finish_upload'] },
   { label: 'Viewed', icon: 'eye', value: ['view'] },
   { label: 'Shared or downloaded', icon: 'share-variant', value: ['share'] },
   { label: 'Names and dates', icon: 'pencil', value: ['rename', 'change_dates'] },

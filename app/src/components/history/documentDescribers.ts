@@ -57,6 +57,12 @@ export const DOCUMENT_DESCRIBERS = {
     const phrase = document ? `added ${pages} to ${document}` : `added ${pages}`;
     return { icon: 'file-plus', tone: 'success', phrase };
   },
+  finish_upload: ({ after }, document = 'it') => ({
+    icon: 'check-circle',
+    tone: 'warning',
+    phrase: `marked ${document} complete`,
+    details: [`With the ${formatCount(Number(after?.pageCount), 'page')} that had arrived`],
+  }),
   change_dates: (event, document) => {
     const details = describeDateChanges(event);
     const dates = details.length === 1 ? 'a date' : 'the dates';
