@@ -10,6 +10,7 @@
     <meta name="description" content="Your business's filing cabinet, on phone and computer." />
     <title>Drawerful</title>
     <link rel="icon" type="image/svg+xml" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

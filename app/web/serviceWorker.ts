@@ -1,0 +1,18 @@
+// Caches the app shell only. API responses and page images match no route, so they are never cached.
+import { clientsClaim } from 'workbox-core';
+import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+
+// TypeScript's WebWorker library conflicts with the DOM library that this project is checked with.
+declare const self: { __WB_MANIFEST: PrecacheEntry[]; skipWaiting(): Promise<void> };
+
+precacheAndRoute(self.__WB_MANIFEST);
+registerRoute(
+  new NavigationRoute(createHandlerBoundToURL('index.html'), { denylist: [/^\/app\/assets\//] }),
+);
+clientsClaim();
+
+// Activation deletes the chunks that open tabs run on, so an update waits for this message.
+addEventListener('message', (event: MessageEvent<{ type?: string } | null>) => {
+  if (event.data?.type === 'SKIP_WAITING') void self.skipWaiting();
+});
