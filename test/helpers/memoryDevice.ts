@@ -27,6 +27,10 @@ function createMemoryRecordStore(): RecordStore {
       JSON.parse(getCollection(scope, collection).get(id) ?? 'null'),
     listRecords: async (scope, collection) =>
       [...getCollection(scope, collection).values()].map((json) => JSON.parse(json)),
+    listRecordsInAllScopes: async (collection) =>
+      [...collections]
+        .filter(([key]) => JSON.parse(key)[1] === collection)
+        .flatMap(([, jsonById]) => [...jsonById.values()].map((json) => JSON.parse(json))),
     async applyChanges(scope, changes) {
       for (const change of changes) {
         const jsonById = getCollection(scope, change.collection);
@@ -52,6 +56,8 @@ function createMemoryFileStorage(contentsByKey: Map<string, Buffer<ArrayBuffer>>
     },
     releaseFile: () => Promise.resolve(),
     hasFile: async (key) => contentsByKey.has(key),
+    listFileKeys: async () => [...contentsByKey.keys()],
+    exportFiles: () => Promise.resolve(),
     deleteFile: async (key) => void contentsByKey.delete(key),
     openPreview: async (key) => ({ uri: `memory:${key}`, release: () => undefined }),
     async sendFile(key, { url, method, headers, signal }: FileRequest) {

@@ -40,6 +40,8 @@ export interface FileStorage {
   /** Frees the temporary copy of a `file` that was refused. */
   releaseFile(file: IncomingFile): Promise<void>;
   hasFile(key: string): Promise<boolean>;
+  /** Returns the keys of every account's stored files. */
+  listFileKeys(): Promise<string[]>;
   /** Succeeds if the file is already gone. */
   deleteFile(key: string): Promise<void>;
   /**
@@ -47,6 +49,8 @@ export interface FileStorage {
    * downscaled on a platform whose `<Image>` would decode it at full size.
    */
   openPreview(key: string, size?: PageImageSize): Promise<{ uri: string; release(): void }>;
+  /** Hands copies to the user. A browser downloads several files as the ZIP `archiveName`. */
+  exportFiles(files: { key: string; fileName: string }[], archiveName: string): Promise<void>;
   /** Streams a stored file as a request body. Rejects only when no response arrives. */
   sendFile(key: string, request: FileRequest): Promise<{ status: number; body: string }>;
 }

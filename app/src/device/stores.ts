@@ -24,6 +24,7 @@ export interface RecordStore {
   getRecord<Value>(scope: string, collection: string, id: string): Promise<Value | null>;
   /** The order is unspecified. */
   listRecords<Value>(scope: string, collection: string): Promise<Value[]>;
+  listRecordsInAllScopes<Value>(collection: string): Promise<Value[]>;
   /** Applies all of `changes` in one transaction. */
   applyChanges(scope: string, changes: RecordChange[]): Promise<void>;
 }

@@ -15,6 +15,12 @@ export const recordStore: RecordStore = {
     return (await database.getAll('records', range)) as Value[];
   },
 
+  async listRecordsInAllScopes<Value>(collection: string) {
+    const { store } = (await openDatabase()).transaction('records');
+    const keys = (await store.getAllKeys()).filter(([, name]) => name === collection);
+    return (await Promise.all(keys.map((key) => store.get(key)))) as Value[];
+  },
+
   async applyChanges(scope, changes) {
     const database = await openDatabase();
     const transaction = database.transaction('records', 'readwrite', DURABLE_WRITE);

@@ -5,10 +5,12 @@ import {
   mkdir,
   moveFile,
   read,
+  readdir,
   stat,
 } from '@dr.pogodin/react-native-fs';
 import { randomUUID } from 'expo-crypto';
 import type { FileStorage } from '../files';
+import { exportFiles } from './exportFiles';
 import { convertPathToUri, convertUriToPath, deletePath } from './paths';
 import { uploadFile } from './transfers';
 
@@ -40,7 +42,10 @@ export const fileStorage: FileStorage = {
 
   releaseFile: (file) => deletePath(convertUriToPath(file.uri)),
   hasFile: (key) => exists(resolveKey(key)),
+  listFileKeys: async () => ((await exists(STORAGE_DIRECTORY)) ? readdir(STORAGE_DIRECTORY) : []),
   deleteFile: (key) => deletePath(resolveKey(key)),
   openPreview: async (key) => ({ uri: convertPathToUri(resolveKey(key)), release() {} }),
+  exportFiles: (files) =>
+    exportFiles(files.map(({ key, fileName }) => ({ path: resolveKey(key), fileName }))),
   sendFile: (key, request) => uploadFile(resolveKey(key), request),
 };

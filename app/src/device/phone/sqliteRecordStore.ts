@@ -16,6 +16,7 @@ const CREATE_TABLE = `
     PRIMARY KEY (scope, collection, id)
   )`;
 const SELECT_COLLECTION = 'SELECT value FROM records WHERE scope = ? AND collection = ?';
+const SELECT_IN_ALL_SCOPES = 'SELECT value FROM records WHERE collection = ?';
 const SELECT_RECORD = `${SELECT_COLLECTION} AND id = ?`;
 const PUT_RECORD = 'REPLACE INTO records (scope, collection, id, value) VALUES (?, ?, ?, ?)';
 const DELETE_RECORD = 'DELETE FROM records WHERE scope = ? AND collection = ? AND id = ?';
@@ -55,6 +56,7 @@ export function createSqliteRecordStore(connection: SqliteConnection): RecordSto
       return value ?? null;
     },
     listRecords: (scope, collection) => selectValues(SELECT_COLLECTION, [scope, collection]),
+    listRecordsInAllScopes: (collection) => selectValues(SELECT_IN_ALL_SCOPES, [collection]),
     applyChanges: (scope, changes) =>
       enqueueOperation(() =>
         connection.withTransactionAsync(async () => {

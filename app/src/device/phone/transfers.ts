@@ -28,11 +28,17 @@ export async function uploadFile(
   }
 }
 
+/** Creates an empty directory that `deleteDownloads` removes. */
+export async function createDownloadDirectory(): Promise<string> {
+  const directory = `${DOWNLOAD_DIRECTORY}/${randomUUID()}`;
+  await mkdir(directory);
+  return directory;
+}
+
 /** Downloads `file` into the cache directory, under its `fileName`, and returns the path. */
 export async function downloadFile(file: RemoteFile): Promise<string> {
-  const directory = `${DOWNLOAD_DIRECTORY}/${randomUUID()}`;
+  const directory = await createDownloadDirectory();
   const path = `${directory}/${file.fileName}`;
-  await mkdir(directory);
   try {
     const response = await BlobUtil.config({ path })
       .fetch('GET', file.url, file.headers)
