@@ -3,6 +3,7 @@ import type { Scanner } from '@drawerful/app/src/device/scanner';
 
 /** Each run returns one invoice page that the development server generates. */
 export const fakeScanner: Scanner = {
+  isPrimarySource: true,
   requestPermission: async () => 'granted',
   openSettings: async () => {},
   async scanPages(onPage) {

@@ -4,6 +4,7 @@ import type { FilePicker, Scanner } from '@drawerful/app/src/device/scanner';
 /** Each scan consumes all of `incomingFiles`. */
 export function createFakeScanner(incomingFiles: IncomingFile[]): Scanner {
   return {
+    isPrimarySource: true,
     requestPermission: async () => 'granted',
     openSettings: () => Promise.resolve(),
     async scanPages(onPage) {

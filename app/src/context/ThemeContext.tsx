@@ -10,6 +10,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
+/** Provides the dark theme regardless of the system's color scheme. */
+export function DarkThemeProvider({ children }: PropsWithChildren): ReactElement {
+  return <ThemeContext value={darkTheme}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }

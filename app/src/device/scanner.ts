@@ -2,11 +2,24 @@ import type { IncomingFile } from './files';
 
 export type CameraPermission = 'granted' | 'denied' | 'unavailable';
 
+/** The phone's system scanner may ignore these. */
+export interface ScanOptions {
+  /** The scanner closes after this many pages. */
+  maxPageCount?: number;
+  /** Closes the scanner when aborted. */
+  signal?: AbortSignal;
+}
+
 export interface Scanner {
+  /** False on a desktop, where files are the first offer and the camera starts only on request. */
+  readonly isPrimarySource: boolean;
   requestPermission(): Promise<CameraPermission>;
   openSettings(): Promise<void>;
-  /** Opens the modal scanner and awaits `onPage` for each page. Resolves when it closes. */
-  scanPages(onPage: (page: IncomingFile) => Promise<void>): Promise<void>;
+  /**
+   * Opens the modal scanner and resolves when it closes. Awaits `onPage` for each page, which
+   * resolves with false if the page was not saved.
+   */
+  scanPages(onPage: (page: IncomingFile) => Promise<boolean>, options?: ScanOptions): Promise<void>;
 }
 
 /** Each method resolves with an empty array when the picker is cancelled. */

@@ -8,6 +8,8 @@ export function createSecurityHeaders({ publicUrl }: Settings): RequestHandler {
     strictTransportSecurity: usesHttps && { includeSubDomains: false },
     contentSecurityPolicy: {
       directives: {
+        // The scanner's edge detection is WebAssembly. This does not allow JavaScript's `eval`.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         // Pages that are not uploaded yet are read and displayed from object URLs.
         imgSrc: ["'self'", 'data:', 'blob:'],
         connectSrc: ["'self'", 'blob:'],

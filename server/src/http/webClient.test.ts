@@ -44,7 +44,7 @@ test('index.html is revalidated on every load', async () => {
 
 test('index.html may run only scripts from its own origin', async () => {
   const { headers } = await client.get('/app/');
-  expect(headers.get('content-security-policy')).toContain("script-src 'self';");
+  expect(headers.get('content-security-policy')).toContain("script-src 'self' 'wasm-unsafe-eval';");
 });
 
 test('an asset is served precompressed', async () => {

@@ -8,6 +8,8 @@ const CAMERA_PERMISSION =
 const JPEG_QUALITY = 85;
 
 export const scanner: Scanner = {
+  isPrimarySource: true,
+
   async requestPermission() {
     const status = await request(CAMERA_PERMISSION);
     if (status === RESULTS.GRANTED) return 'granted';

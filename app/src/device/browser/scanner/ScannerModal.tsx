@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
+import { ErrorBoundary } from '../../../components/layout/ErrorBoundary';
+import { useDevice } from '../../../context/DeviceContext';
+import { DarkThemeProvider } from '../../../context/ThemeContext';
+import { CaptureStep } from './CaptureStep';
+import { CropStep } from './CropStep';
+import { useCameraStream } from './useCameraStream';
+import { useScannerRun, type ScannerRunOptions } from './useScannerRun';
+
+/** The full-screen scanner. It alternates between the live camera and cropping one frame. */
+export function ScannerModal(options: ScannerRunOptions): ReactElement {
+  const { onClose } = options;
+  const { reloadApp } = useDevice();
+  const camera = useCameraStream();
+  const run = useScannerRun(options);
+
+  return (
+    <Modal aria-label="Scanner" onRequestClose={run.frame ? run.discardFrame : onClose}>
+      <DarkThemeProvider>
+        <ErrorBoundary reloadApp={reloadApp}>
+          {run.frame ? (
+            <CropStep
+              frame={run.frame}
+              isSaving={run.isSaving}
+              errorMessage={run.errorMessage}
+              onKeep={run.keepPage}
+              onRetake={run.discardFrame}
+            />
+          ) : (
+            <CaptureStep
+              camera={camera}
+              pageCount={run.pageCount}
+              lastPageUri={run.lastPageUri}
+              onCapture={run.setFrame}
+              onClose={onClose}
+            />
+          )}
+        </ErrorBoundary>
+      </DarkThemeProvider>
+    </Modal>
+  );
+}

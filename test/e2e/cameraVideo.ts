@@ -1,0 +1,47 @@
+import sharp from 'sharp';
+
+const FRAME_COUNT = 120;
+export const FRAME_SIZE = { width: 720, height: 960 };
+export const PAGE_SIZE = { width: 425, height: 550 };
+const TILT_DEGREES = 14;
+const MARKER_SIZE = 44;
+
+/** The colored squares on the page. `x` and `y` are their centers, as fractions of its size. */
+export const PAGE_MARKERS = [
+  { rgb: [255, 0, 0], x: 0.13, y: 0.1 },
+  { rgb: [0, 255, 0], x: 0.87, y: 0.1 },
+  { rgb: [0, 0, 255], x: 0.87, y: 0.9 },
+  { rgb: [255, 0, 255], x: 0.13, y: 0.9 },
+];
+
+/** The length of the last text line depends on `frameIndex`, so that no two frames are equal. */
+function drawFrame(frameIndex: number) {
+  const { width, height } = PAGE_SIZE;
+  const markers = PAGE_MARKERS.map(
+    ({ rgb, x, y }) =>
+      `<rect x="${x * width - MARKER_SIZE / 2}" y="${y * height - MARKER_SIZE / 2}"
+        width="${MARKER_SIZE}" height="${MARKER_SIZE}" fill="rgb(${rgb.join()})"/>`,
+  );
+  const textLines = [180, 320, 300, 325, 280, 310, 60 + frameIndex * 2].map(
+    (lineWidth, index) =>
+      `<rect x="50" y="${160 + index * 34}" width="${lineWidth}" height="8" fill="#555"/>`,
+  );
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${FRAME_SIZE.width}" height="${FRAME_SIZE.height}">
+    <rect width="100%" height="100%" fill="#4a3b30"/>
+    <g transform="translate(${FRAME_SIZE.width / 2} ${FRAME_SIZE.height / 2})
+      rotate(${TILT_DEGREES}) skewX(6) translate(${-width / 2} ${-height / 2})">
+      <rect width="${width}" height="${height}" fill="#f6f5f0"/>
+      ${markers.join('')}${textLines.join('')}
+    </g>
+  </svg>`;
+}
+
+/** Returns a Motion JPEG video of a rotated and skewed page on a dark desk. */
+export async function createTiltedPageVideo() {
+  const frames = Array.from({ length: FRAME_COUNT }, (_, frameIndex) =>
+    sharp(Buffer.from(drawFrame(frameIndex)))
+      .jpeg()
+      .toBuffer(),
+  );
+  return Buffer.concat(await Promise.all(frames));
+}
