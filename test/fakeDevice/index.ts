@@ -13,6 +13,8 @@ export function createFakeDevice(serverUrl: string, incomingFiles: IncomingFile[
     ...createMemoryDevice(),
     ...createFakeDownloads(),
     defaultServerUrl: serverUrl,
+    serverPolicy: { allowsHttp: true },
+    openInPhoneApp: null,
     links: { prefixes: ['drawerful://'], basePath: '/app/' },
     reloadApp: null,
     hasNativeAnimationDriver: true,

@@ -9,11 +9,11 @@ export function createFakeSettingsStore(): SettingsStore {
   };
 }
 
-export function createFakeTokenStore(): TokenStore {
+export function createFakeTokenStore() {
   const store = createFakeSettingsStore();
   return {
     readToken: () => store.getItem('token'),
-    writeToken: (token) => store.setItem('token', token),
+    writeToken: (token: string) => store.setItem('token', token),
     clearToken: () => store.removeItem('token'),
-  };
+  } satisfies TokenStore;
 }

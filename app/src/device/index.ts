@@ -11,6 +11,10 @@ import type { RecordStore, SettingsStore, TokenStore } from './stores';
 export interface Device {
   /** The API's origin, without a trailing slash. */
   defaultServerUrl: string;
+  /** The rules for another server address; null where the app is bound to its own origin. */
+  serverPolicy: { allowsHttp: boolean } | null;
+  /** Hands the current URL to the phone app; null except in a phone's browser. */
+  openInPhoneApp: (() => void) | null;
   /** Returns a random UUID. */
   createId(): string;
   /** The origins or schemes of incoming links, and the path under which the screens' URLs lie. */

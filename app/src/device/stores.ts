@@ -1,7 +1,8 @@
 /** The browser's token is in an HttpOnly cookie, so its store always reads null. */
 export interface TokenStore {
-  readToken(): Promise<string | null>;
-  writeToken(token: string): Promise<void>;
+  /** Returns null unless the stored token was issued by `serverUrl`. */
+  readToken(serverUrl: string): Promise<string | null>;
+  writeToken(token: string, serverUrl: string): Promise<void>;
   clearToken(): Promise<void>;
 }
 

@@ -6,6 +6,7 @@ import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { IconGlyph } from './IconGlyph';
 import { network } from './network';
+import { openInPhoneApp } from './phoneAppHandOff';
 import { recordStore } from './recordStore';
 import { Root } from './Root';
 import { scanner } from './scanner';
@@ -19,6 +20,8 @@ import { ZoomablePage } from './ZoomablePage';
 export function createBrowserDevice({ basePath }: { basePath: string }): Device {
   return {
     defaultServerUrl: location.origin,
+    serverPolicy: null,
+    openInPhoneApp,
     createId: () => crypto.randomUUID(),
     links: { prefixes: [location.origin], basePath },
     reloadApp: () => location.reload(),

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseSync } from 'expo-sqlite';
 import type { Device } from '..';
+import { APP_LINK_PREFIX } from '../../services/appLinks';
 import { createInProcessCoordinator } from '../coordinator';
 import { DateInput } from './DateInput';
 import { fileStorage } from './fileStorage';
@@ -28,6 +29,8 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
 
   return {
     defaultServerUrl,
+    serverPolicy: { allowsHttp: __DEV__ },
+    openInPhoneApp: null,
     createId: randomUUID,
     components: {
       Root,
@@ -42,7 +45,7 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
     },
     coordinator: createInProcessCoordinator(),
     files: fileStorage,
-    links: { prefixes: ['drawerful://'], basePath: '/app/' },
+    links: { prefixes: [APP_LINK_PREFIX], basePath: '/app/' },
     network: createNetwork(),
     picker,
     recordStore: createSqliteRecordStore(openDatabaseSync('drawerful.db')),

@@ -7,16 +7,16 @@ import {
 import type { TokenStore } from '../stores';
 
 const KEYCHAIN_SERVICE = 'com.drawerful.app.session';
-const KEYCHAIN_ACCOUNT = 'session';
 
+/** The item's account is the server's origin, which the iOS share extension also reads. */
 export const tokenStore: TokenStore = {
-  async readToken() {
+  async readToken(serverUrl) {
     const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
-    return credentials ? credentials.password : null;
+    return credentials && credentials.username === serverUrl ? credentials.password : null;
   },
 
-  async writeToken(token) {
-    const result = await setGenericPassword(KEYCHAIN_ACCOUNT, token, {
+  async writeToken(token, serverUrl) {
+    const result = await setGenericPassword(serverUrl, token, {
       service: KEYCHAIN_SERVICE,
       // Readable by uploads while the phone is locked, and never restored to another device.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
