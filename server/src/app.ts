@@ -1,5 +1,6 @@
 import express, { type Express } from 'express';
 import type { Dependencies } from './dependencies';
+import { createAppLinksRouter } from './http/appLinks';
 import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
 import { createRequestLogger } from './http/requestLogger';
 import { createApiRouter } from './http/router';
@@ -21,6 +22,7 @@ export function createApp(dependencies: Dependencies, { webRoot }: AppOptions = 
   app.use(createRequestLogger(logger));
   app.use(createSecurityHeaders(settings));
   app.use(createApiRouter(dependencies, routes));
+  app.use(createAppLinksRouter(settings));
   if (webRoot) {
     app.use(createWebClientRouter(webRoot));
   }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import * as z from 'zod';
 
 const ENCRYPTION_KEY_BYTES = 32;
+const SHA256_FINGERPRINT_PATTERN = /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/;
 
 const proxyAddressSchema = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
@@ -64,6 +65,17 @@ export const environmentSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info')
     .describe('debug, info, warn, error or silent'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[0-9A-Z]{10}$/)
+    .optional()
+    .describe('the 10-character id of the Apple developer team that signs the iOS app'),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(z.string().trim().toUpperCase().regex(SHA256_FINGERPRINT_PATTERN)))
+    .default([])
+    .describe("the comma-separated SHA-256 fingerprints of the Android app's signing certificates"),
 });
 
 type SettingName = keyof typeof environmentSchema.shape;
@@ -82,6 +94,8 @@ export interface Settings {
   /** The value of Express's `trust proxy`. */
   trustProxy: number | string[];
   logLevel: string;
+  appleTeamId: string | null;
+  androidCertificateFingerprints: string[];
 }
 
 /** A setting is missing or unusable. The one-line message names it and omits its value. */
@@ -114,5 +128,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     backupDirectory: path.resolve(data.BACKUP_DIR),
     trustProxy: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
+    appleTeamId: data.APPLE_TEAM_ID ?? null,
+    androidCertificateFingerprints: data.ANDROID_CERT_FINGERPRINTS,
   };
 }
