@@ -7,6 +7,7 @@ export * from './documents';
 export * from './endpoint';
 export * from './endpoints';
 export * from './errors';
+export * from './fileName';
 export * from './invites';
 export * from './limits';
 export * from './locks';

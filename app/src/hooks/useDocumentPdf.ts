@@ -1,10 +1,9 @@
-import type { DocumentSummary } from '@drawerful/contract';
+import { buildFileName, type DocumentSummary } from '@drawerful/contract';
 import { useMutation } from '@tanstack/react-query';
 import { getErrorMessage } from '../api/errors';
 import { useApi } from '../context/ApiContext';
 import { useDevice } from '../context/DeviceContext';
 import type { RemoteFile } from '../device/share';
-import { buildFileName } from '../utils/fileName';
 import { showErrorToast } from '../utils/toast';
 import { useAccessCheck } from './useAccessCheck';
 

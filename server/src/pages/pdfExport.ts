@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { buildFileName } from '@drawerful/contract';
 import type { Actor } from '../access/actor';
 import { loadVisibleDocument } from '../access/loaders';
 import { recordAuditEvent } from '../audit/recordEvent';
@@ -6,7 +7,6 @@ import type { Dependencies } from '../dependencies';
 import type { DocumentRow } from '../documents/tables';
 import { ApiError } from '../http/apiError';
 import type { PdfSection } from './decoder/types';
-import { buildFileName } from './fileName';
 import { createSourceFile, getOriginalLocation } from './originals';
 import { listPageSources, type PageSource } from './queries';
 import type { FileRow } from './tables';
