@@ -37,6 +37,8 @@ async function checkPlatform(platform: Platform) {
   const reactNativeConfig = await runAutolinking('react-native-config', platform);
   const expoConfig = await runAutolinking('resolve', platform);
   const linkedPackages = new Set([
+    // Both projects link React Native itself explicitly.
+    'react-native',
     ...Object.keys(reactNativeConfig.dependencies),
     ...expoConfig.modules.map(({ packageName }: { packageName: string }) => packageName),
   ]);
