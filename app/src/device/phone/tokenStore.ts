@@ -7,17 +7,20 @@ import {
 import type { TokenStore } from '../stores';
 
 const KEYCHAIN_SERVICE = 'com.drawerful.app.session';
+/** An iOS App Group is also a keychain access group, with no team prefix. Android ignores it. */
+const KEYCHAIN_ACCESS_GROUP = 'group.com.drawerful.app';
+const ITEM_OPTIONS = { service: KEYCHAIN_SERVICE, accessGroup: KEYCHAIN_ACCESS_GROUP };
 
 /** The item's account is the server's origin, which the iOS share extension also reads. */
 export const tokenStore: TokenStore = {
   async readToken(serverUrl) {
-    const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
+    const credentials = await getGenericPassword(ITEM_OPTIONS);
     return credentials && credentials.username === serverUrl ? credentials.password : null;
   },
 
   async writeToken(token, serverUrl) {
     const result = await setGenericPassword(serverUrl, token, {
-      service: KEYCHAIN_SERVICE,
+      ...ITEM_OPTIONS,
       // Readable by uploads while the phone is locked, and never restored to another device.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
@@ -25,6 +28,6 @@ export const tokenStore: TokenStore = {
   },
 
   async clearToken() {
-    await resetGenericPassword({ service: KEYCHAIN_SERVICE });
+    await resetGenericPassword(ITEM_OPTIONS);
   },
 };
