@@ -4,6 +4,8 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createPhoneDevice } from './src/device/phone';
+import { registerBackgroundTask } from './src/device/phone/backgroundTask';
+import { runBackgroundUploads } from './src/services/uploads/backgroundUploads';
 
 const device = createPhoneDevice({
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000',
@@ -14,3 +16,4 @@ function PhoneApp() {
 }
 
 AppRegistry.registerComponent(appName, () => PhoneApp);
+registerBackgroundTask((signal) => runBackgroundUploads(device, signal));

@@ -19,6 +19,7 @@ export function setUpUploadQueue() {
     verifySession: vi.fn<UploadTransport['verifySession']>().mockResolvedValue(),
     createDocument: vi.fn<UploadTransport['createDocument']>().mockResolvedValue(),
     cancelUpload: vi.fn<UploadTransport['cancelUpload']>().mockResolvedValue(),
+    finishUpload: vi.fn<UploadTransport['finishUpload']>().mockResolvedValue(),
     uploadFile: vi.fn<UploadTransport['uploadFile']>(async ({ index }) => index + 1),
   };
 

@@ -9,8 +9,10 @@ import { AppState } from 'react-native';
 import { useRefreshAfterUpload } from '../hooks/useRefreshAfterUpload';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { createRecordScope } from '../services/records/recordScope';
-import { createUploadQueue, type UploadQueue } from '../services/uploads/uploadQueue';
-import { createUploadTransport } from '../services/uploads/uploadTransport';
+import { createDeviceQueue } from '../services/uploads/deviceQueue';
+import { sweepOrphanedFiles } from '../services/uploads/orphanedFiles';
+import { pruneReceipts } from '../services/uploads/sentReceipt';
+import type { UploadQueue } from '../services/uploads/uploadQueue';
 import { useApi } from './ApiContext';
 import { useAuth, useScope } from './AuthContext';
 import { useDevice } from './DeviceContext';
@@ -23,15 +25,7 @@ export function UploadQueueProvider({ children }: PropsWithChildren): ReactEleme
   const scope = useScope();
   const { refreshMember } = useAuth();
   const queue = useMemo(
-    () =>
-      createUploadQueue({
-        records: createRecordScope(device, scope),
-        transport: createUploadTransport(api, device.files, scope),
-        files: device.files,
-        network: device.network,
-        createId: device.createId,
-        onUnauthenticated: refreshMember,
-      }),
+    () => createDeviceQueue({ api, device, scope, onUnauthenticated: refreshMember }),
     [api, device, scope, refreshMember],
   );
 
@@ -47,6 +41,11 @@ export function UploadQueueProvider({ children }: PropsWithChildren): ReactEleme
       queue.close();
     };
   }, [queue]);
+
+  useEffect(() => {
+    sweepOrphanedFiles(device).catch(console.warn);
+    pruneReceipts(createRecordScope(device, scope)).catch(console.warn);
+  }, [device, scope]);
   useRefreshAfterUpload(queue);
 
   return <UploadQueueContext value={queue}>{children}</UploadQueueContext>;

@@ -21,6 +21,7 @@ import {
   ReviewScanScreen,
   ScanScreen,
   SearchScreen,
+  SentScreen,
   TeamScreen,
   TrashScreen,
 } from './lazyScreens';
@@ -39,6 +40,7 @@ const PRELOADED_COMPONENTS = [
   SearchScreen,
   HistoryScreen,
   AccountScreen,
+  SentScreen,
 ];
 
 export function MemberNavigator({ initialPath }: { initialPath?: string }): ReactElement {
@@ -74,6 +76,7 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
               component={ReviewScanScreen}
               options={{ title: 'Review Scan' }}
             />
+            <Stack.Screen name="Sent" component={SentScreen} options={{ title: 'Sent' }} />
             <Stack.Screen name="Team" component={TeamScreen} options={{ title: 'Team' }} />
             <Stack.Screen
               name="Member"

@@ -36,6 +36,10 @@ export const SearchScreen = createLazyComponent(
   async () => (await import('../screens/SearchScreen')).SearchScreen,
 );
 
+export const SentScreen = createLazyComponent(
+  async () => (await import('../screens/SentScreen')).SentScreen,
+);
+
 export const SignUpScreen = createLazyComponent(
   async () => (await import('../screens/SignUpScreen')).SignUpScreen,
 );

@@ -38,6 +38,7 @@ export const memberLinkingConfig: LinkingConfig = {
     Join: 'join',
     Scan: 'scan',
     ReviewScan: 'scan/review',
+    Sent: 'sent',
     Activity: 'activity',
     Trash: 'trash',
     Team: 'team',

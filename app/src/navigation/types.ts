@@ -27,6 +27,7 @@ export type RootStackParamList = {
   /** `resume` opens the scanner again on a Scan screen that is already mounted. */
   Scan: { folderId?: string; resume?: boolean } | undefined;
   ReviewScan: undefined;
+  Sent: undefined;
   Activity: undefined;
   Trash: undefined;
   Team: undefined;

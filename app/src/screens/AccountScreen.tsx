@@ -38,6 +38,13 @@ export function AccountScreen(): ReactElement {
             title={member.businessName}
             subtitle={member.role === 'owner' ? "You're an owner" : "You're a member"}
           />
+          <SettingsRow
+            icon="cloud-upload"
+            tone="success"
+            title="Sent"
+            subtitle="What this device sent, and when it arrived"
+            onPress={() => navigation.navigate('Sent')}
+          />
           {member.role === 'owner' &&
             OWNER_SCREENS.map(({ name, description, icon, tone }) => (
               <SettingsRow
@@ -48,7 +55,7 @@ export function AccountScreen(): ReactElement {
                 subtitle={description}
                 onPress={() => navigation.navigate(name)}
               />
-            ))}{' '}
+            ))}
         </SettingsGroup>
       )}
       <LeavingSettings />

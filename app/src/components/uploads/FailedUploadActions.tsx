@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useUploadQueue } from '../../context/UploadQueueContext';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import type { UploadJob } from '../../services/uploads/uploadJob';
+import { findSkippableFile, type UploadJob } from '../../services/uploads/uploadJob';
 import { showStorageError } from '../../utils/storageError';
 import { Button } from '../common';
 import { FolderPickerSheet } from '../filing/FolderPickerSheet';
 import { DiscardDialog } from './DiscardDialog';
+import { SavePagesButton } from './SavePagesButton';
 
 export function FailedUploadActions({ job }: { job: UploadJob }): ReactElement {
   const styles = useStyles(createStyles);
@@ -30,6 +31,14 @@ export function FailedUploadActions({ job }: { job: UploadJob }): ReactElement {
           />
         </>
       )}
+      {findSkippableFile(job) && (
+        <Button
+          compact
+          label="Send the other pages"
+          style={styles.wideButton}
+          onPress={() => queue.skipRefusedFile(job.localId).catch(showStorageError)}
+        />
+      )}
       <Button
         compact
         variant="secondary"
@@ -37,6 +46,7 @@ export function FailedUploadActions({ job }: { job: UploadJob }): ReactElement {
         label="Retry"
         onPress={() => queue.retryJob(job.localId).catch(showStorageError)}
       />
+      <SavePagesButton job={job} />
       <Button compact variant="dangerText" label="Discard" onPress={() => setOverlay('discard')} />
       <FolderPickerSheet
         isVisible={overlay === 'folder'}
@@ -56,4 +66,5 @@ export function FailedUploadActions({ job }: { job: UploadJob }): ReactElement {
 
 const createStyles = defineStyles(({ spacing }) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  wideButton: { flexBasis: '100%' },
 }));

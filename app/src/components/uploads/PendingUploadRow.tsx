@@ -1,14 +1,23 @@
-import { formatDefaultName } from '@drawerful/contract';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMember } from '../../context/AuthContext';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import type { UploadJob } from '../../services/uploads/uploadJob';
+import { findSkippableFile, type UploadJob } from '../../services/uploads/uploadJob';
 import { AppText, Card } from '../common';
 import { describeFiles } from './describeFiles';
 import { FailedUploadActions } from './FailedUploadActions';
 import { FilePreview } from './FilePreview';
+import { getUploadName } from './getUploadName';
 import { UploadStatus } from './UploadStatus';
+
+/** Names the refused file, if the job has several. */
+function describeFailure(job: UploadJob): string {
+  const message = job.failure?.message ?? '';
+  const file = findSkippableFile(job);
+  if (!file) return message;
+  const fileLabel = file.name ?? `Page ${job.files.indexOf(file) + 1}`;
+  return `${fileLabel}: ${message}`;
+}
 
 export const PendingUploadRow = memo(function PendingUploadRow({
   job,
@@ -20,7 +29,6 @@ export const PendingUploadRow = memo(function PendingUploadRow({
   const [firstFile] = job.files;
   const hasFailed = job.state === 'failed';
   const contents = describeFiles(job.files);
-  const capturedAt = new Date(job.fields.capturedAt ?? Date.now());
 
   return (
     <Card role="listitem" style={styles.card}>
@@ -28,7 +36,7 @@ export const PendingUploadRow = memo(function PendingUploadRow({
         {firstFile && <FilePreview file={firstFile} style={styles.thumbnail} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>
-            {job.fields.name?.trim() || formatDefaultName(capturedAt, timeZone)}
+            {getUploadName(job.fields, timeZone)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {job.operation === 'append' ? `Adding ${contents}` : contents}
@@ -36,7 +44,7 @@ export const PendingUploadRow = memo(function PendingUploadRow({
           <View style={styles.status}>
             {hasFailed ? (
               <AppText role="alert" variant="small" color="error">
-                Upload failed. {job.failure?.message}
+                Upload failed. {describeFailure(job)}
               </AppText>
             ) : (
               <UploadStatus job={job} />

@@ -7,21 +7,16 @@ import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { Notice } from '../common';
 import { PendingUploads } from '../uploads/PendingUploads';
 import { HoldNotice } from './HoldNotice';
-
-const STATUS_MESSAGES: Partial<Record<DocumentDetail['status'], string>> = {
-  uploading: 'Some pages of this paper are still being sent.',
-  failed:
-    'This paper is incomplete: some pages never arrived. Open Drawerful on the device that sent it, or use Add page.',
-};
+import { IncompleteNotice } from './IncompleteNotice';
 
 export function DocumentNotices({ document }: { document: DocumentDetail }): ReactElement | null {
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
   const pendingUploads = usePendingUploads({ documentId: document.id });
-  const statusMessage = STATUS_MESSAGES[document.status];
+  const isComplete = document.status === 'basket' || document.status === 'filed';
   // Each file that arrives renews the hold, so an unfinished upload offers no Release.
   const holdReason = document.status === 'uploading' ? null : document.holdReason;
-  if (isOnline && !statusMessage && !holdReason && pendingUploads.length === 0) return null;
+  if (isOnline && isComplete && !holdReason && pendingUploads.length === 0) return null;
 
   return (
     <ScrollView style={styles.container} contentContainerStyle={styles.content}>
@@ -32,9 +27,14 @@ export function DocumentNotices({ document }: { document: DocumentDetail }): Rea
           message="You're offline. Some pages may not load."
         />
       )}
-      {statusMessage !== undefined && (
-        <Notice tone="warning" icon="alert" message={statusMessage} />
+      {document.status === 'uploading' && (
+        <Notice
+          tone="warning"
+          icon="alert"
+          message="Some pages of this paper are still being sent."
+        />
       )}
+      {document.status === 'failed' && <IncompleteNotice document={document} />}
       {holdReason && <HoldNotice document={document} reason={holdReason} />}
       <PendingUploads documentId={document.id} />
     </ScrollView>

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import type { FileStorage } from '../files';
 import { DURABLE_WRITE, openDatabase } from './database';
+import { downloadFile } from './downloadFile';
 import { getIncomingBlob, releaseIncomingFile } from './incomingFiles';
 
 async function computeSha256(content: ArrayBuffer): Promise<string> {
@@ -51,6 +52,11 @@ export const fileStorage: FileStorage = {
     return (await database.count('files', key)) > 0;
   },
 
+  async listFileKeys() {
+    const database = await openDatabase();
+    return database.getAllKeys('files');
+  },
+
   async deleteFile(key) {
     const database = await openDatabase();
     await database.delete('files', key);
@@ -59,6 +65,18 @@ export const fileStorage: FileStorage = {
   async openPreview(key) {
     const uri = URL.createObjectURL(await readBlob(key));
     return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+
+  async exportFiles(files, archiveName) {
+    const copies = await Promise.all(
+      files.map(async ({ key, fileName }) => new File([await readBlob(key)], fileName)),
+    );
+    const [firstCopy] = copies;
+    if (firstCopy && copies.length === 1) return downloadFile(firstCopy);
+
+    // Browsers drop downloads that start in quick succession.
+    const { downloadZip } = await import('client-zip');
+    downloadFile(new File([await downloadZip(copies).blob()], archiveName));
   },
 
   async sendFile(key, { onProgress, ...request }) {

@@ -12,7 +12,7 @@ export function getSidebarSelection({ routes, index }: NavigationState): Sidebar
   if (route?.name === 'Tabs')
     return { routeName: getFocusedRouteNameFromRoute(route) ?? 'Cabinet' };
   if (route?.name === 'Member' || route?.name === 'Invite') return { routeName: 'Team' };
-  if (route?.name === 'Devices') return { routeName: 'Account' };
+  if (route?.name === 'Devices' || route?.name === 'Sent') return { routeName: 'Account' };
 
   const { drawerId, folderId }: SidebarSelection = route?.params ?? {};
   return { routeName: route?.name, drawerId, folderId };

@@ -20,8 +20,8 @@ function classifyError(error: unknown): UploadFailure {
 }
 
 /** Returns `job` after an attempt that threw `error`: queued with a backoff, or failed. */
-export function applyFailure(job: UploadJob, error: unknown): UploadJob {
-  const failure = classifyError(error);
+export function applyFailure(job: UploadJob, error: unknown, fileKey?: string): UploadJob {
+  const failure = { ...classifyError(error), fileKey };
   const delayMs = failure.kind === 'transient' ? RETRY_DELAYS_MS[job.attempts] : undefined;
   const attemptedJob = { ...job, failure, attempts: job.attempts + 1 };
   if (delayMs !== undefined) {

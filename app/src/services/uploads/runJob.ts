@@ -1,9 +1,11 @@
 import { ApiError, hasErrorCode } from '../../api/errors';
 import type { FileStorage } from '../../device/files';
 import type { Network } from '../../device/network';
+import type { RecordChange } from '../../device/stores';
 import { deleteFiles, FileRefusedError } from '../fileIntake';
 import type { RecordScope } from '../records/recordScope';
 import { applyFailure } from './retryPolicy';
+import { buildPutReceiptChange } from './sentReceipt';
 import {
   buildDeleteJobChange,
   buildPutJobChange,
@@ -50,9 +52,12 @@ export async function runJob(
   const fileCount = distinctFiles.length;
   let job = storedJob;
 
-  async function saveJob(changes: Partial<UploadJob>): Promise<void> {
+  async function saveJob(
+    changes: Partial<UploadJob>,
+    otherChanges: RecordChange[] = [],
+  ): Promise<void> {
     const updatedJob = { ...job, ...changes };
-    await records.commit([buildPutJobChange(updatedJob)]);
+    await records.commit([buildPutJobChange(updatedJob), ...otherChanges]);
     job = updatedJob;
   }
 
@@ -61,13 +66,15 @@ export async function runJob(
     await transport.verifySession();
     if (job.operation === 'cancel') {
       await transport.cancelUpload(documentId);
-    } else if (job.nextIndex === null) {
+      return saveJob({ state: 'done' });
+    }
+    if (job.nextIndex === null) {
       await transport.createDocument({ ...fields, id: documentId, fileCount });
     }
 
     for (const file of distinctFiles.slice(job.sentFileCount)) {
       if (!(await files.hasFile(file.key))) {
-        throw new FileRefusedError('A page is no longer on this device. Scan the paper again.');
+        throw new FileRefusedError('This page is no longer on this device. Scan it again.');
       }
       if (signal.aborted) return saveJob({ state: 'queued' });
       const nextIndex = await uploadAtFreeIndex(transport, {
@@ -85,7 +92,8 @@ export async function runJob(
         failure: null,
       });
     }
-    await saveJob({ state: 'done' });
+    if (job.needsFinish) await transport.finishUpload(documentId);
+    await saveJob({ state: 'done' }, [buildPutReceiptChange(job)]);
   }
 
   try {
@@ -93,7 +101,8 @@ export async function runJob(
   } catch (error) {
     const isUnauthenticated = hasErrorCode(error, 'unauthenticated');
     const isInterrupted = isUnauthenticated || signal.aborted || !network.isOnline();
-    await saveJob(isInterrupted ? { state: 'queued' } : applyFailure(job, error));
+    const fileKey = distinctFiles[job.sentFileCount]?.key;
+    await saveJob(isInterrupted ? { state: 'queued' } : applyFailure(job, error, fileKey));
     if (isUnauthenticated) throw error;
   }
 

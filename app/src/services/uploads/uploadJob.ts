@@ -19,6 +19,8 @@ export interface UploadFailure {
   kind: 'transient' | 'destination' | 'refused';
   /** Fit to show. */
   message: string;
+  /** The key of the file that was being sent, if any. */
+  fileKey?: string;
 }
 
 export interface UploadJob {
@@ -36,6 +38,8 @@ export interface UploadJob {
   sentFileCount: number;
   /** The page index for the next file; null until the first file of a new document is confirmed. */
   nextIndex: number | null;
+  /** True once a file was skipped: the server expects more files and must be told to finish. */
+  needsFinish: boolean;
   /** A "done" job remains only until its files are deleted. */
   state: 'queued' | 'running' | 'done' | 'failed';
   /** Consecutive failed attempts. */
@@ -67,6 +71,7 @@ export function buildCreateJob(
     files,
     sentFileCount: 0,
     nextIndex: null,
+    needsFinish: false,
   };
 }
 
@@ -90,6 +95,13 @@ export function buildCancelJob(localId: string, abandonedJob: UploadJob): Upload
  */
 export function getDistinctFiles(job: UploadJob): StoredFile[] {
   return [...new Map(job.files.map((file) => [file.sha256, file])).values()];
+}
+
+/** Returns the refused file of `job`, if the job has other files to go on with. */
+export function findSkippableFile(job: UploadJob): StoredFile | undefined {
+  const { failure } = job;
+  if (failure?.kind !== 'refused' || getDistinctFiles(job).length < 2) return undefined;
+  return job.files.find(({ key }) => key === failure.fileKey);
 }
 
 export function buildPutJobChange(job: UploadJob): RecordChange {

@@ -1,31 +1,21 @@
 import type { StoredFile } from '../../device/files';
-import type { RecordChange } from '../../device/stores';
 import { createEmitter } from '../emitter';
 import { deleteFiles } from '../fileIntake';
 import { createCollectionCache, type CollectionCache } from '../records/collectionCache';
-import {
-  buildAppendJob,
-  buildCancelJob,
-  buildCreateJob,
-  buildDeleteJobChange,
-  buildPutJobChange,
-  INITIAL_ATTEMPT_STATE,
-  JOB_COLLECTION,
-} from './uploadJob';
+import { createFailedJobActions, type FailedJobActions } from './failedJobActions';
+import { RECEIPT_COLLECTION, type SentReceipt } from './sentReceipt';
+import { buildAppendJob, buildCreateJob, buildPutJobChange, JOB_COLLECTION } from './uploadJob';
 import type { AppendTarget, DocumentFields, UploadJob } from './uploadJob';
 import { createUploadWorker, type UploadWorker, type WorkerOptions } from './uploadWorker';
 
 /** The durable queue through which every file reaches the server. */
-export interface UploadQueue extends CollectionCache<UploadJob>, UploadWorker {
+export interface UploadQueue extends CollectionCache<UploadJob>, UploadWorker, FailedJobActions {
+  /** The Sent list. Its reader opens and closes it. */
+  receipts: CollectionCache<SentReceipt>;
+  /** If `documentId` is already queued or sent, only deletes the redundant copies in `files`. */
   enqueueDocument(documentId: string, fields: DocumentFields, files: StoredFile[]): Promise<void>;
   /** Adds `files` to the end of an existing document. */
   enqueuePages(document: AppendTarget, files: StoredFile[]): Promise<void>;
-  /** Requeues a failed job. */
-  retryJob(localId: string): Promise<void>;
-  /** Requeues a failed job as a new document in `folderId`; null is the Filing Basket. */
-  redirectJob(localId: string, folderId: string | null): Promise<void>;
-  /** Deletes a failed job and its files. */
-  discardJob(localId: string): Promise<void>;
   /** Returns a value from 0 to 1, or null unless this runtime is uploading the job. */
   getProgress(localId: string): number | null;
   subscribeToProgress(listener: () => void): () => void;
@@ -53,49 +43,31 @@ export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
     return records.commit([buildPutJobChange(job)]);
   }
 
-  function buildCancelChanges(job: UploadJob): RecordChange[] {
-    return job.operation === 'create' ? [buildPutJobChange(buildCancelJob(createId(), job))] : [];
-  }
+  async function saveJobOnce(job: UploadJob): Promise<void> {
+    // Read in this order, because a receipt is written before its job is deleted.
+    const storedJob = await records.getRecord<UploadJob>(JOB_COLLECTION, job.localId);
+    const receipt = await records.getRecord<SentReceipt>(RECEIPT_COLLECTION, job.localId);
+    if (!storedJob && !receipt) return saveJob(job);
 
-  /** Runs `task` if the job is still failed. No worker writes to a failed job. */
-  function runWithFailedJob(
-    localId: string,
-    task: (job: UploadJob) => Promise<void>,
-  ): Promise<void> {
-    return records.runExclusive(JOB_COLLECTION, async () => {
-      const job = await records.getRecord<UploadJob>(JOB_COLLECTION, localId);
-      if (job?.state === 'failed') await task(job);
-    });
+    const queuedKeys = new Set(storedJob?.files.map(({ key }) => key));
+    const redundantFiles = job.files.filter(({ key }) => !queuedKeys.has(key));
+    await deleteFiles(files, redundantFiles);
   }
 
   return {
     ...jobCache,
     ...createUploadWorker({ ...options, jobCache, onProgress: setProgress }),
+    ...createFailedJobActions(options),
+
+    receipts: createCollectionCache<SentReceipt>(records, RECEIPT_COLLECTION, ({ id }) => id),
 
     enqueueDocument: (documentId, fields, storedFiles) =>
-      saveJob(buildCreateJob(documentId, fields, storedFiles)),
+      records.runExclusive(JOB_COLLECTION, () =>
+        saveJobOnce(buildCreateJob(documentId, fields, storedFiles)),
+      ),
 
     enqueuePages: (document, storedFiles) =>
       saveJob(buildAppendJob(createId(), document, storedFiles)),
-
-    retryJob: (localId) =>
-      runWithFailedJob(localId, (job) => saveJob({ ...job, ...INITIAL_ATTEMPT_STATE })),
-
-    // The document id must be new, because the server ignores a repeated create.
-    redirectJob: (localId, folderId) =>
-      runWithFailedJob(localId, (job) => {
-        const newJob = {
-          ...buildCreateJob(createId(), { ...job.fields, folderId }, job.files),
-          localId,
-        };
-        return records.commit([buildPutJobChange(newJob), ...buildCancelChanges(job)]);
-      }),
-
-    discardJob: (localId) =>
-      runWithFailedJob(localId, async (job) => {
-        await records.commit([buildDeleteJobChange(job), ...buildCancelChanges(job)]);
-        await deleteFiles(files, job.files);
-      }),
 
     getProgress: (localId) => (progress?.localId === localId ? progress.fraction : null),
 

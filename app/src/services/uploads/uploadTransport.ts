@@ -21,6 +21,7 @@ export interface UploadTransport {
   verifySession(): Promise<void>;
   createDocument(body: CreateDocumentBody): Promise<void>;
   cancelUpload(documentId: string): Promise<void>;
+  finishUpload(documentId: string): Promise<void>;
   /** Resolves with the page index for the next file. */
   uploadFile(upload: FileUpload): Promise<number>;
 }
@@ -46,7 +47,7 @@ export function createUploadTransport(
     try {
       return await files.sendFile(upload.file.key, {
         method: 'PUT',
-        url: api.pages.getUploadUrl(upload.documentId, upload.index),
+        url: api.pages.getUploadUrl(upload.documentId, upload.index, upload.file.rotation),
         headers: {
           ...api.client.getAuthHeaders(),
           'Content-Type': 'application/octet-stream',
@@ -84,6 +85,11 @@ export function createUploadTransport(
     },
 
     cancelUpload: (id) => api.client.request(endpoints.cancelUpload, { params: { id } }),
+
+    async finishUpload(documentId) {
+      const { id } = await api.documents.finishUpload(documentId);
+      if (id !== documentId.toLowerCase()) throw new NetworkError();
+    },
 
     async uploadFile(upload) {
       const response = await sendFile(upload);

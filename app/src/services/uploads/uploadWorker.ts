@@ -19,7 +19,7 @@ export interface UploadWorker {
 export interface WorkerOptions extends UploadDependencies {
   jobCache: CollectionCache<UploadJob>;
   onProgress(localId: string, fraction: number): void;
-  onUnauthenticated(): void;
+  onUnauthenticated?(): void;
 }
 
 export function createUploadWorker(options: WorkerOptions): UploadWorker {
@@ -70,7 +70,7 @@ export function createUploadWorker(options: WorkerOptions): UploadWorker {
     } catch (error) {
       if (hasErrorCode(error, 'unauthenticated')) {
         stop();
-        options.onUnauthenticated();
+        options.onUnauthenticated?.();
       }
       // Any other rejection is a storage failure, such as a full disk, which may clear up.
       minimumDelayMs = RETRY_DELAYS_MS[0];
