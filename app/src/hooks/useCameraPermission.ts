@@ -6,6 +6,7 @@ import type { CameraPermission } from '../device/scanner';
 export interface CameraAccess {
   /** Null until the first request has been answered. */
   permission: CameraPermission | null;
+  isPrimarySource: boolean;
   requestPermission(): Promise<CameraPermission>;
   /** Opens Settings, and checks the permission again when the user returns. */
   openSettings(): Promise<void>;
@@ -16,7 +17,7 @@ export function useCameraPermission(): CameraAccess {
   const [permission, setPermission] = useState<CameraPermission | null>(null);
 
   const requestPermission = useCallback(async () => {
-    const result = await scanner.requestPermission();
+    const result = await scanner.requestPermission().catch(() => 'unavailable' as const);
     setPermission(result);
     return result;
   }, [scanner]);
@@ -30,5 +31,5 @@ export function useCameraPermission(): CameraAccess {
     await scanner.openSettings();
   }
 
-  return { permission, requestPermission, openSettings };
+  return { permission, isPrimarySource: scanner.isPrimarySource, requestPermission, openSettings };
 }

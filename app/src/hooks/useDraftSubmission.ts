@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { FOLDER_REQUIRED_MESSAGE } from '../components/filing/filingForm';
 import { useScanStack } from '../context/ScanStackContext';
@@ -12,8 +12,12 @@ export type Destination = 'folder' | 'basket';
 export type DraftForm = UseFormReturn<DraftFields>;
 
 interface DraftSubmission {
+  /** True once a draft from the scanner has been submitted. */
+  hasSubmittedScan: boolean;
+  isSubmitting: boolean;
   /** Pass null when the draft's card unmounts. */
   registerForm(draftId: string, form: DraftForm | null): void;
+  setFolderOfAll(folderId: string): void;
   /** Queues each valid draft. An invalid one stays, with its errors shown. */
   submitDrafts(drafts: readonly Draft[], destination: Destination): void;
 }
@@ -22,7 +26,8 @@ export function useDraftSubmission(): DraftSubmission {
   const stack = useScanStack();
   const { data: cabinet } = useCabinet();
   const [formsByDraftId] = useState(() => new Map<string, DraftForm>());
-  const isSubmitting = useRef(false);
+  const [hasSubmittedScan, setHasSubmittedScan] = useState(false);
+  const [isSubmitting, setIsSubmitting] = useState(false);
 
   function isFolderChosen(folderId: string | null): boolean {
     // Offline with no cached cabinet, a preselected folder cannot be checked; the server will.
@@ -45,7 +50,7 @@ export function useDraftSubmission(): DraftSubmission {
     destination: Destination,
   ): Promise<void> {
     let invalidCount = 0;
-    for (const { id } of drafts) {
+    for (const { id, source } of drafts) {
       const form = formsByDraftId.get(id);
       if (!form || !(await validateForm(form, destination, invalidCount === 0))) {
         invalidCount += 1;
@@ -56,6 +61,7 @@ export function useDraftSubmission(): DraftSubmission {
         id,
         destination === 'basket' ? { ...fields, folderId: null } : fields,
       );
+      if (source === 'scan') setHasSubmittedScan(true);
     }
 
     if (invalidCount === 0) {
@@ -69,18 +75,23 @@ export function useDraftSubmission(): DraftSubmission {
   }
 
   return {
+    hasSubmittedScan,
+    isSubmitting,
     registerForm(draftId, form) {
       if (form) formsByDraftId.set(draftId, form);
       else formsByDraftId.delete(draftId);
     },
+    setFolderOfAll(folderId) {
+      for (const form of formsByDraftId.values()) {
+        form.setValue('folderId', folderId, { shouldValidate: true });
+      }
+    },
     submitDrafts(drafts, destination) {
-      if (isSubmitting.current) return;
-      isSubmitting.current = true;
+      if (isSubmitting) return;
+      setIsSubmitting(true);
       queueValidDrafts(drafts, destination)
         .catch(showStorageError)
-        .finally(() => {
-          isSubmitting.current = false;
-        });
+        .finally(() => setIsSubmitting(false));
     },
   };
 }

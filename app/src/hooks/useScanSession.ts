@@ -1,10 +1,12 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDevice } from '../context/DeviceContext';
 import { useScanStack } from '../context/ScanStackContext';
+import type { IncomingFile } from '../device/files';
 import { captureFiles, type CaptureSource } from '../services/scan/captureFiles';
 import { useCameraPermission, type CameraAccess } from './useCameraPermission';
+import { useUnmountSignal } from './useUnmountSignal';
 
-interface ScanSession {
+export interface ScanSession {
   camera: CameraAccess;
   isSaving: boolean;
   /** The failures of the last capture. */
@@ -15,41 +17,52 @@ interface ScanSession {
    * chosen file forms its own.
    */
   capturePages(source: CaptureSource, draftId?: string): Promise<void>;
+  /** Scans a replacement for `fileKey`, which is removed only after the replacement is stored. */
+  retakePage(draftId: string, fileKey: string): Promise<void>;
 }
 
-/** Captures pages into the scan stack. Opens the scanner on mount if the stack is empty. */
+/** Captures pages into the scan stack. No state waits on the scanner, which may never resolve. */
 export function useScanSession(folderId: string | null): ScanSession {
   const device = useDevice();
   const stack = useScanStack();
   const camera = useCameraPermission();
+  const signalRef = useUnmountSignal();
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessages, setErrorMessages] = useState<string[]>([]);
 
-  const capturePages = useCallback(
-    async (source: CaptureSource, draftId?: string) => {
-      const sharedDraftId = draftId ?? (source === 'files' ? null : device.createId());
-      const messages = await captureFiles(device, source, async (file) => {
-        setIsSaving(true);
-        await stack
-          .addFile(sharedDraftId ?? device.createId(), file, folderId)
-          .finally(() => setIsSaving(false));
-      });
-      setErrorMessages(messages);
-    },
-    [device, stack, folderId],
-  );
+  function saveFile(draftId: string, file: IncomingFile, nextFileKey?: string): Promise<void> {
+    setIsSaving(true);
+    return stack.addFile(draftId, file, folderId, nextFileKey).finally(() => setIsSaving(false));
+  }
 
-  const { requestPermission } = camera;
-  useEffect(() => {
-    let isMounted = true;
-    void requestPermission().then((permission) => {
-      const isStackEmpty = stack.getSnapshot()?.length === 0;
-      if (isMounted && permission === 'granted' && isStackEmpty) void capturePages('camera');
-    });
-    return () => {
-      isMounted = false;
-    };
-  }, [capturePages, requestPermission, stack]);
+  async function capturePages(source: CaptureSource, draftId?: string): Promise<void> {
+    const sharedDraftId = draftId ?? (source === 'files' ? null : device.createId());
+    setErrorMessages(
+      await captureFiles(
+        device,
+        source,
+        (file) => saveFile(sharedDraftId ?? device.createId(), file),
+        { signal: signalRef.current },
+      ),
+    );
+  }
+
+  async function retakePage(draftId: string, fileKey: string): Promise<void> {
+    const files = stack.getSnapshot()?.find(({ id }) => id === draftId)?.files ?? [];
+    const nextFile = files[files.findIndex(({ key }) => key === fileKey) + 1];
+
+    async function replacePage(file: IncomingFile): Promise<void> {
+      await saveFile(draftId, file, nextFile?.key);
+      await stack.removeFile(draftId, fileKey);
+    }
+
+    setErrorMessages(
+      await captureFiles(device, 'camera', replacePage, {
+        maxPageCount: 1,
+        signal: signalRef.current,
+      }),
+    );
+  }
 
   return {
     camera,
@@ -57,5 +70,6 @@ export function useScanSession(folderId: string | null): ScanSession {
     errorMessages,
     dismissErrors: () => setErrorMessages([]),
     capturePages,
+    retakePage,
   };
 }

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActionBar, Button, Header, IconButton, LoadingState, Screen } from '../components/common';
 import { ReviewCard } from '../components/scan/ReviewCard';
+import { SharedFolderButton } from '../components/scan/SharedFolderButton';
 import { DiscardDialog } from '../components/uploads/DiscardDialog';
 import { useScanStack } from '../context/ScanStackContext';
 import { useCanFile } from '../hooks/useCanFile';
@@ -16,20 +17,17 @@ export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>):
   const canFile = useCanFile();
   const isFocused = useIsFocused();
   const { isWide } = useLayout();
-  const { registerForm, submitDrafts } = useDraftSubmission();
+  const { hasSubmittedScan, isSubmitting, registerForm, setFolderOfAll, submitDrafts } =
+    useDraftSubmission();
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const isLoaded = stack.getSnapshot() !== null;
-  const isFinished = isLoaded && drafts.length === 0;
+  const isFinished = isLoaded && drafts.length === 0 && !isSubmitting;
   const hasSeveralDrafts = drafts.length > 1;
 
-  const returnToScan = useCallback(
-    () => navigation.popTo('Scan', undefined, { merge: true }),
-    [navigation],
-  );
-
   useEffect(() => {
-    if (isFinished && isFocused) returnToScan();
-  }, [isFinished, isFocused, returnToScan]);
+    if (!isFinished || !isFocused) return;
+    navigation.popTo('Scan', hasSubmittedScan ? { resume: true } : undefined, { merge: true });
+  }, [isFinished, isFocused, hasSubmittedScan, navigation]);
 
   async function discardAllDrafts(): Promise<void> {
     for (const { id } of drafts) await stack.discardDraft(id);
@@ -48,7 +46,7 @@ export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>):
           />
         )
       }
-      onBack={returnToScan}
+      onBack={() => navigation.popTo('Scan', undefined, { merge: true })}
     />
   );
   const footer = drafts.length > 0 && (
@@ -70,6 +68,7 @@ export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>):
   return (
     <Screen scroll header={header} footer={footer}>
       {!isLoaded && <LoadingState />}
+      {hasSeveralDrafts && canFile && <SharedFolderButton onSelect={setFolderOfAll} />}
       {drafts.map((draft, index) => (
         <ReviewCard
           key={draft.id}

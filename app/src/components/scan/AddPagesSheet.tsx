@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import { useUploadQueue } from '../../context/UploadQueueContext';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
+import { useUnmountSignal } from '../../hooks/useUnmountSignal';
 import { acceptFile } from '../../services/fileIntake';
 import { captureFiles, type CaptureSource } from '../../services/scan/captureFiles';
 import { showErrorToast, showInfoToast } from '../../utils/toast';
@@ -20,12 +21,16 @@ export function AddPagesSheet({ document, isVisible, onClose }: AddPagesSheetPro
   const device = useDevice();
   const queue = useUploadQueue();
   const camera = useCameraPermission();
+  const signalRef = useUnmountSignal();
   const [isDenialVisible, setIsDenialVisible] = useState(false);
 
   async function addPages(source: CaptureSource): Promise<void> {
     // One job for each file makes a page durable as soon as it is captured.
-    const errorMessages = await captureFiles(device, source, async (file) =>
-      queue.enqueuePages(document, [await acceptFile(device.files, file)]),
+    const errorMessages = await captureFiles(
+      device,
+      source,
+      async (file) => queue.enqueuePages(document, [await acceptFile(device.files, file)]),
+      { signal: signalRef.current },
     );
     if (errorMessages.length > 0) showErrorToast(errorMessages.join('\n'));
   }

@@ -2,10 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useScanStack } from '../../context/ScanStackContext';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { FileRefusedError } from '../../services/fileIntake';
 import type { CaptureSource } from '../../services/scan/captureFiles';
 import type { Draft } from '../../services/scan/draft';
 import { joinDetails } from '../../utils/format';
-import { ActionSheet, AppText, Card, IconButton } from '../common';
+import { showStorageError } from '../../utils/storageError';
+import { showErrorToast } from '../../utils/toast';
+import { ActionSheet, AppText, Button, Card, IconButton } from '../common';
 import { describeFiles } from '../uploads/describeFiles';
 import { DiscardDialog } from '../uploads/DiscardDialog';
 import { PageGallery } from './PageGallery';
@@ -13,16 +16,26 @@ import { PageGallery } from './PageGallery';
 interface DraftGalleryCardProps {
   draft: Draft;
   documentNumber: number;
+  /** The draft above this one, which it can be joined to. */
+  previousDraftId?: string;
   /** What the Add page tile opens. */
   defaultSource: CaptureSource;
   onCapture(source: CaptureSource, draftId: string): void;
+  onSelectPage(fileKey: string): void;
+}
+
+function showJoinError(error: unknown): void {
+  if (error instanceof FileRefusedError) showErrorToast(error.message);
+  else showStorageError();
 }
 
 export function DraftGalleryCard({
   draft,
   documentNumber,
+  previousDraftId,
   defaultSource,
   onCapture,
+  onSelectPage,
 }: DraftGalleryCardProps): ReactElement {
   const styles = useStyles(createStyles);
   const stack = useScanStack();
@@ -38,6 +51,16 @@ export function DraftGalleryCard({
             {joinDetails([describeFiles(draft.files), draft.fields.name])}
           </AppText>
         </View>
+        {previousDraftId !== undefined && (
+          <Button
+            compact
+            variant="text"
+            icon="call-merge"
+            label="Join"
+            aria-label={`Join to document ${documentNumber - 1}`}
+            onPress={() => stack.joinDrafts(previousDraftId, draft.id).catch(showJoinError)}
+          />
+        )}
         <IconButton
           icon="dots-horizontal"
           label={`More actions for document ${documentNumber}`}
@@ -45,8 +68,9 @@ export function DraftGalleryCard({
         />
       </View>
       <PageGallery
-        draft={draft}
+        files={draft.files}
         documentNumber={documentNumber}
+        onSelectPage={onSelectPage}
         onAddPage={() => onCapture(defaultSource, draft.id)}
       />
       <ActionSheet

@@ -13,8 +13,8 @@ import { AppText, Button, Card } from '../common';
 import { FilingFields } from '../filing/FilingFields';
 import { describeFiles } from '../uploads/describeFiles';
 import { DiscardDialog } from '../uploads/DiscardDialog';
-import { FilePreview } from '../uploads/FilePreview';
 import { DraftDateFields } from './DraftDateFields';
+import { DraftThumbnail } from './DraftThumbnail';
 
 interface ReviewCardProps {
   draft: Draft;
@@ -38,7 +38,6 @@ export function ReviewCard({
   const canFile = useCanFile();
   const form = useDraftForm(draft);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
-  const [firstFile] = draft.files;
   const title = `Document ${documentNumber}`;
 
   useImperativeHandle(formRef, () => form, [form]);
@@ -46,7 +45,7 @@ export function ReviewCard({
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <View style={styles.header}>
-        {firstFile && <FilePreview file={firstFile} style={styles.thumbnail} />}
+        <DraftThumbnail draft={draft} documentNumber={documentNumber} />
         <View style={styles.title}>
           <AppText variant="heading">{title}</AppText>
           <AppText variant="small" color="textSecondary">
@@ -97,7 +96,6 @@ export function ReviewCard({
 const createStyles = defineStyles(({ spacing }) => ({
   card: { gap: spacing.ms },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-  thumbnail: { width: 56, height: 72 },
   title: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   action: { flexGrow: 1 },

@@ -1,12 +1,14 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import type { StoredFile } from '../../device/files';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { Icon } from '../common';
 
 interface FilePreviewProps {
-  file: StoredFile;
+  file: Pick<StoredFile, 'key' | 'mediaType' | 'rotation'>;
+  /** "cover" crops a thumbnail; "contain" shows the whole image at full resolution. */
   resizeMode?: 'cover' | 'contain';
   style: StyleProp<ViewStyle>;
 }
@@ -16,26 +18,32 @@ export function FilePreview({ file, resizeMode = 'cover', style }: FilePreviewPr
   const styles = useStyles(createStyles);
   const { files } = useDevice();
   const [uri, setUri] = useState<string | null>(null);
+  const [frameSize, handleLayout] = useMeasuredSize();
   const isPdf = file.mediaType === 'application/pdf';
+  const imageSize = resizeMode === 'cover' ? 'thumb' : 'full';
+  const { rotation = 0 } = file;
+  // An image rotated by 90 or 270 degrees is laid out with the frame's sides swapped.
+  const swappedSize = rotation % 180 !== 0 &&
+    frameSize && { width: frameSize.height, height: frameSize.width };
 
   useEffect(() => {
     if (isPdf) return;
-    const pendingPreview = files.openPreview(file.key).catch(() => null);
+    const pendingPreview = files.openPreview(file.key, imageSize).catch(() => null);
     void pendingPreview.then((preview) => setUri(preview?.uri ?? null));
     return () => void pendingPreview.then((preview) => preview?.release());
-  }, [files, file.key, isPdf]);
+  }, [files, file.key, imageSize, isPdf]);
 
   // react-native-web reloads the image whenever the identity of `onError` changes.
   const clearUri = useCallback(() => setUri(null), []);
 
   return (
-    <View aria-hidden style={[styles.frame, style]}>
+    <View aria-hidden style={[styles.frame, style]} onLayout={handleLayout}>
       {uri && !isPdf ? (
         <Image
           source={{ uri }}
           resizeMode={resizeMode}
           resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
+          style={[styles.image, swappedSize, { transform: [{ rotate: `${rotation}deg` }] }]}
           onError={clearUri}
         />
       ) : (
@@ -59,4 +67,5 @@ const createStyles = defineStyles(({ colors, radii, tints }) => ({
     borderRadius: radii.md,
     backgroundColor: tints.neutral,
   },
+  image: { position: 'absolute', width: '100%', height: '100%' },
 }));

@@ -1,5 +1,6 @@
 import type { Device } from '../../device';
 import type { IncomingFile } from '../../device/files';
+import type { ScanOptions } from '../../device/scanner';
 import { FileRefusedError } from '../fileIntake';
 
 export type CaptureSource = 'camera' | 'photos' | 'files';
@@ -19,21 +20,24 @@ export async function captureFiles(
   { picker, scanner }: Pick<Device, 'picker' | 'scanner'>,
   source: CaptureSource,
   saveFile: (file: IncomingFile) => Promise<void>,
+  scanOptions?: ScanOptions,
 ): Promise<string[]> {
   const errorMessages: string[] = [];
 
-  async function handleFile(file: IncomingFile): Promise<void> {
+  async function handleFile(file: IncomingFile): Promise<boolean> {
     try {
       await saveFile(file);
+      return true;
     } catch (error) {
       const reason = error instanceof FileRefusedError ? error.message : SAVE_ERROR_MESSAGE;
       errorMessages.push(file.name === null ? reason : `${file.name}: ${reason}`);
+      return false;
     }
   }
 
   try {
     if (source === 'camera') {
-      await scanner.scanPages(handleFile);
+      await scanner.scanPages(handleFile, scanOptions);
     } else {
       const files = await (source === 'photos' ? picker.pickPhotos() : picker.pickFiles());
       for (const file of files) await handleFile(file);

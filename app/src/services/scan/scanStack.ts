@@ -1,11 +1,6 @@
-import {
-  ERROR_DEFINITIONS,
-  getNameFromFileName,
-  MAX_PAGES_PER_DOCUMENT,
-} from '@drawerful/contract';
 import type { Device } from '../../device';
-import type { IncomingFile, StoredFile } from '../../device/files';
-import { acceptFile, deleteFiles, FileRefusedError } from '../fileIntake';
+import type { IncomingFile } from '../../device/files';
+import { acceptFile, deleteFiles } from '../fileIntake';
 import { createCollectionCache, type CollectionCache } from '../records/collectionCache';
 import type { RecordScope } from '../records/recordScope';
 import { getNextSequence } from '../records/sequence';
@@ -17,46 +12,32 @@ import {
   type Draft,
   type DraftFields,
 } from './draft';
+import { buildDraft, insertFile, joinDrafts, moveFile, rotateFile, splitDraft } from './draftEdits';
 
 /** The captured documents that are not yet filed. Each change is durable once it resolves. */
 export interface ScanStack extends CollectionCache<Draft> {
   /**
-   * Stores `file` as the last page of `draftId`, creating the draft with `folderId` preselected if
-   * there is none. Throws `FileRefusedError` for a file that cannot be filed.
+   * Stores `file` in `draftId`, before `nextFileKey` or else last. A missing draft is created with
+   * `folderId` preselected. Throws `FileRefusedError` for a file that cannot be filed.
    */
-  addFile(draftId: string, file: IncomingFile, folderId: string | null): Promise<void>;
+  addFile(
+    draftId: string,
+    file: IncomingFile,
+    folderId: string | null,
+    nextFileKey?: string,
+  ): Promise<void>;
+  /** Rotates by 90 degrees clockwise. */
+  rotateFile(draftId: string, fileKey: string): Promise<void>;
+  moveFile(draftId: string, fileKey: string, offset: -1 | 1): Promise<void>;
   removeFile(draftId: string, fileKey: string): Promise<void>;
+  /** Moves `fileKey` and the files after it to a new draft that directly follows `draftId`. */
+  splitDraft(draftId: string, fileKey: string): Promise<void>;
+  /** Moves the files of `tailId` to the end of `headId`. Throws `FileRefusedError` like `addFile`. */
+  joinDrafts(headId: string, tailId: string): Promise<void>;
   updateFields(draftId: string, fields: Partial<DraftFields>): Promise<void>;
   /** Replaces the draft with an upload job, in one transaction. */
   submitDraft(draftId: string, fields: DraftFields): Promise<void>;
   discardDraft(draftId: string): Promise<void>;
-}
-
-function buildDraft(id: string, file: StoredFile, folderId: string | null): Draft {
-  return {
-    id,
-    sequence: getNextSequence(),
-    source: file.name === null ? 'scan' : 'web',
-    capturedAt: new Date().toISOString(),
-    files: [file],
-    fields: {
-      folderId,
-      sensitive: false,
-      name: getNameFromFileName(file.name ?? ''),
-      dueDate: null,
-      expiryDate: null,
-    },
-  };
-}
-
-function appendFile(draft: Draft, file: StoredFile): Draft {
-  if (draft.files.some(({ sha256 }) => sha256 === file.sha256)) {
-    throw new FileRefusedError('This file is already in the document.');
-  }
-  if (draft.files.length >= MAX_PAGES_PER_DOCUMENT) {
-    throw new FileRefusedError(ERROR_DEFINITIONS.too_many_pages.message);
-  }
-  return { ...draft, files: [...draft.files, file] };
 }
 
 export function createScanStack(
@@ -73,15 +54,30 @@ export function createScanStack(
     );
   }
 
+  function updateDraft(draftId: string, update: (draft: Draft) => Draft): Promise<void> {
+    return runWithDraft(draftId, async (draft) => {
+      if (draft) await records.commit([buildPutDraftChange(update(draft))]);
+    });
+  }
+
+  /** Returns the drafts after `draft`, in order, each with a new `sequence` at the stack's end. */
+  async function resequenceLaterDrafts(draft: Draft): Promise<Draft[]> {
+    const drafts = await records.listRecords<Draft>(DRAFT_COLLECTION);
+    return drafts
+      .filter(({ sequence }) => sequence > draft.sequence)
+      .sort((left, right) => left.sequence - right.sequence)
+      .map((laterDraft) => ({ ...laterDraft, sequence: getNextSequence() }));
+  }
+
   return {
     ...createCollectionCache<Draft>(records, DRAFT_COLLECTION, (draft) => draft.id),
 
-    addFile: (draftId, incomingFile, folderId) =>
+    addFile: (draftId, incomingFile, folderId, nextFileKey) =>
       runWithDraft(draftId, async (draft) => {
         const file = await acceptFile(files, incomingFile);
         try {
           const updatedDraft = draft
-            ? appendFile(draft, file)
+            ? insertFile(draft, file, nextFileKey ?? null)
             : buildDraft(draftId, file, folderId);
           await records.commit([buildPutDraftChange(updatedDraft)]);
         } catch (error) {
@@ -89,6 +85,11 @@ export function createScanStack(
           throw error;
         }
       }),
+
+    rotateFile: (draftId, fileKey) => updateDraft(draftId, (draft) => rotateFile(draft, fileKey)),
+
+    moveFile: (draftId, fileKey, offset) =>
+      updateDraft(draftId, (draft) => moveFile(draft, fileKey, offset)),
 
     removeFile: (draftId, fileKey) =>
       runWithDraft(draftId, async (draft) => {
@@ -102,13 +103,26 @@ export function createScanStack(
         await files.deleteFile(fileKey);
       }),
 
-    updateFields: (draftId, fields) =>
+    splitDraft: (draftId, fileKey) =>
       runWithDraft(draftId, async (draft) => {
-        if (!draft) return;
+        const parts = draft && splitDraft(draft, fileKey, createId());
+        if (!parts) return;
+        const laterDrafts = await resequenceLaterDrafts(parts.head);
+        await records.commit([parts.head, parts.tail, ...laterDrafts].map(buildPutDraftChange));
+      }),
+
+    joinDrafts: (headId, tailId) =>
+      runWithDraft(headId, async (head) => {
+        const tail = await records.getRecord<Draft>(DRAFT_COLLECTION, tailId);
+        if (!head || !tail) return;
         await records.commit([
-          buildPutDraftChange({ ...draft, fields: { ...draft.fields, ...fields } }),
+          buildPutDraftChange(joinDrafts(head, tail)),
+          buildDeleteDraftChange(tail),
         ]);
       }),
+
+    updateFields: (draftId, fields) =>
+      updateDraft(draftId, (draft) => ({ ...draft, fields: { ...draft.fields, ...fields } })),
 
     submitDraft: (draftId, fields) =>
       runWithDraft(draftId, async (draft) => {
