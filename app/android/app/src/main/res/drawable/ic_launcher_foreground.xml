@@ -4,7 +4,11 @@
     android:height="108dp"
     android:viewportWidth="108"
     android:viewportHeight="108">
-    <group android:translateX="22" android:translateY="22">
+    <group
+        android:scaleX="0.875"
+        android:scaleY="0.875"
+        android:translateX="26"
+        android:translateY="26">
         <path
             android:fillAlpha="0.55"
             android:fillColor="#FFFFFF"
