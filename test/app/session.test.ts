@@ -2,7 +2,7 @@ import { createApi } from '@drawerful/app/src/api';
 import { NetworkError } from '@drawerful/app/src/api/errors';
 import { createRecordCache } from '@drawerful/app/src/services/recordCache';
 import { buildScope, createSession } from '@drawerful/app/src/services/session';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { createFakeSettingsStore, createFakeTokenStore } from '../fakeDevice/stores';
 import { createOwner } from '../helpers/cabinet';
 import { createMemoryDevice } from '../helpers/memoryDevice';
@@ -76,13 +76,39 @@ test('a bearer session signs out without a connection', async () => {
   expect(await device.tokenStore.readToken()).toBeNull();
 });
 
-test('a cookie session reports a sign-out that did not reach the server', async () => {
-  const { api, device, session } = await launchSignedInApp();
-  vi.spyOn(device.tokenStore, 'readToken').mockResolvedValue(null);
-  vi.spyOn(api.auth, 'logOut').mockRejectedValue(new NetworkError());
+describe('a cookie session that signs out without a connection', () => {
+  /** Launches an app whose requests carry `token` whatever it stores, as they would a cookie. */
+  function launchBrowser(token: string, device = createDevice()) {
+    const app = launchApp(device);
+    app.api.client.setToken(token);
+    vi.spyOn(app.api.client, 'setToken').mockReturnValue();
+    return app;
+  }
 
-  await expect(session.signOut()).rejects.toThrow(NetworkError);
-  expect(session.getState().status).toBe('signedIn');
+  async function signOutOffline() {
+    const owner = await createOwner(server);
+    const app = launchBrowser(owner.token);
+    await app.session.restore();
+    vi.spyOn(app.api.auth, 'logOut').mockRejectedValue(new NetworkError());
+    await app.session.signOut();
+    return { ...app, owner };
+  }
+
+  test('stays signed out while its cookie is still valid', async () => {
+    const { session } = await signOutOffline();
+
+    await session.revalidate();
+
+    expect(session.getState().status).toBe('signedOut');
+  });
+
+  test('is revoked at the next launch', async () => {
+    const { device, owner } = await signOutOffline();
+
+    await launchBrowser(owner.token, device).session.restore();
+
+    expect((await owner.get('/me')).status).toBe(401);
+  });
 });
 
 test('a member response that arrives after sign-out is ignored', async () => {

@@ -4,6 +4,8 @@ import { defineFakeRoute, FakeApiError } from './route';
 import { insertSession } from './store';
 
 export const accountRoutes = [
+  defineFakeRoute(endpoints.getHealth, () => ({ status: 'ok' as const })),
+
   defineFakeRoute(endpoints.logIn, ({ store, body }) => {
     const member = store.members.find(({ email }) => email === body.email);
     if (!member || member.password !== body.password) throw new FakeApiError('invalid_credentials');

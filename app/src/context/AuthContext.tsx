@@ -14,7 +14,6 @@ interface AuthActions {
   signUp(body: SignUpBody): Promise<void>;
   signIn(body: LogInBody): Promise<void>;
   signInWithCode(body: EmailCodeBody): Promise<void>;
-  /** Rejects if the session is in a cookie and the server is unreachable. */
   signOut(): Promise<void>;
   createBusiness(name: string): Promise<void>;
   updateMember(body: UpdateMemberBody): Promise<void>;
@@ -27,10 +26,16 @@ type Auth = SessionState & AuthActions;
 const AuthContext = createContext<Auth | null>(null);
 
 function createAuthActions(api: Api, session: Session): AuthActions {
+  async function startSession(requestToken: () => Promise<{ token: string }>): Promise<void> {
+    await session.sendPendingSignOut();
+    const { token } = await requestToken();
+    await session.start(token);
+  }
+
   return {
-    signUp: async (body) => session.start((await api.auth.signUp(body)).token),
-    signIn: async (body) => session.start((await api.auth.logIn(body)).token),
-    signInWithCode: async (body) => session.start((await api.auth.logInWithCode(body)).token),
+    signUp: (body) => startSession(() => api.auth.signUp(body)),
+    signIn: (body) => startSession(() => api.auth.logIn(body)),
+    signInWithCode: (body) => startSession(() => api.auth.logInWithCode(body)),
     signOut: session.signOut,
     async createBusiness(name) {
       await api.cabinet.createBusiness(name);
@@ -76,12 +81,13 @@ export function AuthProvider({ children }: PropsWithChildren): ReactElement {
   );
 
   useEffect(() => {
-    if (!isSignedIn) return;
-    const revalidateIfActive = (isActive: boolean): void => {
-      if (isActive) void session.revalidate();
+    const syncSessionIfActive = (isActive: boolean): void => {
+      if (!isActive) return;
+      if (isSignedIn) void session.revalidate();
+      else session.sendPendingSignOut().catch(console.warn);
     };
-    const unsubscribeFromFocus = focusManager.subscribe(revalidateIfActive);
-    const unsubscribeFromNetwork = onlineManager.subscribe(revalidateIfActive);
+    const unsubscribeFromFocus = focusManager.subscribe(syncSessionIfActive);
+    const unsubscribeFromNetwork = onlineManager.subscribe(syncSessionIfActive);
     return () => {
       unsubscribeFromFocus();
       unsubscribeFromNetwork();

@@ -10,3 +10,7 @@ export const cursorPagination = {
 export function flattenPages<Item>({ pages }: InfiniteData<ListResponse<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
+
+export function keepFirstPage<Page>({ pages, pageParams }: InfiniteData<Page>): InfiniteData<Page> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}

@@ -3,12 +3,17 @@ import { useEffect, useRef } from 'react';
 import { useMember } from '../context/AuthContext';
 import { useDevice } from '../context/DeviceContext';
 
+/** Returns a string that changes with the signed-in member's role or access. */
+export function useAccessKey(): string {
+  const { role, sensitiveAccess, allowedDrawerIds, allowedFolderIds } = useMember();
+  return JSON.stringify([role, sensitiveAccess, allowedDrawerIds, allowedFolderIds]);
+}
+
 /** Discards cached queries and page images when the signed-in member's role or access changes. */
 export function useResetOnAccessChange(): void {
   const queryClient = useQueryClient();
   const device = useDevice();
-  const { role, sensitiveAccess, allowedDrawerIds, allowedFolderIds } = useMember();
-  const accessKey = JSON.stringify([role, sensitiveAccess, allowedDrawerIds, allowedFolderIds]);
+  const accessKey = useAccessKey();
   const previousAccessKey = useRef(accessKey);
 
   useEffect(() => {

@@ -1,14 +1,9 @@
 import type { SearchEntry } from '@drawerful/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { getErrorMessage, NetworkError } from '../api/errors';
+import { getErrorMessage } from '../api/errors';
 import { useApi } from '../context/ApiContext';
-import { useScope } from '../context/AuthContext';
-import { useDevice } from '../context/DeviceContext';
-import { createRecordCache } from '../services/recordCache';
 import { showErrorToast } from '../utils/toast';
 import { queryKeys } from './queryKeys';
-
-const CACHE_KEY = 'recentSearches';
 
 interface SearchHistory {
   /** Newest first. Undefined during the first load. */
@@ -18,22 +13,10 @@ interface SearchHistory {
   clearSearches(): void;
 }
 
-/** The member's recent searches. A copy on the device is used when the server is unreachable. */
+/** The member's recent searches. `PersistedQueries` keeps a copy on the device. */
 export function useSearchHistory(): SearchHistory {
   const api = useApi();
   const queryClient = useQueryClient();
-  const recordCache = createRecordCache(useDevice().recordStore, useScope());
-
-  async function fetchEntries(signal: AbortSignal): Promise<SearchEntry[]> {
-    try {
-      const { items } = await api.search.listRecentSearches(signal);
-      await recordCache.writeValue(CACHE_KEY, items);
-      return items;
-    } catch (error) {
-      if (!(error instanceof NetworkError)) throw error;
-      return (await recordCache.readValue<SearchEntry[]>(CACHE_KEY)) ?? [];
-    }
-  }
 
   function invalidateEntries(): Promise<void> {
     return queryClient.invalidateQueries({ queryKey: queryKeys.recentSearches });
@@ -41,7 +24,7 @@ export function useSearchHistory(): SearchHistory {
 
   const { data, isPending } = useQuery({
     queryKey: queryKeys.recentSearches,
-    queryFn: ({ signal }) => fetchEntries(signal),
+    queryFn: async ({ signal }) => (await api.search.listRecentSearches(signal)).items,
   });
   const { mutate: addSearch } = useMutation({
     mutationFn: api.search.addRecentSearch,

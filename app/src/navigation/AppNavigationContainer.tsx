@@ -2,8 +2,10 @@ import { DefaultTheme, getStateFromPath, NavigationContainer } from '@react-navi
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { Theme } from '../constants/theme';
+import { useApi } from '../context/ApiContext';
 import { useDevice } from '../context/DeviceContext';
 import { useTheme } from '../context/ThemeContext';
+import { parseAppLink } from '../services/appLinks';
 import type { LinkingConfig } from './linking';
 
 interface AppNavigationContainerProps extends PropsWithChildren {
@@ -31,11 +33,17 @@ export function AppNavigationContainer({
   children,
 }: AppNavigationContainerProps): ReactElement {
   const { links } = useDevice();
+  const { serverUrl } = useApi().client;
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const linking = useMemo(
-    () => ({ prefixes: links.prefixes, config: { ...linkingConfig, path: links.basePath } }),
-    [links, linkingConfig],
+    () => ({
+      prefixes: [...links.prefixes, serverUrl],
+      // `ConflictingLinkDialog` handles a link for another server.
+      filter: (url: string) => parseAppLink(url, serverUrl)?.serverUrl === serverUrl,
+      config: { ...linkingConfig, path: links.basePath },
+    }),
+    [links, linkingConfig, serverUrl],
   );
   const [initialState] = useState(() =>
     initialPath ? getStateFromPath(initialPath, linking.config) : undefined,

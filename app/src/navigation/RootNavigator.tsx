@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { ConflictingLinkDialog } from '../components/auth/ConflictingLinkDialog';
 import { LoadingState, Screen } from '../components/common';
 import { createLazyComponent } from '../components/layout/lazyComponent';
 import { useAuth } from '../context/AuthContext';
 import { useJoinFlow } from '../context/JoinFlowContext';
+import { PersistedQueries } from '../context/PersistedQueries';
 import { usePreload } from '../hooks/usePreload';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -13,7 +15,7 @@ const MemberNavigator = createLazyComponent(
 const PRELOADED_NAVIGATORS = [MemberNavigator];
 
 /** Mounts one navigator per session stage, so no screen or route outlives its account. */
-export function RootNavigator(): ReactElement {
+function SessionStageNavigator({ linkPath }: { linkPath: string | undefined }): ReactElement {
   const auth = useAuth();
   const joinFlow = useJoinFlow();
   const [requestedPath, setRequestedPath] = useState<string>();
@@ -29,6 +31,8 @@ export function RootNavigator(): ReactElement {
   if (auth.status === 'signedOut') {
     return (
       <SignedOutNavigator
+        key={linkPath}
+        linkPath={linkPath}
         isAfterSignOut={auth.isUserInitiated}
         onPathRequested={setRequestedPath}
       />
@@ -39,9 +43,21 @@ export function RootNavigator(): ReactElement {
   }
 
   return (
-    <MemberNavigator
-      key={`${auth.member.id}|${auth.member.businessId}`}
-      initialPath={joinFlow.initialPath ?? requestedPath}
-    />
+    <PersistedQueries key={`${auth.member.id}|${auth.member.businessId}`}>
+      <MemberNavigator initialPath={joinFlow.initialPath ?? requestedPath} />
+    </PersistedQueries>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { member } = useAuth();
+  const [linkPath, setLinkPath] = useState<string>();
+  if (linkPath && member) setLinkPath(undefined);
+
+  return (
+    <>
+      <SessionStageNavigator linkPath={linkPath} />
+      <ConflictingLinkDialog onAccepted={setLinkPath} />
+    </>
   );
 }

@@ -18,12 +18,15 @@ const PRELOADED_SCREENS = [SignUpScreen, EmailLinkScreen, CreateBusinessScreen];
 interface SignedOutNavigatorProps {
   /** After Sign out, the previous URL is discarded; after a 401 it is the return destination. */
   isAfterSignOut: boolean;
+  /** The path of a link that the user accepted; it takes precedence over the initial URL. */
+  linkPath: string | undefined;
   /** Receives the path at which Sign in is shown. */
   onPathRequested(path: string | undefined): void;
 }
 
 export function SignedOutNavigator({
   isAfterSignOut,
+  linkPath,
   onPathRequested,
 }: SignedOutNavigatorProps): ReactElement {
   const { links } = useDevice();
@@ -32,7 +35,7 @@ export function SignedOutNavigator({
   return (
     <AppNavigationContainer
       linkingConfig={signedOutLinkingConfig}
-      initialPath={isAfterSignOut ? `${links.basePath}sign-in` : undefined}
+      initialPath={linkPath ?? (isAfterSignOut ? `${links.basePath}sign-in` : undefined)}
     >
       <Stack.Navigator screenOptions={stackScreenOptions} screenLayout={renderScreenLayout}>
         <Stack.Screen

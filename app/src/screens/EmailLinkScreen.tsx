@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { AuthLayout } from '../components/auth/AuthLayout';
 import { EmailCodeForm } from '../components/auth/EmailCodeForm';
 import { EmailLinkForm } from '../components/auth/EmailLinkForm';
+import { OpenInAppButton } from '../components/auth/OpenInAppButton';
 import type { RootScreenProps } from '../navigation/types';
 
 export function EmailLinkScreen({ navigation, route }: RootScreenProps<'EmailLink'>): ReactElement {
@@ -18,6 +19,7 @@ export function EmailLinkScreen({ navigation, route }: RootScreenProps<'EmailLin
         footerAction={backAction}
       >
         <EmailCodeForm key={code} email={email} initialCode={code} />
+        <OpenInAppButton />
       </AuthLayout>
     );
   }

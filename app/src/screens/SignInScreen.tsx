@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AuthLayout } from '../components/auth/AuthLayout';
+import { ServerAddressSetting } from '../components/auth/ServerAddressSetting';
 import { SignInForm } from '../components/auth/SignInForm';
 import { Button } from '../components/common';
 import type { RootScreenProps } from '../navigation/types';
@@ -10,6 +11,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       title="Sign in"
       footerText="New to Drawerful?"
       footerAction={{ label: 'Sign up', onPress: () => navigation.navigate('SignUp') }}
+      belowFooter={<ServerAddressSetting />}
     >
       <SignInForm
         onEmailLinkPress={(email) =>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AuthLayout } from '../components/auth/AuthLayout';
+import { OpenInAppButton } from '../components/auth/OpenInAppButton';
 import { SignedOutJoinForm } from '../components/invites/SignedOutJoinForm';
 import { useJoinFlow } from '../context/JoinFlowContext';
 import type { RootScreenProps } from '../navigation/types';
@@ -18,6 +19,7 @@ export function SignedOutJoinScreen({ navigation, route }: RootScreenProps<'Join
         onSignUp={() => navigation.navigate('SignUp')}
         onSignIn={openSignIn}
       />
+      {route.params?.code ? <OpenInAppButton /> : null}
     </AuthLayout>
   );
 }

@@ -8,7 +8,8 @@ const ADDRESS_PATTERN =
 export async function readServerUrl(
   device: Pick<Device, 'defaultServerUrl' | 'settingsStore'>,
 ): Promise<string> {
-  return (await device.settingsStore.getItem(SERVER_URL_KEY)) ?? device.defaultServerUrl;
+  const storedUrl = await device.settingsStore.getItem(SERVER_URL_KEY);
+  return storedUrl ?? parseServerUrl(device.defaultServerUrl) ?? device.defaultServerUrl;
 }
 
 export function writeServerUrl(

@@ -6,6 +6,7 @@ import { createEmitter } from './emitter';
 import { createRecordCache } from './recordCache';
 
 const MEMBER_KEY = 'session.member';
+const PENDING_SIGN_OUT_KEY = 'session.isSignOutPending';
 
 export type SessionState =
   | { status: 'loading'; member: null }
@@ -23,7 +24,10 @@ export interface Session {
   /** Like `refreshMember`, but keeps the current state when the server is unavailable. */
   revalidate(): Promise<void>;
   setMember(member: CurrentMember): Promise<void>;
+  /** Signs out on this device even if the server is unreachable. */
   signOut(): Promise<void>;
+  /** Sends a sign-out that has not reached the server. Await it before any sign-in request. */
+  sendPendingSignOut(): Promise<void>;
   /** Deletes the token and the caches from this device. Upload jobs are kept. */
   clear(): Promise<void>;
 }
@@ -40,15 +44,21 @@ export function buildScope(serverUrl: string, member: CurrentMember): string {
   return [serverUrl, member.id, member.businessId].join('|');
 }
 
+function ignoreRequestError(error: unknown): void {
+  if (!(error instanceof NetworkError || error instanceof ApiError)) throw error;
+}
+
 export function createSession({ api, device, onScopeEnd }: SessionOptions): Session {
   const { recordStore, settingsStore, tokenStore } = device;
+  const { serverUrl } = api.client;
   const { emit, subscribe } = createEmitter();
   let state: SessionState = { status: 'loading', member: null };
   // Incremented with each token change, to discard responses that belong to an earlier token.
   let tokenVersion = 0;
+  let logOutRequest: Promise<void> | null = null;
 
   function getScope({ member }: SessionState): string | null {
-    return member && buildScope(api.client.serverUrl, member);
+    return member && buildScope(serverUrl, member);
   }
 
   async function setState(nextState: SessionState): Promise<void> {
@@ -83,24 +93,42 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
     ]);
   }
 
+  async function isSignOutPending(): Promise<boolean> {
+    return (await settingsStore.getItem(PENDING_SIGN_OUT_KEY)) !== null;
+  }
+
+  async function sendPendingSignOut(): Promise<void> {
+    if (!(await isSignOutPending())) return;
+    try {
+      // Callers share one request, because a late response would delete the next session's cookie.
+      logOutRequest ??= api.auth.logOut();
+      await logOutRequest;
+    } catch (error) {
+      if (!hasErrorCode(error, 'unauthenticated')) throw error;
+    } finally {
+      logOutRequest = null;
+    }
+    await settingsStore.removeItem(PENDING_SIGN_OUT_KEY);
+  }
+
   async function refreshMember(): Promise<void> {
     const requestTokenVersion = tokenVersion;
+    if (await isSignOutPending()) {
+      if (state.status !== 'signedOut') await clear();
+      return sendPendingSignOut();
+    }
     const member = await api.auth.getSessionMember();
     if (requestTokenVersion !== tokenVersion) return;
     await (member ? setMember(member) : clear());
   }
 
-  async function revalidate(): Promise<void> {
-    try {
-      await refreshMember();
-    } catch (error) {
-      if (!(error instanceof NetworkError || error instanceof ApiError)) throw error;
-    }
+  function revalidate(): Promise<void> {
+    return refreshMember().catch(ignoreRequestError);
   }
 
   async function restore(): Promise<void> {
     try {
-      setToken(await tokenStore.readToken());
+      setToken(await tokenStore.readToken(serverUrl));
       const memberJson = await settingsStore.getItem(MEMBER_KEY);
       if (memberJson) await setMember(JSON.parse(memberJson) as CurrentMember);
       await revalidate();
@@ -112,19 +140,20 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
   }
 
   async function start(token: string): Promise<void> {
-    await tokenStore.writeToken(token);
+    await tokenStore.writeToken(token, serverUrl);
     // Read back, because a cookie-backed store keeps the token away from JavaScript.
-    setToken(await tokenStore.readToken());
+    setToken(await tokenStore.readToken(serverUrl));
     await refreshMember();
   }
 
   async function signOut(): Promise<void> {
-    try {
-      await api.auth.logOut();
-    } catch (error) {
-      // Only the server can delete an HttpOnly cookie, so that session would stay usable.
-      const isCookieSession = (await tokenStore.readToken()) === null;
-      if (isCookieSession && !hasErrorCode(error, 'unauthenticated')) throw error;
+    const isCookieSession = (await tokenStore.readToken(serverUrl)) === null;
+    if (isCookieSession) {
+      // Only the server can delete an HttpOnly cookie, so the request is repeated until it arrives.
+      await settingsStore.setItem(PENDING_SIGN_OUT_KEY, 'true');
+      await sendPendingSignOut().catch(ignoreRequestError);
+    } else {
+      await api.auth.logOut().catch(ignoreRequestError);
     }
     await clear({ isUserInitiated: true });
   }
@@ -138,6 +167,7 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
     revalidate,
     setMember,
     signOut,
+    sendPendingSignOut,
     clear,
   };
 }

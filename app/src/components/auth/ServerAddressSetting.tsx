@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { useApi } from '../../context/ApiContext';
+import { useDevice } from '../../context/DeviceContext';
+import { formatServerUrl } from '../../services/serverAddress';
+import { Button } from '../common';
+import { ServerAddressSheet } from './ServerAddressSheet';
+
+export function ServerAddressSetting(): ReactElement | null {
+  const { client } = useApi();
+  const { serverPolicy } = useDevice();
+  const [isEditing, setIsEditing] = useState(false);
+  if (!serverPolicy) return null;
+
+  return (
+    <>
+      <Button
+        label={`Server: ${formatServerUrl(client.serverUrl)}`}
+        icon="server"
+        variant="text"
+        compact
+        onPress={() => setIsEditing(true)}
+      />
+      <ServerAddressSheet visible={isEditing} onClose={() => setIsEditing(false)} />
+    </>
+  );
+}
