@@ -10,11 +10,18 @@ const FETCH_CONFIG: BackgroundFetchConfig = {
   requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
 };
 
+interface BackgroundTask {
+  /** Call this once the UI has mounted, so that a headless launch does not reschedule itself. */
+  scheduleFetches(): void;
+}
+
 /**
  * Runs `task` on each background fetch, including Android's headless one. Its `signal` aborts when
  * the system's time limit expires. Call this from the entry point, outside any component.
  */
-export function registerBackgroundTask(task: (signal: AbortSignal) => Promise<void>): void {
+export function registerBackgroundTask(
+  task: (signal: AbortSignal) => Promise<void>,
+): BackgroundTask {
   let activeRun: AbortController | null = null;
 
   async function handleFetch(taskId: string): Promise<void> {
@@ -33,5 +40,9 @@ export function registerBackgroundTask(task: (signal: AbortSignal) => Promise<vo
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
     timeout ? handleTimeout(taskId) : handleFetch(taskId),
   );
-  BackgroundFetch.configure(FETCH_CONFIG, handleFetch, handleTimeout).catch(console.warn);
+  return {
+    scheduleFetches() {
+      BackgroundFetch.configure(FETCH_CONFIG, handleFetch, handleTimeout).catch(console.warn);
+    },
+  };
 }

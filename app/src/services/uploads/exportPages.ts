@@ -1,6 +1,5 @@
-import type { MediaType } from '@drawerful/contract';
+import { buildFileName, type MediaType } from '@drawerful/contract';
 import type { FileStorage, StoredFile } from '../../device/files';
-import { buildFileName } from '../../utils/fileName';
 
 const FILE_EXTENSIONS: Record<MediaType, string> = {
   'application/pdf': 'pdf',
