@@ -3,6 +3,7 @@ import type { FileStorage } from '../files';
 import { DURABLE_WRITE, openDatabase } from './database';
 import { downloadFile } from './downloadFile';
 import { getIncomingBlob, releaseIncomingFile } from './incomingFiles';
+import { createThumbnail } from './thumbnails';
 
 async function computeSha256(content: ArrayBuffer): Promise<string> {
   const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', content));
@@ -62,8 +63,9 @@ export const fileStorage: FileStorage = {
     await database.delete('files', key);
   },
 
-  async openPreview(key) {
-    const uri = URL.createObjectURL(await readBlob(key));
+  async openPreview(key, size) {
+    const blob = await readBlob(key);
+    const uri = URL.createObjectURL(size === 'thumb' ? await createThumbnail(blob) : blob);
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },
 
