@@ -125,3 +125,28 @@ describe('a refused job', () => {
     expect(listUploads()).toEqual(['a@0', 'b@1']);
   });
 });
+
+describe('skipping a refused file', () => {
+  it('sends the other pages when one is missing from the device', async () => {
+    const { device, queue, storeFiles, listUploads } = setUpUploadQueue();
+    const files = await storeFiles(['a', 'b', 'c']);
+    await device.files.deleteFile(files[1].key);
+    await queue.enqueueDocument('document', { folderId: null, source: 'scan' }, files);
+    await vi.runAllTimersAsync();
+    await queue.skipRefusedFile('document');
+    await vi.runAllTimersAsync();
+    expect(listUploads()).toEqual(['a@0', 'c@1']);
+  });
+
+  it('keeps a refused added page in a failed job for the same document', async () => {
+    const { queue, transport, storeFiles } = setUpUploadQueue();
+    transport.uploadFile.mockRejectedValueOnce(buildApiError('unreadable_file'));
+    await queue.enqueuePages({ id: 'document', nextIndex: 1 }, await storeFiles(['a', 'b']));
+    await vi.runAllTimersAsync();
+    await queue.skipRefusedFile(queue.getSnapshot()[0].localId);
+    await vi.runAllTimersAsync();
+    expect(queue.getSnapshot()).toMatchObject([
+      { operation: 'append', documentId: 'document', state: 'failed', files: [{ name: 'a' }] },
+    ]);
+  });
+});
