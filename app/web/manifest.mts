@@ -1,5 +1,14 @@
 import type { ManifestOptions } from 'vite-plugin-pwa';
 
+const SHARED_MEDIA_TYPES = [
+  'application/pdf',
+  'image/jpeg',
+  'image/png',
+  'image/heic',
+  'image/heif',
+];
+const SHARED_EXTENSIONS = ['.pdf', '.jpg', '.jpeg', '.png', '.heic', '.heif'];
+
 export const manifest: Partial<ManifestOptions> = {
   id: '/app/',
   name: 'Drawerful',
@@ -14,4 +23,12 @@ export const manifest: Partial<ManifestOptions> = {
     { src: 'icon-maskable-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
   ],
   shortcuts: [{ name: 'Scan', url: '/app/scan' }],
+  share_target: {
+    action: '/app/share-target',
+    method: 'POST',
+    enctype: 'multipart/form-data',
+    params: {
+      files: [{ name: 'files', accept: [...SHARED_MEDIA_TYPES, ...SHARED_EXTENSIONS] }],
+    },
+  },
 };

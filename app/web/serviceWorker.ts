@@ -2,6 +2,7 @@
 import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { receiveShare } from '../src/device/browser/shareTarget';
 
 // TypeScript's WebWorker library conflicts with the DOM library that this project is checked with.
 declare const self: { __WB_MANIFEST: PrecacheEntry[]; skipWaiting(): Promise<void> };
@@ -10,6 +11,7 @@ precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('index.html'), { denylist: [/^\/app\/assets\//] }),
 );
+registerRoute('/app/share-target', ({ request }) => receiveShare(request), 'POST');
 clientsClaim();
 
 // Activation deletes the chunks that open tabs run on, so an update waits for this message.

@@ -1,23 +1,16 @@
 import { createApiError, NetworkError } from '../../api/errors';
+import { showInfoToast } from '../../utils/toast';
 import type { RemoteFile, Share } from '../share';
+import { downloadFile } from './downloadFile';
 
-/** Safari reads an object URL only after the user has confirmed the download. */
-const OBJECT_URL_LIFETIME_MS = 60_000;
-
-async function fetchFile({ url, headers, fileName, mediaType }: RemoteFile): Promise<File> {
-  const response = await fetch(url, { headers }).catch(() => {
-    throw new NetworkError();
-  });
-  if (!response.ok) throw createApiError(response.status, await response.json().catch(() => null));
-  return new File([await response.blob()], fileName, { type: mediaType });
+function throwNetworkError(): never {
+  throw new NetworkError();
 }
 
-function downloadFile(file: File): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(file);
-  link.download = file.name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+async function fetchFile({ url, headers, fileName, mediaType }: RemoteFile): Promise<File> {
+  const response = await fetch(url, { headers }).catch(throwNetworkError);
+  if (!response.ok) throw createApiError(response.status, await response.json().catch(() => null));
+  return new File([await response.blob().catch(throwNetworkError)], fileName, { type: mediaType });
 }
 
 function isAbortError(error: unknown): boolean {
@@ -32,6 +25,14 @@ async function shareText(text: string): Promise<void> {
   }
 }
 
+async function openShareSheet(file: File): Promise<void> {
+  try {
+    await navigator.share({ files: [file] });
+  } catch (error) {
+    if (!isAbortError(error)) downloadFile(file);
+  }
+}
+
 export const share: Share = {
   copyText: async (text) => navigator.clipboard.writeText(text),
   shareText: 'share' in navigator ? shareText : null,
@@ -41,11 +42,11 @@ export const share: Share = {
     const isTouchDevice = matchMedia('(pointer: coarse)').matches;
     if (!isTouchDevice || !navigator.canShare?.({ files: [file] })) return downloadFile(file);
 
-    try {
-      await navigator.share({ files: [file] });
-    } catch (error) {
-      // The browser refuses to share if the tap's user activation expired during the fetch.
-      if (!isAbortError(error)) downloadFile(file);
-    }
+    if (navigator.userActivation.isActive) return openShareSheet(file);
+    // The tap's user activation expired during the fetch, and Web Share requires a new one.
+    showInfoToast('Your PDF is ready.', {
+      label: 'Share now',
+      onPress: () => void openShareSheet(file),
+    });
   },
 };

@@ -3,7 +3,8 @@ import type { Device } from '../../device';
 import type { SharedEntry } from '../../device/sharedInbox';
 import { acceptFile, FileRefusedError } from '../fileIntake';
 import { createRecordScope } from '../records/recordScope';
-import { JOB_COLLECTION, type DocumentFields } from '../uploads/uploadJob';
+import { RECEIPT_COLLECTION } from '../uploads/sentReceipt';
+import type { DocumentFields } from '../uploads/uploadJob';
 import type { UploadQueue } from '../uploads/uploadQueue';
 
 const INBOX_LOCK = 'sharedInbox';
@@ -60,15 +61,19 @@ export function createShareIntake(
   /** Throws `FileRefusedError` for a file that cannot be filed. */
   async function createJob(entry: SharedEntry): Promise<void> {
     if (entry.error) throw new FileRefusedError(ENTRY_ERROR_MESSAGES[entry.error]);
-    // The job already exists if the app stopped between committing it and deleting the entry.
-    if (await records.getRecord(JOB_COLLECTION, entry.id)) return;
     const file = await acceptFile(files, await sharedInbox.copyContent(entry));
     await queue.enqueueDocument(entry.id, buildDocumentFields(entry), [file]);
   }
 
-  /** Returns null if the iOS extension has uploaded and deleted `entry` in the meantime. */
+  /** Returns null if the queue or the iOS extension has already uploaded `entry`. */
   async function queueEntry(entry: SharedEntry): Promise<ShareResult | null> {
     const { id, name } = entry;
+    // An entry outlives its job if the app stopped between the job's commit and the deletion below.
+    if (await records.getRecord(RECEIPT_COLLECTION, id)) {
+      await sharedInbox.deleteEntry(id);
+      return null;
+    }
+
     let errorMessage: string | null = null;
     try {
       await createJob(entry);
