@@ -1,0 +1,156 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { addMember, createDocument, requireSuccess, updateDocumentRow } from '../helpers/cabinet';
+import { createJpeg } from '../helpers/files';
+import { putFile } from '../helpers/pages';
+import { closeScanner, scanPages, test } from './camera';
+import { expect, signIn } from './fixtures';
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function getPendingList(page: Page) {
+  return page.getByRole('list', { name: 'Papers not yet sent' });
+}
+
+async function scanDocument(page: Page, pageCount = 1) {
+  await getButton(page, 'Scan').click();
+  await scanPages(page, pageCount);
+  await getButton(page, 'Finish').click();
+  await page.getByLabel('Name', { exact: true }).fill('Fuel receipt');
+}
+
+/** Submits the document in Review Scan and closes the scanner, which then reopens. */
+async function submitDocument(page: Page, buttonName: string) {
+  await getButton(page, buttonName).click();
+  await closeScanner(page);
+}
+
+/** Answers the upload of the second page as the server answers a damaged file. */
+function refuseSecondPage(page: Page) {
+  const json = { code: 'unreadable_file', message: 'This file is damaged.' };
+  return page.route(/\/pages\/1(\?|$)/, (route) => route.fulfill({ status: 422, json }), {
+    times: 1,
+  });
+}
+
+test('acceptance 6: a scan filed offline waits, then uploads once', async ({
+  page,
+  context,
+  owner,
+}) => {
+  await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
+  await scanDocument(page, 2);
+  await context.setOffline(true);
+  await submitDocument(page, 'File now');
+  await expect(getPendingList(page)).toContainText('Waiting for connection');
+
+  await context.setOffline(false);
+
+  await expect(getPendingList(page)).toBeHidden();
+  const { body } = await owner.get(`/folders/${owner.folderIds.AP}/documents`);
+  expect(body.items).toMatchObject([{ name: 'Fuel receipt', status: 'filed', pageCount: 2 }]);
+});
+
+test('a paper stays on the Sent list after it is filed out of sight', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const member = await addMember(server, owner);
+  await signIn(page, member);
+  await scanDocument(page);
+  await submitDocument(page, 'Send to Filing Basket');
+  await getButton(page, 'Sent').click();
+  await expect(page.getByText(/^Received /)).toBeVisible();
+
+  const [{ id }] = (await owner.get('/basket')).body.items;
+  await requireSuccess(owner.patch(`/documents/${id}`, { folderId: owner.folderIds.HR }));
+  await page.reload();
+
+  await expect(page.getByText('Fuel receipt')).toBeVisible();
+});
+
+test('an unsent paper is uploaded when its account signs in again', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await page.route('**/documents', (route) => route.abort());
+  await scanDocument(page);
+  await submitDocument(page, 'Send to Filing Basket');
+  await page.goto('/app/account');
+  await getButton(page, 'Sign out').click();
+  await page.locator('[aria-modal]').getByRole('button', { name: 'Sign out' }).click();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+
+  await page.unrouteAll();
+  // Skips the remaining backoff.
+  await page.clock.setSystemTime(Date.now() + 600_000);
+  await signIn(page, owner);
+
+  await expect
+    .poll(async () => (await owner.get('/basket')).body.items)
+    .toMatchObject([{ name: 'Fuel receipt', status: 'basket' }]);
+});
+
+test('a paper whose folder was deleted asks for another destination', async ({
+  page,
+  context,
+  owner,
+}) => {
+  await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
+  await scanDocument(page);
+  await context.setOffline(true);
+  await submitDocument(page, 'File now');
+  await requireSuccess(owner.delete(`/folders/${owner.folderIds.AP}`));
+  await context.setOffline(false);
+
+  await getButton(page, 'Choose a folder').click();
+  await page.getByRole('radio', { name: /^AR\b/ }).click();
+
+  await expect
+    .poll(async () => (await owner.get(`/folders/${owner.folderIds.AR}/documents`)).body.items)
+    .toMatchObject([{ name: 'Fuel receipt', status: 'filed' }]);
+});
+
+test.describe('with a refused page', () => {
+  test.beforeEach(async ({ page, owner }) => {
+    await signIn(page, owner);
+    await refuseSecondPage(page);
+    await scanDocument(page, 2);
+    await submitDocument(page, 'Send to Filing Basket');
+    await expect(getPendingList(page)).toContainText('Page 2: This file is damaged.');
+  });
+
+  test('the other pages can be sent', async ({ page, owner }) => {
+    await getButton(page, 'Send the other pages').click();
+
+    await expect
+      .poll(async () => (await owner.get('/basket')).body.items)
+      .toMatchObject([{ status: 'basket', pageCount: 1 }]);
+  });
+
+  test('every page can be saved', async ({ page }) => {
+    const pendingDownload = page.waitForEvent('download');
+    await getButton(page, 'Save pages').click();
+    const download = await pendingDownload;
+
+    expect(download.suggestedFilename()).toBe('Fuel receipt.zip');
+    const archive = await readFile(await download.path(), 'latin1');
+    expect(new Set(archive.match(/\d Fuel receipt\.jpg/g))).toEqual(
+      new Set(['1 Fuel receipt.jpg', '2 Fuel receipt.jpg']),
+    );
+  });
+});
+
+test('an incomplete paper can be marked complete', async ({ page, server, owner }) => {
+  const { id } = await createDocument(owner, { folderId: owner.folderIds.AP, fileCount: 2 });
+  await putFile(owner, id, 0, await createJpeg());
+  await updateDocumentRow(server, id, { status: 'failed' });
+  await signIn(page, owner, `/app/documents/${id}`);
+
+  await getButton(page, 'Mark complete').click();
+  await page.locator('[aria-modal]').getByRole('button', { name: 'Mark complete' }).click();
+
+  await expect(page.getByText('Some pages never arrived')).toBeHidden();
+  expect((await owner.get(`/documents/${id}`)).body.status).toBe('filed');
+});

@@ -1,0 +1,41 @@
+import { afterEach, beforeEach, expect, test } from '@jest/globals';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { startFakeApi, type FakeApi } from '../fakeApi';
+import { createIncomingFile } from '../helpers/memoryDevice';
+import { JPEG_BYTES, launchApp, openFolder, pressButton } from './appDriver';
+
+let api: FakeApi;
+
+beforeEach(async () => {
+  api = await startFakeApi();
+});
+afterEach(() => api.close());
+
+test('acceptance 6: a scan filed offline waits, then uploads once', async () => {
+  const member = api.addMember({});
+  const device = await launchApp(member, [createIncomingFile(JPEG_BYTES)]);
+  await openFolder('AP');
+  api.switches.isOffline = true;
+  act(() => device.setOnline(false));
+  await pressButton('Scan');
+  await pressButton('Finish');
+  await pressButton('File now');
+  await pressButton('Sent');
+  expect(await screen.findByText('Waiting for connection')).toBeOnTheScreen();
+
+  api.switches.isOffline = false;
+  act(() => device.setOnline(true));
+
+  expect(await screen.findByText(/^Received /)).toBeOnTheScreen();
+  const { body } = await member.get(`/folders/${member.folderIds.AP}/documents`);
+  expect(body.items).toMatchObject([{ status: 'filed', pageCount: 1 }]);
+});
+
+test('Account opens the Sent list', async () => {
+  await launchApp(api.addMember({}));
+
+  await fireEventAsync.press(screen.getByText('Account'));
+  await pressButton(/^Sent/);
+
+  expect(await screen.findByText('Nothing sent yet')).toBeOnTheScreen();
+});
