@@ -2,6 +2,8 @@ import { extractDocument, scanDocument, type CornerPoints } from 'scanic';
 
 /** scanic also reports contours that fail its geometry checks, with a confidence up to 0.33. */
 const MIN_CONFIDENCE = 0.4;
+/** A fraction of the contour's perimeter. scanic's default of 0.02 can cut a corner off. */
+const CONTOUR_TOLERANCE = 0.008;
 const JPEG_QUALITY = 0.85;
 
 export interface CapturedFrame {
@@ -23,7 +25,10 @@ export async function captureFrame(
   if (!context) throw new Error(`No 2D context for a ${canvas.width}x${canvas.height} canvas.`);
   context.drawImage(video, 0, 0, canvas.width, canvas.height);
 
-  const { corners, confidence } = await scanDocument(canvas, { detector: 'classical' });
+  const { corners, confidence } = await scanDocument(canvas, {
+    detector: 'classical',
+    epsilon: CONTOUR_TOLERANCE,
+  });
   return { canvas, corners: (confidence ?? 0) >= MIN_CONFIDENCE ? corners : null };
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { captureFrame, type CapturedFrame } from './pageImage';
 
-const PREVIEW_MAX_DIMENSION = 400;
+const PREVIEW_MAX_DIMENSION = 640;
 const DETECTION_INTERVAL_MS = 120;
 
 /** Repeatedly detects the page in a downscaled frame of `video`. Pauses while `video` is null. */
