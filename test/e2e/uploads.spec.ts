@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
-import { createJpeg, createPdf } from '../helpers/files';
-import { expect, signIn, test } from './fixtures';
-
-// The browser offers its camera on touch devices only.
-test.use({ hasTouch: true });
+import { createPdf } from '../helpers/files';
+import { closeScanner, scanPages, test } from './camera';
+import { expect, signIn } from './fixtures';
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
@@ -22,31 +20,15 @@ async function chooseFiles(page: Page, buttonName: string, contentsByName: Recor
 }
 
 async function scanPage(page: Page, buttonName: string) {
-  await chooseFiles(page, buttonName, { 'image.jpg': await createJpeg() });
+  await getButton(page, buttonName).click();
+  await scanPages(page, 1);
 }
 
 /** Opens Scan and closes the camera without taking a page. */
 async function openEmptyScan(page: Page) {
-  await chooseFiles(page, 'Scan', {});
+  await getButton(page, 'Scan').click();
+  await closeScanner(page);
 }
-
-test('a split stack reaches the Filing Basket as two documents', async ({ page, owner }) => {
-  await signIn(page, owner, '/app/basket');
-  await scanPage(page, 'Scan');
-  await scanPage(page, 'Add page to document 1');
-  await scanPage(page, 'New document');
-  await expect(page.getByText('Document 2')).toBeVisible();
-  await getButton(page, 'Finish').click();
-  await getButton(page, 'Send all to Filing Basket').click();
-
-  await expect(getButton(page, 'Scan pages')).toBeVisible();
-  await expect
-    .poll(async () => (await owner.get('/basket')).body.items)
-    .toMatchObject([
-      { status: 'basket', source: 'scan', pageCount: 1 },
-      { status: 'basket', source: 'scan', pageCount: 2 },
-    ]);
-});
 
 test('a scan and its typed name survive a reload', async ({ page, owner }) => {
   await signIn(page, owner);

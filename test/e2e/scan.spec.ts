@@ -1,0 +1,150 @@
+import { createHash } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import type { MemberClient } from '../helpers/cabinet';
+import { createJpeg } from '../helpers/files';
+import { closeScanner, getScanner, getScannerButton, scanPages, test } from './camera';
+import { expect, signIn } from './fixtures';
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function clickButtons(page: Page, ...names: string[]) {
+  for (const name of names) await getButton(page, name).click();
+}
+
+/** Starts a scan with one document of three photos and returns their hashes, in order. */
+async function addThreePhotos(page: Page, owner: MemberClient) {
+  const photos = await Promise.all([createJpeg(), createJpeg(), createJpeg()]);
+  await signIn(page, owner, '/app/scan');
+  await closeScanner(page);
+  const chooser = page.waitForEvent('filechooser');
+  await clickButtons(page, 'Choose photos');
+  const files = photos.map((buffer) => ({ name: 'Lease.jpg', mimeType: 'image/jpeg', buffer }));
+  await (await chooser).setFiles(files);
+  await expect(getButton(page, 'Edit page 3 of document 1')).toBeVisible();
+  return photos.map((photo) => createHash('sha256').update(photo).digest('hex'));
+}
+
+async function listBasket(owner: MemberClient) {
+  return (await owner.get('/basket')).body.items;
+}
+
+/** Sends the only document to the Filing Basket and returns the server's record of it. */
+async function sendDocument(page: Page, owner: MemberClient) {
+  await clickButtons(page, 'Finish', 'Send to Filing Basket');
+  await expect.poll(() => listBasket(owner)).toMatchObject([{ status: 'basket' }]);
+  const [{ id }] = await listBasket(owner);
+  return (await owner.get(`/documents/${id}`)).body;
+}
+
+test('acceptance 5: a split stack uploads behind the reopened scanner', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await clickButtons(page, 'Scan');
+  await scanPages(page, 2);
+  await clickButtons(page, 'New document');
+  await scanPages(page, 1);
+  // No page reaches the server until the scanner has reopened.
+  await page.route('**/documents/*/pages/*', async (route) => {
+    await getScanner(page).waitFor();
+    await route.continue();
+  });
+
+  await clickButtons(page, 'Finish', 'Send all to Filing Basket');
+
+  await expect(getScanner(page)).toBeVisible();
+  await expect
+    .poll(() => listBasket(owner))
+    .toMatchObject([
+      { status: 'basket', source: 'scan', pageCount: 1 },
+      { status: 'basket', source: 'scan', pageCount: 2 },
+    ]);
+});
+
+test.describe('with the camera denied', () => {
+  test.use({ permissions: [] });
+
+  test('acceptance 12: Scan shows an explanation and Open Settings', async ({ page, owner }) => {
+    await signIn(page, owner);
+
+    await clickButtons(page, 'Scan');
+
+    await expect(page.getByText('Drawerful uses the camera only to scan')).toBeVisible();
+    await expect(getButton(page, 'Open Settings')).toBeVisible();
+  });
+});
+
+test('a rotated page is filed with its rotation', async ({ page, owner }) => {
+  await addThreePhotos(page, owner);
+
+  await clickButtons(page, 'Edit page 2 of document 1', 'Rotate');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  const { pages } = await sendDocument(page, owner);
+  expect(pages).toMatchObject([{ rotation: 0 }, { rotation: 90 }, { rotation: 0 }]);
+});
+
+test('a moved page is filed at its new position', async ({ page, owner }) => {
+  const [first, second, third] = await addThreePhotos(page, owner);
+
+  await clickButtons(page, 'Edit page 3 of document 1', 'Move earlier', 'Move earlier');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  const { pages } = await sendDocument(page, owner);
+  expect(pages).toMatchObject([{ sha256: third }, { sha256: first }, { sha256: second }]);
+});
+
+test('a removed page is not filed', async ({ page, owner }) => {
+  const [first, , third] = await addThreePhotos(page, owner);
+
+  await clickButtons(page, 'Edit page 2 of document 1', 'Remove', 'Remove page');
+  await expect(page.getByText('2 pages')).toBeVisible();
+
+  const { pages } = await sendDocument(page, owner);
+  expect(pages).toMatchObject([{ sha256: first }, { sha256: third }]);
+});
+
+test('a retaken page replaces the original at its position', async ({ page, owner }) => {
+  const [first, second, third] = await addThreePhotos(page, owner);
+
+  await clickButtons(page, 'Edit page 2 of document 1', 'Retake');
+  await getScannerButton(page, 'Take picture').click();
+  await getScannerButton(page, 'Keep page').click();
+
+  const { pages } = await sendDocument(page, owner);
+  expect(pages).toMatchObject([{ sha256: first }, {}, { sha256: third }]);
+  expect(pages[1].sha256).not.toBe(second);
+});
+
+test('Join reverses a split', async ({ page, owner }) => {
+  const hashes = await addThreePhotos(page, owner);
+
+  await clickButtons(page, 'Edit page 2 of document 1', 'Split here', 'Join to document 1');
+
+  const { pages } = await sendDocument(page, owner);
+  expect(pages).toMatchObject(hashes.map((sha256) => ({ sha256 })));
+});
+
+test('both parts of a split are filed in the folder chosen for all', async ({ page, owner }) => {
+  await addThreePhotos(page, owner);
+  await clickButtons(page, 'Edit page 2 of document 1', 'Split here');
+
+  await clickButtons(page, 'Finish', 'Choose one folder for all');
+  await page.getByRole('radio', { name: /^Fleet/ }).click();
+  await clickButtons(page, 'File all now');
+
+  await expect
+    .poll(async () => (await owner.get(`/folders/${owner.folderIds.Fleet}/documents`)).body.items)
+    .toMatchObject([{ pageCount: 2 }, { pageCount: 1 }]);
+});
+
+test('Add page appends a scanned page to a sent document', async ({ page, owner }) => {
+  await addThreePhotos(page, owner);
+  const { id } = await sendDocument(page, owner);
+  await page.goto(`/app/documents/${id}`);
+
+  await clickButtons(page, 'Add page', 'Scan pages');
+  await scanPages(page, 1);
+
+  await expect.poll(() => listBasket(owner)).toMatchObject([{ pageCount: 4 }]);
+});
