@@ -66,6 +66,15 @@ test('a share while signed out asks for sign-in and is not kept', async () => {
   expect(await device.sharedInbox.listEntries()).toEqual([]);
 });
 
+test("a signed-out app keeps an account's earlier share", async () => {
+  const device = await launchSignedOutApp(api.url);
+
+  device.sharedInbox.receiveFile('Van lease.pdf', PDF_BYTES, { scope: 'earlier account' });
+
+  expect(await screen.findByText(/^The file is saved on this device/)).toBeOnTheScreen();
+  expect(await device.sharedInbox.listEntries()).toHaveLength(1);
+});
+
 test('a share with an expired session asks for sign-in', async () => {
   const device = await launchApp(owner);
   await screen.findByText('Main');

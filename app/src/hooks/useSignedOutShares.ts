@@ -7,6 +7,8 @@ import { useSharedInboxCheck } from './useSharedInboxCheck';
 
 interface SignedOutShares {
   isSignInRequired: boolean;
+  /** True if the reported entry waits for its account; false if it was deleted. */
+  isEntryKept: boolean;
   dismissMessage(): void;
 }
 
@@ -16,6 +18,7 @@ export function useSignedOutShares(): SignedOutShares {
   const { status, member } = useAuth();
   const { serverUrl } = useApi().client;
   const [isSignInRequired, setIsSignInRequired] = useState(false);
+  const [isEntryKept, setIsEntryKept] = useState(false);
   const reportedIdsRef = useRef(new Set<string>());
   const isSessionLoaded = status !== 'loading';
   const scope = member?.businessId ? buildScope(serverUrl, member) : null;
@@ -26,17 +29,19 @@ export function useSignedOutShares(): SignedOutShares {
 
   const checkInbox = useCallback(async () => {
     if (!isSessionLoaded) return;
-    for (const entry of await sharedInbox.listEntries()) {
+    const entries = await sharedInbox.listEntries();
+    // Oldest first, so that the message describes the latest share.
+    for (const entry of entries.sort((left, right) => left.sharedAt - right.sharedAt)) {
       const lacksSession = entry.scope === null || scope === null;
       if (lacksSession && !reportedIdsRef.current.has(entry.id)) {
         reportedIdsRef.current.add(entry.id);
         setIsSignInRequired(true);
+        setIsEntryKept(entry.scope !== null);
       }
-      // An entry with a scope is kept until its account signs in again.
       if (entry.scope === null) await sharedInbox.deleteEntry(entry.id);
     }
   }, [isSessionLoaded, scope, sharedInbox]);
   useSharedInboxCheck(checkInbox);
 
-  return { isSignInRequired, dismissMessage: () => setIsSignInRequired(false) };
+  return { isSignInRequired, isEntryKept, dismissMessage: () => setIsSignInRequired(false) };
 }

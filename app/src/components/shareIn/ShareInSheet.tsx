@@ -65,7 +65,7 @@ export function ShareInSheet(): ReactElement | null {
       ))}
       {jobs.some((job) => job.state !== 'failed') && (
         <AppText variant="small" color="textSecondary">
-          Saved on this device. You can close this, and Drawerful will finish sending.
+          Saved on this device. You can keep working while Drawerful finishes sending.
         </AppText>
       )}
     </Sheet>

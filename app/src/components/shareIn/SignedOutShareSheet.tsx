@@ -5,7 +5,7 @@ import { SHARE_SHEET_TITLE, SIGN_IN_MESSAGE } from './shareText';
 
 /** Names no file, because the person holding the device may not be the one who shared it. */
 export function SignedOutShareSheet(): ReactElement {
-  const { isSignInRequired, dismissMessage } = useSignedOutShares();
+  const { isSignInRequired, isEntryKept, dismissMessage } = useSignedOutShares();
   return (
     <Sheet
       visible={isSignInRequired}
@@ -15,7 +15,9 @@ export function SignedOutShareSheet(): ReactElement {
     >
       <ListRow icon="account-circle" tone="warning" title={SIGN_IN_MESSAGE}>
         <AppText variant="small" color="textSecondary">
-          Nothing was sent. Once you're in your cabinet, share the file again.
+          {isEntryKept
+            ? 'The file is saved on this device until you sign in to the same account.'
+            : "Nothing was sent. Once you're in your cabinet, share the file again."}
         </AppText>
       </ListRow>
     </Sheet>
