@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     include: ['{app,bench,contract,dev,server,test}/**/*.test.ts'],
     maxWorkers: availableParallelism(),
+    // No test mocks a module, so the files of one worker share the loaded server code.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
