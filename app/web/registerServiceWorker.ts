@@ -5,7 +5,7 @@ export async function registerServiceWorker(basePath: string): Promise<void> {
   // The API is absent on an insecure origin and in some private windows.
   if (!('serviceWorker' in navigator)) return;
   const { Workbox } = await import('workbox-window');
-  const workbox = new Workbox(`${basePath}serviceWorker.js`);
+  const workbox = new Workbox(`${basePath}serviceWorker.js`, { scope: '/' });
 
   function applyUpdate(): void {
     workbox.addEventListener('controlling', () => location.reload());

@@ -9,7 +9,14 @@ declare const self: { __WB_MANIFEST: PrecacheEntry[]; skipWaiting(): Promise<voi
 
 precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(
-  new NavigationRoute(createHandlerBoundToURL('index.html'), { denylist: [/^\/app\/assets\//] }),
+  new NavigationRoute(createHandlerBoundToURL('index.html'), {
+    allowlist: [/^\/app\//],
+    denylist: [/^\/app\/assets\//],
+  }),
+);
+// Repeats the server's redirect, so that the bare host name also opens offline.
+registerRoute(
+  new NavigationRoute(async () => Response.redirect('/app/'), { allowlist: [/^\/(app)?$/] }),
 );
 registerRoute('/app/share-target', ({ request }) => receiveShare(request), 'POST');
 clientsClaim();

@@ -30,7 +30,7 @@ export function selectPersistedQueries(queries: DehydratedQuery[]): DehydratedQu
   return [
     ...findQueries([queryKeys.cabinet, queryKeys.recentSearches]),
     ...lists.map(truncateList),
-  ].map(omitFetchError);
+  ].map(resetFetchState);
 }
 
 function truncateList(query: DehydratedQuery): DehydratedQuery {
@@ -38,11 +38,17 @@ function truncateList(query: DehydratedQuery): DehydratedQuery {
   return { ...query, state: { ...query.state, data } };
 }
 
-/** A failed refetch leaves usable data beside an error, which is not serializable. */
-function omitFetchError(query: DehydratedQuery): DehydratedQuery {
+/** Marks `query` for a refetch after the restore, and drops its error, which is not serializable. */
+function resetFetchState(query: DehydratedQuery): DehydratedQuery {
   return {
     ...query,
-    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...query.state,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
   };
 }
 

@@ -21,6 +21,11 @@ export function createWebClientRouter(webRoot: string): Router {
     }),
     rejectUnknownRoute,
   );
+  // The worker's scope is the whole origin, so that it can answer `/` without a connection.
+  router.get('/app/serviceWorker.js', (_request, response, next) => {
+    response.set('Service-Worker-Allowed', '/');
+    next();
+  });
   router.use('/app', express.static(webRoot, { index: false, redirect: false }));
   router.get(SCREEN_PATH_PATTERN, (_request, response) => {
     response.set('Cache-Control', 'no-cache').sendFile('index.html', { root: webRoot });
