@@ -47,8 +47,6 @@ export function PersistedQueries({ children }: PropsWithChildren): ReactNode {
     return () => {
       abortController.abort();
       unsubscribe?.();
-      // Access can change after the restore but before any screen has mounted.
-      queryClient.removeQueries({ type: 'inactive' });
     };
   }, [buster, queryClient, recordStore, scope]);
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { LazyDocumentViewer } from '../components/layout/ListDetailLayout';
 import { LazyAccessSheets } from '../components/locks/LazyAccessSheets';
 import { ShareInSheet } from '../components/shareIn/ShareInSheet';
+import { PersistedQueries } from '../context/PersistedQueries';
 import { ScanStackProvider } from '../context/ScanStackContext';
 import { UploadQueueProvider } from '../context/UploadQueueContext';
 import { usePreload } from '../hooks/usePreload';
@@ -48,56 +49,62 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
   useResetOnAccessChange();
 
   return (
-    <UploadQueueProvider>
-      <ScanStackProvider>
-        <AppNavigationContainer linkingConfig={memberLinkingConfig} initialPath={initialPath}>
-          <Stack.Navigator
-            screenOptions={stackScreenOptions}
-            screenLayout={renderScreenLayout}
-            layout={({ state, children }) => (
-              <SidebarLayout state={state}>{children}</SidebarLayout>
-            )}
-          >
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Drawer" component={DrawerScreen} />
-            <Stack.Screen name="Folder" component={FolderScreen} />
-            <Stack.Screen
-              name="DocumentViewer"
-              component={DocumentViewerScreen}
-              options={{ title: 'Document' }}
-            />
-            <Stack.Screen name="History" component={HistoryScreen} options={{ title: 'History' }} />
-            <Stack.Screen name="Invite" component={InviteScreen} options={{ title: 'Invite' }} />
-            <Stack.Screen name="Join" component={MemberJoinScreen} options={{ title: 'Join' }} />
-            <Stack.Screen name="Search" component={SearchScreen} options={{ title: 'Search' }} />
-            <Stack.Screen name="Scan" component={ScanScreen} options={{ title: 'Scan' }} />
-            <Stack.Screen
-              name="ReviewScan"
-              component={ReviewScanScreen}
-              options={{ title: 'Review Scan' }}
-            />
-            <Stack.Screen name="Sent" component={SentScreen} options={{ title: 'Sent' }} />
-            <Stack.Screen name="Team" component={TeamScreen} options={{ title: 'Team' }} />
-            <Stack.Screen
-              name="Member"
-              component={MemberScreen}
-              options={{ title: 'Team member' }}
-            />
-            <Stack.Screen
-              name="Devices"
-              component={DevicesScreen}
-              options={{ title: 'Signed-in devices' }}
-            />
-            <Stack.Screen
-              name="Activity"
-              component={ActivityScreen}
-              options={{ title: 'Activity' }}
-            />
-            <Stack.Screen name="Trash" component={TrashScreen} options={{ title: 'Trash' }} />
-          </Stack.Navigator>
-          <ShareInSheet />
-        </AppNavigationContainer>
-      </ScanStackProvider>
-    </UploadQueueProvider>
+    <PersistedQueries>
+      <UploadQueueProvider>
+        <ScanStackProvider>
+          <AppNavigationContainer linkingConfig={memberLinkingConfig} initialPath={initialPath}>
+            <Stack.Navigator
+              screenOptions={stackScreenOptions}
+              screenLayout={renderScreenLayout}
+              layout={({ state, children }) => (
+                <SidebarLayout state={state}>{children}</SidebarLayout>
+              )}
+            >
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Drawer" component={DrawerScreen} />
+              <Stack.Screen name="Folder" component={FolderScreen} />
+              <Stack.Screen
+                name="DocumentViewer"
+                component={DocumentViewerScreen}
+                options={{ title: 'Document' }}
+              />
+              <Stack.Screen
+                name="History"
+                component={HistoryScreen}
+                options={{ title: 'History' }}
+              />
+              <Stack.Screen name="Invite" component={InviteScreen} options={{ title: 'Invite' }} />
+              <Stack.Screen name="Join" component={MemberJoinScreen} options={{ title: 'Join' }} />
+              <Stack.Screen name="Search" component={SearchScreen} options={{ title: 'Search' }} />
+              <Stack.Screen name="Scan" component={ScanScreen} options={{ title: 'Scan' }} />
+              <Stack.Screen
+                name="ReviewScan"
+                component={ReviewScanScreen}
+                options={{ title: 'Review Scan' }}
+              />
+              <Stack.Screen name="Sent" component={SentScreen} options={{ title: 'Sent' }} />
+              <Stack.Screen name="Team" component={TeamScreen} options={{ title: 'Team' }} />
+              <Stack.Screen
+                name="Member"
+                component={MemberScreen}
+                options={{ title: 'Team member' }}
+              />
+              <Stack.Screen
+                name="Devices"
+                component={DevicesScreen}
+                options={{ title: 'Signed-in devices' }}
+              />
+              <Stack.Screen
+                name="Activity"
+                component={ActivityScreen}
+                options={{ title: 'Activity' }}
+              />
+              <Stack.Screen name="Trash" component={TrashScreen} options={{ title: 'Trash' }} />
+            </Stack.Navigator>
+            <ShareInSheet />
+          </AppNavigationContainer>
+        </ScanStackProvider>
+      </UploadQueueProvider>
+    </PersistedQueries>
   );
 }

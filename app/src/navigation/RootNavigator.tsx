@@ -4,7 +4,6 @@ import { LoadingState, Screen } from '../components/common';
 import { createLazyComponent } from '../components/layout/lazyComponent';
 import { useAuth } from '../context/AuthContext';
 import { useJoinFlow } from '../context/JoinFlowContext';
-import { PersistedQueries } from '../context/PersistedQueries';
 import { usePreload } from '../hooks/usePreload';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -43,9 +42,10 @@ function SessionStageNavigator({ linkPath }: { linkPath: string | undefined }): 
   }
 
   return (
-    <PersistedQueries key={`${auth.member.id}|${auth.member.businessId}`}>
-      <MemberNavigator initialPath={joinFlow.initialPath ?? requestedPath} />
-    </PersistedQueries>
+    <MemberNavigator
+      key={`${auth.member.id}|${auth.member.businessId}`}
+      initialPath={joinFlow.initialPath ?? requestedPath}
+    />
   );
 }
 

@@ -3,7 +3,12 @@ import { useApi } from '../../context/ApiContext';
 import { useDevice } from '../../context/DeviceContext';
 import { formatServerUrl } from '../../services/serverAddress';
 import { Button } from '../common';
-import { ServerAddressSheet } from './ServerAddressSheet';
+import { createLazyComponent } from '../layout/lazyComponent';
+
+const ServerAddressSheet = createLazyComponent(
+  async () => (await import('./ServerAddressSheet')).ServerAddressSheet,
+  { showsSpinner: false },
+);
 
 export function ServerAddressSetting(): ReactElement | null {
   const { client } = useApi();
