@@ -1,5 +1,6 @@
 import { acceptFile } from '@drawerful/app/src/services/fileIntake';
 import { runBackgroundUploads } from '@drawerful/app/src/services/uploads/backgroundUploads';
+import { buildPutJobChange } from '@drawerful/app/src/services/uploads/uploadJob';
 import { MAX_FILE_BYTES } from '@drawerful/contract';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createOwner, requireSuccess } from '../helpers/cabinet';
@@ -18,7 +19,7 @@ afterAll(() => server.close());
 
 async function enqueueContents(contents: Buffer[]) {
   const owner = await createOwner(server);
-  const { device, queue } = await createSignedInDevice(owner);
+  const { device, queue, scope } = await createSignedInDevice(owner);
   const id = device.createId();
   const files = await Promise.all(
     contents.map((content) => acceptFile(device.files, createIncomingFile(content))),
@@ -26,7 +27,7 @@ async function enqueueContents(contents: Buffer[]) {
   await queue.enqueueDocument(id, { folderId: null, source: 'scan' }, files);
   const getDocument = () => requireSuccess(owner.get(`/documents/${id}`));
   const listBasket = async () => (await requireSuccess(owner.get('/basket'))).items;
-  return { device, queue, id, getDocument, listBasket };
+  return { device, queue, scope, id, getDocument, listBasket };
 }
 
 /** Returns a live array: the number of transfers in progress at the start of each transfer. */
@@ -102,6 +103,32 @@ describe('a background run', () => {
     const { device, listBasket } = await enqueueContents([await createJpeg()]);
     await runBackgroundUploads(device, signal);
     expect(await listBasket()).toMatchObject([{ status: 'basket', pageCount: 1 }]);
+  });
+
+  it('resumes a job that has used up its attempts', async () => {
+    const { device, queue, scope, listBasket } = await enqueueContents([await createJpeg()]);
+    await queue.open();
+    const failure = { kind: 'transient', message: 'No response.' } as const;
+    await device.recordStore.applyChanges(scope, [
+      buildPutJobChange({ ...queue.getSnapshot()[0], state: 'failed', attempts: 5, failure }),
+    ]);
+    await runBackgroundUploads(device, signal);
+    expect(await listBasket()).toMatchObject([{ status: 'basket', pageCount: 1 }]);
+  });
+
+  it('sends a file from the shared inbox', async () => {
+    const owner = await createOwner(server);
+    const { device } = await createSignedInDevice(owner);
+    device.sharedInbox.receiveFile('Lease.pdf', await createPdf());
+    await runBackgroundUploads(device, signal);
+    expect((await owner.get('/basket')).body.items).toMatchObject([{ name: 'Lease' }]);
+  });
+
+  it('keeps a refused shared file for the app to report', async () => {
+    const { device } = await createSignedInDevice(await createOwner(server));
+    const id = device.sharedInbox.receiveFile('Notes.txt', Buffer.from('Notes'));
+    await runBackgroundUploads(device, signal);
+    expect(await device.sharedInbox.listEntries()).toMatchObject([{ id }]);
   });
 
   it("keeps a signed-out account's pages unsent", async () => {

@@ -17,6 +17,9 @@ import { useApi } from './ApiContext';
 import { useAuth, useScope } from './AuthContext';
 import { useDevice } from './DeviceContext';
 
+/** An unresponsive connection can recover without a network event, so the server is polled. */
+const RESUME_INTERVAL_MS = 10 * 60_000;
+
 const UploadQueueContext = createContext<UploadQueue | null>(null);
 
 export function UploadQueueProvider({ children }: PropsWithChildren): ReactElement {
@@ -35,7 +38,11 @@ export function UploadQueueProvider({ children }: PropsWithChildren): ReactEleme
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') queue.start();
     });
+    const resumeTimer = setInterval(() => {
+      queue.resumeFailedJobs().catch(console.warn);
+    }, RESUME_INTERVAL_MS);
     return () => {
+      clearInterval(resumeTimer);
       subscription.remove();
       queue.stop();
       queue.close();

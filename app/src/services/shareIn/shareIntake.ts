@@ -27,6 +27,8 @@ export interface ShareIntake {
   listEntries(): Promise<SharedEntry[]>;
   /** Queues or refuses each of `entries` that is still in the inbox. */
   queueEntries(entries: SharedEntry[]): Promise<ShareResult[]>;
+  /** Queues without a UI. An entry that fails stays in the inbox, for `queueEntries` to report. */
+  queueValidEntries(): Promise<void>;
   discardEntries(entries: SharedEntry[]): Promise<void>;
 }
 
@@ -100,6 +102,19 @@ export function createShareIntake(
           if (result) results.push(result);
         }
         return results;
+      }),
+
+    queueValidEntries: () =>
+      records.runExclusive(INBOX_LOCK, async () => {
+        if (sharedInbox.requiresConfirmation) return;
+        for (const entry of await listEntries()) {
+          try {
+            await createJob(entry);
+          } catch {
+            continue;
+          }
+          await sharedInbox.deleteEntry(entry.id);
+        }
       }),
 
     discardEntries: (entries) =>

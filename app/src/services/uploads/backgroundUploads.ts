@@ -2,13 +2,20 @@ import { createApi } from '../../api';
 import type { Device } from '../../device';
 import { readServerUrl } from '../serverAddress';
 import { buildScope } from '../session';
+import { createShareIntake } from '../shareIn/shareIntake';
 import { createDeviceQueue } from './deviceQueue';
+import { isResumableJob } from './resumeFailedJobs';
 import { JOB_COLLECTION, type UploadJob } from './uploadJob';
 
-/** Sends the signed-in account's due jobs without a React tree, until `signal` aborts. */
+async function hasPendingUploads({ recordStore, sharedInbox }: Device): Promise<boolean> {
+  const jobs = await recordStore.listRecordsInAllScopes<UploadJob>(JOB_COLLECTION);
+  if (jobs.some((job) => job.state !== 'failed' || isResumableJob(job))) return true;
+  return (await sharedInbox.listEntries()).length > 0;
+}
+
+/** Sends the signed-in account's jobs and shared files without a React tree, until `signal` aborts. */
 export async function runBackgroundUploads(device: Device, signal: AbortSignal): Promise<void> {
-  const jobs = await device.recordStore.listRecordsInAllScopes<UploadJob>(JOB_COLLECTION);
-  if (jobs.every(({ state }) => state === 'failed')) return;
+  if (!(await hasPendingUploads(device))) return;
 
   const serverUrl = await readServerUrl(device);
   const token = await device.tokenStore.readToken(serverUrl);
@@ -19,8 +26,12 @@ export async function runBackgroundUploads(device: Device, signal: AbortSignal):
   const member = await api.auth.getSessionMember();
   if (!member) return;
 
-  const queue = createDeviceQueue({ api, device, scope: buildScope(serverUrl, member) });
+  const scope = buildScope(serverUrl, member);
+  const queue = createDeviceQueue({ api, device, scope });
   try {
+    // An inbox error must not block the jobs that are already queued.
+    await createShareIntake(device, scope, queue).queueValidEntries().catch(console.warn);
+    await queue.resumeFailedJobs();
     await queue.runDueJobs(signal);
   } finally {
     queue.close();

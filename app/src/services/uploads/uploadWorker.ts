@@ -1,5 +1,6 @@
 import { hasErrorCode } from '../../api/errors';
 import type { CollectionCache } from '../records/collectionCache';
+import { resumeFailedJobs } from './resumeFailedJobs';
 import { listRunnableJobs, RETRY_DELAYS_MS } from './retryPolicy';
 import { runJob, type UploadDependencies } from './runJob';
 import { JOB_COLLECTION, type UploadJob } from './uploadJob';
@@ -14,6 +15,8 @@ export interface UploadWorker {
   stop(): void;
   /** Runs jobs until none is due. A headless task calls this without `start`. */
   runDueJobs(signal: AbortSignal): Promise<void>;
+  /** Requeues transiently failed jobs if the server responds. `start` and reconnection do too. */
+  resumeFailedJobs(): Promise<void>;
 }
 
 export interface WorkerOptions extends UploadDependencies {
@@ -80,12 +83,14 @@ export function createUploadWorker(options: WorkerOptions): UploadWorker {
   }
 
   function handleNetworkChange(isOnline: boolean): void {
-    if (!isOnline) activeRun?.abort();
+    if (isOnline) resumeFailedJobs(options).catch(console.warn);
+    else activeRun?.abort();
     scheduleRun();
   }
 
   function start(): void {
     subscriptions ??= [jobCache.subscribe(scheduleRun), network.subscribe(handleNetworkChange)];
+    resumeFailedJobs(options).catch(console.warn);
     scheduleRun();
   }
 
@@ -96,5 +101,5 @@ export function createUploadWorker(options: WorkerOptions): UploadWorker {
     activeRun?.abort();
   }
 
-  return { start, stop, runDueJobs };
+  return { start, stop, runDueJobs, resumeFailedJobs: () => resumeFailedJobs(options) };
 }
