@@ -53,6 +53,16 @@ test('acceptance 6: a scan filed offline waits, then uploads once', async ({
   expect(body.items).toMatchObject([{ name: 'Fuel receipt', status: 'filed', pageCount: 2 }]);
 });
 
+test('a scan submitted offline is reported as saved', async ({ page, context, owner }) => {
+  await signIn(page, owner);
+  await scanDocument(page);
+  await context.setOffline(true);
+
+  await getButton(page, 'Send to Filing Basket').click();
+
+  await expect(page.getByText("Saved 1 document to send when you're online").last()).toBeVisible();
+});
+
 test('a paper stays on the Sent list after it is filed out of sight', async ({
   page,
   server,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { FOLDER_REQUIRED_MESSAGE } from '../components/filing/filingForm';
+import { useDevice } from '../context/DeviceContext';
 import { useScanStack } from '../context/ScanStackContext';
 import type { Draft, DraftFields } from '../services/scan/draft';
 import { formatCount } from '../utils/format';
@@ -23,6 +24,7 @@ interface DraftSubmission {
 }
 
 export function useDraftSubmission(): DraftSubmission {
+  const { network } = useDevice();
   const stack = useScanStack();
   const { data: cabinet } = useCabinet();
   const [formsByDraftId] = useState(() => new Map<string, DraftForm>());
@@ -45,6 +47,14 @@ export function useDraftSubmission(): DraftSubmission {
     return false;
   }
 
+  function describeSubmission(draftCount: number, destination: Destination): string {
+    const subject = formatCount(draftCount, 'document');
+    if (!network.isOnline()) return `Saved ${subject} to send when you're online`;
+    return destination === 'basket'
+      ? `Sending ${subject} to the Filing Basket`
+      : `Filing ${subject}`;
+  }
+
   async function queueValidDrafts(
     drafts: readonly Draft[],
     destination: Destination,
@@ -65,10 +75,7 @@ export function useDraftSubmission(): DraftSubmission {
     }
 
     if (invalidCount === 0) {
-      const subject = formatCount(drafts.length, 'document');
-      showSuccessToast(
-        destination === 'basket' ? `Sending ${subject} to the Filing Basket` : `Filing ${subject}`,
-      );
+      showSuccessToast(describeSubmission(drafts.length, destination));
     } else if (drafts.length > 1) {
       showErrorToast(`Check the name and folder of ${formatCount(invalidCount, 'document')}.`);
     }
