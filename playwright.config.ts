@@ -1,4 +1,4 @@
-import { findChromium } from './dev/src/chromium';
+import { findHeadlessChromium } from './dev/src/chromium';
 import { defineConfig } from '@playwright/test';
 
 // A test runs at phone width unless it is tagged @desktop (desktop width) or @both.
@@ -17,7 +17,10 @@ export default defineConfig({
     // Precaching slows every test, so a test that needs the service worker allows it.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: {
+      executablePath: findHeadlessChromium(),
+      args: ['--disable-gpu', '--disable-quic'],
+    },
   },
   projects: [
     { name: 'phone', grepInvert: /@desktop/, use: { viewport: { width: 390, height: 844 } } },

@@ -12,3 +12,12 @@ export function findChromium(): string {
   }
   return executablePath;
 }
+
+/** Prefers the headless shell, which opens pages faster than full Chromium but has no camera. */
+export function findHeadlessChromium(): string {
+  return (
+    process.env.CHROMIUM_PATH ??
+    which.sync('chromium-headless-shell', { nothrow: true }) ??
+    findChromium()
+  );
+}

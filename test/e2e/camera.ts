@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { findChromium } from '@drawerful/dev/src/chromium';
 import type { Page } from '@playwright/test';
 import { createTiltedPageVideo } from './cameraVideo';
 import { test as base, expect } from './fixtures';
@@ -16,6 +17,7 @@ export const test = base.extend({
       await writeFile(videoPath, await createTiltedPageVideo());
       await use({
         ...launchOptions,
+        executablePath: findChromium(),
         args: [
           ...(launchOptions.args ?? []),
           '--use-fake-device-for-media-stream',
