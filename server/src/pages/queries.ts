@@ -10,7 +10,12 @@ export interface PageSource {
   rotation: Rotation;
 }
 
-function buildCurrentPageFilter(documentId: string): SQL | undefined {
+export const FILE_PAGE_JOIN = and(
+  eq(filePages.fileId, pages.fileId),
+  eq(filePages.index, pages.filePageIndex),
+);
+
+export function buildCurrentPageFilter(documentId: string): SQL | undefined {
   return and(eq(pages.documentId, documentId), isNull(pages.removedAt));
 }
 
@@ -30,10 +35,7 @@ export async function listCurrentPages(
     })
     .from(pages)
     .innerJoin(files, eq(files.id, pages.fileId))
-    .innerJoin(
-      filePages,
-      and(eq(filePages.fileId, pages.fileId), eq(filePages.index, pages.filePageIndex)),
-    )
+    .innerJoin(filePages, FILE_PAGE_JOIN)
     .where(buildCurrentPageFilter(documentId))
     .orderBy(pages.position);
 

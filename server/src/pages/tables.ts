@@ -2,6 +2,7 @@ import type { MediaType, Rotation } from '@drawerful/contract';
 import {
   boolean,
   foreignKey,
+  index,
   integer,
   pgTable,
   primaryKey,
@@ -12,8 +13,9 @@ import {
 } from 'drizzle-orm/pg-core';
 import { accounts } from '../accounts/tables';
 import { businesses } from '../cabinet/tables';
-import { TIMESTAMP_OPTIONS } from '../db/columns';
+import { bytea, TIMESTAMP_OPTIONS } from '../db/columns';
 import { documents } from '../documents/tables';
+import type { PageContent } from '../reading/types';
 
 /** An uploaded original. It is immutable; its object key derives from `id`. */
 export const files = pgTable('files', {
@@ -42,6 +44,13 @@ export const filePages = pgTable(
     /** After the file's own orientation: pixels for an image, points for a PDF page. */
     width: integer().notNull(),
     height: integer().notNull(),
+    /** Null until reading ends. A page that awaits OCR can already have its text layer's text. */
+    textSource: text().$type<PageContent['source']>(),
+    textConfidence: smallint().notNull().default(0),
+    /** Each encrypted value starts with the version of its key. */
+    encryptedText: bytea(),
+    encryptedWordLayout: bytea(),
+    readerVersion: smallint(),
   },
   (table) => [primaryKey({ columns: [table.fileId, table.index] })],
 );
@@ -64,6 +73,7 @@ export const pages = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.documentId, table.index] }),
+    index('pages_file_index').on(table.fileId),
     foreignKey({
       name: 'pages_file_page_fk',
       columns: [table.fileId, table.filePageIndex],

@@ -25,3 +25,14 @@ export interface PageContent {
   /** OCR only. Defaults to 0. */
   textRotation?: TextRotation;
 }
+
+/** The positions of a page's recognized words. */
+export type WordLayout = Required<Pick<PageContent, 'words' | 'textRotation'>>;
+
+/** The embedded text of one PDF page, including form values. */
+export interface TextLayer {
+  pageIndex: number;
+  text: string;
+  /** True if the page may show words that `text` lacks. */
+  needsOcr: boolean;
+}

@@ -1,0 +1,56 @@
+import type { filePages } from '../pages/tables';
+import type { BusinessKeys } from '../storage/keyStore';
+import { decryptText, encryptText } from '../storage/textCipher';
+import type { PageContent, WordLayout } from './types';
+
+/** Increment when the reader's output changes, so that older results can be identified. */
+const READER_VERSION = 1;
+
+export interface FilePageId {
+  fileId: string;
+  filePageIndex: number;
+}
+
+export type PageTextColumns = Pick<
+  typeof filePages.$inferSelect,
+  'textSource' | 'textConfidence' | 'encryptedText' | 'encryptedWordLayout' | 'readerVersion'
+>;
+
+/** Binds a ciphertext to its row and column. */
+function buildContext({ fileId, filePageIndex }: FilePageId, field: 'text' | 'layout'): string {
+  return `${fileId}/${filePageIndex}/${field}`;
+}
+
+/** Returns the `file_pages` columns that store `content`. */
+export function encryptPageContent(
+  keys: BusinessKeys,
+  page: FilePageId,
+  { text, source, confidence, words, textRotation = 0 }: PageContent,
+): PageTextColumns {
+  return {
+    textSource: source,
+    textConfidence: Math.round(confidence),
+    encryptedText: encryptText(keys, text, buildContext(page, 'text')),
+    encryptedWordLayout: words
+      ? encryptText(keys, JSON.stringify({ words, textRotation }), buildContext(page, 'layout'))
+      : null,
+    readerVersion: READER_VERSION,
+  };
+}
+
+/** Returns "" if the page has no stored text. */
+export function decryptPageText(
+  keys: BusinessKeys,
+  page: FilePageId & Pick<PageTextColumns, 'encryptedText'>,
+): string {
+  if (!page.encryptedText) return '';
+  return decryptText(keys, page.encryptedText, buildContext(page, 'text'));
+}
+
+export function decryptWordLayout(
+  keys: BusinessKeys,
+  page: FilePageId & Pick<PageTextColumns, 'encryptedWordLayout'>,
+): WordLayout | undefined {
+  if (!page.encryptedWordLayout) return undefined;
+  return JSON.parse(decryptText(keys, page.encryptedWordLayout, buildContext(page, 'layout')));
+}
