@@ -143,6 +143,11 @@ CREATE TABLE "file_pages" (
 	"index" integer NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
+	"text_source" text,
+	"text_confidence" smallint DEFAULT 0 NOT NULL,
+	"encrypted_text" "bytea",
+	"encrypted_word_layout" "bytea",
+	"reader_version" smallint,
 	CONSTRAINT "file_pages_file_id_index_pk" PRIMARY KEY("file_id","index")
 );
 --> statement-breakpoint
@@ -255,6 +260,7 @@ CREATE INDEX "documents_list_expiring_index" ON "documents" USING btree ("busine
 CREATE INDEX "documents_locked_index" ON "documents" USING btree ("business_id") WHERE "documents"."locked_to" is not null;--> statement-breakpoint
 CREATE INDEX "documents_trash_index" ON "documents" USING btree ("business_id","deleted_at","arrival_number") WHERE "documents"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "invites_business_index" ON "invites" USING btree ("business_id","email");--> statement-breakpoint
+CREATE INDEX "pages_file_index" ON "pages" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "search_documents_order_index" ON "search_documents" USING btree ("business_id","paper_date","arrival_number");--> statement-breakpoint
 CREATE INDEX "search_documents_terms_index" ON "search_documents" USING gin ("terms") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE UNIQUE INDEX "search_entries_query_index" ON "search_entries" USING btree ("member_id","query_hash");--> statement-breakpoint
