@@ -43,6 +43,7 @@ test.each([
   ['PORT', '70000'],
   ['TRUST_PROXY', 'sometimes'],
   ['LOG_LEVEL', 'verbose'],
+  ['OCR_LANGUAGES', 'eng,klingon'],
   ['APPLE_TEAM_ID', 'A1B2C3D4E5.com.drawerful.app'],
   ['ANDROID_CERT_FINGERPRINTS', 'AB:CD:EF'],
 ])('%s=%s is named as invalid', (name, value) => {

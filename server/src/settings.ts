@@ -1,5 +1,6 @@
 import path from 'node:path';
 import * as z from 'zod';
+import { isLanguageInstalled } from './reading/ocr/languageData';
 
 const ENCRYPTION_KEY_BYTES = 32;
 const SHA256_FINGERPRINT_PATTERN = /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/;
@@ -65,6 +66,28 @@ export const environmentSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info')
     .describe('debug, info, warn, error or silent'),
+  OCR_LANGUAGES: z
+    .string()
+    .transform((list) => list.toLowerCase().split(/[\s,+]+/))
+    .pipe(z.array(z.string().refine(isLanguageInstalled)))
+    .default(['eng'])
+    .describe(
+      'comma-separated language codes, such as eng,spa, each with its npm package ' +
+        '@tesseract.js-data/CODE installed',
+    ),
+  AI_BASE_URL: z
+    .url({ protocol: /^https?$/ })
+    .optional()
+    .describe('the URL before /chat/completions, such as https://ai.example.com/v1'),
+  AI_API_KEY: z
+    .string()
+    .regex(/^[!-~]+$/)
+    .optional()
+    .describe("the AI service's API key, without spaces"),
+  AI_MODEL: z
+    .string()
+    .optional()
+    .describe('the name of a model at AI_BASE_URL that accepts images'),
   APPLE_TEAM_ID: z
     .string()
     .regex(/^[0-9A-Z]{10}$/)
@@ -80,6 +103,13 @@ export const environmentSchema = z.object({
 
 type SettingName = keyof typeof environmentSchema.shape;
 
+export interface AiServiceSettings {
+  baseUrl: string;
+  /** Null for a service without authentication. */
+  apiKey: string | null;
+  model: string;
+}
+
 export interface Settings {
   databaseUrl: string;
   encryptionKey: Buffer;
@@ -94,6 +124,10 @@ export interface Settings {
   /** The value of Express's `trust proxy`. */
   trustProxy: number | string[];
   logLevel: string;
+  /** Tesseract language codes. */
+  ocrLanguages: string[];
+  /** Null disables suggestions. */
+  aiService: AiServiceSettings | null;
   appleTeamId: string | null;
   androidCertificateFingerprints: string[];
 }
@@ -104,6 +138,16 @@ export class SettingError extends Error {
     const { description } = environmentSchema.shape[settingName];
     super(`${settingName} ${problem}. It must be ${description}.`);
   }
+}
+
+function buildAiServiceSettings({
+  AI_BASE_URL,
+  AI_API_KEY,
+  AI_MODEL,
+}: z.output<typeof environmentSchema>): AiServiceSettings | null {
+  if (!AI_BASE_URL) return null;
+  if (!AI_MODEL) throw new SettingError('AI_MODEL', 'is not set');
+  return { baseUrl: AI_BASE_URL, apiKey: AI_API_KEY ?? null, model: AI_MODEL };
 }
 
 /** Validates `environment`, treating a blank variable as unset. Throws `SettingError`. */
@@ -128,6 +172,8 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     backupDirectory: path.resolve(data.BACKUP_DIR),
     trustProxy: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
+    ocrLanguages: data.OCR_LANGUAGES,
+    aiService: buildAiServiceSettings(data),
     appleTeamId: data.APPLE_TEAM_ID ?? null,
     androidCertificateFingerprints: data.ANDROID_CERT_FINGERPRINTS,
   };

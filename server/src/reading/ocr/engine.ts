@@ -1,0 +1,80 @@
+import { mkdtemp, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import Tesseract from 'tesseract.js';
+import type { Box } from './box';
+import { encodePgm, type GrayImage } from './grayImage';
+import { getLanguageDataPath } from './languageData';
+
+export interface RecognizedWord extends Box {
+  text: string;
+  /** From 0 to 100. */
+  confidence: number;
+}
+
+export type RecognizedLine = RecognizedWord[];
+
+export type Segmentation = keyof typeof SEGMENTATION_MODES;
+
+const SEGMENTATION_MODES = {
+  page: Tesseract.PSM.AUTO,
+  block: Tesseract.PSM.SINGLE_BLOCK,
+  sparse: Tesseract.PSM.SPARSE_TEXT,
+};
+
+/** A worker takes about half a second to start, so it lives as long as the process. */
+const workersByLanguages = new Map<string, Promise<Tesseract.Worker>>();
+
+async function startWorker(languages: string[]): Promise<Tesseract.Worker> {
+  // tesseract.js loads all languages from one directory, but each has a package of its own.
+  const langPath = await mkdtemp(path.join(tmpdir(), 'drawerful-languages-'));
+  try {
+    for (const dataPath of new Set(languages.map(getLanguageDataPath))) {
+      await symlink(dataPath, path.join(langPath, path.basename(dataPath)));
+    }
+    return await new Promise((resolve, reject) => {
+      // `createWorker` never settles if a model fails to load; only `errorHandler` reports it.
+      const options = { langPath, cacheMethod: 'none', errorHandler: reject };
+      Tesseract.createWorker(languages, Tesseract.OEM.LSTM_ONLY, options).then(resolve, reject);
+    });
+  } finally {
+    await rm(langPath, { recursive: true });
+  }
+}
+
+/** Returns the process's worker for `languages`, starting it on first use. */
+export function getWorker(languages: string[]): Promise<Tesseract.Worker> {
+  const key = languages.join('+');
+  let worker = workersByLanguages.get(key);
+  if (!worker) {
+    worker = startWorker(languages);
+    workersByLanguages.set(key, worker);
+    worker.catch(() => workersByLanguages.delete(key));
+  }
+  return worker;
+}
+
+export async function recognizeLines(
+  worker: Tesseract.Worker,
+  image: GrayImage,
+  segmentation: Segmentation,
+): Promise<RecognizedLine[]> {
+  await worker.setParameters({
+    tessedit_pageseg_mode: SEGMENTATION_MODES[segmentation],
+    user_defined_dpi: '300',
+    // By default every low-confidence line is recognized a second time, inverted.
+    tessedit_do_invert: '0',
+    // Diagnostics would otherwise reach the server's log.
+    debug_file: '/dev/null',
+  });
+  const { data } = await worker.recognize(encodePgm(image), {}, { text: false, blocks: true });
+  return (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .map((line) => line.words.filter((word) => word.text.trim() !== '').map(convertWord));
+}
+
+function convertWord({ text, confidence, bbox }: Tesseract.Word): RecognizedWord {
+  const { x0, y0, x1, y1 } = bbox;
+  return { text: text.trim(), confidence, left: x0, top: y0, width: x1 - x0, height: y1 - y0 };
+}
