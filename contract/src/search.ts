@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { folderSchema } from './cabinet';
-import { createListSchema, listQuerySchema, timestampSchema } from './common';
-import { documentListSchema } from './documents';
+import { calendarDateSchema, createListSchema, idSchema, timestampSchema } from './common';
+import { documentListQuerySchema, documentSummarySchema } from './documents';
 import type { Endpoint } from './endpoint';
 import { normalizeText } from './text';
 
@@ -15,10 +15,37 @@ export function normalizeSearchText(text: string): string {
 
 const searchTextSchema = z.string().overwrite(normalizeSearchText);
 
-export const searchQuerySchema = listQuerySchema.extend({ q: searchTextSchema.default('') });
+/** The `folderId` filter that selects the Filing Basket. */
+export const BASKET_FILTER = 'basket';
+
+export const searchQuerySchema = documentListQuerySchema.extend({
+  q: searchTextSchema.default(''),
+  folderId: z.union([idSchema, z.literal(BASKET_FILTER)]).optional(),
+  /** The earliest and latest `paperDate`, both inclusive. */
+  from: calendarDateSchema.optional(),
+  to: calendarDateSchema.optional(),
+});
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
-export const searchResponseSchema = documentListSchema.extend({
+export const pageMatchSchema = z.object({
+  /** The `index` of the page with the most query words. */
+  pageIndex: z.int(),
+  /** That page's 1-based position among the current pages. */
+  pageNumber: z.int(),
+  /** One line of plain text, with an ellipsis at each truncated end. */
+  snippet: z.string(),
+  /** Ordered, disjoint ranges for `snippet.slice(start, end)`. */
+  highlights: z.array(z.object({ start: z.int(), end: z.int() })),
+});
+export type PageMatch = z.infer<typeof pageMatchSchema>;
+
+export const searchHitSchema = documentSummarySchema.extend({
+  /** Null if no page contains a query word. */
+  match: pageMatchSchema.nullable(),
+});
+export type SearchHit = z.infer<typeof searchHitSchema>;
+
+export const searchResponseSchema = createListSchema(searchHitSchema).extend({
   /** The folders whose name matches. Empty after the first page. */
   folders: z.array(folderSchema),
 });
