@@ -1,11 +1,13 @@
 import { accountEndpoints } from './accounts';
 import { auditEndpoints } from './audit';
 import { cabinetEndpoints } from './cabinet';
+import { dateEndpoints } from './dates';
 import { documentEndpoints } from './documents';
 import { inviteEndpoints } from './invites';
 import { lockEndpoints } from './locks';
 import { pageEndpoints } from './pages';
 import { searchEndpoints } from './search';
+import { suggestionEndpoints } from './suggestions';
 import { systemEndpoints } from './system';
 import { teamEndpoints } from './team';
 import { trashEndpoints } from './trash';
@@ -19,8 +21,10 @@ export const endpoints = {
   ...cabinetEndpoints,
   ...documentEndpoints,
   ...pageEndpoints,
+  ...dateEndpoints,
   ...lockEndpoints,
   ...auditEndpoints,
   ...trashEndpoints,
   ...searchEndpoints,
+  ...suggestionEndpoints,
 };

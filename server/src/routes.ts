@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts/routes';
 import { auditRoutes } from './audit/routes';
 import { cabinetRoutes } from './cabinet/routes';
+import { dateRoutes } from './dates/routes';
 import { documentRoutes } from './documents/routes';
 import type { Route } from './http/route';
 import { inviteRoutes } from './invites/routes';
@@ -21,6 +22,7 @@ export const routes: Route[] = [
   ...auditRoutes,
   ...trashRoutes,
   ...pageRoutes,
+  ...dateRoutes,
   ...lockRoutes,
   ...searchRoutes,
 ];

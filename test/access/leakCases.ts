@@ -41,6 +41,7 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
   clearRecentSearches: [{}],
 
   getDocument: [targetItem('document')],
+  listFoundDates: [targetItem('document')],
   getDocumentPdf: [targetItem('document')],
   getPageImage: [
     ...['thumb', 'full'].map((size): LeakCase => ({

@@ -78,6 +78,11 @@ export const documentRoutes = [
     return document;
   }),
 
+  defineFakeRoute(endpoints.listFoundDates, ({ store, member, params }) => {
+    requireItem(listVisibleDocuments(store, member), params.id);
+    return { items: [], nextCursor: null };
+  }),
+
   defineFakeRoute(endpoints.listDocumentHistory, ({ store, member, params, query }) => {
     const { id } = requireItem(listVisibleDocuments(store, member), params.id);
     const events = store.auditEvents.filter(({ documentId }) => documentId === id);

@@ -3,6 +3,7 @@ import type {
   CreateDocumentBody,
   DocumentDetail,
   DocumentSummary,
+  FoundDate,
   ListResponse,
   UpdateDocumentBody,
 } from '@drawerful/contract';
@@ -17,6 +18,7 @@ export interface DocumentsApi {
   /** Each call writes a "view" audit event. */
   getDocument(documentId: string, signal?: AbortSignal): Promise<DocumentDetail>;
   updateDocument(documentId: string, body: UpdateDocumentBody): Promise<DocumentDetail>;
+  listFoundDates(documentId: string, signal?: AbortSignal): Promise<ListResponse<FoundDate>>;
   /** A null `folderId` lists the Filing Basket. */
   listDocuments(
     folderId: string | null,
@@ -32,6 +34,8 @@ export function createDocumentsApi(client: ApiClient): DocumentsApi {
     getDocument: (id, signal) => client.request(endpoints.getDocument, { params: { id }, signal }),
     updateDocument: (id, body) =>
       client.request(endpoints.updateDocument, { params: { id }, body }),
+    listFoundDates: (id, signal) =>
+      client.request(endpoints.listFoundDates, { params: { id }, signal }),
     listDocuments: (id, query, signal) =>
       id === null
         ? client.request(endpoints.listBasketDocuments, { query, signal })
