@@ -55,6 +55,8 @@ export type Member = z.infer<typeof memberSchema>;
 export const currentMemberSchema = memberSchema.extend({
   businessName: z.string().nullable(),
   hasPassword: z.boolean(),
+  /** Whether the server has an AI service configured. */
+  suggestionsAvailable: z.boolean(),
 });
 export type CurrentMember = z.infer<typeof currentMemberSchema>;
 

@@ -24,6 +24,7 @@ export const auditActionSchema = z.enum([
   'change_sensitivity',
   'release_hold',
   'finish_upload',
+  'send_page_to_ai',
   'create_business',
   'create_drawer',
   'rename_drawer',

@@ -13,6 +13,7 @@ export const ERROR_DEFINITIONS = {
     status: 403,
     message: 'Only someone with access to sensitive papers can turn this off.',
   },
+  consent_required: { status: 403, message: 'Turn on AI Suggestions in Account first.' },
   business_required: { status: 403, message: 'Create or join a business first.' },
   invalid_origin: { status: 403, message: "This request didn't come from Drawerful." },
   route_not_found: { status: 404, message: "There's nothing at this address." },

@@ -32,15 +32,34 @@ interface Counter {
   key: string;
 }
 
+/** Creates a limiter of `points` per `duration` seconds, whose counts survive a restart. */
+export function createRateLimiter(
+  database: Database,
+  limit: { keyPrefix: string; points: number; duration: number },
+): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: database.$client,
+    storeType: 'pool',
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    ...limit,
+  });
+}
+
+/** Consumes one point of `key`, and throws `rate_limited` if none is left. */
+export async function consumePoint({ limiter, key }: Counter): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    throw rejection instanceof RateLimiterRes ? new ApiError('rate_limited') : rejection;
+  }
+}
+
 function createCounters(database: Database, { kind, email, ipAddress = '' }: Attempt): Counter[] {
   const createCounter = (scope: keyof typeof LIMITS.password, subject: string): Counter => ({
     key: createHash('sha256').update(subject).digest('base64url'),
-    limiter: new RateLimiterPostgres({
-      storeClient: database.$client,
-      storeType: 'pool',
-      tableName: getTableName(rateLimits),
-      tableCreated: true,
-      clearExpiredByTimeout: false,
+    limiter: createRateLimiter(database, {
       keyPrefix: `${kind}:${scope}`,
       points: LIMITS[kind][scope],
       duration: WINDOW_SECONDS,
@@ -56,13 +75,7 @@ function createCounters(database: Database, { kind, email, ipAddress = '' }: Att
 
 /** Counts `attempt`, and throws `rate_limited` if it exceeds a limit. */
 export async function consumeAttempt(database: Database, attempt: Attempt): Promise<void> {
-  try {
-    for (const { limiter, key } of createCounters(database, attempt)) {
-      await limiter.consume(key);
-    }
-  } catch (rejection) {
-    throw rejection instanceof RateLimiterRes ? new ApiError('rate_limited') : rejection;
-  }
+  for (const counter of createCounters(database, attempt)) await consumePoint(counter);
 }
 
 /**

@@ -63,14 +63,16 @@ const getSessionQuery = cachePreparedQuery((database) =>
 
 /** Loads the unexpired session of `token`, with its member's current access, in one query. */
 export async function findSession(
-  { database, clock }: Dependencies,
+  { database, clock, settings }: Dependencies,
   token: string,
 ): Promise<Session | undefined> {
   const [session] = await getSessionQuery(database).execute({
     tokenHash: hashToken(token),
     idleCutoff: getIdleCutoff(clock.now()),
   });
-  return session;
+  if (!session) return undefined;
+  const suggestionsAvailable = settings.aiService !== null;
+  return { ...session, member: { ...session.member, suggestionsAvailable } };
 }
 
 /** Inserts a session and returns its token. Only the token's hash is stored. */
