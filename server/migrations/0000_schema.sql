@@ -189,7 +189,9 @@ CREATE TABLE "search_documents" (
 	"arrival_number" bigint NOT NULL,
 	"paper_date" date NOT NULL,
 	"tokenizer_version" smallint NOT NULL,
-	"terms" "tsvector" NOT NULL
+	"terms" "tsvector" NOT NULL,
+	"text_terms" "tsvector" DEFAULT '' NOT NULL,
+	"overflow_terms" text[]
 );
 --> statement-breakpoint
 CREATE TABLE "search_entries" (
@@ -200,6 +202,16 @@ CREATE TABLE "search_entries" (
 	"query_hash" "bytea" NOT NULL,
 	"encrypted_query" "bytea" NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_pages" (
+	"file_id" uuid NOT NULL,
+	"file_page_index" integer NOT NULL,
+	"text_source" text,
+	"key_version" smallint NOT NULL,
+	"tokenizer_version" smallint NOT NULL,
+	"terms" "tsvector" NOT NULL,
+	CONSTRAINT "search_pages_file_id_file_page_index_pk" PRIMARY KEY("file_id","file_page_index")
 );
 --> statement-breakpoint
 CREATE TABLE "business_keys" (
@@ -239,6 +251,7 @@ ALTER TABLE "uploads" ADD CONSTRAINT "uploads_document_id_documents_id_fk" FOREI
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_uploaded_by_accounts_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_pages" ADD CONSTRAINT "search_pages_file_page_fk" FOREIGN KEY ("file_id","file_page_index") REFERENCES "public"."file_pages"("file_id","index") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "business_keys" ADD CONSTRAINT "business_keys_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -262,6 +275,6 @@ CREATE INDEX "documents_trash_index" ON "documents" USING btree ("business_id","
 CREATE INDEX "invites_business_index" ON "invites" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "pages_file_index" ON "pages" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "search_documents_order_index" ON "search_documents" USING btree ("business_id","paper_date","arrival_number");--> statement-breakpoint
-CREATE INDEX "search_documents_terms_index" ON "search_documents" USING gin ("terms") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "search_documents_terms_index" ON "search_documents" USING gin (("terms" || "text_terms")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE UNIQUE INDEX "search_entries_query_index" ON "search_entries" USING btree ("member_id","query_hash");--> statement-breakpoint
 CREATE INDEX "members_business_index" ON "members" USING btree ("business_id");

@@ -1,8 +1,8 @@
--- Keeps a document's sort key and folder term ("#" and the folder id) current in its index row.
+-- Keeps a document's sort key and folder term ("#" and the folder id, or "#basket") current in its index row.
 CREATE FUNCTION sync_search_document() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-  old_folder_terms text[] := array_remove(ARRAY['#' || OLD.folder_id], NULL);
-  new_folder_terms text[] := array_remove(ARRAY['#' || NEW.folder_id], NULL);
+  old_folder_terms text[] := ARRAY['#' || coalesce(OLD.folder_id::text, 'basket')];
+  new_folder_terms text[] := ARRAY['#' || coalesce(NEW.folder_id::text, 'basket')];
 BEGIN
   UPDATE search_documents
   SET paper_date = NEW.paper_date,
