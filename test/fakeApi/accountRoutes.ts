@@ -18,6 +18,8 @@ export const accountRoutes = [
 
   defineFakeRoute(endpoints.getSession, ({ member }) => ({ member: member ?? null })),
 
+  defineFakeRoute(endpoints.updateCurrentMember, ({ member, body }) => Object.assign(member, body)),
+
   defineFakeRoute(endpoints.listMembers, ({ store, query }) =>
     paginateItems(listMembers(store), query),
   ),

@@ -8,6 +8,7 @@ import { lockRoutes } from './lockRoutes';
 import { FakeApiError } from './route';
 import { searchRoutes } from './searchRoutes';
 import type { Store } from './store';
+import { suggestionRoutes } from './suggestionRoutes';
 
 const ROUTES = [
   ...accountRoutes,
@@ -15,6 +16,7 @@ const ROUTES = [
   ...documentRoutes,
   ...lockRoutes,
   ...searchRoutes,
+  ...suggestionRoutes,
 ];
 
 /** Fault injection. A change applies to the next request. */

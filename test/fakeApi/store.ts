@@ -57,6 +57,7 @@ export function insertMember(store: Store, fields: Partial<CurrentMember>): Stor
     allowedDrawerIds: null,
     allowedFolderIds: null,
     aiConsent: 'unset',
+    suggestionsAvailable: false,
     reminderHour: 8,
     timeZone: 'UTC',
     recentSearches: [],

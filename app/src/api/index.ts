@@ -8,6 +8,7 @@ import { createInvitesApi, type InvitesApi } from './services/invitesApi';
 import { createLocksApi, type LocksApi } from './services/locksApi';
 import { createPagesApi, type PagesApi } from './services/pagesApi';
 import { createSearchApi, type SearchApi } from './services/searchApi';
+import { createSuggestionsApi, type SuggestionsApi } from './services/suggestionsApi';
 import { createTeamApi, type TeamApi } from './services/teamApi';
 import { createTrashApi, type TrashApi } from './services/trashApi';
 
@@ -22,6 +23,7 @@ export interface Api {
   locks: LocksApi;
   pages: PagesApi;
   search: SearchApi;
+  suggestions: SuggestionsApi;
   team: TeamApi;
   trash: TrashApi;
 }
@@ -39,6 +41,7 @@ export function createApi(serverUrl: string): Api {
     locks: createLocksApi(client),
     pages: createPagesApi(client),
     search: createSearchApi(client),
+    suggestions: createSuggestionsApi(client),
     team: createTeamApi(client),
     trash: createTrashApi(client),
   };

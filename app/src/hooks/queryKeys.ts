@@ -14,6 +14,9 @@ export const queryKeys = {
   document: (documentId: string) => ['document', documentId] as const,
   history: (documentId: string) => ['history', documentId] as const,
   itemAccess: (itemId: string) => ['itemAccess', itemId] as const,
+  fileSuggestion: (fileKey: string) => ['fileSuggestion', fileKey] as const,
+  pageSuggestion: (documentId: string, pageIndex?: number) =>
+    ['pageSuggestion', documentId, pageIndex] as const,
   members: ['members'],
   devices: ['devices'],
   invites: ['invites'],

@@ -5,6 +5,7 @@ import { NameSetting } from '../components/account/NameSetting';
 import { PasswordSetting } from '../components/account/PasswordSetting';
 import { ProfileSummary } from '../components/account/ProfileSummary';
 import { SignOutButton } from '../components/account/SignOutButton';
+import { SuggestionSettings } from '../components/account/SuggestionSettings';
 import { Header, Screen, SettingsGroup, SettingsRow } from '../components/common';
 import { useAuth, useMember } from '../context/AuthContext';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
@@ -30,6 +31,7 @@ export function AccountScreen(): ReactElement {
           onPress={() => navigation.navigate('Devices')}
         />
       </SettingsGroup>
+      {member.businessName !== null && <SuggestionSettings />}
       {member.businessName !== null && (
         <SettingsGroup title="Business">
           <SettingsRow

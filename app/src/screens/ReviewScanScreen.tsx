@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ActionBar, Button, Header, IconButton, LoadingState, Screen } from '../components/common';
 import { ReviewCard } from '../components/scan/ReviewCard';
 import { SharedFolderButton } from '../components/scan/SharedFolderButton';
+import { ConsentPrompt } from '../components/suggestions/ConsentPrompt';
 import { DiscardDialog } from '../components/uploads/DiscardDialog';
 import { useScanStack } from '../context/ScanStackContext';
 import { useCanFile } from '../hooks/useCanFile';
@@ -10,6 +11,7 @@ import { useDrafts } from '../hooks/useDrafts';
 import { useDraftSubmission } from '../hooks/useDraftSubmission';
 import { useLayout } from '../hooks/useLayout';
 import type { RootScreenProps } from '../navigation/types';
+import { selectDraftsToSuggest } from '../services/scan/draftSuggestion';
 
 export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>): ReactElement {
   const stack = useScanStack();
@@ -23,6 +25,7 @@ export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>):
   const isLoaded = stack.getSnapshot() !== null;
   const isFinished = isLoaded && drafts.length === 0 && !isSubmitting;
   const hasSeveralDrafts = drafts.length > 1;
+  const draftsToSuggest = isSubmitting ? [] : selectDraftsToSuggest(drafts);
 
   useEffect(() => {
     if (!isFinished || !isFocused) return;
@@ -75,10 +78,12 @@ export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>):
           draft={draft}
           documentNumber={index + 1}
           hasSubmitButtons={hasSeveralDrafts}
+          shouldRequestSuggestion={draftsToSuggest.includes(draft)}
           formRef={(form) => registerForm(draft.id, form)}
           onSubmit={(destination) => submitDrafts([draft], destination)}
         />
       ))}
+      {drafts.length > 0 && <ConsentPrompt />}
       <DiscardDialog
         isVisible={isDiscardVisible}
         title="Discard all documents?"

@@ -1,10 +1,12 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { AppText } from './AppText';
 
 export interface FieldLayoutProps {
   label: string;
+  /** Shown at the end of the label's row. */
+  labelAccessory?: ReactNode;
   /** Shown below the input while there is no `error`. */
   hint?: string;
   error?: string;
@@ -13,6 +15,7 @@ export interface FieldLayoutProps {
 /** Lays out a visible label and message around an input, which carries its own accessible name. */
 export function FieldLayout({
   label,
+  labelAccessory,
   hint,
   error,
   children,
@@ -20,9 +23,12 @@ export function FieldLayout({
   const styles = useStyles(createStyles);
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="label">
-        {label}
-      </AppText>
+      <View style={styles.labelRow}>
+        <AppText aria-hidden variant="label" style={styles.label}>
+          {label}
+        </AppText>
+        {labelAccessory}
+      </View>
       {children}
       {error ? (
         <AppText role="alert" aria-live="polite" variant="small" color="error">
@@ -40,4 +46,6 @@ export function FieldLayout({
 
 const createStyles = defineStyles(({ spacing }) => ({
   field: { gap: spacing.xs },
+  labelRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  label: { flexShrink: 1 },
 }));

@@ -12,6 +12,7 @@ export interface TextFieldProps extends TextInputProps, FieldLayoutProps {
 /** A labeled text input. With `secureTextEntry`, it has a button that reveals the text. */
 export function TextField({
   label,
+  labelAccessory,
   hint,
   error,
   secureTextEntry,
@@ -27,7 +28,7 @@ export function TextField({
   const isInvalid = Boolean(error);
 
   return (
-    <FieldLayout label={label} hint={hint} error={error}>
+    <FieldLayout label={label} labelAccessory={labelAccessory} hint={hint} error={error}>
       <View style={styles.container}>
         <TextInput
           aria-label={label}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import type { View } from 'react-native';
 import { getFolderAppearance } from '../../constants/folderAppearance';
 import { useFilingFolder } from '../../hooks/useFilingFolder';
@@ -9,18 +9,25 @@ import { FolderPickerSheet } from './FolderPickerSheet';
 interface FolderFieldProps {
   value: string | null;
   error?: string;
+  labelAccessory?: ReactNode;
   onChange(folderId: string): void;
   ref?: Ref<View>;
 }
 
-export function FolderField({ value, error, onChange, ref }: FolderFieldProps): ReactElement {
+export function FolderField({
+  value,
+  error,
+  labelAccessory,
+  onChange,
+  ref,
+}: FolderFieldProps): ReactElement {
   const styles = useStyles(createStyles);
   const folder = useFilingFolder(value);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const text = folder?.label ?? 'Choose a folder';
 
   return (
-    <FieldLayout label="Folder" error={error}>
+    <FieldLayout label="Folder" labelAccessory={labelAccessory} error={error}>
       <Touchable
         ref={ref}
         aria-label={`Folder: ${text}`}

@@ -6,4 +6,10 @@ export const filingSchema = updateDocumentBodySchema
   .required();
 export type FilingValues = z.infer<typeof filingSchema>;
 
+export interface SuggestionState {
+  isLoading: boolean;
+  name: string | null;
+  folderId: string | null;
+}
+
 export const FOLDER_REQUIRED_MESSAGE = 'Choose a folder to file this in.';

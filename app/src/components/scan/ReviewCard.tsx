@@ -7,6 +7,7 @@ import { useScanStack } from '../../context/ScanStackContext';
 import { useCanFile } from '../../hooks/useCanFile';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import type { Destination, DraftForm } from '../../hooks/useDraftSubmission';
+import { useDraftSuggestion } from '../../hooks/useDraftSuggestion';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { Draft } from '../../services/scan/draft';
 import { AppText, Button, Card } from '../common';
@@ -21,6 +22,7 @@ interface ReviewCardProps {
   documentNumber: number;
   /** False for a lone card, which the screen's action bar submits. */
   hasSubmitButtons: boolean;
+  shouldRequestSuggestion: boolean;
   formRef: Ref<DraftForm>;
   onSubmit(destination: Destination): void;
 }
@@ -29,6 +31,7 @@ export function ReviewCard({
   draft,
   documentNumber,
   hasSubmitButtons,
+  shouldRequestSuggestion,
   formRef,
   onSubmit,
 }: ReviewCardProps): ReactElement {
@@ -37,6 +40,7 @@ export function ReviewCard({
   const { timeZone } = useMember();
   const canFile = useCanFile();
   const form = useDraftForm(draft);
+  const suggestion = useDraftSuggestion(draft, form, shouldRequestSuggestion);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const title = `Document ${documentNumber}`;
 
@@ -60,7 +64,10 @@ export function ReviewCard({
         />
       </View>
       <FormProvider {...form}>
-        <FilingFields placeholder={formatDefaultName(new Date(draft.capturedAt), timeZone)} />
+        <FilingFields
+          suggestion={suggestion}
+          placeholder={formatDefaultName(new Date(draft.capturedAt), timeZone)}
+        />
       </FormProvider>
       <DraftDateFields control={form.control} />
       {hasSubmitButtons && (

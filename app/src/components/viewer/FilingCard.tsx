@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { getErrorMessage } from '../../api/errors';
 import { useAccessCheck } from '../../hooks/useAccessCheck';
+import { hasReadableFirstPage, useBasketSuggestion } from '../../hooks/useBasketSuggestion';
 import { useCabinet } from '../../hooks/useCabinet';
 import { useCanFile } from '../../hooks/useCanFile';
 import { useHasSensitiveAccess } from '../../hooks/useHasSensitiveAccess';
@@ -13,6 +14,7 @@ import { showErrorToast, showSuccessToast } from '../../utils/toast';
 import { Button, Card } from '../common';
 import { FilingFields } from '../filing/FilingFields';
 import { FOLDER_REQUIRED_MESSAGE, type FilingValues } from '../filing/filingForm';
+import { ConsentPrompt } from '../suggestions/ConsentPrompt';
 import { useFilingForm } from './useFilingForm';
 
 interface FilingCardProps {
@@ -28,6 +30,7 @@ export function FilingCard({ document, onFiled }: FilingCardProps): ReactElement
   const hasSensitiveAccess = useHasSensitiveAccess();
   const checkAccess = useAccessCheck(document.id);
   const form = useFilingForm(document);
+  const suggestion = useBasketSuggestion(document, form);
   const [name, sensitive] = form.watch(['name', 'sensitive']);
   const hasEdits = name !== document.name || sensitive !== document.sensitive;
 
@@ -68,7 +71,10 @@ export function FilingCard({ document, onFiled }: FilingCardProps): ReactElement
   return (
     <Card style={styles.card}>
       <FormProvider {...form}>
-        <FilingFields isSensitiveLocked={document.sensitive && !hasSensitiveAccess} />
+        <FilingFields
+          suggestion={suggestion}
+          isSensitiveLocked={document.sensitive && !hasSensitiveAccess}
+        />
       </FormProvider>
       {canFile && <Button label="File" loading={isPending} onPress={() => void fileDocument()} />}
       {hasEdits && (
@@ -79,6 +85,7 @@ export function FilingCard({ document, onFiled }: FilingCardProps): ReactElement
           onPress={() => void saveInBasket()}
         />
       )}
+      {hasReadableFirstPage(document) && <ConsentPrompt />}
     </Card>
   );
 }

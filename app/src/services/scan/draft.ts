@@ -10,6 +10,17 @@ export const draftFieldsSchema = updateDocumentBodySchema
   .required();
 export type DraftFields = z.infer<typeof draftFieldsSchema>;
 
+/** The answer for one file. `name` and `folderId` are null if the request failed. */
+export interface DraftSuggestion {
+  fileKey: string;
+  /** The id in the request's path. The upload reuses it, so the audit log refers to one document. */
+  documentId: string;
+  name: string | null;
+  folderId: string | null;
+  /** False if the draft already had a folder that the user chose. */
+  isFolderApplied: boolean;
+}
+
 /** A document that has been captured but not yet filed. */
 export interface Draft {
   id: string;
@@ -20,6 +31,7 @@ export interface Draft {
   /** Never empty: removing the last file deletes the draft. */
   files: StoredFile[];
   fields: DraftFields;
+  suggestion?: DraftSuggestion;
 }
 
 export function buildPutDraftChange(draft: Draft): RecordChange {

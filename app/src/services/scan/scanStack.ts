@@ -11,8 +11,10 @@ import {
   DRAFT_COLLECTION,
   type Draft,
   type DraftFields,
+  type DraftSuggestion,
 } from './draft';
 import { buildDraft, insertFile, joinDrafts, moveFile, rotateFile, splitDraft } from './draftEdits';
+import { getCurrentSuggestion } from './draftSuggestion';
 
 /** The captured documents that are not yet filed. Each change is durable once it resolves. */
 export interface ScanStack extends CollectionCache<Draft> {
@@ -35,6 +37,7 @@ export interface ScanStack extends CollectionCache<Draft> {
   /** Moves the files of `tailId` to the end of `headId`. Throws `FileRefusedError` like `addFile`. */
   joinDrafts(headId: string, tailId: string): Promise<void>;
   updateFields(draftId: string, fields: Partial<DraftFields>): Promise<void>;
+  saveSuggestion(draftId: string, suggestion: DraftSuggestion): Promise<void>;
   /** Replaces the draft with an upload job, in one transaction. */
   submitDraft(draftId: string, fields: DraftFields): Promise<void>;
   discardDraft(draftId: string): Promise<void>;
@@ -124,11 +127,23 @@ export function createScanStack(
     updateFields: (draftId, fields) =>
       updateDraft(draftId, (draft) => ({ ...draft, fields: { ...draft.fields, ...fields } })),
 
+    saveSuggestion: (draftId, suggestion) =>
+      updateDraft(draftId, (draft) => ({ ...draft, suggestion })),
+
     submitDraft: (draftId, fields) =>
       runWithDraft(draftId, async (draft) => {
         if (!draft) return;
         const { source, capturedAt } = draft;
-        const job = buildCreateJob(createId(), { ...fields, source, capturedAt }, draft.files);
+        const suggestion = getCurrentSuggestion(draft);
+        const suggestedFields = suggestion && {
+          suggestedName: suggestion.name,
+          suggestedFolderId: suggestion.folderId,
+        };
+        const job = buildCreateJob(
+          suggestion?.documentId ?? createId(),
+          { ...fields, ...suggestedFields, source, capturedAt },
+          draft.files,
+        );
         await records.commit([buildDeleteDraftChange(draft), buildPutJobChange(job)]);
       }),
 
