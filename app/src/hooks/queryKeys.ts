@@ -1,4 +1,4 @@
-import type { DocumentTypeFilter } from '@drawerful/contract';
+import type { DocumentDetail, DocumentTypeFilter } from '@drawerful/contract';
 
 /** Keys under `lists` hold names or counts of documents; any document change invalidates them. */
 export const queryKeys = {
@@ -12,6 +12,9 @@ export const queryKeys = {
   trash: ['lists', 'trash'],
   activity: (filter: object) => ['lists', 'activity', filter] as const,
   document: (documentId: string) => ['document', documentId] as const,
+  /** The key changes when reading finishes or the pages change, which refetches the dates. */
+  foundDates: ({ id, reading, pages }: DocumentDetail) =>
+    ['foundDates', id, reading, pages.map(({ index }) => index)] as const,
   history: (documentId: string) => ['history', documentId] as const,
   itemAccess: (itemId: string) => ['itemAccess', itemId] as const,
   fileSuggestion: (fileKey: string) => ['fileSuggestion', fileKey] as const,
