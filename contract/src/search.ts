@@ -28,7 +28,7 @@ export const searchQuerySchema = documentListQuerySchema.extend({
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
 export const pageMatchSchema = z.object({
-  /** The `index` of the page with the most query words. */
+  /** The `index` of the page that the snippet is from. */
   pageIndex: z.int(),
   /** That page's 1-based position among the current pages. */
   pageNumber: z.int(),

@@ -1,9 +1,11 @@
-import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import type { SearchQuery } from '@drawerful/contract';
+import { and, count, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { buildDocumentVisibility } from '../access/visibility';
 import type { QueryExecutor } from '../db/types';
 import { type DocumentRow, documents } from '../documents/tables';
-import { searchDocuments } from './tables';
+import { buildTypeFilters } from '../documents/typeFilters';
+import { buildIndexedTerms, searchDocuments } from './tables';
 import type { TermQuery } from './termQuery';
 
 /*
@@ -23,16 +25,28 @@ const SORT_ORDER = [desc(searchDocuments.paperDate), desc(searchDocuments.arriva
 
 export type SortKey = Pick<DocumentRow, 'paperDate' | 'arrivalNumber'>;
 
-export interface FindRequest {
+export interface FindRequest extends Pick<SearchQuery, 'type' | 'from' | 'to'> {
   termQuery: TermQuery;
   /** Only documents that sort after this key are returned. */
   after?: SortKey;
   limit: number;
 }
 
+/** Returns a row's terms, including those of `textTerms` that are among its overflow terms. */
+function buildRowTerms(textTerms: string[]): SQL {
+  if (textTerms.length === 0) return sql`${searchDocuments.terms}`;
+
+  const indexedTerms = buildIndexedTerms(searchDocuments);
+  return sql`case when ${searchDocuments.overflowTerms} is null then ${indexedTerms}
+    else ${indexedTerms} || array_to_tsvector(array(
+      select term from unnest(${sql.param(textTerms)}::text[]) as term
+      where term = any(${searchDocuments.overflowTerms})
+    )) end`;
+}
+
 /** Calls the function behind `@@`. No index serves it, so it cannot change the chosen plan. */
-function buildTermFilter({ filter }: TermQuery): SQL {
-  return sql`ts_match_vq(${searchDocuments.terms}, ${filter}::tsquery)`;
+function buildTermFilter({ filter, textTerms }: TermQuery): SQL {
+  return sql`ts_match_vq(${buildRowTerms(textTerms)}, ${filter}::tsquery)`;
 }
 
 function buildCursorFilter(after: SortKey | undefined): SQL | undefined {
@@ -41,31 +55,37 @@ function buildCursorFilter(after: SortKey | undefined): SQL | undefined {
     < (${after.paperDate}, ${after.arrivalNumber})`;
 }
 
+function buildRangeFilter({ after, from, to }: FindRequest): SQL | undefined {
+  return and(
+    buildCursorFilter(after),
+    from ? gte(searchDocuments.paperDate, from) : undefined,
+    to ? lte(searchDocuments.paperDate, to) : undefined,
+  );
+}
+
 /** Selects the business's next `maxRowCount` index rows (null: all), each with an `is_match` flag. */
-function buildScan(
-  actor: Actor,
-  { termQuery, after }: FindRequest,
-  maxRowCount: number | null,
-): SQL {
+function buildScan(actor: Actor, request: FindRequest, maxRowCount: number | null): SQL {
   return sql`
     select document_id, paper_date, arrival_number,
-      ${buildTermFilter(termQuery)} as is_match
+      ${buildTermFilter(request.termQuery)} as is_match
     from ${searchDocuments}
-    where ${and(eq(searchDocuments.businessId, actor.businessId), buildCursorFilter(after))}
+    where ${and(eq(searchDocuments.businessId, actor.businessId), buildRangeFilter(request))}
     order by ${sql.join(SORT_ORDER, sql`, `)}
     limit ${maxRowCount}`;
 }
 
 /** Selects all remaining matches, with the same columns and order as `buildScan`. */
-function buildLookup({ termQuery, after }: FindRequest): SQL {
+function buildLookup(request: FindRequest): SQL {
+  const { termQuery } = request;
+  const indexedTerms = buildIndexedTerms(searchDocuments);
   // The subquery hides the terms from the planner. Given them, it overestimates the matches of a
   // long list of alternatives and chooses a sequential scan.
-  const lookupFilter = sql`${searchDocuments.terms} @@ (select ${termQuery.lookup}::tsquery)`;
+  const lookupFilter = sql`${indexedTerms} @@ (select ${termQuery.lookup}::tsquery)`;
   const termFilter = buildTermFilter(termQuery);
   return sql`
     select document_id, paper_date, arrival_number, true as is_match
     from ${searchDocuments}
-    where ${and(lookupFilter, buildCursorFilter(after), termFilter)}
+    where ${and(lookupFilter, buildRangeFilter(request), termFilter)}
     order by ${sql.join(SORT_ORDER, sql`, `)}`;
 }
 
@@ -74,7 +94,7 @@ function selectVisibleDocuments(
   executor: QueryExecutor,
   actor: Actor,
   candidates: SQL,
-  limit: number,
+  { type, limit }: FindRequest,
 ): Promise<DocumentRow[]> {
   const visibleIds = sql`
     select candidates.document_id
@@ -82,6 +102,7 @@ function selectVisibleDocuments(
     cross join lateral (
       select from ${documents}
       where ${documents.id} = candidates.document_id and ${buildDocumentVisibility(actor)}
+        and ${buildTypeFilters(documents)[type]}
       limit 1
     ) as visible_document
     where candidates.is_match
@@ -118,13 +139,13 @@ export async function findDocuments(
   const { rowCount, matchCount } = await countSample(executor, sample);
 
   if (rowCount < SAMPLE_ROW_COUNT) {
-    return selectVisibleDocuments(executor, actor, buildScan(actor, request, null), limit);
+    return selectVisibleDocuments(executor, actor, buildScan(actor, request, null), request);
   }
   if (matchCount >= MIN_SCAN_MATCH_COUNT) {
     const maxRowCount = Math.ceil((SCAN_MARGIN * limit * rowCount) / matchCount);
     const scan = buildScan(actor, request, maxRowCount);
-    const rows = await selectVisibleDocuments(executor, actor, scan, limit);
+    const rows = await selectVisibleDocuments(executor, actor, scan, request);
     if (rows.length === limit) return rows;
   }
-  return selectVisibleDocuments(executor, actor, buildLookup(request), limit);
+  return selectVisibleDocuments(executor, actor, buildLookup(request), request);
 }

@@ -1,3 +1,4 @@
+import { BASKET_FILTER } from '@drawerful/contract';
 import { sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/types';
 import type { DocumentRow } from '../documents/tables';
@@ -20,14 +21,14 @@ export function getFolderTerm(folderId: string): string {
   return `#${folderId}`;
 }
 
-/** Creates or replaces the index rows of `documents`, in one statement. */
+/** Creates the index rows of `documents` or replaces their name terms, in one statement. */
 export async function indexDocumentNames(
   executor: QueryExecutor,
   documents: IndexedDocument[],
 ): Promise<void> {
   const rows = documents.map(({ id, businessId, folderId, name, paperDate, arrivalNumber }) => {
-    const folderTerms = folderId === null ? [] : [getFolderTerm(folderId)];
-    const terms = [getBusinessTerm(businessId), ...folderTerms, ...buildNameTerms(name)];
+    const folderTerm = getFolderTerm(folderId ?? BASKET_FILTER);
+    const terms = [getBusinessTerm(businessId), folderTerm, ...buildNameTerms(name)];
     return {
       documentId: id,
       businessId,

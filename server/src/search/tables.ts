@@ -1,19 +1,30 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   bigint,
   customType,
   date,
+  foreignKey,
   index,
+  integer,
   pgTable,
+  primaryKey,
   smallint,
+  text,
   timestamp,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { bytea, TIMESTAMP_OPTIONS } from '../db/columns';
 import { documents } from '../documents/tables';
+import { filePages } from '../pages/tables';
 import { members } from '../team/tables';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+/** Returns the expression that the GIN index covers. */
+export function buildIndexedTerms(columns: Record<'terms' | 'textTerms', SQLWrapper>): SQL {
+  return sql`(${columns.terms} || ${columns.textTerms})`;
+}
 
 export const searchDocuments = pgTable(
   'search_documents',
@@ -29,6 +40,10 @@ export const searchDocuments = pgTable(
     tokenizerVersion: smallint().notNull(),
     /** The business term, the folder term and the name's terms, without positions. */
     terms: tsvector().notNull(),
+    /** The union of the current pages' terms, up to `MAX_VECTOR_TERM_COUNT`. */
+    textTerms: tsvector().notNull().default(''),
+    /** The rest of that union, if any. `textTerms` then also holds `OVERFLOW_TERM`. */
+    overflowTerms: text().array(),
   },
   (table) => [
     index('search_documents_order_index').on(
@@ -38,8 +53,31 @@ export const searchDocuments = pgTable(
     ),
     // Every lookup reads the whole pending list, so it is limited to 256 kB (default: 4 MB).
     index('search_documents_terms_index')
-      .using('gin', table.terms)
+      .using('gin', buildIndexedTerms(table))
       .with({ gin_pending_list_limit: 256 }),
+  ],
+);
+
+/** The keyed hashes of the words on one page of a file. They locate a hit without decryption. */
+export const searchPages = pgTable(
+  'search_pages',
+  {
+    fileId: uuid().notNull(),
+    filePageIndex: integer().notNull(),
+    /** The `textSource` of the page when it was indexed. It changes when OCR replaces partial text. */
+    textSource: text(),
+    keyVersion: smallint().notNull(),
+    tokenizerVersion: smallint().notNull(),
+    /** Sorted by hash and without positions, so word order and repetition are not stored. */
+    terms: tsvector().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.fileId, table.filePageIndex] }),
+    foreignKey({
+      name: 'search_pages_file_page_fk',
+      columns: [table.fileId, table.filePageIndex],
+      foreignColumns: [filePages.fileId, filePages.index],
+    }),
   ],
 );
 

@@ -1,5 +1,6 @@
 import { getBusinessTerm, getFolderTerm } from './indexing';
 import type { TermCondition } from './nameTerms';
+import { OVERFLOW_TERM } from './textTerms';
 
 /** The cost of a GIN lookup is quadratic in its terms. Further words are checked row by row. */
 const MAX_LOOKUP_CLAUSE_COUNT = 12;
@@ -7,8 +8,16 @@ const MAX_LOOKUP_CLAUSE_COUNT = 12;
 /** How one query word can match a document. */
 export interface WordCriterion {
   nameCondition: TermCondition;
+  /** A condition on hashed terms. */
+  textCondition: TermCondition;
   /** The visible folders whose name contains the word. */
   folderIds: string[];
+}
+
+export interface SearchScope {
+  businessId: string;
+  /** A folder's id or `BASKET_FILTER`. */
+  folderId?: string;
 }
 
 /** A query in PostgreSQL's `tsquery` syntax, in two forms. */
@@ -17,31 +26,70 @@ export interface TermQuery {
   filter: string;
   /** Selects a superset of one business's matching rows, for the GIN index. */
   lookup: string;
+  /** The hashed terms that occur in `filter`. */
+  textTerms: string[];
 }
 
-/** Terms need no escaping: the tokenizer emits no quote or backslash. */
-function formatCondition(condition: TermCondition): string {
+/** Terms need no escaping: neither tokens nor hashes contain a quote or backslash. */
+export function formatCondition(condition: TermCondition): string {
   const alternatives = condition.map((terms) => terms.map((term) => `'${term}'`).join(' & '));
   return `(${alternatives.join(' | ')})`;
 }
 
 /**
- * Every word must match the document's name or its folder's name, and at least one must match the
- * document's name. "acme insurance" finds "Acme certificate" in Insurance; "insurance" does not.
+ * Every word must match the document or its folder's name, and at least one must match the document.
+ * "acme insurance" finds "Acme certificate" in Insurance; "insurance" does not.
  */
-export function buildTermQuery(businessId: string, criteria: WordCriterion[]): TermQuery {
-  const conditions = criteria.map(({ nameCondition, folderIds }) => [
-    ...nameCondition,
-    ...folderIds.map((folderId) => [getFolderTerm(folderId)]),
+function buildClauses(
+  criteria: WordCriterion[],
+  getCondition: (criterion: WordCriterion) => TermCondition,
+): string[] {
+  const conditions = criteria.map((criterion) => [
+    ...getCondition(criterion),
+    ...criterion.folderIds.map((folderId) => [getFolderTerm(folderId)]),
   ]);
   if (criteria.every(({ folderIds }) => folderIds.length > 0)) {
-    conditions.push(criteria.flatMap(({ nameCondition }) => nameCondition));
+    conditions.push(criteria.flatMap(getCondition));
   }
+  return conditions.map(formatCondition);
+}
 
-  const clauses = conditions.map(formatCondition);
-  const businessClause = formatCondition([[getBusinessTerm(businessId)]]);
+function formatLookup(clauses: string[]): string {
+  return clauses.slice(0, MAX_LOOKUP_CLAUSE_COUNT).join(' & ');
+}
+
+function applyScope({ businessId, folderId }: SearchScope, query: TermQuery): TermQuery {
+  const folderClauses = folderId ? [`'${getFolderTerm(folderId)}'`] : [];
   return {
-    filter: clauses.join(' & '),
-    lookup: [businessClause, ...clauses.slice(0, MAX_LOOKUP_CLAUSE_COUNT)].join(' & '),
+    filter: [...folderClauses, query.filter].join(' & '),
+    lookup: [`'${getBusinessTerm(businessId)}'`, ...folderClauses, query.lookup].join(' & '),
+    textTerms: query.textTerms,
   };
+}
+
+/** Selects the documents that match without their page text. */
+export function buildNameQuery(scope: SearchScope, criteria: WordCriterion[]): TermQuery {
+  const clauses = buildClauses(criteria, ({ nameCondition }) => nameCondition);
+  return applyScope(scope, {
+    filter: clauses.join(' & '),
+    lookup: formatLookup(clauses),
+    textTerms: [],
+  });
+}
+
+/** Selects the documents that match with their page text and that `buildNameQuery` omits. */
+export function buildTextQuery(scope: SearchScope, criteria: WordCriterion[]): TermQuery {
+  const clauses = buildClauses(criteria, ({ nameCondition, textCondition }) => [
+    ...nameCondition,
+    ...textCondition,
+  ]);
+  const textConditions = criteria.flatMap(({ textCondition }) => textCondition);
+  // Without this clause the lookup would also fetch every name hit.
+  const anyTextClause = formatCondition(textConditions);
+  const lookup = formatLookup([...clauses, anyTextClause]);
+  return applyScope(scope, {
+    filter: `${clauses.join(' & ')} & !(${buildNameQuery(scope, criteria).filter})`,
+    lookup: `('${OVERFLOW_TERM}' | ${lookup})`,
+    textTerms: textConditions.flat(),
+  });
 }

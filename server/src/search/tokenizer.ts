@@ -36,9 +36,12 @@ const ACCENTED_LETTER_PATTERN =
 /** Unicode classifies these apostrophes, and the Arabic elongation stroke, as letters. */
 const LETTERLIKE_PUNCTUATION_PATTERN = /[\u02b9-\u02bf\u0640]/gu;
 
-/** Scripts in which spaces do not delimit every word. The group makes `split` keep each run. */
-const UNSPACED_RUN_PATTERN =
-  /([\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{Emoji_Presentation}]+)/u;
+/** Scripts in which spaces do not delimit every word. */
+const UNSPACED_CHARACTERS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{Emoji_Presentation}`;
+/** The group makes `split` keep each run. */
+const UNSPACED_RUN_PATTERN = new RegExp(`([${UNSPACED_CHARACTERS}]+)`, 'u');
+const SEGMENT_PATTERN = new RegExp(`[${UNSPACED_CHARACTERS}]|[^\\s${UNSPACED_CHARACTERS}]+`, 'gu');
+const SEPARATOR_PATTERN = new RegExp(String.raw`[^\p{L}\p{M}\p{N}${UNSPACED_CHARACTERS}]+`, 'gu');
 const PART_PATTERN = /\p{L}[\p{L}\p{M}]*|\p{N}+/gu;
 
 /** Removes differences of case, accent and width, and invisible characters. */
@@ -76,6 +79,16 @@ export function tokenizeText(text: string): Word[] {
     .flatMap((run) =>
       UNSPACED_RUN_PATTERN.test(run) ? splitUnspacedRun(run) : splitSpacedRun(run),
     );
+}
+
+/** Every token of `text` is a substring of the result, which is much cheaper than tokenizing. */
+export function compactText(text: string): string {
+  return foldText(text).replace(SEPARATOR_PATTERN, '');
+}
+
+/** Iterates over the unfolded source of each word, or of each character in an unspaced script. */
+export function matchSegments(text: string): IterableIterator<RegExpExecArray> {
+  return text.matchAll(SEGMENT_PATTERN);
 }
 
 /** Concatenates `parts` into one token of at most `MAX_TOKEN_LENGTH` code points. */

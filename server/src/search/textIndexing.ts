@@ -1,0 +1,109 @@
+import { and, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import type { QueryExecutor } from '../db/types';
+import { FILE_PAGE_JOIN } from '../pages/queries';
+import { filePages, pages } from '../pages/tables';
+import { decryptPageText, type FilePageId } from '../reading/pageCipher';
+import type { BusinessKeys } from '../storage/keyStore';
+import { searchDocuments, searchPages } from './tables';
+import { buildTextTokens, hashToken, MAX_VECTOR_TERM_COUNT, OVERFLOW_TERM } from './textTerms';
+import { TOKENIZER_VERSION } from './tokenizer';
+
+/** Hashing is synchronous, so this bounds the time for which it blocks requests. */
+const PAGE_BATCH_SIZE = 5;
+
+const SEARCH_PAGE_JOIN = and(
+  eq(searchPages.fileId, pages.fileId),
+  eq(searchPages.filePageIndex, pages.filePageIndex),
+);
+
+interface UnindexedPage extends FilePageId {
+  textSource: string | null;
+  encryptedText: Buffer | null;
+}
+
+function buildCurrentPageFilter(documentId: string): SQL | undefined {
+  return and(eq(pages.documentId, documentId), isNull(pages.removedAt));
+}
+
+/** Returns the current pages that have text and a missing or outdated index row. */
+function listUnindexedPages(
+  executor: QueryExecutor,
+  keys: BusinessKeys,
+  documentId: string,
+): Promise<UnindexedPage[]> {
+  const isOutdated = sql`(${searchPages.textSource}, ${searchPages.keyVersion}, ${searchPages.tokenizerVersion})
+    is distinct from (${filePages.textSource}, ${keys.version}, ${TOKENIZER_VERSION})`;
+  return executor
+    .select({
+      fileId: pages.fileId,
+      filePageIndex: pages.filePageIndex,
+      textSource: filePages.textSource,
+      encryptedText: filePages.encryptedText,
+    })
+    .from(pages)
+    .innerJoin(filePages, FILE_PAGE_JOIN)
+    .leftJoin(searchPages, SEARCH_PAGE_JOIN)
+    .where(and(buildCurrentPageFilter(documentId), isNotNull(filePages.encryptedText), isOutdated));
+}
+
+/** Creates or replaces the index rows of the pages in `batch`. */
+export async function indexPages(
+  executor: QueryExecutor,
+  keys: BusinessKeys,
+  batch: UnindexedPage[],
+): Promise<void> {
+  const versions = { keyVersion: keys.version, tokenizerVersion: TOKENIZER_VERSION };
+  const rows = batch.map((page) => {
+    const tokens = [...buildTextTokens(decryptPageText(keys, page))];
+    const terms = tokens.slice(0, MAX_VECTOR_TERM_COUNT).map((token) => hashToken(keys, token));
+    return {
+      fileId: page.fileId,
+      filePageIndex: page.filePageIndex,
+      textSource: page.textSource,
+      terms: sql`array_to_tsvector(${sql.param(terms)}::text[])`,
+      ...versions,
+    };
+  });
+  await executor
+    .insert(searchPages)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [searchPages.fileId, searchPages.filePageIndex],
+      set: { terms: sql`excluded.terms`, textSource: sql`excluded.text_source`, ...versions },
+    });
+}
+
+/** Sets the document's text terms to the union of its current pages' terms. */
+async function mergePageTerms(executor: QueryExecutor, documentId: string): Promise<void> {
+  const maxCount = sql`${MAX_VECTOR_TERM_COUNT}::integer`;
+  await executor.execute(sql`
+    with merged as materialized (
+      select array(
+        select distinct unnest(tsvector_to_array(${searchPages.terms})) collate "C"
+        from ${pages} join ${searchPages} on ${SEARCH_PAGE_JOIN}
+        where ${buildCurrentPageFilter(documentId)}
+      ) as terms
+    )
+    update ${searchDocuments}
+    set text_terms = array_to_tsvector(case when cardinality(merged.terms) > ${maxCount}
+        then array_append(merged.terms[:${maxCount}], ${OVERFLOW_TERM}) else merged.terms end),
+      overflow_terms = nullif(merged.terms[${maxCount} + 1:], '{}')
+    from merged
+    where ${eq(searchDocuments.documentId, documentId)}`);
+}
+
+/**
+ * Indexes the text that the document's current pages have so far. Call it with the document's row
+ * locked, in every transaction that changes those pages or their text.
+ */
+export async function indexDocumentText(
+  executor: QueryExecutor,
+  keys: BusinessKeys,
+  documentId: string,
+): Promise<void> {
+  const unindexedPages = await listUnindexedPages(executor, keys, documentId);
+  for (let start = 0; start < unindexedPages.length; start += PAGE_BATCH_SIZE) {
+    await indexPages(executor, keys, unindexedPages.slice(start, start + PAGE_BATCH_SIZE));
+  }
+  await mergePageTerms(executor, documentId);
+}
