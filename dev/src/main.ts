@@ -2,6 +2,7 @@ import { createDependencies } from '@drawerful/server/src/dependencies';
 import { startServer } from '@drawerful/server/src/server';
 import { parseSettings } from '@drawerful/server/src/settings';
 import getPort from 'get-port';
+import { startAiStandIn } from './ai/aiStandIn';
 import { prepareDevDatabase } from './devDatabase';
 import { loadDevState } from './devState';
 import { printMail } from './printMail';
@@ -23,12 +24,14 @@ function exitWithDatabaseHelp(error: Error): never {
 const databaseUrl = await prepareDevDatabase().catch(exitWithDatabaseHelp);
 const port = Number(process.env.PORT) || (await getPort({ port: PREFERRED_PORT }));
 const smtpServer = await startSmtpServer({ onMessage: printMail });
+const aiStandIn = process.env.AI_BASE_URL ? undefined : await startAiStandIn();
 const settings = parseSettings({
   ...loadDevState(databaseUrl),
   PUBLIC_URL: `http://localhost:${port}`,
   MAIL_FROM: 'Drawerful <papers@drawerful.example>',
   LOG_LEVEL: 'warn',
   ...process.env,
+  ...(aiStandIn && { AI_BASE_URL: aiStandIn.baseUrl, AI_MODEL: 'stand-in' }),
   DATABASE_URL: databaseUrl,
   SMTP_URL: smtpServer.url,
   // Vite listens on the public port and proxies to the API.
@@ -56,3 +59,4 @@ await new Promise((resolve) => process.on('SIGINT', resolve));
 await webServer.close();
 await apiServer.close();
 await smtpServer.close();
+await aiStandIn?.close();

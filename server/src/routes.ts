@@ -8,6 +8,7 @@ import { inviteRoutes } from './invites/routes';
 import { lockRoutes } from './locks/routes';
 import { pageRoutes } from './pages/routes';
 import { searchRoutes } from './search/routes';
+import { suggestionRoutes } from './suggestions/routes';
 import { systemRoutes } from './system/routes';
 import { teamRoutes } from './team/routes';
 import { trashRoutes } from './trash/routes';
@@ -25,4 +26,5 @@ export const routes: Route[] = [
   ...dateRoutes,
   ...lockRoutes,
   ...searchRoutes,
+  ...suggestionRoutes,
 ];

@@ -63,3 +63,9 @@ export async function openSecondSession(fixture: LeakFixture) {
   const devices = await requireSuccess(client.get('/me/devices'));
   return { client, params: { id: devices.items[0].id } };
 }
+
+/** Gives the viewer's consent first. Without `file`, the request is for the stored document. */
+export async function buildSuggestionInput({ viewer }: LeakFixture, id: string, file?: Buffer) {
+  await requireSuccess(viewer.patch('/me', { aiConsent: 'allowed' }));
+  return { params: { id }, body: file };
+}

@@ -6,6 +6,7 @@ import { HIDDEN_WORD } from './hidingScenarios';
 import {
   buildLockBody,
   buildLogInBody,
+  buildSuggestionInput,
   type LeakCase,
   listPages,
   openSecondSession,
@@ -52,6 +53,14 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
       target: 'document',
       buildInput: (_, id) => ({ params: { id, index: 99 } }),
       visibleStatus: 404,
+    },
+  ],
+  suggestFiling: [
+    { target: 'document', buildInput: buildSuggestionInput },
+    {
+      target: 'document',
+      buildInput: (fixture, id) => buildSuggestionInput(fixture, id, fixture.files.unused),
+      hiddenStatus: 200,
     },
   ],
   createDocument: [

@@ -8,6 +8,7 @@ import { documents } from '@drawerful/server/src/documents/tables';
 import { pages } from '@drawerful/server/src/pages/tables';
 import { inArray, or } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { type AiRecorder, startAiRecorder } from '../helpers/aiRecorder';
 import { startTestServer, type TestServer } from '../helpers/server';
 import { HIDDEN_WORD, HIDING_SCENARIOS, type HidingScenario } from './hidingScenarios';
 import { LEAK_CASES } from './leakCases';
@@ -21,13 +22,17 @@ import {
 import { fetchAllPages, normalizeResponse, type RecordedResponse } from './leakRequests';
 
 let server: TestServer;
+let aiRecorder: AiRecorder;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  aiRecorder = await startAiRecorder();
+  // Only the hidden document could change the folder that is learned for this name.
+  aiRecorder.setAnswer({ name: 'Invoice Marsh', folderName: 'Bank' });
+  server = await startTestServer({ env: aiRecorder.env });
   // Default paper dates must not cross midnight between the two businesses.
   server.clock.setTime('2026-06-15T12:00:00Z');
 });
-afterAll(() => server.close());
+afterAll(() => Promise.all([server.close(), aiRecorder.close()]));
 
 const ALL_CASES = Object.entries(LEAK_CASES).flatMap(([endpointName, leakCases]) =>
   leakCases.map((leakCase, index) => ({

@@ -35,6 +35,12 @@ export async function startAiRecorder() {
     env: { AI_BASE_URL: baseUrl, AI_API_KEY: 'test-key', AI_MODEL: 'test-model' },
     requests,
     close,
+    /** Throws unless exactly one image has been received. */
+    getOnlyImage() {
+      const images = requests.flatMap((request) => request.images);
+      if (images.length !== 1) throw new Error(`Expected 1 image, received ${images.length}`);
+      return images[0] as Buffer;
+    },
     setResponder(responder: Responder) {
       respond = responder;
     },

@@ -1,11 +1,12 @@
 import type { AuditAction } from '@drawerful/contract';
-import type { FilterOption } from './OptionFilter';
+import type { FilterOption } from '../filters/OptionFilter';
 
 /** The options of the action filter. Each audit action is in exactly one group. */
 export const ACTION_GROUPS: FilterOption<AuditAction[]>[] = [
   { label: 'Added', icon: 'file-plus', value: ['create', 'add_page', 'finish_upload'] },
   { label: 'Viewed', icon: 'eye', value: ['view'] },
   { label: 'Shared or downloaded', icon: 'share-variant', value: ['share'] },
+  { label: 'Sent for AI suggestions', icon: 'creation', value: ['send_page_to_ai'] },
   { label: 'Names and dates', icon: 'pencil', value: ['rename', 'change_dates'] },
   { label: 'Filed or moved', icon: 'folder-move', value: ['move'] },
   { label: 'Deleted or restored', icon: 'delete', value: ['delete', 'restore'] },

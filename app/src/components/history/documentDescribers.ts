@@ -96,6 +96,12 @@ export const DOCUMENT_DESCRIBERS = {
     tone: 'teal',
     phrase: `shared or downloaded ${document}`,
   }),
+  send_page_to_ai: ({ subjectType }, document = 'this paper') => ({
+    icon: 'creation',
+    tone: 'purple',
+    phrase: `asked for a suggestion for ${subjectType === 'document' ? document : 'a new scan'}`,
+    details: ['Page 1 was sent to the AI service'],
+  }),
   view: (_event, document = 'it') => ({
     icon: 'eye',
     tone: 'neutral',

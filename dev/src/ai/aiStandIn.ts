@@ -1,0 +1,39 @@
+import { getWorker } from '@drawerful/server/src/reading/ocr/engine';
+import { recognizePage } from '@drawerful/server/src/reading/ocr/recognizePage';
+import PQueue from 'p-queue';
+import {
+  buildChatCompletion,
+  listImages,
+  type RunningChatServer,
+  startChatServer,
+} from './chatServer';
+import { describePaper } from './describePaper';
+
+const LANGUAGES = ['eng'];
+
+/** Starts a chat completions service on loopback that answers from OCR of the image it receives. */
+export async function startAiStandIn(): Promise<RunningChatServer> {
+  const worker = await getWorker(LANGUAGES);
+  // Calls to `recognizePage` must not overlap.
+  const queue = new PQueue({ concurrency: 1 });
+
+  const server = await startChatServer(async ({ body }, response) => {
+    const [image] = listImages(body);
+    if (!image) {
+      response.status(400).json({ error: { message: '`messages` contains no image' } });
+      return;
+    }
+    const { text } = await queue.add(() => recognizePage(image, { languages: LANGUAGES }));
+    response.json(buildChatCompletion(body.model, JSON.stringify(describePaper(text))));
+  });
+
+  return {
+    baseUrl: server.baseUrl,
+    async close() {
+      await server.close();
+      queue.clear();
+      await queue.onIdle();
+      await worker.terminate();
+    },
+  };
+}
