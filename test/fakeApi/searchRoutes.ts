@@ -24,9 +24,10 @@ function filterByName<Item extends { name: string }>(items: Item[], searchText: 
 export const searchRoutes = [
   defineFakeRoute(endpoints.searchDocuments, ({ store, member, query }) => {
     const documents = filterByName(listVisibleDocuments(store, member), query.q);
+    const hits = documents.map((document) => ({ ...document, match: null }));
     const folders = query.cursor ? [] : filterByName(listVisibleFolders(store, member), query.q);
     return {
-      ...paginateItems(documents, query),
+      ...paginateItems(hits, query),
       folders: folders.map((folder) => serializeFolder(store, member, folder)),
     };
   }),

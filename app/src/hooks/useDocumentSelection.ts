@@ -7,8 +7,9 @@ type ListScreenProps = RootScreenProps<'Folder' | 'Search'>;
 
 interface DocumentSelection {
   selectedDocumentId: string | undefined;
+  selectedPageNumber: number | undefined;
   /** Opens the document beside the list in the wide layout, and on its own screen otherwise. */
-  openDocument(documentId: string): void;
+  openDocument(documentId: string, pageNumber?: number): void;
   closeDocument(): void;
 }
 
@@ -19,16 +20,21 @@ export function useDocumentSelection(): DocumentSelection {
   const { isWide } = useLayout();
 
   const openDocument = useCallback(
-    (documentId: string) => {
-      if (isWide) navigation.setParams({ documentId });
-      else navigation.navigate('DocumentViewer', { documentId });
+    (documentId: string, page?: number) => {
+      if (isWide) navigation.setParams({ documentId, page });
+      else navigation.navigate('DocumentViewer', { documentId, page });
     },
     [isWide, navigation],
   );
   const closeDocument = useCallback(
-    () => navigation.setParams({ documentId: undefined }),
+    () => navigation.setParams({ documentId: undefined, page: undefined }),
     [navigation],
   );
 
-  return { selectedDocumentId: params?.documentId, openDocument, closeDocument };
+  return {
+    selectedDocumentId: params?.documentId,
+    selectedPageNumber: params?.page,
+    openDocument,
+    closeDocument,
+  };
 }

@@ -1,9 +1,19 @@
-import { documentTypeFilterSchema } from '@drawerful/contract';
+import { documentTypeFilterSchema, searchQuerySchema } from '@drawerful/contract';
 import type { LinkingOptions } from '@react-navigation/native';
+import * as z from 'zod';
 import type { RootStackParamList } from './types';
 
 /** Paths relative to the device's base path. */
 export type LinkingConfig = NonNullable<LinkingOptions<RootStackParamList>['config']>;
+
+/** Returns a parser for a URL parameter. A value that fails `schema` becomes undefined. */
+function createParameterParser<Value>(
+  schema: z.ZodType<Value>,
+): (value: string) => Value | undefined {
+  return (value) => schema.safeParse(value).data;
+}
+
+const parsePageNumber = createParameterParser(z.coerce.number().int().min(1));
 
 export const signedOutLinkingConfig: LinkingConfig = {
   initialRouteName: 'SignIn',
@@ -31,9 +41,18 @@ export const memberLinkingConfig: LinkingConfig = {
       path: 'folders/:folderId',
       parse: { type: (value) => documentTypeFilterSchema.catch('all').parse(value) },
     },
-    DocumentViewer: 'documents/:documentId',
+    DocumentViewer: { path: 'documents/:documentId', parse: { page: parsePageNumber } },
     History: 'documents/:documentId/history',
-    Search: 'search',
+    Search: {
+      path: 'search',
+      parse: {
+        folderId: createParameterParser(searchQuerySchema.shape.folderId),
+        type: createParameterParser(documentTypeFilterSchema.exclude(['all'])),
+        from: createParameterParser(searchQuerySchema.shape.from),
+        to: createParameterParser(searchQuerySchema.shape.to),
+        page: parsePageNumber,
+      },
+    },
     Invite: 'invite',
     Join: 'join',
     Scan: 'scan',

@@ -2,8 +2,10 @@ import type { DocumentTypeFilter } from '@drawerful/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { SearchFilter } from '../hooks/useSearchResults';
 
 // On a list route, `documentId` is the document that is open beside the list in the wide layout.
+// `page` is the 1-based page at which a document opens.
 
 export type TabParamList = {
   Cabinet: undefined;
@@ -20,10 +22,10 @@ export type RootStackParamList = {
   Join: { code?: string } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Drawer: { drawerId: string };
-  Folder: { folderId: string; documentId?: string; type?: DocumentTypeFilter };
-  DocumentViewer: { documentId: string };
+  Folder: { folderId: string; documentId?: string; page?: number; type?: DocumentTypeFilter };
+  DocumentViewer: { documentId: string; page?: number };
   History: { documentId: string };
-  Search: { q?: string; documentId?: string } | undefined;
+  Search: (SearchFilter & { q?: string; documentId?: string; page?: number }) | undefined;
   /** `resume` opens the scanner again on a Scan screen that is already mounted. */
   Scan: { folderId?: string; resume?: boolean } | undefined;
   ReviewScan: undefined;

@@ -8,10 +8,16 @@ export function DocumentViewerScreen({
   navigation,
   route,
 }: RootScreenProps<'DocumentViewer'>): ReactElement {
-  const { documentId } = route.params;
+  const { documentId, page } = route.params;
   // This query mounts together with the viewer's, so they share one request and one "view" event.
   const { data: document } = useDocument(documentId);
   useScreenTitle(document?.name ?? 'Paper');
 
-  return <DocumentViewer documentId={documentId} onClose={() => navigation.goBack()} />;
+  return (
+    <DocumentViewer
+      documentId={documentId}
+      initialPageNumber={page}
+      onClose={() => navigation.goBack()}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { Header, Screen, SearchBar } from '../components/common';
 import { ListDetailLayout } from '../components/layout/ListDetailLayout';
 import { RecentSearches } from '../components/search/RecentSearches';
+import { SearchFilterBar } from '../components/search/SearchFilterBar';
 import { SearchResultList } from '../components/search/SearchResultList';
 import { useDocumentSelection } from '../hooks/useDocumentSelection';
 import { useLayout } from '../hooks/useLayout';
@@ -11,32 +12,39 @@ import { useSearchHistory } from '../hooks/useSearchHistory';
 import { useSearchText } from '../hooks/useSearchText';
 import type { RootScreenProps } from '../navigation/types';
 
-export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactElement {
+export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>): ReactElement {
   const { isWide } = useLayout();
   const { text, query, setText } = useSearchText();
   const { entries, addSearch, clearSearches } = useSearchHistory();
-  const { selectedDocumentId, openDocument, closeDocument } = useDocumentSelection();
+  const { selectedDocumentId, selectedPageNumber, openDocument, closeDocument } =
+    useDocumentSelection();
   const [wasOpenedEmpty] = useState(text === '');
+  const { folderId, type, from, to } = route.params ?? {};
+  const filter = { folderId, type, from, to };
 
   const openDocumentResult = useCallback(
-    (documentId: string) => {
+    (documentId: string, pageNumber?: number) => {
       Keyboard.dismiss();
       addSearch(query);
-      openDocument(documentId);
+      openDocument(documentId, pageNumber);
     },
     [addSearch, openDocument, query],
   );
 
-  function openFolderResult(folderId: string): void {
+  function openFolderResult(resultFolderId: string): void {
     Keyboard.dismiss();
     addSearch(query);
-    navigation.navigate('Folder', { folderId });
+    navigation.navigate('Folder', { folderId: resultFolderId });
   }
 
   function repeatSearch(recentQuery: string): void {
     Keyboard.dismiss();
     addSearch(recentQuery);
     setText(recentQuery);
+  }
+
+  function clearFilter(): void {
+    navigation.setParams({ folderId: undefined, type: undefined, from: undefined, to: undefined });
   }
 
   const header = (
@@ -53,17 +61,29 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactEl
   );
 
   return (
-    <ListDetailLayout documentId={selectedDocumentId} onClose={closeDocument}>
+    <ListDetailLayout
+      documentId={selectedDocumentId}
+      initialPageNumber={selectedPageNumber}
+      onClose={closeDocument}
+    >
       <Screen header={header} scroll={query === ''}>
         {query === '' ? (
           <RecentSearches entries={entries} onSelect={repeatSearch} onClear={clearSearches} />
         ) : (
-          <SearchResultList
-            query={query}
-            selectedDocumentId={selectedDocumentId}
-            onOpenDocument={openDocumentResult}
-            onOpenFolder={openFolderResult}
-          />
+          <>
+            <SearchFilterBar
+              filter={filter}
+              onChange={(changes) => navigation.setParams(changes)}
+            />
+            <SearchResultList
+              query={query}
+              filter={filter}
+              selectedDocumentId={selectedDocumentId}
+              onOpenDocument={openDocumentResult}
+              onOpenFolder={openFolderResult}
+              onClearFilter={clearFilter}
+            />
+          </>
         )}
       </Screen>
     </ListDetailLayout>

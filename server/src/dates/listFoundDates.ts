@@ -15,7 +15,7 @@ export async function listFoundDates(
 ): Promise<ListResponse<FoundDate>> {
   const document = await loadVisibleDocument(database, actor, documentId);
   const rows = await listEncryptedTexts(database, [document.id]);
-  const keys = await keyStore.createBusinessKey(actor.businessId);
+  const keys = await keyStore.getBusinessKeys(actor.businessId);
   const text = rows
     .slice(0, MAX_PAGE_COUNT)
     .map((row) => decryptPageText(keys, row))

@@ -41,14 +41,18 @@ function parseCalendarDate(parser: Chrono, text: string): string | undefined {
   return lightFormat(start.date(), 'yyyy-MM-dd');
 }
 
-function parseCandidates(printedText: string): string[] {
-  if (/\p{L}/u.test(printedText)) {
-    const text = printedText.replace(/[ ,./-]+/g, ' ');
-    return MONTH_NAME_PARSERS.flatMap((parser) => parseCalendarDate(parser, text) ?? []).slice(
-      0,
-      1,
-    );
+function parseMonthNameDate(printedText: string): string[] {
+  // German needs the period in "20. März"; the other parsers do better without punctuation.
+  const unpunctuatedText = printedText.replace(/[ ,./-]+/g, ' ');
+  for (const parser of MONTH_NAME_PARSERS) {
+    const date = parseCalendarDate(parser, parser === de.strict ? printedText : unpunctuatedText);
+    if (date) return [date];
   }
+  return [];
+}
+
+function parseCandidates(printedText: string): string[] {
+  if (/\p{L}/u.test(printedText)) return parseMonthNameDate(printedText);
   const parsers = /^\d{4}/.test(printedText) ? YEAR_FIRST_PARSERS : YEAR_LAST_PARSERS;
   return [...new Set(parsers.flatMap((parser) => parseCalendarDate(parser, printedText) ?? []))];
 }

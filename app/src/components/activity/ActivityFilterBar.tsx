@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { ActivityFilter } from '../../hooks/useActivity';
 import { useMembers } from '../../hooks/useMembers';
-import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { DateRangeFilter } from '../filters/DateRangeFilter';
+import { FilterBar } from '../filters/FilterBar';
+import { OptionFilter, type FilterOption } from '../filters/OptionFilter';
 import { ACTION_GROUPS } from './actionGroups';
-import { DateRangeFilter } from './DateRangeFilter';
-import { OptionFilter, type FilterOption } from './OptionFilter';
 
 interface ActivityFilterBarProps {
   filter: ActivityFilter;
@@ -13,7 +12,6 @@ interface ActivityFilterBarProps {
 }
 
 export function ActivityFilterBar({ filter, onChange }: ActivityFilterBarProps): ReactElement {
-  const styles = useStyles(createStyles);
   const { data: members = [] } = useMembers();
   const memberOptions = members.map((member): FilterOption<string> => ({
     label: member.displayName,
@@ -23,7 +21,7 @@ export function ActivityFilterBar({ filter, onChange }: ActivityFilterBarProps):
   }));
 
   return (
-    <View style={styles.bar}>
+    <FilterBar>
       <OptionFilter
         title="Person"
         defaultOption={{ label: 'Everyone', icon: 'account-group', value: undefined }}
@@ -42,20 +40,6 @@ export function ActivityFilterBar({ filter, onChange }: ActivityFilterBarProps):
         range={filter}
         onChange={({ from, to }) => onChange({ ...filter, from, to })}
       />
-    </View>
+    </FilterBar>
   );
 }
-
-const createStyles = defineStyles(({ sizes, spacing }) => ({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignSelf: 'center',
-    gap: spacing.sm,
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    paddingTop: spacing.ms,
-    paddingBottom: spacing.xs,
-    paddingHorizontal: spacing.md,
-  },
-}));

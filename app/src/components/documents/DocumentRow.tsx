@@ -1,4 +1,4 @@
-import type { DocumentSummary } from '@drawerful/contract';
+import type { DocumentSummary, PageMatch } from '@drawerful/contract';
 import { memo, type ReactElement } from 'react';
 import { formatCalendarDate } from '../../utils/dates';
 import { formatCount } from '../../utils/format';
@@ -6,6 +6,7 @@ import { Icon, ListRow } from '../common';
 import { LockIcon } from '../locks/LockIcon';
 import { DocumentBadges } from './DocumentBadges';
 import { DocumentThumbnail } from './DocumentThumbnail';
+import { PageSnippet } from './PageSnippet';
 
 interface DocumentRowProps {
   document: DocumentSummary;
@@ -13,8 +14,10 @@ interface DocumentRowProps {
   /** The name of the document's folder or basket, for lists that span several. */
   location?: string;
   lockedContainer?: 'folder' | 'drawer';
+  /** The page that matched a search. */
+  match?: PageMatch | null;
   /** Must be referentially stable, or every row renders again when a page is appended. */
-  onPress(documentId: string): void;
+  onPress(documentId: string, pageNumber?: number): void;
 }
 
 export const DocumentRow = memo(function DocumentRow({
@@ -22,6 +25,7 @@ export const DocumentRow = memo(function DocumentRow({
   isSelected,
   location,
   lockedContainer,
+  match,
   onPress,
 }: DocumentRowProps): ReactElement {
   return (
@@ -40,8 +44,9 @@ export const DocumentRow = memo(function DocumentRow({
         </>
       }
       selected={isSelected}
-      onPress={() => onPress(document.id)}
+      onPress={() => onPress(document.id, match?.pageNumber)}
     >
+      {match && <PageSnippet match={match} showsPageNumber={document.pageCount > 1} />}
       <DocumentBadges document={document} />
     </ListRow>
   );

@@ -11,6 +11,7 @@ export const LazyDocumentViewer = createLazyComponent(
 
 interface ListDetailLayoutProps extends PropsWithChildren {
   documentId: string | undefined;
+  initialPageNumber?: number;
   onClose(): void;
 }
 
@@ -20,6 +21,7 @@ interface ListDetailLayoutProps extends PropsWithChildren {
  */
 export function ListDetailLayout({
   documentId,
+  initialPageNumber,
   onClose,
   children,
 }: ListDetailLayoutProps): ReactElement {
@@ -32,7 +34,12 @@ export function ListDetailLayout({
       <View style={isWide ? styles.listPane : narrowListStyle}>{children}</View>
       {documentId ? (
         <View style={styles.pane}>
-          <LazyDocumentViewer key={documentId} documentId={documentId} onClose={onClose} />
+          <LazyDocumentViewer
+            key={`${documentId} ${initialPageNumber}`}
+            documentId={documentId}
+            initialPageNumber={initialPageNumber}
+            onClose={onClose}
+          />
         </View>
       ) : (
         isWide && (

@@ -20,7 +20,7 @@ export function RecentSearches({ entries, onSelect, onClear }: RecentSearchesPro
     return (
       <SearchMessage
         title="Find any paper"
-        hint="Type part of its name, such as a supplier or an invoice number, or the name of a folder."
+        hint="Type whatever you remember: a supplier, an invoice number, an amount or any word on the page."
       />
     );
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCabinet } from '../../hooks/useCabinet';
-import { useSearchResults } from '../../hooks/useSearchResults';
+import { useSearchResults, type SearchFilter } from '../../hooks/useSearchResults';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { FolderCard } from '../cabinet/FolderCard';
 import { SectionHeading } from '../common';
@@ -13,21 +13,25 @@ import { SearchMessage } from './SearchMessage';
 
 interface SearchResultListProps {
   query: string;
+  filter: SearchFilter;
   selectedDocumentId: string | undefined;
-  onOpenDocument(documentId: string): void;
+  onOpenDocument(documentId: string, pageNumber?: number): void;
+  onClearFilter(): void;
   onOpenFolder(folderId: string): void;
 }
 
 export function SearchResultList({
   query,
+  filter,
   selectedDocumentId,
   onOpenDocument,
+  onClearFilter,
   onOpenFolder,
 }: SearchResultListProps): ReactElement {
   const styles = useStyles(createStyles);
   const { data: cabinet } = useCabinet();
-  const results = useSearchResults(query);
-  const { query: displayedQuery, folders = [], documents = [] } = results.data ?? {};
+  const results = useSearchResults(query, filter);
+  const { searchKey, folders = [], documents = [] } = results.data ?? {};
 
   const folderSection = (
     <View style={styles.folderSection}>
@@ -44,14 +48,21 @@ export function SearchResultList({
       {documents.length > 0 && <SectionHeading title="Papers" />}
     </View>
   );
-  const noResultsMessage = (
+  const isFiltered = Object.values(filter).some(Boolean);
+  const noResultsMessage = isFiltered ? (
+    <SearchMessage
+      title="Nothing found"
+      hint="No paper matches both these words and these filters."
+      action={{ label: 'Clear filters', onPress: onClearFilter }}
+    />
+  ) : (
     <SearchMessage title="Nothing found" hint="Check the spelling, or try fewer words." />
   );
 
   return (
     <PagedList
-      // The key resets the scroll offset when the results of another query arrive.
-      key={displayedQuery}
+      // The key resets the scroll offset when the results of another search arrive.
+      key={searchKey}
       query={results}
       items={documents}
       header={folders.length > 0 && folderSection}
@@ -59,6 +70,7 @@ export function SearchResultList({
       renderItem={({ item: document }) => (
         <DocumentRow
           document={document}
+          match={document.match}
           location={getLocationName(cabinet, document.folderId)}
           lockedContainer={findLockedContainer(cabinet, document.folderId)}
           isSelected={document.id === selectedDocumentId}

@@ -16,14 +16,20 @@ import { getStackedPagerHeight, SIDE_PANEL_WIDTH, type ViewerLayout } from './vi
 interface DocumentContentProps {
   document: DocumentDetail;
   layout: ViewerLayout;
+  initialPosition: number;
   onClose(): void;
 }
 
-export function DocumentContent({ document, layout, onClose }: DocumentContentProps): ReactElement {
+export function DocumentContent({
+  document,
+  layout,
+  initialPosition,
+  onClose,
+}: DocumentContentProps): ReactElement {
   const styles = useStyles(createStyles);
   const { KeyboardAwareScrollView } = useDevice().components;
   const [bodySize, handleBodyLayout] = useMeasuredSize();
-  const [position, setPosition] = useState(0);
+  const [position, setPosition] = useState(initialPosition);
   const [isExpanded, setIsExpanded] = useState(false);
   const hasSideToolbar = layout === 'sideToolbar';
 

@@ -7,6 +7,7 @@ import { AppText, Card, DetailRow } from '../common';
 import { AccessBadges } from './AccessBadges';
 import { DATE_FIELDS } from './dateFields';
 import { DatesSheet } from './DatesSheet';
+import { FoundDates } from './FoundDates';
 
 /** The header truncates longer names on a phone, so the card repeats them in full. */
 const MAX_HEADER_NAME_LENGTH = 24;
@@ -38,6 +39,7 @@ export function DocumentDetailCard({ document }: { document: DocumentDetail }): 
           />
         );
       })}
+      {document.folderId !== null && <FoundDates document={document} />}
       <DatesSheet
         document={document}
         isVisible={isEditingDates}

@@ -11,10 +11,16 @@ import { getViewerLayout } from './viewerLayout';
 
 interface DocumentViewerProps {
   documentId: string;
+  /** 1-based. */
+  initialPageNumber?: number;
   onClose(): void;
 }
 
-export function DocumentViewer({ documentId, onClose }: DocumentViewerProps): ReactElement {
+export function DocumentViewer({
+  documentId,
+  initialPageNumber = 1,
+  onClose,
+}: DocumentViewerProps): ReactElement {
   const { isWide } = useLayout();
   const { data, error, refetch } = useDocument(documentId);
   const isForbidden = hasErrorCode(error, 'forbidden');
@@ -25,7 +31,13 @@ export function DocumentViewer({ documentId, onClose }: DocumentViewerProps): Re
   function renderBody(): ReactElement {
     if (document && layout) {
       return (
-        <DocumentContent key={document.id} document={document} layout={layout} onClose={onClose} />
+        <DocumentContent
+          key={document.id}
+          document={document}
+          layout={layout}
+          initialPosition={initialPageNumber - 1}
+          onClose={onClose}
+        />
       );
     }
     if (isForbidden) {

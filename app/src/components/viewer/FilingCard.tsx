@@ -15,6 +15,7 @@ import { Button, Card } from '../common';
 import { FilingFields } from '../filing/FilingFields';
 import { FOLDER_REQUIRED_MESSAGE, type FilingValues } from '../filing/filingForm';
 import { ConsentPrompt } from '../suggestions/ConsentPrompt';
+import { FoundDates } from './FoundDates';
 import { useFilingForm } from './useFilingForm';
 
 interface FilingCardProps {
@@ -76,6 +77,7 @@ export function FilingCard({ document, onFiled }: FilingCardProps): ReactElement
           isSensitiveLocked={document.sensitive && !hasSensitiveAccess}
         />
       </FormProvider>
+      <FoundDates document={document} />
       {canFile && <Button label="File" loading={isPending} onPress={() => void fileDocument()} />}
       {hasEdits && (
         <Button

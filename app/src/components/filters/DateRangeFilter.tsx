@@ -1,11 +1,16 @@
 import { calendarDateSchema } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
-import type { ActivityFilter } from '../../hooks/useActivity';
+import { View } from 'react-native';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatCalendarDate } from '../../utils/dates';
-import { Button, ButtonRow, DateField, Sheet } from '../common';
+import { Button, ButtonRow, Chip, DateField, Sheet } from '../common';
 import { FilterButton } from './FilterButton';
 
-type DateRange = Pick<ActivityFilter, 'from' | 'to'>;
+/** Inclusive calendar dates. */
+interface DateRange {
+  from?: string;
+  to?: string;
+}
 
 interface DateRangeFilterProps {
   range: DateRange;
@@ -13,11 +18,17 @@ interface DateRangeFilterProps {
 }
 
 function formatRange({ from, to }: DateRange): string {
+  const year = from?.slice(0, 4);
+  if (from === `${year}-01-01` && to === `${year}-12-31`) return `In ${year}`;
   if (from && from === to) return formatCalendarDate(from);
   if (from && to) return `${formatCalendarDate(from)} – ${formatCalendarDate(to)}`;
   if (from) return `Since ${formatCalendarDate(from)}`;
   if (to) return `Through ${formatCalendarDate(to)}`;
   return 'Any date';
+}
+
+function getYearRange(year: number): DateRange {
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
 
 function getDateError(date: string | undefined): string | undefined {
@@ -29,6 +40,8 @@ function getOrderError({ from, to }: DateRange): string | undefined {
 }
 
 export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const currentYear = new Date().getFullYear();
   const [isOpen, setIsOpen] = useState(false);
   const [draft, setDraft] = useState(range);
   const fromError = getDateError(draft.from);
@@ -63,6 +76,10 @@ export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): Reac
         onPress={openSheet}
       />
       <Sheet visible={isOpen} title="Date" footer={footer} onClose={() => setIsOpen(false)}>
+        <View style={styles.presets}>
+          <Chip label="This year" onPress={() => applyRange(getYearRange(currentYear))} />
+          <Chip label="Last year" onPress={() => applyRange(getYearRange(currentYear - 1))} />
+        </View>
         <DateField
           label="First day"
           value={draft.from ?? null}
@@ -79,3 +96,7 @@ export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): Reac
     </>
   );
 }
+
+const createStyles = defineStyles(({ spacing }) => ({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));
