@@ -5,6 +5,7 @@ import { createCursorCodec, type CursorCodec } from './http/cursor';
 import { createLogger, type Logger } from './logger';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createDecoder, type Decoder } from './pages/decoder';
+import { createPageReader, type PageReader } from './reading/pageReader';
 import type { Settings } from './settings';
 import { createDiskStore } from './storage/diskStore';
 import { createFileStore, type FileStore } from './storage/fileStore';
@@ -19,6 +20,7 @@ export interface Dependencies {
   keyStore: KeyStore;
   fileStore: FileStore;
   decoder: Decoder;
+  pageReader: PageReader;
   cursorCodec: CursorCodec;
 }
 
@@ -36,11 +38,16 @@ export function createDependencies(settings: Settings): Dependencies {
     keyStore,
     fileStore: createFileStore(createDiskStore(settings.dataDirectory), keyStore),
     decoder: createDecoder(),
+    pageReader: createPageReader(settings.ocrLanguages),
     cursorCodec: createCursorCodec(settings.encryptionKey),
   };
 }
 
-export async function closeDependencies({ decoder, database }: Dependencies): Promise<void> {
-  await decoder.close();
+export async function closeDependencies({
+  decoder,
+  pageReader,
+  database,
+}: Dependencies): Promise<void> {
+  await Promise.all([decoder.close(), pageReader.close()]);
   await database.$client.end();
 }

@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
-import type { Runner } from 'graphile-worker';
 import { createApp, type AppOptions } from './app';
 import { migrateDatabase } from './db/migrate';
 import { closeDependencies, type Dependencies } from './dependencies';
-import { startJobRunner } from './jobs/runner';
+import { startJobRunner, type JobRunner } from './jobs/runner';
+import type { Task } from './jobs/task';
+import { unlockReadingJobs } from './reading/tasks';
 import { SettingError, type Settings } from './settings';
 import { checkDataDirectory, checkDatabaseConnection } from './system/startupChecks';
 import { tasks } from './tasks';
@@ -16,6 +17,11 @@ const REQUEST_TIMEOUT_MS = 30 * 60_000;
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 8_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
+
+export interface ServerOptions extends AppOptions {
+  /** The tasks whose jobs this server runs. Defaults to all. */
+  tasks?: Task[];
+}
 
 export interface RunningServer {
   url: string;
@@ -48,14 +54,14 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 /** Migrates, runs the jobs and listens. If a step fails, it closes `dependencies` and throws. */
 export async function startServer(
   dependencies: Dependencies,
-  options: AppOptions = {},
+  options: ServerOptions = {},
 ): Promise<RunningServer> {
   const { settings, database, logger } = dependencies;
   const httpServer = createServer(
     { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     createApp(dependencies, options),
   );
-  let jobRunner: Runner | undefined;
+  let jobRunner: JobRunner | undefined;
 
   async function closeServer(): Promise<void> {
     await Promise.all([closeHttpServer(httpServer), jobRunner?.stop()]);
@@ -66,7 +72,8 @@ export async function startServer(
     await checkDataDirectory(settings.dataDirectory);
     await checkDatabaseConnection(database);
     await migrateDatabase(database, logger);
-    jobRunner = await startJobRunner(dependencies, tasks);
+    await unlockReadingJobs(database);
+    jobRunner = await startJobRunner(dependencies, options.tasks ?? tasks);
     return { url: await bindHttpServer(httpServer, settings), close: closeServer };
   } catch (error) {
     await closeServer();

@@ -1,5 +1,6 @@
 import { accountTasks } from './accounts/tasks';
 import type { Task } from './jobs/task';
 import { pageTasks } from './pages/tasks';
+import { readingTasks } from './reading/tasks';
 
-export const tasks: Task[] = [...accountTasks, ...pageTasks];
+export const tasks: Task[] = [...accountTasks, ...pageTasks, ...readingTasks];

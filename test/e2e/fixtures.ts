@@ -17,6 +17,8 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
+  /** Set it with `test.use` at the top of a file to run the reading jobs. */
+  readsPages: boolean;
   server: Awaited<ReturnType<typeof startTestServer>>;
 }
 
@@ -31,9 +33,10 @@ export async function signIn(page: Page, credentials: Credentials, path = '/app/
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
+  readsPages: [false, { scope: 'worker', option: true }],
   server: [
-    async ({ browserName: _browserName }, use) => {
-      const server = await startTestServer({ webRoot: process.env.WEB_ROOT });
+    async ({ readsPages }, use) => {
+      const server = await startTestServer({ webRoot: process.env.WEB_ROOT, readsPages });
       await use(server);
       await server.close();
     },

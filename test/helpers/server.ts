@@ -4,14 +4,18 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startSmtpServer } from '@drawerful/dev/src/smtpServer';
 import { createDependencies, type Dependencies } from '@drawerful/server/src/dependencies';
+import { readingTasks } from '@drawerful/server/src/reading/tasks';
 import { startServer } from '@drawerful/server/src/server';
 import { parseSettings } from '@drawerful/server/src/settings';
+import { tasks as allTasks } from '@drawerful/server/src/tasks';
 import { TestClock } from './clock';
 import { createTestDatabase } from './database';
 import { Mailbox } from './mailbox';
 
 export interface TestServerOptions extends Partial<Dependencies> {
   webRoot?: string;
+  /** Runs the reading jobs. By default they stay queued, and every document stays "pending". */
+  readsPages?: boolean;
   env?: Record<string, string>;
 }
 
@@ -25,7 +29,7 @@ export interface TestServer {
 
 /** Starts the real server with its own database, data directory and SMTP server. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const { webRoot, env, ...overrides } = options;
+  const { webRoot, env, readsPages, ...overrides } = options;
   const clock = new TestClock();
   const mailbox = new Mailbox();
   const database = await createTestDatabase();
@@ -54,7 +58,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       ...env,
     });
     const dependencies = { ...createDependencies(settings), clock, ...overrides };
-    const server = await startServer(dependencies, { webRoot });
+    const tasks = allTasks.filter((task) => readsPages || !readingTasks.includes(task));
+    const server = await startServer(dependencies, { webRoot, tasks });
     // The port is known only once the server listens.
     settings.publicUrl = env?.PUBLIC_URL ?? server.url;
     const close = () => server.close().finally(releaseResources);

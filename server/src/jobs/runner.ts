@@ -5,10 +5,15 @@ import type { Dependencies } from '../dependencies';
 import type { Logger } from '../logger';
 import type { Task } from './task';
 
-const JOB_CONCURRENCY = 4;
+const SHARED_CONCURRENCY = 4;
 
 /** graphile-worker's "info" has a line for every completed job. */
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+
+export interface JobRunner {
+  /** Waits for the running jobs. */
+  stop(): Promise<void>;
+}
 
 function createWorkerLogger(logger: Logger): WorkerLogger {
   return new WorkerLogger(() => (level, message) => logger[LOG_LEVELS[level]](message));
@@ -17,7 +22,7 @@ function createWorkerLogger(logger: Logger): WorkerLogger {
 function bindTask(dependencies: Dependencies, task: Task): WorkerTask {
   return async (payload, { job }) => {
     try {
-      await task.run(dependencies, payload);
+      await task.run(dependencies, payload, job.attempts);
     } catch (err) {
       dependencies.logger.error({ err, task: task.name, jobId: job.id }, 'Job failed');
       // graphile-worker logs and stores the message, which in `err` can hold SQL parameters.
@@ -30,14 +35,41 @@ export function migrateJobSchema(database: Database, logger: Logger): Promise<vo
   return runMigrations({ pgPool: database.$client, logger: createWorkerLogger(logger) });
 }
 
-export function startJobRunner(dependencies: Dependencies, tasks: Task[]): Promise<Runner> {
+function startRunner(
+  dependencies: Dependencies,
+  tasks: Task[],
+  concurrency: number,
+): Promise<Runner> {
   const cronItems = tasks.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : []));
   return run({
     pgPool: dependencies.database.$client,
     logger: createWorkerLogger(dependencies.logger),
-    concurrency: JOB_CONCURRENCY,
+    concurrency,
     noHandleSignals: true,
     taskList: Object.fromEntries(tasks.map((task) => [task.name, bindTask(dependencies, task)])),
     parsedCronItems: parseCronItems(cronItems),
   });
+}
+
+export async function startJobRunner(
+  dependencies: Dependencies,
+  tasks: Task[],
+): Promise<JobRunner> {
+  const runners: Runner[] = [];
+  async function stopRunners(): Promise<void> {
+    await Promise.all(runners.map((runner) => runner.stop()));
+  }
+
+  try {
+    const sharedTasks = tasks.filter((task) => !task.dedicatedConcurrency);
+    runners.push(await startRunner(dependencies, sharedTasks, SHARED_CONCURRENCY));
+    for (const task of tasks) {
+      if (!task.dedicatedConcurrency) continue;
+      runners.push(await startRunner(dependencies, [task], task.dedicatedConcurrency));
+    }
+  } catch (error) {
+    await stopRunners();
+    throw error;
+  }
+  return { stop: stopRunners };
 }

@@ -7,7 +7,10 @@ export interface Task<Payload = unknown> {
   name: string;
   /** A five-field cron expression, in UTC. */
   cron?: string;
-  run(dependencies: Dependencies, payload: Payload): Promise<void>;
+  /** Gives the task this many job slots of its own, so it neither delays nor waits for others. */
+  dedicatedConcurrency?: number;
+  /** `attemptNumber` starts at 1. */
+  run(dependencies: Dependencies, payload: Payload, attemptNumber: number): Promise<void>;
 }
 
 export interface JobOptions {

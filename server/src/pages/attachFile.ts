@@ -5,6 +5,7 @@ import { recordAuditEvent } from '../audit/recordEvent';
 import type { Transaction } from '../db/types';
 import { documents, type DocumentRow } from '../documents/tables';
 import { ApiError } from '../http/apiError';
+import { enqueueReading } from '../reading/enqueueReading';
 import type { ReceivedFile } from './receiveFile';
 import { filePages, files, pages, uploads } from './tables';
 import { enqueuePreviews } from './tasks';
@@ -91,6 +92,12 @@ async function resolveStatus(
   return document.folderId === null ? 'basket' : 'filed';
 }
 
+/** A release covers only the pages that existed at that time, so a new page is screened again. */
+function resolveHoldReason(document: DocumentRow): DocumentRow['holdReason'] {
+  if (document.folderId !== null) return null;
+  return document.holdReason === 'personal' ? 'personal' : 'unread';
+}
+
 async function updateDocument(
   transaction: Transaction,
   { document, file, index, rotation }: Attachment,
@@ -106,8 +113,7 @@ async function updateDocument(
       hasPdf: document.hasPdf || file.mediaType === 'application/pdf',
       needsPassword: file.needsPassword,
       reading: 'pending',
-      // A release covers only the pages that existed at that time.
-      holdReason: document.folderId === null ? (document.holdReason ?? 'unread') : null,
+      holdReason: resolveHoldReason(document),
       updatedAt: file.createdAt,
     })
     .where(eq(documents.id, document.id));
@@ -128,6 +134,7 @@ export async function attachFile(
     .insert(uploads)
     .values({ documentId: document.id, sha256: file.sha256, nextIndex, uploadedBy: actor.id });
   await enqueuePreviews(transaction, { fileId: file.id, rotation });
+  await enqueueReading(transaction, document, file);
   // The "create" event covers the files that arrive before anyone else can see the document.
   if (document.status !== 'uploading') {
     await recordAuditEvent(transaction, {

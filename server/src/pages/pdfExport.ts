@@ -6,9 +6,11 @@ import { recordAuditEvent } from '../audit/recordEvent';
 import type { Dependencies } from '../dependencies';
 import type { DocumentRow } from '../documents/tables';
 import { ApiError } from '../http/apiError';
+import { decryptWordLayout } from '../reading/pageCipher';
+import type { BusinessKeys } from '../storage/keyStore';
 import type { PdfSection } from './decoder/types';
 import { createSourceFile, getOriginalLocation } from './originals';
-import { listPageSources, type PageSource } from './queries';
+import { listExportSources, type ExportSource } from './queries';
 import type { FileRow } from './tables';
 
 export interface DocumentPdf {
@@ -16,10 +18,15 @@ export interface DocumentPdf {
   byteCount: number;
 }
 
-function groupIntoSections(sources: PageSource[]): PdfSection<FileRow>[] {
+function groupIntoSections(keys: BusinessKeys, sources: ExportSource[]): PdfSection<FileRow>[] {
   const sections: PdfSection<FileRow>[] = [];
-  for (const { file, filePageIndex, rotation } of sources) {
-    const page = { pageIndex: filePageIndex, rotation };
+  for (const { file, filePageIndex, rotation, encryptedWordLayout } of sources) {
+    const wordLayout = decryptWordLayout(keys, {
+      fileId: file.id,
+      filePageIndex,
+      encryptedWordLayout,
+    });
+    const page = { pageIndex: filePageIndex, rotation, wordLayout };
     const lastSection = sections.at(-1);
     if (lastSection?.file.id === file.id) lastSection.pages.push(page);
     else sections.push({ file, pages: [page] });
@@ -37,10 +44,11 @@ function isUneditedPdf({ file, pages }: PdfSection<FileRow>): boolean {
 
 /** Returns the PDF of a document's current pages. The caller authorizes and audits. */
 export async function buildDocumentPdf(
-  { database, fileStore, decoder }: Dependencies,
+  { database, keyStore, fileStore, decoder }: Dependencies,
   document: DocumentRow,
 ): Promise<DocumentPdf> {
-  const sections = groupIntoSections(await listPageSources(database, document.id));
+  const keys = await keyStore.getBusinessKeys(document.businessId);
+  const sections = groupIntoSections(keys, await listExportSources(database, document.id));
   const [firstSection] = sections;
   if (!firstSection) {
     throw new ApiError('page_not_found', { message: 'This paper has no pages yet.' });

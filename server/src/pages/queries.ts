@@ -10,6 +10,10 @@ export interface PageSource {
   rotation: Rotation;
 }
 
+export interface ExportSource extends PageSource {
+  encryptedWordLayout: Buffer | null;
+}
+
 export const FILE_PAGE_JOIN = and(
   eq(filePages.fileId, pages.fileId),
   eq(filePages.index, pages.filePageIndex),
@@ -56,6 +60,31 @@ export async function listPageSources(
     .innerJoin(files, eq(files.id, pages.fileId))
     .where(and(buildCurrentPageFilter(documentId), filter))
     .orderBy(pages.position);
+}
+
+/** Returns the current pages' sources with their recognized words, in position order. */
+export async function listExportSources(
+  executor: QueryExecutor,
+  documentId: string,
+): Promise<ExportSource[]> {
+  return executor
+    .select({
+      file: files,
+      filePageIndex: pages.filePageIndex,
+      rotation: pages.rotation,
+      encryptedWordLayout: filePages.encryptedWordLayout,
+    })
+    .from(pages)
+    .innerJoin(files, eq(files.id, pages.fileId))
+    .innerJoin(filePages, FILE_PAGE_JOIN)
+    .where(buildCurrentPageFilter(documentId))
+    .orderBy(pages.position);
+}
+
+export async function loadFileRow(executor: QueryExecutor, fileId: string): Promise<FileRow> {
+  const [file] = await executor.select().from(files).where(eq(files.id, fileId));
+  if (!file) throw new Error(`No file exists with fileId=${fileId}`);
+  return file;
 }
 
 export async function findUpload(

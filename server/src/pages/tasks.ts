@@ -4,7 +4,7 @@ import type { Transaction } from '../db/types';
 import { documents } from '../documents/tables';
 import { defineTask, enqueueJob } from '../jobs/task';
 import { loadPreview } from './previews';
-import { files } from './tables';
+import { loadFileRow } from './queries';
 
 /** The pages that a viewer opens on. Later pages are rendered when first requested. */
 const PRERENDERED_PAGE_COUNT = 3;
@@ -22,9 +22,7 @@ interface PreviewPayload {
 export const renderPreviewsTask = defineTask<PreviewPayload>({
   name: 'render_previews',
   async run(dependencies, { fileId, rotation }) {
-    const [file] = await dependencies.database.select().from(files).where(eq(files.id, fileId));
-    if (!file) throw new Error(`No file exists with fileId=${fileId}`);
-
+    const file = await loadFileRow(dependencies.database, fileId);
     await dependencies.decoder.runInBackground(async () => {
       await loadPreview(dependencies, { file, filePageIndex: 0, rotation }, 'thumb');
       const pageCount = Math.min(file.pageCount, PRERENDERED_PAGE_COUNT);

@@ -4,7 +4,7 @@ import { decryptText, encryptText } from '../storage/textCipher';
 import type { PageContent, WordLayout } from './types';
 
 /** Increment when the reader's output changes, so that older results can be identified. */
-const READER_VERSION = 1;
+export const READER_VERSION = 1;
 
 export interface FilePageId {
   fileId: string;
@@ -16,9 +16,20 @@ export type PageTextColumns = Pick<
   'textSource' | 'textConfidence' | 'encryptedText' | 'encryptedWordLayout' | 'readerVersion'
 >;
 
+/** Ends the reading of a page, and keeps any text that it already has. */
+export const UNREADABLE_PAGE_COLUMNS: Partial<PageTextColumns> = {
+  textSource: 'unreadable',
+  textConfidence: 0,
+  readerVersion: READER_VERSION,
+};
+
 /** Binds a ciphertext to its row and column. */
 function buildContext({ fileId, filePageIndex }: FilePageId, field: 'text' | 'layout'): string {
   return `${fileId}/${filePageIndex}/${field}`;
+}
+
+export function encryptPageText(keys: BusinessKeys, page: FilePageId, text: string): Buffer {
+  return encryptText(keys, text, buildContext(page, 'text'));
 }
 
 /** Returns the `file_pages` columns that store `content`. */
@@ -30,7 +41,7 @@ export function encryptPageContent(
   return {
     textSource: source,
     textConfidence: Math.round(confidence),
-    encryptedText: encryptText(keys, text, buildContext(page, 'text')),
+    encryptedText: encryptPageText(keys, page, text),
     encryptedWordLayout: words
       ? encryptText(keys, JSON.stringify({ words, textRotation }), buildContext(page, 'layout'))
       : null,

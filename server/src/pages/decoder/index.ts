@@ -1,9 +1,11 @@
 import type { MediaType } from '@drawerful/contract';
 import PQueue from 'p-queue';
 import { ApiError } from '../../http/apiError';
+import type * as decoderWorker from './decoderWorker';
 import type { EncodedFile, FileInspection, PdfSection, RenderOptions } from './types';
 import { createWorkerPool } from './workerPool';
 
+const MAX_WORKER_COUNT = 3;
 const DEFAULT_TIMEOUT_MS = 60_000;
 const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
 /** Assembly can decode every file of a document, so its timeout grows with their number. */
@@ -50,7 +52,11 @@ export function createDecoder({
   timeoutMs = DEFAULT_TIMEOUT_MS,
   idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS,
 }: DecoderOptions = {}): Decoder {
-  const pool = createWorkerPool(idleTimeoutMs);
+  const pool = createWorkerPool<typeof decoderWorker>({
+    entryUrl: new URL('decoderWorker', import.meta.url),
+    maxWorkerCount: MAX_WORKER_COUNT,
+    idleTimeoutMs,
+  });
   const backgroundQueue = new PQueue({ concurrency: 1 });
 
   return {

@@ -1,5 +1,7 @@
 import { degrees, PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
 import { appendImagePage } from './pdfImagePage';
+import { InvisibleFonts } from './pdfInvisibleFonts';
+import { drawInvisibleText } from './pdfInvisibleText';
 import { flattenPages, saveDocument, withDocument, type PdfiumDocument } from './pdfium';
 import { isolatePage } from './pdfPageIsolation';
 import type { PdfSection } from './types';
@@ -43,11 +45,13 @@ export async function assembleSections(title: string, sections: PdfSection[]): P
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setTitle(title);
   pdf.setProducer('Drawerful');
+  const fonts = new InvisibleFonts(pdf);
 
   for (const section of sections) {
     const appendedPages = await appendSection(pdf, section);
     appendedPages.forEach((page, index) => {
-      const rotation = section.pages[index]?.rotation ?? 0;
+      const { rotation = 0, wordLayout } = section.pages[index] ?? {};
+      if (wordLayout) drawInvisibleText(page, wordLayout, fonts);
       page.setRotation(degrees((page.getRotation().angle + rotation) % 360));
     });
   }

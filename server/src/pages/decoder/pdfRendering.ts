@@ -21,7 +21,7 @@ function getRenderSize(library: Pdfium, page: number, options: RenderOptions): S
   return fitPreviewSize(scaleSize({ width, height }, enlargement * PIXELS_PER_POINT), options.size);
 }
 
-function drawPage(library: Pdfium, page: number, { width, height }: Size): Sharp {
+export function drawPage(library: Pdfium, page: number, { width, height }: Size): Sharp {
   const bitmap = library.FPDFBitmap_Create(width, height, WITHOUT_ALPHA);
   if (!bitmap) throw new Error(`FPDFBitmap_Create failed for width=${width} height=${height}`);
   try {

@@ -1,12 +1,12 @@
-import type { PageImageSize } from '@drawerful/contract';
-import type { Size } from './types';
+import type { RenderSize, Size } from './types';
 
 /** US Letter, in points. */
 export const LETTER_SIZE: Size = { width: 612, height: 792 };
 
 /** Previews are limited by area, so that a long receipt keeps a legible width. */
-const PREVIEW_LIMITS: Record<PageImageSize, { maxPixels: number; maxSide: number }> = {
+const PREVIEW_LIMITS: Record<RenderSize, { maxPixels: number; maxSide: number }> = {
   full: { maxPixels: 6_000_000, maxSide: 8_192 },
+  reduced: { maxPixels: 1_900_000, maxSide: 2_000 },
   thumb: { maxPixels: 120_000, maxSide: 512 },
 };
 
@@ -19,7 +19,7 @@ export function scaleSize({ width, height }: Size, scale: number): Size {
 }
 
 /** Reduces `size`, if necessary, to the limits of `previewSize`. */
-export function fitPreviewSize(size: Size, previewSize: PageImageSize): Size {
+export function fitPreviewSize(size: Size, previewSize: RenderSize): Size {
   const { maxPixels, maxSide } = PREVIEW_LIMITS[previewSize];
   const areaScale = Math.sqrt(maxPixels / (size.width * size.height));
   const sideScale = maxSide / Math.max(size.width, size.height);

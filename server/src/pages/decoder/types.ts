@@ -1,4 +1,5 @@
 import type { ErrorCode, MediaType, PageImageSize, Rotation } from '@drawerful/contract';
+import type { WordLayout } from '../../reading/types';
 
 // The messages between the server process and its decoder workers.
 
@@ -20,14 +21,17 @@ export interface FileInspection {
 
 export type InspectionResult = FileInspection | { errorCode: ErrorCode };
 
+/** "reduced" is the image that is sent to the AI service. */
+export type RenderSize = PageImageSize | 'reduced';
+
 export interface RenderOptions {
   pageIndex: number;
   rotation: Rotation;
-  size: PageImageSize;
+  size: RenderSize;
 }
 
 /** Consecutive pages of an assembled PDF that come from one file. */
 export interface PdfSection<File = EncodedFile> {
   file: File;
-  pages: { pageIndex: number; rotation: Rotation }[];
+  pages: { pageIndex: number; rotation: Rotation; wordLayout?: WordLayout }[];
 }

@@ -1,14 +1,18 @@
 import { createJpeg } from '@drawerful/test/helpers/files';
 import { expect, onTestFinished, test } from 'vitest';
-import { createWorkerPool, type WorkerPool } from './workerPool';
+import { createWorkerPool } from './workerPool';
 
 function createPool(idleTimeoutMs = 60_000) {
-  const pool = createWorkerPool(idleTimeoutMs);
+  const pool = createWorkerPool({
+    entryUrl: new URL('decoderWorker', import.meta.url),
+    maxWorkerCount: 3,
+    idleTimeoutMs,
+  });
   onTestFinished(() => pool.close());
   return pool;
 }
 
-function renderJpeg(pool: WorkerPool, bytes: Buffer, timeoutMs = 60_000) {
+function renderJpeg(pool, bytes: Buffer, timeoutMs = 60_000) {
   return pool.runOperation(
     'renderPage',
     async () => ({

@@ -2,15 +2,23 @@ import { createRequire } from 'node:module';
 import { pathToFileURL } from 'node:url';
 import PQueue from 'p-queue';
 import { Tinypool } from 'tinypool';
-import type * as decoderWorker from './decoderWorker';
 
-type Operations = typeof decoderWorker;
-type OperationResult<Name extends keyof Operations> = Awaited<ReturnType<Operations[Name]>>;
+/** The exports of a worker's entry module. */
+type WorkerModule = Record<string, (input: never) => Promise<unknown>>;
 
-/** Also bounds memory: only a running operation holds its file's bytes. */
-const MAX_WORKERS = 3;
 /** An input is copied several times on its way to a worker, so larger ones run one at a time. */
 const LARGE_INPUT_BYTES = 16 * 1024 * 1024;
+
+/** The operation threw, its worker exited, or it timed out. */
+export class WorkerOperationError extends Error {}
+
+interface WorkerPoolOptions {
+  /** The URL of the worker's entry module, without its extension. */
+  entryUrl: URL;
+  /** Also bounds memory: only a running operation holds its file's bytes. */
+  maxWorkerCount: number;
+  idleTimeoutMs: number;
+}
 
 interface OperationOptions {
   /** Higher values run first. */
@@ -20,25 +28,25 @@ interface OperationOptions {
   byteCount: number;
 }
 
-export interface WorkerPool {
+export interface WorkerPool<Operations extends WorkerModule> {
   /** Calls `loadInput` once a worker is free. The worker is killed after `timeoutMs`. */
-  runOperation<Name extends keyof Operations>(
+  runOperation<Name extends keyof Operations & string>(
     name: Name,
     loadInput: () => Promise<Parameters<Operations[Name]>[0]>,
     options: OperationOptions,
-  ): Promise<OperationResult<Name>>;
+  ): Promise<Awaited<ReturnType<Operations[Name]>>>;
   getWorkerCount(): number;
   close(): Promise<void>;
 }
 
 /** The worker is a bundle beside the server's bundle, or TypeScript when the server is too. */
-function resolveWorkerEntry(): { filename: string; execArgv: string[] } {
+function resolveWorkerEntry(entryUrl: URL): { filename: string; execArgv: string[] } {
   if (!new URL(import.meta.url).pathname.endsWith('.ts')) {
-    return { filename: new URL('decoderWorker.js', import.meta.url).href, execArgv: [] };
+    return { filename: `${entryUrl.href}.js`, execArgv: [] };
   }
   const loaderUrl = pathToFileURL(createRequire(import.meta.url).resolve('tsx'));
   return {
-    filename: new URL('decoderWorker.ts', import.meta.url).href,
+    filename: `${entryUrl.href}.ts`,
     execArgv: ['--import', loaderUrl.href],
   };
 }
@@ -47,15 +55,19 @@ function resolveWorkerEntry(): { filename: string; execArgv: string[] } {
  * Workers are processes rather than threads: only a process can be killed inside native code, and
  * only its exit returns the decoders' memory to the operating system.
  */
-export function createWorkerPool(idleTimeoutMs: number): WorkerPool {
-  const queue = new PQueue({ concurrency: MAX_WORKERS });
+export function createWorkerPool<Operations extends WorkerModule>({
+  entryUrl,
+  maxWorkerCount,
+  idleTimeoutMs,
+}: WorkerPoolOptions): WorkerPool<Operations> {
+  const queue = new PQueue({ concurrency: maxWorkerCount });
   const largeInputQueue = new PQueue({ concurrency: 1 });
   const pool = new Tinypool({
-    ...resolveWorkerEntry(),
+    ...resolveWorkerEntry(entryUrl),
     runtime: 'child_process',
     serialization: 'advanced',
     minThreads: 0,
-    maxThreads: MAX_WORKERS,
+    maxThreads: maxWorkerCount,
     idleTimeout: idleTimeoutMs,
     // Workers parse untrusted files, so they inherit none of the server's secrets.
     env: {},
@@ -67,11 +79,11 @@ export function createWorkerPool(idleTimeoutMs: number): WorkerPool {
   });
   let isClosed = false;
 
-  async function runInWorker<Name extends keyof Operations>(
-    name: Name,
+  async function runInWorker<Result>(
+    name: string,
     input: unknown,
     timeoutMs: number,
-  ): Promise<OperationResult<Name>> {
+  ): Promise<Result> {
     if (isClosed) throw new Error(`Cannot run operation=${name}: the worker pool is closed`);
     const controller = new AbortController();
     const { signal } = controller;
@@ -80,7 +92,7 @@ export function createWorkerPool(idleTimeoutMs: number): WorkerPool {
       return await pool.run(input, { name, signal });
     } catch (cause) {
       const outcome = signal.aborted ? `exceeded timeoutMs=${timeoutMs}` : 'failed';
-      throw new Error(`Decoder operation=${name} ${outcome}`, { cause });
+      throw new WorkerOperationError(`Worker operation=${name} ${outcome}`, { cause });
     } finally {
       clearTimeout(timer);
     }
@@ -98,8 +110,9 @@ export function createWorkerPool(idleTimeoutMs: number): WorkerPool {
 
   return {
     runOperation(name, loadInput, options) {
-      const runTask = async (): Promise<OperationResult<typeof name>> =>
-        runInWorker(name, await loadInput(), options.timeoutMs);
+      type Result = Awaited<ReturnType<Operations[typeof name]>>;
+      const runTask = async (): Promise<Result> =>
+        runInWorker<Result>(name, await loadInput(), options.timeoutMs);
       return scheduleTask(runTask, options);
     },
     getWorkerCount: () => pool.threads.length,

@@ -1,0 +1,47 @@
+import { availableParallelism } from 'node:os';
+import type { SourceFile } from '../pages/decoder';
+import { createWorkerPool, type WorkerPool } from '../pages/decoder/workerPool';
+import type * as readerWorker from './readerWorker';
+import type { PageContent, TextLayer } from './types';
+
+export const TEXT_LAYER_WORKER_COUNT = 2;
+/** Half of the cores, and at most four, because each process takes a few hundred megabytes. */
+export const OCR_WORKER_COUNT = Math.min(4, Math.ceil(availableParallelism() / 2));
+export const READING_TIMEOUT_MS = 120_000;
+const IDLE_TIMEOUT_MS = 30_000;
+
+/** Reads pages in low-priority processes, which start on demand and exit when idle. */
+export interface PageReader {
+  readTextLayers(file: SourceFile, pageIndexes: number[]): Promise<TextLayer[]>;
+  recognizePage(file: SourceFile, pageIndex: number): Promise<PageContent>;
+  close(): Promise<void>;
+}
+
+function createReaderPool(maxWorkerCount: number): WorkerPool<typeof readerWorker> {
+  const entryUrl = new URL('readerWorker', import.meta.url);
+  return createWorkerPool({ entryUrl, maxWorkerCount, idleTimeoutMs: IDLE_TIMEOUT_MS });
+}
+
+export function createPageReader(languages: string[], timeoutMs = READING_TIMEOUT_MS): PageReader {
+  // Two pools, so that a text layer, which takes milliseconds, never waits for OCR.
+  const textLayerPool = createReaderPool(TEXT_LAYER_WORKER_COUNT);
+  const ocrPool = createReaderPool(OCR_WORKER_COUNT);
+
+  return {
+    readTextLayers: ({ loadBytes, byteCount }, pageIndexes) =>
+      textLayerPool.runOperation(
+        'readTextLayers',
+        async () => ({ bytes: await loadBytes(), pageIndexes }),
+        { priority: 0, timeoutMs, byteCount },
+      ),
+    recognizePage: ({ mediaType, loadBytes, byteCount }, pageIndex) =>
+      ocrPool.runOperation(
+        'recognizeFilePage',
+        async () => ({ file: { mediaType, bytes: await loadBytes() }, pageIndex, languages }),
+        { priority: 0, timeoutMs, byteCount },
+      ),
+    async close() {
+      await Promise.all([textLayerPool.close(), ocrPool.close()]);
+    },
+  };
+}
