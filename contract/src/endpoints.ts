@@ -6,6 +6,7 @@ import { documentEndpoints } from './documents';
 import { inviteEndpoints } from './invites';
 import { lockEndpoints } from './locks';
 import { pageEndpoints } from './pages';
+import { readingEndpoints } from './reading';
 import { searchEndpoints } from './search';
 import { suggestionEndpoints } from './suggestions';
 import { systemEndpoints } from './system';
@@ -21,6 +22,7 @@ export const endpoints = {
   ...cabinetEndpoints,
   ...documentEndpoints,
   ...pageEndpoints,
+  ...readingEndpoints,
   ...dateEndpoints,
   ...lockEndpoints,
   ...auditEndpoints,

@@ -13,6 +13,7 @@ export * from './invites';
 export * from './limits';
 export * from './locks';
 export * from './pages';
+export * from './reading';
 export * from './search';
 export * from './suggestions';
 export * from './system';

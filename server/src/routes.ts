@@ -7,6 +7,7 @@ import type { Route } from './http/route';
 import { inviteRoutes } from './invites/routes';
 import { lockRoutes } from './locks/routes';
 import { pageRoutes } from './pages/routes';
+import { readingRoutes } from './reading/routes';
 import { searchRoutes } from './search/routes';
 import { suggestionRoutes } from './suggestions/routes';
 import { systemRoutes } from './system/routes';
@@ -23,6 +24,7 @@ export const routes: Route[] = [
   ...auditRoutes,
   ...trashRoutes,
   ...pageRoutes,
+  ...readingRoutes,
   ...dateRoutes,
   ...lockRoutes,
   ...searchRoutes,

@@ -43,6 +43,7 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
 
   getDocument: [targetItem('document')],
   listFoundDates: [targetItem('document')],
+  getReadingStatus: [targetItem('document')],
   getDocumentPdf: [targetItem('document')],
   getPageImage: [
     ...['thumb', 'full'].map((size): LeakCase => ({

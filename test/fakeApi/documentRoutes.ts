@@ -72,6 +72,11 @@ export const documentRoutes = [
     return { nextIndex };
   }),
 
+  defineFakeRoute(endpoints.getReadingStatus, ({ store, member, params }) => {
+    const { reading, holdReason } = requireItem(listVisibleDocuments(store, member), params.id);
+    return { reading, holdReason };
+  }),
+
   defineFakeRoute(endpoints.getDocument, ({ store, member, params }) => {
     const document = requireItem(listVisibleDocuments(store, member), params.id);
     insertDocumentEvent(store, member, document.id, 'view');

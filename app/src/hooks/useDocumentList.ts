@@ -4,6 +4,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { useApi } from '../context/ApiContext';
 import { cursorPagination, flattenPages } from './pagination';
 import { queryKeys } from './queryKeys';
+import { READING_POLL_INTERVAL_MS } from './useReadingPoll';
 
 /** Lists a folder's documents, or the Filing Basket's when `folderId` is null. */
 export function useDocumentList(
@@ -20,5 +21,11 @@ export function useDocumentList(
       return api.documents.listDocuments(folderId, { type, cursor, limit }, signal);
     },
     select: flattenPages<DocumentSummary>,
+    refetchInterval: ({ state }) => {
+      const hasUnreadEntry = state.data?.pages.some(({ items }) =>
+        items.some((document) => document.holdReason === 'unread'),
+      );
+      return hasUnreadEntry && state.status === 'success' ? READING_POLL_INTERVAL_MS : false;
+    },
   });
 }

@@ -5,6 +5,7 @@ import type {
   DocumentSummary,
   FoundDate,
   ListResponse,
+  ReadingStatus,
   UpdateDocumentBody,
 } from '@drawerful/contract';
 import type { ApiClient, RequestQuery } from '../client';
@@ -17,6 +18,7 @@ export interface DocumentsApi {
   finishUpload(documentId: string): Promise<{ id: string }>;
   /** Each call writes a "view" audit event. */
   getDocument(documentId: string, signal?: AbortSignal): Promise<DocumentDetail>;
+  getReadingStatus(documentId: string, signal?: AbortSignal): Promise<ReadingStatus>;
   updateDocument(documentId: string, body: UpdateDocumentBody): Promise<DocumentDetail>;
   listFoundDates(documentId: string, signal?: AbortSignal): Promise<ListResponse<FoundDate>>;
   /** A null `folderId` lists the Filing Basket. */
@@ -32,6 +34,8 @@ export function createDocumentsApi(client: ApiClient): DocumentsApi {
     createDocument: (body) => client.request(endpoints.createDocument, { body }),
     finishUpload: (id) => client.request(endpoints.finishUpload, { params: { id } }),
     getDocument: (id, signal) => client.request(endpoints.getDocument, { params: { id }, signal }),
+    getReadingStatus: (id, signal) =>
+      client.request(endpoints.getReadingStatus, { params: { id }, signal }),
     updateDocument: (id, body) =>
       client.request(endpoints.updateDocument, { params: { id }, body }),
     listFoundDates: (id, signal) =>
