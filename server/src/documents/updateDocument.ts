@@ -11,7 +11,10 @@ import { type ChangeKind, listChanges } from '../audit/changes';
 import { recordAuditEvents } from '../audit/recordEvent';
 import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
+import { enqueueJob } from '../jobs/task';
 import { assertMoveAllowed } from '../locks/moveRules';
+import { isPersonalName } from '../screening/personalName';
+import { screenDocumentTask } from '../screening/tasks';
 import { indexDocumentName } from '../search/indexing';
 import { acquireAccessLock } from '../team/accessLock';
 import { loadDestination } from './destination';
@@ -55,6 +58,11 @@ async function resolveUpdate(
     if (destination.sensitive) values.sensitive = true;
   }
 
+  const { name = current.name } = values;
+  if (folderId === null && name !== current.name && isPersonalName(name)) {
+    values.holdReason = 'personal';
+  }
+
   if (current.sensitive && values.sensitive === false) {
     await assertMayClearSensitivity(transaction, actor, folderId);
   }
@@ -95,6 +103,12 @@ async function applyUpdate(
     await moveDocument(transaction, actor, id, values, confirmedMemberIds);
   }
   if (updated.name !== current.name) await indexDocumentName(transaction, updated);
+  if (values.holdReason === 'unread') {
+    await enqueueJob(transaction, screenDocumentTask, {
+      businessId: actor.businessId,
+      documentId: id,
+    });
+  }
   await recordAuditEvents(
     transaction,
     changes.map((change) => ({

@@ -1,0 +1,30 @@
+import { eq } from 'drizzle-orm';
+import { documents } from '../documents/tables';
+import { defineTask } from '../jobs/task';
+import { loadDocumentTexts } from '../reading/pageText';
+import { screenDocument } from './screenDocument';
+
+interface ScreeningPayload {
+  businessId: string;
+  documentId: string;
+}
+
+/** Screens a document that returned to the Filing Basket, for which no reading job may remain. */
+export const screenDocumentTask = defineTask<ScreeningPayload>({
+  name: 'screen_document',
+  async run({ database, keyStore }, { businessId, documentId }) {
+    const keys = await keyStore.getBusinessKeys(businessId);
+    await database.transaction(async (transaction) => {
+      const [document] = await transaction
+        .select()
+        .from(documents)
+        .where(eq(documents.id, documentId))
+        .for('no key update');
+      if (!document) return;
+      const texts = await loadDocumentTexts(transaction, keys, documentId);
+      await screenDocument(transaction, document, texts);
+    });
+  },
+});
+
+export const screeningTasks = [screenDocumentTask];
