@@ -11,7 +11,9 @@ import { filingSchema, type FilingValues } from '../filing/filingForm';
  * survive opening another document and are cleared on sign-out.
  */
 export function useFilingForm(document: DocumentDetail): UseFormReturn<FilingValues> {
-  const { id, name, folderId, sensitive } = document;
+  const { id, name, folderId } = document;
+  // Filing ends the hold, so a personal paper needs the sensitive mark to stay hidden.
+  const sensitive = document.sensitive || document.holdReason === 'personal';
   const queryClient = useQueryClient();
   const form = useForm<FilingValues>({
     resolver: zodResolver(filingSchema),
