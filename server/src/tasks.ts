@@ -2,5 +2,6 @@ import { accountTasks } from './accounts/tasks';
 import type { Task } from './jobs/task';
 import { pageTasks } from './pages/tasks';
 import { readingTasks } from './reading/tasks';
+import { screeningTasks } from './screening/tasks';
 
-export const tasks: Task[] = [...accountTasks, ...pageTasks, ...readingTasks];
+export const tasks: Task[] = [...accountTasks, ...pageTasks, ...readingTasks, ...screeningTasks];
