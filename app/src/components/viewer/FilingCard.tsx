@@ -77,7 +77,6 @@ export function FilingCard({ document, onFiled }: FilingCardProps): ReactElement
           isSensitiveLocked={document.sensitive && !hasSensitiveAccess}
         />
       </FormProvider>
-      <FoundDates document={document} />
       {canFile && <Button label="File" loading={isPending} onPress={() => void fileDocument()} />}
       {hasEdits && (
         <Button
@@ -88,6 +87,8 @@ export function FilingCard({ document, onFiled }: FilingCardProps): ReactElement
         />
       )}
       {hasReadableFirstPage(document) && <ConsentPrompt />}
+      {/* Last, so that chips that load late do not move the File button. */}
+      <FoundDates document={document} />
     </Card>
   );
 }
