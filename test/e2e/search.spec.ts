@@ -75,3 +75,44 @@ test('a result opens beside the list', { tag: '@desktop' }, async ({ page, owner
   await expect(page.getByRole('img', { name: 'Page 1 of Acme invoice' })).toBeVisible();
   await expect(page.getByRole('searchbox')).toBeVisible();
 });
+
+test('the folder filter survives a reload', async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme invoice');
+  await uploadDocument(owner, { name: 'Acme check', folderId: owner.folderIds.Bank });
+  await signIn(page, owner, '/app/search?q=acme');
+  await getButton(page, 'Folder: Any folder').click();
+  await page.getByRole('radio', { name: 'Bank' }).click();
+  await expect(page).toHaveURL(/folderId=/);
+  await page.reload();
+  await expect(getButton(page, /Acme/)).toHaveText([/Acme check/]);
+});
+
+test('the type filter narrows the results', async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme lease');
+  await uploadDocument(owner, { name: 'Acme bill', dueDate: '2030-01-15' });
+  await signIn(page, owner, '/app/search?q=acme');
+  await getButton(page, 'Type: Any type').click();
+  await page.getByRole('radio', { name: 'Bills' }).click();
+  await expect(getButton(page, /Acme/)).toHaveText([/Acme bill/]);
+});
+
+test('the date filter narrows the results', async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme lease');
+  await uploadDocument(owner, { name: 'Acme quote', paperDate: '2019-06-01' });
+  await signIn(page, owner, '/app/search?q=acme&from=2019-01-01&to=2019-12-31');
+  await expect(getButton(page, /Acme/)).toHaveText([/Acme quote/]);
+});
+
+test('Clear filters removes the filters from the URL', async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme lease');
+  await signIn(page, owner, '/app/search?q=acme&type=bills');
+  await getButton(page, 'Clear filters').click();
+  await expect(getButton(page, /Acme lease/)).toBeVisible();
+  await expect(page).toHaveURL(/search\?q=acme$/);
+});
+
+test('invalid filters in the URL are ignored', async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme lease');
+  await signIn(page, owner, '/app/search?q=acme&type=x&folderId=1&from=2026-13-40');
+  await expect(getButton(page, /Acme lease/)).toBeVisible();
+});

@@ -11,7 +11,7 @@ const LABEL_PHRASES: Record<DateLabel, string[]> = {
     '(?:previous|last|next|prior) (?:\\w+ )?(?:due date|date|bill|payment|reading|statement)',
     '(?:billing|service|statement|pay) period',
     'dob|born|shipped|delivered|printed|rev|revised|edition|since|payment received',
-    'omb no.{0,20}expires',
+    'omb .{0,24}expires',
     'date de naissance|geburtsdatum|fecha de nacimiento',
   ],
   dueDate: [

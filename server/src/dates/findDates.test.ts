@@ -84,12 +84,14 @@ describe('labels', () => {
     expect(listCandidates(text, 'expiryDate')).toEqual(['2027-03-20']);
   });
 
-  test.each(['Date of birth: 03/20/1980', 'Billing period 02/20/2026 - 03/19/2026'])(
-    '"%s" is not offered',
-    (text) => {
-      expect(findDates(text)).toEqual([]);
-    },
-  );
+  test.each([
+    'Date of birth: 03/20/1980',
+    'OMB approval expires 03/20/2027',
+    'This applies to goods sold after March 19, 2003.',
+    'Billing period 02/20/2026 - 03/19/2026',
+  ])('"%s" is not offered', (text) => {
+    expect(findDates(text)).toEqual([]);
+  });
 
   test('a labeled paper date takes precedence over an earlier unlabeled date', () => {
     const text = 'Your call of 02/17/2026\nInvoice date: 03/20/2026';

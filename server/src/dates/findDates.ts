@@ -1,11 +1,13 @@
 import { dateFieldNameSchema, type DateFieldName, type FoundDate } from '@drawerful/contract';
 import { findDateLabels, type DateLabel } from './dateLabels';
-import { parseDates, type DateMatch } from './parseDates';
+import { parseDates, truncateAtMatchLimit, type DateMatch } from './parseDates';
 
 /** A certificate can list several policies, and a bill several installments. */
 const MAX_DATES_PER_FIELD = 3;
 /** The number of characters before a date that are searched for its label. */
 const MAX_LABEL_DISTANCE = 48;
+/** Five consecutive lowercase words. An unlabeled date in a sentence is rarely the paper's own. */
+const PROSE_PATTERN = /(?: \p{Ll}+,?){5}/u;
 const RANGE_SEPARATOR_PATTERN = /^\W*(?:[-–—]|to|through|thru|until)\W*$/i;
 
 interface LabeledDate extends DateMatch {
@@ -14,12 +16,13 @@ interface LabeledDate extends DateMatch {
 
 /** Labels each date by the text to its left, or else by the heading of its column. */
 function labelLine(line: string, dates: DateMatch[], columnLabels: DateLabel[]): LabeledDate[] {
+  const defaultLabel = PROSE_PATTERN.test(line) ? 'unrelated' : undefined;
   const labeledDates: LabeledDate[] = [];
   for (const [index, date] of dates.entries()) {
     const previousDate = labeledDates.at(-1);
     const prefix = line.slice(previousDate?.endOffset, date.startOffset).slice(-MAX_LABEL_DISTANCE);
     const columnLabel = columnLabels.length === dates.length ? columnLabels[index] : undefined;
-    let label = findDateLabels(prefix).at(-1) ?? columnLabel;
+    let label = findDateLabels(prefix).at(-1) ?? columnLabel ?? defaultLabel;
     if (previousDate && RANGE_SEPARATOR_PATTERN.test(prefix)) {
       label = previousDate.label === 'periodStart' ? 'expiryDate' : 'unrelated';
     }
@@ -29,7 +32,9 @@ function labelLine(line: string, dates: DateMatch[], columnLabels: DateLabel[]):
 }
 
 function labelDates(text: string): LabeledDate[] {
-  const lines = text.split('\n').map((line) => line.replace(/\s+/g, ' ').trim());
+  const lines = truncateAtMatchLimit(text.replace(/[^\S\n]+/g, ' '))
+    .split('\n')
+    .map((line) => line.trim());
   const labeledDates: LabeledDate[] = [];
   let columnLabels: DateLabel[] = [];
   for (const line of lines.filter(Boolean)) {

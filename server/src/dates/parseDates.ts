@@ -9,6 +9,8 @@ export interface DateMatch {
   candidates: string[];
 }
 
+const MAX_MATCH_COUNT = 200;
+
 const FULL_YEAR = String.raw`(?:19|20)\d\d`;
 const DAY = String.raw`\d{1,2}(?:st|nd|rd|th|er|\.)?`;
 const MONTH_NAME = String.raw`\p{L}{3,10}\.?`;
@@ -55,6 +57,11 @@ function parseCandidates(printedText: string): string[] {
   if (/\p{L}/u.test(printedText)) return parseMonthNameDate(printedText);
   const parsers = /^\d{4}/.test(printedText) ? YEAR_FIRST_PARSERS : YEAR_LAST_PARSERS;
   return [...new Set(parsers.flatMap((parser) => parseCalendarDate(parser, printedText) ?? []))];
+}
+
+/** Cuts `text` after `MAX_MATCH_COUNT` date-shaped substrings, which bounds the parsing time. */
+export function truncateAtMatchLimit(text: string): string {
+  return text.slice(0, [...text.matchAll(DATE_PATTERN)][MAX_MATCH_COUNT]?.index);
 }
 
 /**
