@@ -6,6 +6,8 @@ import type { PageContent, TextLayer } from './types';
 
 // Requests and previews get the CPU first. An unprivileged process may only lower its priority.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+// The OCR engine's thread would keep this process alive after the server is killed.
+process.on('disconnect', () => process.exit());
 
 export async function readTextLayers(input: {
   bytes: Uint8Array;
