@@ -8,8 +8,7 @@ import { Dialog, Notice } from '../common';
 const HOLD_MESSAGES: Record<HoldReason, string> = {
   unread: "Held from the team: its pages haven't been read yet.",
   personal: 'Held from the team: it looks like an HR, payroll, medical, ID or legal paper.',
-  unrecognized:
-    "Held from the team: Drawerful can't tell what it is. Check it, then file or release it.",
+  unrecognized: "Held from the team: Drawerful can't tell what one of its pages is.",
 };
 
 interface HoldNoticeProps {
