@@ -48,15 +48,18 @@ export function FoundDates({ document }: { document: DocumentDetail }): ReactEle
         Dates on the page. Choose one to use it.
       </AppText>
       <View style={styles.chips}>
-        {foundDates.flatMap(({ field, printedText, candidates }) =>
-          candidates.map((date) => (
-            <Chip
-              key={`${field} ${printedText} ${date}`}
-              label={formatChipLabel(field, date)}
-              onPress={() => applyDate(field, date)}
-            />
-          )),
-        )}
+        {foundDates.map(({ field, printedText, candidates }) => (
+          // The candidates of one date wrap together, so that neither is seen alone.
+          <View key={`${field} ${printedText}`} style={styles.chips}>
+            {candidates.map((date) => (
+              <Chip
+                key={date}
+                label={formatChipLabel(field, date)}
+                onPress={() => applyDate(field, date)}
+              />
+            ))}
+          </View>
+        ))}
       </View>
       {ambiguousDates.map(({ field, printedText }) => (
         <AppText key={`${field} ${printedText}`} variant="caption" color="textSecondary">
@@ -69,5 +72,5 @@ export function FoundDates({ document }: { document: DocumentDetail }): ReactEle
 
 const createStyles = defineStyles(({ spacing }) => ({
   section: { gap: spacing.sm, paddingVertical: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, maxWidth: '100%' },
 }));
