@@ -73,3 +73,13 @@ test.each([
 ])('TRUST_PROXY=%s parses to %j', (value, expected) => {
   expect(parseWithOverrides({ TRUST_PROXY: value }).trustProxy).toEqual(expected);
 });
+
+test('AI_BASE_URL requires AI_MODEL', () => {
+  expect(() => parseWithOverrides({ AI_BASE_URL: 'https://ai.example.com/v1' })).toThrow(
+    /^AI_MODEL is not set/,
+  );
+});
+
+test('a key and a model select no AI service without AI_BASE_URL', () => {
+  expect(parseWithOverrides({ AI_API_KEY: 'key', AI_MODEL: 'model' }).aiService).toBeNull();
+});

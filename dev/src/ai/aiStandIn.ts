@@ -1,6 +1,5 @@
-import { getWorker } from '@drawerful/server/src/reading/ocr/engine';
-import { recognizePage } from '@drawerful/server/src/reading/ocr/recognizePage';
-import PQueue from 'p-queue';
+import type { SourceFile } from '@drawerful/server/src/pages/decoder';
+import { createPageReader } from '@drawerful/server/src/reading/pageReader';
 import {
   buildChatCompletion,
   listImages,
@@ -9,13 +8,9 @@ import {
 } from './chatServer';
 import { describePaper } from './describePaper';
 
-const LANGUAGES = ['eng'];
-
 /** Starts a chat completions service on loopback that answers from OCR of the image it receives. */
 export async function startAiStandIn(): Promise<RunningChatServer> {
-  const worker = await getWorker(LANGUAGES);
-  // Calls to `recognizePage` must not overlap.
-  const queue = new PQueue({ concurrency: 1 });
+  const pageReader = createPageReader(['eng']);
 
   const server = await startChatServer(async ({ body }, response) => {
     const [image] = listImages(body);
@@ -23,17 +18,19 @@ export async function startAiStandIn(): Promise<RunningChatServer> {
       response.status(400).json({ error: { message: '`messages` contains no image' } });
       return;
     }
-    const { text } = await queue.add(() => recognizePage(image, { languages: LANGUAGES }));
+    const file: SourceFile = {
+      mediaType: 'image/jpeg',
+      byteCount: image.length,
+      loadBytes: async () => image,
+    };
+    const { text } = await pageReader.recognizePage(file, 0);
     response.json(buildChatCompletion(body.model, JSON.stringify(describePaper(text))));
   });
 
   return {
     baseUrl: server.baseUrl,
     async close() {
-      await server.close();
-      queue.clear();
-      await queue.onIdle();
-      await worker.terminate();
+      await Promise.all([server.close(), pageReader.close()]);
     },
   };
 }

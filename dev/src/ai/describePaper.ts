@@ -2,6 +2,8 @@ import type { DefaultFolderName } from '@drawerful/contract';
 import type { AiAnswer } from '@drawerful/server/src/suggestions/parseAnswer';
 
 const MAX_ISSUER_WORD_COUNT = 5;
+/** Skips the lower-case fragments and punctuation that OCR makes of a logo. */
+const NAME_WORD_PATTERN = /[\p{Lu}\d&][\p{L}\d&'’-]*/gu;
 
 type PaperKind = [pattern: RegExp, label: string, folderName: DefaultFolderName];
 
@@ -41,7 +43,8 @@ function findIssuer(lines: string[], titlePattern: RegExp | undefined): string |
   return lines
     .map((line) => line.replace(titlePattern ?? '', '').trim())
     .find((line) => /\p{Lu}[\p{L}&']{3}/u.test(line) && !/[:#]|\d{3}/.test(line))
-    ?.split(/\s+/, MAX_ISSUER_WORD_COUNT)
+    ?.match(NAME_WORD_PATTERN)
+    ?.slice(0, MAX_ISSUER_WORD_COUNT)
     .join(' ');
 }
 
