@@ -217,6 +217,14 @@ describe.each([
     });
   });
 
+  test('a suggestion needs consent', async () => {
+    const { id } = await uploadInvoice();
+
+    const response = await owner.post(`/documents/${id}/suggest`);
+
+    expect(response).toMatchObject({ status: 403, body: { code: 'consent_required' } });
+  });
+
   test('only an owner can set a lock', async () => {
     const response = await member.put(`/folders/${member.folderIds.AP}/lock`, { lockedTo: null });
 

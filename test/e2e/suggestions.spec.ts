@@ -1,0 +1,184 @@
+import type { Page } from '@playwright/test';
+import { DEFAULT_AI_ANSWER, startAiRecorder, type AiRecorder } from '../helpers/aiRecorder';
+import { listNames, uploadDocument } from '../helpers/cabinet';
+import { createJpeg } from '../helpers/files';
+import { startTestServer } from '../helpers/server';
+import { test as base, closeScanner, scanPages } from './camera';
+import { expect, signIn } from './fixtures';
+
+const test = base.extend<object, { ai: AiRecorder }>({
+  ai: [
+    async ({ browserName: _browserName }, use) => {
+      const ai = await startAiRecorder();
+      await use(ai);
+      await ai.close();
+    },
+    { scope: 'worker' },
+  ],
+  server: [
+    async ({ ai }, use) => {
+      const server = await startTestServer({ webRoot: process.env.WEB_ROOT, env: ai.env });
+      await use(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+});
+
+test.beforeEach(({ ai }) => ai.reset());
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function getNameField(page: Page) {
+  return page.getByRole('textbox', { name: 'Name', exact: true });
+}
+
+function recordSuggestionUrls(page: Page) {
+  const urls: string[] = [];
+  page.on('request', (request) => {
+    if (new URL(request.url()).pathname.endsWith('/suggest')) urls.push(request.url());
+  });
+  return urls;
+}
+
+async function finishCameraScan(page: Page) {
+  await getButton(page, 'Scan').click();
+  await scanPages(page, 1);
+  await getButton(page, 'Finish').click();
+}
+
+/** Reaches Review Scan faster than `finishCameraScan`. */
+async function finishPhotoImport(page: Page) {
+  await getButton(page, 'Scan').click();
+  await closeScanner(page);
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose photos').click();
+  const photo = { name: 'IMG_0042.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() };
+  await (await chooser).setFiles(photo);
+  await getButton(page, 'Finish').click();
+}
+
+test('acceptance 2: "Not now" leaves the fields blank and sends nothing', async ({
+  page,
+  owner,
+  ai,
+}) => {
+  const suggestionUrls = recordSuggestionUrls(page);
+  await signIn(page, owner);
+  await finishCameraScan(page);
+  await expect(page.getByText('Only page 1 is sent out')).toBeVisible();
+
+  await getButton(page, 'Not now').click();
+
+  await expect.poll(async () => (await owner.get('/me')).body.aiConsent).toBe('off');
+  await expect(getNameField(page)).toHaveValue('');
+  await expect(getButton(page, 'Folder: Choose a folder')).toBeVisible();
+  expect(suggestionUrls).toEqual([]);
+  expect(ai.requests).toEqual([]);
+});
+
+test('an opened basket entry is filled after "Allow"', async ({ page, owner }) => {
+  const { id } = await uploadDocument(owner, { name: '' });
+  await signIn(page, owner, `/app/documents/${id}`);
+
+  await getButton(page, 'Allow').click();
+
+  await expect(getNameField(page)).toHaveValue(DEFAULT_AI_ANSWER.name);
+  await expect(getButton(page, 'Folder: AP')).toBeVisible();
+});
+
+test('the Account switch asks for consent before it turns on', async ({ page, owner }) => {
+  await signIn(page, owner, '/app/account');
+
+  await page.getByRole('switch', { name: 'AI Suggestions' }).click();
+  await getButton(page, 'Allow').click();
+
+  await expect.poll(async () => (await owner.get('/me')).body.aiConsent).toBe('allowed');
+});
+
+test.describe('with consent', () => {
+  test.beforeEach(async ({ page, owner }) => {
+    await owner.patch('/me', { aiConsent: 'allowed' });
+    await signIn(page, owner);
+  });
+
+  test('acceptance 3: a name and AP are prefilled and can be edited', async ({ page, owner }) => {
+    await finishCameraScan(page);
+    await expect(getNameField(page)).toHaveValue(DEFAULT_AI_ANSWER.name, { timeout: 10_000 });
+    await expect(getButton(page, 'Folder: AP')).toBeVisible();
+
+    await getNameField(page).fill('Acme January');
+    await getButton(page, 'File now').click();
+
+    await expect
+      .poll(() => listNames(owner, `/folders/${owner.folderIds.AP}/documents`))
+      .toEqual(['Acme January']);
+  });
+
+  test('acceptance 4: no request is made once the switch is off', async ({ page, owner, ai }) => {
+    const suggestionUrls = recordSuggestionUrls(page);
+    await page.getByRole('tab', { name: 'Account' }).click();
+    await page.getByRole('switch', { name: 'AI Suggestions' }).click();
+    await page.getByRole('tab', { name: 'Cabinet' }).click();
+
+    await finishCameraScan(page);
+    await getButton(page, 'Send to Filing Basket').click();
+
+    await expect.poll(() => listNames(owner, '/basket')).toEqual([expect.stringMatching(/^Scan /)]);
+    expect(suggestionUrls).toEqual([]);
+    expect(ai.requests).toEqual([]);
+  });
+
+  test('a late answer is offered beside a typed name', async ({ page, ai }) => {
+    ai.setResponder(async () => {
+      await getNameField(page).fill('Van repair');
+      return JSON.stringify(DEFAULT_AI_ANSWER);
+    });
+
+    await finishPhotoImport(page);
+
+    await expect(getButton(page, `Use suggestion: ${DEFAULT_AI_ANSWER.name}`)).toBeVisible();
+    await expect(getNameField(page)).toHaveValue('Van repair');
+  });
+
+  test('a paper with HR suggested reaches the basket as sensitive', async ({ page, owner, ai }) => {
+    ai.setAnswer({ name: 'Offer letter', folderName: 'HR' });
+    await finishPhotoImport(page);
+    await expect(page.getByRole('switch', { name: 'Sensitive' })).toBeChecked();
+
+    await getButton(page, 'Send to Filing Basket').click();
+
+    await expect
+      .poll(async () => (await owner.get('/basket')).body.items)
+      .toMatchObject([
+        { sensitive: true, suggestedName: 'Offer letter', suggestedFolderId: owner.folderIds.HR },
+      ]);
+  });
+
+  test('a reload does not send the page again', async ({ page }) => {
+    const suggestionUrls = recordSuggestionUrls(page);
+    const marks = page.getByText('Suggested', { exact: true });
+    await finishPhotoImport(page);
+    await expect(marks).toHaveCount(2);
+
+    await page.reload();
+
+    await expect(marks).toHaveCount(2);
+    expect(suggestionUrls).toHaveLength(1);
+  });
+
+  test('an unanswered request does not delay another card', async ({ page, ai }) => {
+    ai.setResponder(() => (ai.requests.length > 1 ? JSON.stringify(DEFAULT_AI_ANSWER) : undefined));
+    await getButton(page, 'Scan').click();
+    await scanPages(page, 1);
+    await getButton(page, 'New document').click();
+    await scanPages(page, 1);
+
+    await getButton(page, 'Finish').click();
+
+    await expect(getButton(page, 'Folder: AP')).toHaveCount(1);
+    await expect(page.getByText('Suggesting…').first()).toBeVisible();
+  });
+});
