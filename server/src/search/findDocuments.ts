@@ -6,6 +6,7 @@ import type { QueryExecutor } from '../db/types';
 import { type DocumentRow, documents } from '../documents/tables';
 import { buildTypeFilters } from '../documents/typeFilters';
 import { buildIndexedTerms, searchDocuments } from './tables';
+import { buildTermFilter } from './termFilter';
 import type { TermQuery } from './termQuery';
 
 /*
@@ -32,31 +33,24 @@ export interface FindRequest extends Pick<SearchQuery, 'type' | 'from' | 'to'> {
   limit: number;
 }
 
-/** Returns a row's terms, including those of `textTerms` that are among its overflow terms. */
-function buildRowTerms(textTerms: string[]): SQL {
-  if (textTerms.length === 0) return sql`${searchDocuments.terms}`;
-
-  const indexedTerms = buildIndexedTerms(searchDocuments);
-  return sql`case when ${searchDocuments.overflowTerms} is null then ${indexedTerms}
-    else ${indexedTerms} || array_to_tsvector(array(
-      select term from unnest(${sql.param(textTerms)}::text[]) as term
-      where term = any(${searchDocuments.overflowTerms})
-    )) end`;
-}
-
-/** Calls the function behind `@@`. No index serves it, so it cannot change the chosen plan. */
-function buildTermFilter({ filter, textTerms }: TermQuery): SQL {
-  return sql`ts_match_vq(${buildRowTerms(textTerms)}, ${filter}::tsquery)`;
-}
-
 function buildCursorFilter(after: SortKey | undefined): SQL | undefined {
   if (!after) return undefined;
   return sql`(${searchDocuments.paperDate}, ${searchDocuments.arrivalNumber})
     < (${after.paperDate}, ${after.arrivalNumber})`;
 }
 
-function buildRangeFilter({ after, from, to }: FindRequest): SQL | undefined {
+/** The subquery matches the type's partial index, so a rare type is cheap with any search word. */
+function buildTypeFilter(actor: Actor, type: FindRequest['type']): SQL | undefined {
+  if (type === 'all') return undefined;
+  return sql`${searchDocuments.documentId} in (
+    select ${documents.id} from ${documents}
+    where ${eq(documents.businessId, actor.businessId)} and ${documents.deletedAt} is null
+      and ${buildTypeFilters(documents)[type]})`;
+}
+
+function buildRowFilter(actor: Actor, { after, type, from, to }: FindRequest): SQL | undefined {
   return and(
+    buildTypeFilter(actor, type),
     buildCursorFilter(after),
     from ? gte(searchDocuments.paperDate, from) : undefined,
     to ? lte(searchDocuments.paperDate, to) : undefined,
@@ -69,13 +63,13 @@ function buildScan(actor: Actor, request: FindRequest, maxRowCount: number | nul
     select document_id, paper_date, arrival_number,
       ${buildTermFilter(request.termQuery)} as is_match
     from ${searchDocuments}
-    where ${and(eq(searchDocuments.businessId, actor.businessId), buildRangeFilter(request))}
+    where ${and(eq(searchDocuments.businessId, actor.businessId), buildRowFilter(actor, request))}
     order by ${sql.join(SORT_ORDER, sql`, `)}
     limit ${maxRowCount}`;
 }
 
 /** Selects all remaining matches, with the same columns and order as `buildScan`. */
-function buildLookup(request: FindRequest): SQL {
+function buildLookup(actor: Actor, request: FindRequest): SQL {
   const { termQuery } = request;
   const indexedTerms = buildIndexedTerms(searchDocuments);
   // The subquery hides the terms from the planner. Given them, it overestimates the matches of a
@@ -85,7 +79,7 @@ function buildLookup(request: FindRequest): SQL {
   return sql`
     select document_id, paper_date, arrival_number, true as is_match
     from ${searchDocuments}
-    where ${and(lookupFilter, buildRangeFilter(request), termFilter)}
+    where ${and(lookupFilter, buildRowFilter(actor, request), termFilter)}
     order by ${sql.join(SORT_ORDER, sql`, `)}`;
 }
 
@@ -94,7 +88,7 @@ function selectVisibleDocuments(
   executor: QueryExecutor,
   actor: Actor,
   candidates: SQL,
-  { type, limit }: FindRequest,
+  limit: number,
 ): Promise<DocumentRow[]> {
   const visibleIds = sql`
     select candidates.document_id
@@ -102,7 +96,6 @@ function selectVisibleDocuments(
     cross join lateral (
       select from ${documents}
       where ${documents.id} = candidates.document_id and ${buildDocumentVisibility(actor)}
-        and ${buildTypeFilters(documents)[type]}
       limit 1
     ) as visible_document
     where candidates.is_match
@@ -139,13 +132,13 @@ export async function findDocuments(
   const { rowCount, matchCount } = await countSample(executor, sample);
 
   if (rowCount < SAMPLE_ROW_COUNT) {
-    return selectVisibleDocuments(executor, actor, buildScan(actor, request, null), request);
+    return selectVisibleDocuments(executor, actor, buildScan(actor, request, null), limit);
   }
   if (matchCount >= MIN_SCAN_MATCH_COUNT) {
     const maxRowCount = Math.ceil((SCAN_MARGIN * limit * rowCount) / matchCount);
     const scan = buildScan(actor, request, maxRowCount);
-    const rows = await selectVisibleDocuments(executor, actor, scan, request);
+    const rows = await selectVisibleDocuments(executor, actor, scan, limit);
     if (rows.length === limit) return rows;
   }
-  return selectVisibleDocuments(executor, actor, buildLookup(request), request);
+  return selectVisibleDocuments(executor, actor, buildLookup(actor, request), limit);
 }

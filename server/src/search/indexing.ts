@@ -1,5 +1,6 @@
 import { BASKET_FILTER } from '@drawerful/contract';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
+import type { PgInsertValue } from 'drizzle-orm/pg-core';
 import type { QueryExecutor } from '../db/types';
 import type { DocumentRow } from '../documents/tables';
 import { buildNameTerms } from './nameTerms';
@@ -21,26 +22,32 @@ export function getFolderTerm(folderId: string): string {
   return `#${folderId}`;
 }
 
+/** No term contains a space. One string is much cheaper to send than an array. */
+export function buildTermVector(terms: string[]): SQL {
+  return sql`array_to_tsvector(string_to_array(${terms.join(' ')}, ' '))`;
+}
+
+export function buildIndexRow(document: IndexedDocument): PgInsertValue<typeof searchDocuments> {
+  const { id, businessId, folderId, name, paperDate, arrivalNumber } = document;
+  const folderTerm = getFolderTerm(folderId ?? BASKET_FILTER);
+  return {
+    documentId: id,
+    businessId,
+    paperDate,
+    arrivalNumber,
+    tokenizerVersion: TOKENIZER_VERSION,
+    terms: buildTermVector([getBusinessTerm(businessId), folderTerm, ...buildNameTerms(name)]),
+  };
+}
+
 /** Creates the index rows of `documents` or replaces their name terms, in one statement. */
 export async function indexDocumentNames(
   executor: QueryExecutor,
   documents: IndexedDocument[],
 ): Promise<void> {
-  const rows = documents.map(({ id, businessId, folderId, name, paperDate, arrivalNumber }) => {
-    const folderTerm = getFolderTerm(folderId ?? BASKET_FILTER);
-    const terms = [getBusinessTerm(businessId), folderTerm, ...buildNameTerms(name)];
-    return {
-      documentId: id,
-      businessId,
-      paperDate,
-      arrivalNumber,
-      tokenizerVersion: TOKENIZER_VERSION,
-      terms: sql`array_to_tsvector(${sql.param(terms)}::text[])`,
-    };
-  });
   await executor
     .insert(searchDocuments)
-    .values(rows)
+    .values(documents.map(buildIndexRow))
     .onConflictDoUpdate({
       target: searchDocuments.documentId,
       set: { terms: sql`excluded.terms`, tokenizerVersion: TOKENIZER_VERSION },

@@ -19,6 +19,9 @@ import { documents } from '../documents/tables';
 import { filePages } from '../pages/tables';
 import { members } from '../team/tables';
 
+/** Every lookup reads the GIN index's whole pending list. PostgreSQL's default is 4 MB. */
+export const PENDING_LIST_LIMIT_KB = 256;
+
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 /** Returns the expression that the GIN index covers. */
@@ -51,10 +54,9 @@ export const searchDocuments = pgTable(
       table.paperDate,
       table.arrivalNumber,
     ),
-    // Every lookup reads the whole pending list, so it is limited to 256 kB (default: 4 MB).
     index('search_documents_terms_index')
       .using('gin', buildIndexedTerms(table))
-      .with({ gin_pending_list_limit: 256 }),
+      .with({ gin_pending_list_limit: PENDING_LIST_LIMIT_KB }),
   ],
 );
 

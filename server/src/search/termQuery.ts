@@ -26,7 +26,7 @@ export interface TermQuery {
   filter: string;
   /** Selects a superset of one business's matching rows, for the GIN index. */
   lookup: string;
-  /** The hashed terms that occur in `filter`. */
+  /** The hashed terms in `filter`. If there are any, every matching row has one of them. */
   textTerms: string[];
 }
 

@@ -4,6 +4,7 @@ import { FILE_PAGE_JOIN } from '../pages/queries';
 import { filePages, pages } from '../pages/tables';
 import { decryptPageText, type FilePageId } from '../reading/pageCipher';
 import type { BusinessKeys } from '../storage/keyStore';
+import { buildTermVector } from './indexing';
 import { searchDocuments, searchPages } from './tables';
 import { buildTextTokens, hashToken, MAX_VECTOR_TERM_COUNT, OVERFLOW_TERM } from './textTerms';
 import { TOKENIZER_VERSION } from './tokenizer';
@@ -60,7 +61,7 @@ export async function indexPages(
       fileId: page.fileId,
       filePageIndex: page.filePageIndex,
       textSource: page.textSource,
-      terms: sql`array_to_tsvector(${sql.param(terms)}::text[])`,
+      terms: buildTermVector(terms),
       ...versions,
     };
   });
