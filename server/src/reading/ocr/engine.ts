@@ -17,8 +17,8 @@ export type RecognizedLine = RecognizedWord[];
 export type Segmentation = keyof typeof SEGMENTATION_MODES;
 
 const SEGMENTATION_MODES = {
-  page: Tesseract.PSM.AUTO,
   block: Tesseract.PSM.SINGLE_BLOCK,
+  line: Tesseract.PSM.SINGLE_LINE,
   sparse: Tesseract.PSM.SPARSE_TEXT,
 };
 
@@ -52,6 +52,13 @@ export function getWorker(languages: string[]): Promise<Tesseract.Worker> {
     worker.catch(() => workersByLanguages.delete(key));
   }
   return worker;
+}
+
+/** Stops the workers' threads, which would otherwise keep the process alive. */
+export async function terminateWorkers(): Promise<void> {
+  const workers = await Promise.all(workersByLanguages.values());
+  workersByLanguages.clear();
+  await Promise.all(workers.map((worker) => worker.terminate()));
 }
 
 export async function recognizeLines(

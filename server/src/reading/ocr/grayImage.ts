@@ -21,16 +21,27 @@ export async function renderGrayImage(pipeline: Sharp): Promise<GrayImage> {
   return { pixels: data, width: info.width, height: info.height };
 }
 
-/** Decodes a JPEG or PNG with its EXIF orientation applied and transparency on white. */
-export function decodeGrayImage(encodedImage: Uint8Array, maxSide: number): Promise<GrayImage> {
-  return renderGrayImage(
-    // Intake has already applied the pixel limit.
-    sharp(encodedImage, { failOn: 'truncated', limitInputPixels: false })
-      .autoOrient()
-      .flatten({ background: 'white' })
-      .grayscale()
-      .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true }),
-  );
+/** Replaces each pixel with `mapValue` of it, clamped to 0 to 255. */
+export function mapPixels(image: GrayImage, mapValue: (value: number) => number): GrayImage {
+  const lookupTable = Uint8ClampedArray.from({ length: WHITE + 1 }, (_, value) => mapValue(value));
+  const pixels = new Uint8Array(image.pixels);
+  for (let index = 0; index < pixels.length; index++) {
+    pixels[index] = lookupTable[pixels[index] ?? 0] ?? 0;
+  }
+  return { ...image, pixels };
+}
+
+export function invertImage(image: GrayImage): GrayImage {
+  return mapPixels(image, (value) => WHITE - value);
+}
+
+/** Returns the fraction of the pixels whose value is below `threshold`. */
+export function getDarkFraction({ pixels }: GrayImage, threshold: number): number {
+  let darkCount = 0;
+  for (let index = 0; index < pixels.length; index++) {
+    if ((pixels[index] ?? 0) < threshold) darkCount++;
+  }
+  return darkCount / pixels.length;
 }
 
 /** Encodes `image` as a binary PGM, which costs no compression on either side. */

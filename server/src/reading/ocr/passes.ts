@@ -1,0 +1,137 @@
+import type { Worker } from 'tesseract.js';
+import { type Box, expandBox } from './box';
+import {
+  type RecognizedLine,
+  type RecognizedWord,
+  recognizeLines,
+  type Segmentation,
+} from './engine';
+import { INK_RANGE } from './glyphs';
+import {
+  getDarkFraction,
+  type GrayImage,
+  mapPixels,
+  openGrayImage,
+  renderGrayImage,
+  WHITE,
+} from './grayImage';
+import { Transcript } from './transcript';
+import { countCharacters } from './words';
+
+/** One upright page with its background removed. */
+export interface PageChannels {
+  luminance: GrayImage;
+  loadRedChannel(): Promise<GrayImage>;
+}
+
+interface Pass {
+  channel: 'luminance' | 'red';
+  segmentation: Segmentation;
+  /** Above 1, widens the condensed type of till receipts. */
+  horizontalScale: number;
+  /** Joins the dots of thermal and dot-matrix print. */
+  blurSigma: number;
+  /** Above 1, darkens faint strokes. */
+  gamma: number;
+}
+
+/** As one block, a label and its value stay on one line however far apart they are. */
+const FIRST_PASS: Pass = {
+  channel: 'luminance',
+  segmentation: 'block',
+  horizontalScale: 1,
+  blurSigma: 0.5,
+  gamma: 1,
+};
+const RETRY_PASSES: Pass[] = [
+  { channel: 'luminance', segmentation: 'sparse', horizontalScale: 1, blurSigma: 0.9, gamma: 1 },
+  { channel: 'red', segmentation: 'sparse', horizontalScale: 1.25, blurSigma: 1.3, gamma: 2 },
+];
+const MIN_CERTAIN_CONFIDENCE = 88;
+const MAX_UNCERTAIN_FRACTION = 0.05;
+const MIN_RED_INK_FRACTION = 0.05;
+const WORD_MARGIN_PIXELS = 2;
+
+function isUncertain(word: RecognizedWord): boolean {
+  return word.confidence < MIN_CERTAIN_CONFIDENCE;
+}
+
+/** Returns the start and end pixel index of each row of `box`, with a margin. */
+function getRowRanges(image: GrayImage, box: Box): [start: number, end: number][] {
+  const { left, top, width, height } = expandBox(box, WORD_MARGIN_PIXELS, image);
+  return Array.from({ length: height }, (_, row) => {
+    const start = (top + row) * image.width + left;
+    return [start, start + width];
+  });
+}
+
+function eraseCertainWords(image: GrayImage, words: RecognizedWord[]): GrayImage {
+  const pixels = new Uint8Array(image.pixels);
+  const certainWords = words.filter((word) => !isUncertain(word));
+  for (const [start, end] of certainWords.flatMap((word) => getRowRanges(image, word))) {
+    pixels.fill(WHITE, start, end);
+  }
+  // Tesseract's boxes can overlap, so the uncertain words are restored afterwards.
+  for (const [start, end] of words
+    .filter(isUncertain)
+    .flatMap((word) => getRowRanges(image, word))) {
+    pixels.set(image.pixels.subarray(start, end), start);
+  }
+  return { ...image, pixels };
+}
+
+function hasRedMarks(luminance: GrayImage, redChannel: GrayImage): boolean {
+  const inkFraction = getDarkFraction(luminance, INK_RANGE.maxValue);
+  const redInkFraction = inkFraction - getDarkFraction(redChannel, INK_RANGE.maxValue);
+  return redInkFraction >= MIN_RED_INK_FRACTION * inkFraction;
+}
+
+async function createRetryImage(
+  page: PageChannels,
+  { channel }: Pass,
+  words: RecognizedWord[],
+): Promise<GrayImage> {
+  if (channel === 'luminance') return eraseCertainWords(page.luminance, words);
+  const redChannel = await page.loadRedChannel();
+  // A stamp cuts words into fragments that seem certain, so a stamped page is retried whole.
+  return hasRedMarks(page.luminance, redChannel)
+    ? redChannel
+    : eraseCertainWords(redChannel, words);
+}
+
+async function runPass(worker: Worker, image: GrayImage, pass: Pass): Promise<RecognizedLine[]> {
+  const { segmentation, horizontalScale, blurSigma, gamma } = pass;
+  const blurred = await renderGrayImage(
+    openGrayImage(image)
+      .resize(Math.round(image.width * horizontalScale), image.height, {
+        fit: 'fill',
+        kernel: 'linear',
+      })
+      .blur(blurSigma),
+  );
+  const darkened = mapPixels(blurred, (value) => WHITE * (value / WHITE) ** gamma);
+  const lines = await recognizeLines(worker, darkened, segmentation);
+  return lines.map((line) =>
+    line.map((word) => ({
+      ...word,
+      left: word.left / horizontalScale,
+      width: word.width / horizontalScale,
+    })),
+  );
+}
+
+/**
+ * Recognizes the dark text of the whole page. Each retry gets only the words that are still
+ * uncertain, and a clean page needs none.
+ */
+export async function runPagePasses(worker: Worker, page: PageChannels): Promise<Transcript> {
+  const transcript = new Transcript(await runPass(worker, page.luminance, FIRST_PASS));
+  for (const pass of RETRY_PASSES) {
+    const words = transcript.getWords();
+    const uncertainCount = countCharacters(words.filter(isUncertain));
+    if (uncertainCount < MAX_UNCERTAIN_FRACTION * countCharacters(words)) break;
+    const lines = await runPass(worker, await createRetryImage(page, pass, words), pass);
+    transcript.mergeWords(lines.flat());
+  }
+  return transcript;
+}
