@@ -60,3 +60,5 @@ await webServer.close();
 await apiServer.close();
 await smtpServer.close();
 await aiStandIn?.close();
+// The AI stand-in's OCR worker thread would keep the process alive.
+process.exit();

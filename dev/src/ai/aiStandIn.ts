@@ -1,5 +1,6 @@
-import type { SourceFile } from '@drawerful/server/src/pages/decoder';
-import { createPageReader } from '@drawerful/server/src/reading/pageReader';
+import { getWorker } from '@drawerful/server/src/reading/ocr/engine';
+import { recognizePage } from '@drawerful/server/src/reading/ocr/recognizePage';
+import PQueue from 'p-queue';
 import {
   buildChatCompletion,
   listImages,
@@ -8,29 +9,22 @@ import {
 } from './chatServer';
 import { describePaper } from './describePaper';
 
+const LANGUAGES = ['eng'];
+
 /** Starts a chat completions service on loopback that answers from OCR of the image it receives. */
 export async function startAiStandIn(): Promise<RunningChatServer> {
-  const pageReader = createPageReader(['eng']);
+  // OCR runs warm and in this process: a cold, low-priority reader process can miss the timeout.
+  await getWorker(LANGUAGES);
+  // Calls to `recognizePage` must not overlap.
+  const queue = new PQueue({ concurrency: 1 });
 
-  const server = await startChatServer(async ({ body }, response) => {
+  return startChatServer(async ({ body }, response) => {
     const [image] = listImages(body);
     if (!image) {
       response.status(400).json({ error: { message: '`messages` contains no image' } });
       return;
     }
-    const file: SourceFile = {
-      mediaType: 'image/jpeg',
-      byteCount: image.length,
-      loadBytes: async () => image,
-    };
-    const { text } = await pageReader.recognizePage(file, 0);
+    const { text } = await queue.add(() => recognizePage(image, { languages: LANGUAGES }));
     response.json(buildChatCompletion(body.model, JSON.stringify(describePaper(text))));
   });
-
-  return {
-    baseUrl: server.baseUrl,
-    async close() {
-      await Promise.all([server.close(), pageReader.close()]);
-    },
-  };
 }
