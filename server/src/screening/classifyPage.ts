@@ -1,8 +1,17 @@
 import { countMatches, countSupportingTerms, type PageEvidence } from './pageEvidence';
-import { BUSINESS_TERMS, BUSINESS_TITLES, CONCLUSIVE_TERMS, PLACEHOLDER_TERMS } from './vocabulary';
+import {
+  BUSINESS_TERMS,
+  BUSINESS_TITLES,
+  CONCLUSIVE_TERMS,
+  PLACEHOLDER_TERMS,
+  SPECIFIC_BUSINESS_TERMS,
+} from './vocabulary';
 
-/** A "neutral" page, such as a blank back, neither holds nor releases its document. */
-export type PageClass = 'personal' | 'ordinary' | 'neutral' | 'unrecognized';
+/**
+ * A "neutral" page, such as a blank back, neither holds nor releases its document. A "continuation"
+ * page is identified only by its "Page 2 of 3", so it must follow an ordinary page.
+ */
+export type PageClass = 'personal' | 'ordinary' | 'continuation' | 'neutral' | 'unrecognized';
 
 /** The supporting terms of one topic that make a page personal. */
 const MIN_SUPPORTING_TERM_COUNT = { businessPage: 3, otherPage: 2 };
@@ -14,30 +23,30 @@ const MIN_CONFIDENCE = 40;
 const MIN_LEGIBLE_CONFIDENCE = 75;
 /** The confidence of a text layer or a page without ink, where no word can have been missed. */
 const FULL_CONFIDENCE = 100;
-/** Shorter text can be a letterhead or a caption above handwriting. */
-const MIN_PROSE_WORD_COUNT = 20;
-const MIN_FUNCTION_WORD_RATIO = 0.15;
-const MIN_DISTINCT_FUNCTION_WORD_COUNT = 5;
 const MAX_NEUTRAL_WORD_COUNT = 8;
 const MIN_TABLE_AMOUNT_COUNT = 3;
 
-function isBusinessPage({ terms, amountCount }: PageEvidence): boolean {
-  const termScore = 2 * countMatches(terms, BUSINESS_TITLES) + countMatches(terms, BUSINESS_TERMS);
-  return termScore + Math.min(amountCount, 1) >= MIN_BUSINESS_SCORE;
+/** Terms inside sentences do not count: "we acknowledge receipt of your letter" is no receipt. */
+function isBusinessPage({ labelTerms, amountCount }: PageEvidence): boolean {
+  const titleCount = countMatches(labelTerms, BUSINESS_TITLES);
+  const isIdentified = titleCount > 0 || countMatches(labelTerms, SPECIFIC_BUSINESS_TERMS) > 0;
+  const termScore = 2 * titleCount + countMatches(labelTerms, BUSINESS_TERMS);
+  return isIdentified && termScore + Math.min(amountCount, 1) >= MIN_BUSINESS_SCORE;
 }
 
-function isProse({ wordCount, functionWords }: PageEvidence): boolean {
+/** Matches a blank page or a lone footer. */
+function isNearlyBlankPage({ wordCount, amountCount, confidence }: PageEvidence): boolean {
   return (
-    wordCount >= MIN_PROSE_WORD_COUNT &&
-    functionWords.length / wordCount >= MIN_FUNCTION_WORD_RATIO &&
-    new Set(functionWords).size >= MIN_DISTINCT_FUNCTION_WORD_COUNT
+    confidence === FULL_CONFIDENCE &&
+    wordCount <= MAX_NEUTRAL_WORD_COUNT &&
+    amountCount < MIN_TABLE_AMOUNT_COUNT
   );
 }
 
-/** Matches a blank page, a lone footer, or the rest of a table of amounts. */
-function isContinuationPage({ wordCount, amountCount, confidence }: PageEvidence): boolean {
-  const isNearlyBlank = confidence === FULL_CONFIDENCE && wordCount <= MAX_NEUTRAL_WORD_COUNT;
-  return isNearlyBlank || amountCount >= MIN_TABLE_AMOUNT_COUNT;
+function isContinuationPage({ printedPageNumber, confidence }: PageEvidence): boolean {
+  return (
+    printedPageNumber !== null && printedPageNumber > 1 && confidence >= MIN_LEGIBLE_CONFIDENCE
+  );
 }
 
 function isPersonalPage(evidence: PageEvidence): boolean {
@@ -55,7 +64,7 @@ export function classifyPage(evidence: PageEvidence): PageClass {
   if (confidence < MIN_CONFIDENCE) return 'unrecognized';
   if (countMatches(terms, PLACEHOLDER_TERMS) > 0) return 'unrecognized';
   if (isBusinessPage(evidence)) return 'ordinary';
-  if (confidence < MIN_LEGIBLE_CONFIDENCE || countSupportingTerms(terms) > 0) return 'unrecognized';
-  if (isProse(evidence)) return 'ordinary';
-  return isContinuationPage(evidence) ? 'neutral' : 'unrecognized';
+  if (countSupportingTerms(terms) > 0) return 'unrecognized';
+  if (isNearlyBlankPage(evidence)) return 'neutral';
+  return isContinuationPage(evidence) ? 'continuation' : 'unrecognized';
 }

@@ -1,3 +1,4 @@
+import { INDIRECT_PRIVATE_PAPERS } from '@drawerful/test/fixtures/indirectPaperTexts';
 import {
   ORDINARY_PAPERS,
   PERSONAL_PAPERS,
@@ -45,6 +46,16 @@ describe('a single page', () => {
   });
 });
 
+describe.each(Object.entries(INDIRECT_PRIVATE_PAPERS))('an indirectly worded %s', (_, text) => {
+  it('is held alone', async () => {
+    expect(await screenPages(buildPage(text))).not.toBeNull();
+  });
+
+  it('is held behind an invoice', async () => {
+    expect(await screenPages(INVOICE_PAGE, buildPage(text))).not.toBeNull();
+  });
+});
+
 describe('a stack of bills', () => {
   it('is held for one personal page', async () => {
     const page = buildPage(PERSONAL_PAPERS["doctor's note"]);
@@ -70,6 +81,18 @@ describe('a stack of bills', () => {
 
   it.each(['', 'Page 2 of 2'])('is released with a page that reads %j', async (text) => {
     expect(await screenPages(INVOICE_PAGE, buildPage(text))).toBeNull();
+  });
+});
+
+describe('a page numbered 2 of 2', () => {
+  const page = buildPage('Thank you for your order. We hope to see you again soon.\nPage 2 of 2');
+
+  it('is released after an invoice', async () => {
+    expect(await screenPages(INVOICE_PAGE, page)).toBeNull();
+  });
+
+  it('is held before an invoice', async () => {
+    expect(await screenPages(page, INVOICE_PAGE)).toBe('unrecognized');
   });
 });
 

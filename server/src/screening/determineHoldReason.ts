@@ -20,7 +20,8 @@ export async function determineHoldReason(
     const evidence = collectPageEvidence(page);
     const pageClass = classifyPage(evidence);
     if (pageClass === 'personal') return 'personal';
-    pageClasses.add(pageClass);
+    const lacksFirstPage = pageClass === 'continuation' && !pageClasses.has('ordinary');
+    pageClasses.add(lacksFirstPage ? 'unrecognized' : pageClass);
     for (const term of evidence.terms) documentTerms.add(term);
     // Yields the event loop, so that a long document does not delay requests.
     await setImmediate();

@@ -16,17 +16,23 @@ export type ScreenedPage = Omit<PageText, 'index'>;
 export interface PageEvidence {
   /** Every vocabulary term on the page. */
   terms: Set<string>;
+  /** The terms outside sentences: in headings, field labels and table rows. */
+  labelTerms: Set<string>;
   hasPersonalNumber: boolean;
+  /** The N of a printed "Page N of M", or null. */
+  printedPageNumber: number | null;
   /** The number of words, not counting numbers. */
   wordCount: number;
-  /** The page's function words, with repeats. */
-  functionWords: string[];
   amountCount: number;
   /** From 0 to 100. It is 0 for a page that could not be read. */
   confidence: number;
 }
 
 const AMOUNT_PATTERN = /\d[.,]\d{2}(?![.,]?\d)/g;
+const PAGE_NUMBER_PATTERN = /\b(?:page|página|seite):? ?(\d+) ?(?:of|sur|de|von|\/) ?\d+/i;
+const SEGMENT_SEPARATOR = /\n|(?<=\p{L}{4})[.!?]\s/u;
+const MIN_SENTENCE_WORD_COUNT = 6;
+const MIN_SENTENCE_FUNCTION_WORD_RATIO = 0.25;
 
 const matchTerms = createTermMatcher([
   ...CONCLUSIVE_TERMS,
@@ -37,13 +43,25 @@ const matchTerms = createTermMatcher([
   ...PLACEHOLDER_TERMS,
 ]);
 
+function isSentence(words: string[]): boolean {
+  const functionWordCount = words.filter((word) => FUNCTION_WORDS.has(word)).length;
+  return (
+    words.length >= MIN_SENTENCE_WORD_COUNT &&
+    functionWordCount / words.length >= MIN_SENTENCE_FUNCTION_WORD_RATIO
+  );
+}
+
 export function collectPageEvidence({ text, source, confidence }: ScreenedPage): PageEvidence {
-  const words = splitWords(text);
+  const segments = text.split(SEGMENT_SEPARATOR).map(splitWords);
+  const words = segments.flat();
+  const labelSegments = segments.filter((segment) => !isSentence(segment));
+  const pageNumberMatch = PAGE_NUMBER_PATTERN.exec(text);
   return {
     terms: matchTerms(words),
+    labelTerms: matchTerms(labelSegments.flat()),
     hasPersonalNumber: PERSONAL_NUMBER_PATTERNS.some((pattern) => pattern.test(text)),
+    printedPageNumber: pageNumberMatch ? Number(pageNumberMatch[1]) : null,
     wordCount: words.filter((word) => /\p{L}/u.test(word)).length,
-    functionWords: words.filter((word) => FUNCTION_WORDS.has(word)),
     amountCount: text.match(AMOUNT_PATTERN)?.length ?? 0,
     confidence: source === 'unreadable' ? 0 : confidence,
   };

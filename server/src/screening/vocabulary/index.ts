@@ -11,6 +11,7 @@ export {
   FUNCTION_WORDS,
   NEAR_MISS_TERMS,
   PLACEHOLDER_TERMS,
+  SPECIFIC_BUSINESS_TERMS,
 } from './ordinary';
 
 export const PERSONAL_TOPICS = [

@@ -10,7 +10,7 @@ export const LEGAL_TOPIC: PersonalTopic = {
     cease and desist, demand letter, letter before action, retainer agreement,
     non-disclosure agreement, confidentiality agreement, non-compete, operating agreement,
     partnership agreement, shareholder agreement, in witness whereof, last will and testament,
-    child support, divorce, charge of discrimination,
+    child support, divorce, charge of discrimination, alimony, bail bond,
     prud'hommes, accord de confidentialité, demandante,
     juzgado, poder notarial, acuerdo de confidencialidad, kläger, beklagte, klageschrift, vollmacht,
     atto di citazione, procuração, dagvaarding`),

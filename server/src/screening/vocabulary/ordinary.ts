@@ -9,15 +9,23 @@ export const BUSINESS_TITLES = parseTerms(`
   fatura, nota fiscal, factuur, resit`);
 
 /** Terms of bills, receipts, statements, permits, policies and shipping and vehicle papers. */
-export const BUSINESS_TERMS = parseTerms(`
-  bill, statement, estimate, quote, order number, remittance, remit to, ship to, sold to, total,
-  subtotal, amount, balance, due, payment, paid, price, quantity, qty, discount, sales tax, vat,
-  gst, cash, cashier, change, visa, mastercard, customer, vendor, supplier, account number, deposit,
-  withdrawal, pay to the order of, delivery, shipment, freight, permit, license, inspection,
-  premises, issued, expires, expiration date, policy number, policy period, premium, insured,
-  insurer, coverage, liability, vehicle, registration, vin, odometer, warranty, meter, kwh, parking,
-  fuel, montant, tva, ttc, quantité, prix, relevé, solde, recibo, importe, iva, cantidad, precio,
-  saldo, betrag, summe, mwst, menge, totale, btw, totaal, jumlah`);
+export const SPECIFIC_BUSINESS_TERMS = parseTerms(`
+  bill to, billing period, amount due, balance due, total due, estimate, quote, order number,
+  remittance, remit to, ship to, sold to, subtotal, price, quantity, qty, discount, sales tax, vat,
+  gst, cashier, change, visa, mastercard, amex, credit card, debit card, customer, vendor, supplier,
+  opening balance, closing balance, beginning balance, ending balance, previous balance,
+  statement period, delivery, shipment, freight charge, permit, inspection, premises, policy number,
+  policy period, vehicle, vin, odometer, warranty, meter, kwh, parking, fuel,
+  tva, ttc, quantité, prix, iva, cantidad, precio, mwst, menge, btw`);
+
+/** Private papers about money or identity use these too, so they never identify a page alone. */
+const GENERIC_BUSINESS_TERMS = parseTerms(`
+  bill, statement, total, amount, balance, due, payment, paid, cash, account number, deposit,
+  withdrawal, pay to the order of, license, issued, expires, expiration date, premium, insured,
+  insurer, coverage, liability, registration, montant, relevé, solde, recibo, importe, saldo,
+  betrag, summe, totale, totaal, jumlah`);
+
+export const BUSINESS_TERMS = [...SPECIFIC_BUSINESS_TERMS, ...GENERIC_BUSINESS_TERMS];
 
 /** Each is one edit from a conclusive term. Its exact match prevents that approximate match. */
 export const NEAR_MISS_TERMS = parseTerms(`designation, dependant, patent number, lease request`);
