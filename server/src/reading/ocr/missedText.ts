@@ -21,6 +21,9 @@ const LIGHT_TEXT_RANGES: ValueRange[] = [
 ];
 /** The width of the range of grays, below a light range, that forms the edges of its strokes. */
 const EDGE_VALUE_COUNT = 60;
+/** A cell is larger than a letter, so cells of ordinary dark text average lighter than this. */
+const DARK_CELL_THRESHOLD = 170;
+const CELL_SIZE_PIXELS = 24;
 const MIN_KNOWN_WORD_CONFIDENCE = 60;
 const MIN_RUN_HEIGHT_PIXELS = 9;
 /** Bounds the time spent on a picture's texture. */
@@ -29,6 +32,14 @@ const MAX_INK_FRACTION = 0.5;
 const RUN_MARGIN_RATIO = 0.15;
 const LINE_HEIGHT_PIXELS = 32;
 const LINE_PADDING_PIXELS = 12;
+
+async function hasDarkArea(image: GrayImage): Promise<boolean> {
+  const columnCount = Math.ceil(image.width / CELL_SIZE_PIXELS);
+  const cells = await renderGrayImage(
+    openGrayImage(image).resize(columnCount, null, { kernel: 'linear' }),
+  );
+  return getDarkFraction(cells, DARK_CELL_THRESHOLD) > 0;
+}
 
 /** Returns the largest runs of glyphs in `range` that lie outside the transcript's words. */
 function findMissedRuns(image: GrayImage, range: ValueRange, transcript: Transcript): Box[] {
@@ -95,9 +106,10 @@ export async function addMissedText(
   view: UprightView,
   transcript: Transcript,
 ): Promise<void> {
+  const lightRanges = (await hasDarkArea(view.image)) ? LIGHT_TEXT_RANGES : [];
   const layers = [
     { image: view.cleanImage, range: INK_RANGE },
-    ...LIGHT_TEXT_RANGES.map((range) => ({ image: view.image, range })),
+    ...lightRanges.map((range) => ({ image: view.image, range })),
   ];
   for (const { image, range } of layers) {
     for (const run of findMissedRuns(image, range, transcript)) {

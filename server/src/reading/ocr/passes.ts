@@ -1,11 +1,6 @@
 import type { Worker } from 'tesseract.js';
 import { type Box, expandBox } from './box';
-import {
-  type RecognizedLine,
-  type RecognizedWord,
-  recognizeLines,
-  type Segmentation,
-} from './engine';
+import { type RecognizedLine, type RecognizedWord, recognizeLines } from './engine';
 import { INK_RANGE } from './glyphs';
 import {
   getDarkFraction,
@@ -24,9 +19,8 @@ export interface PageChannels {
   loadRedChannel(): Promise<GrayImage>;
 }
 
-interface Pass {
+interface RetryPass {
   channel: 'luminance' | 'red';
-  segmentation: Segmentation;
   /** Above 1, widens the condensed type of till receipts. */
   horizontalScale: number;
   /** Joins the dots of thermal and dot-matrix print. */
@@ -35,17 +29,9 @@ interface Pass {
   gamma: number;
 }
 
-/** As one block, a label and its value stay on one line however far apart they are. */
-const FIRST_PASS: Pass = {
-  channel: 'luminance',
-  segmentation: 'block',
-  horizontalScale: 1,
-  blurSigma: 0.5,
-  gamma: 1,
-};
-const RETRY_PASSES: Pass[] = [
-  { channel: 'luminance', segmentation: 'sparse', horizontalScale: 1, blurSigma: 0.9, gamma: 1 },
-  { channel: 'red', segmentation: 'sparse', horizontalScale: 1.25, blurSigma: 1.3, gamma: 2 },
+const RETRY_PASSES: RetryPass[] = [
+  { channel: 'luminance', horizontalScale: 1, blurSigma: 0.9, gamma: 1 },
+  { channel: 'red', horizontalScale: 1.25, blurSigma: 1.3, gamma: 2 },
 ];
 const MIN_CERTAIN_CONFIDENCE = 88;
 const MAX_UNCERTAIN_FRACTION = 0.05;
@@ -88,7 +74,7 @@ function hasRedMarks(luminance: GrayImage, redChannel: GrayImage): boolean {
 
 async function createRetryImage(
   page: PageChannels,
-  { channel }: Pass,
+  { channel }: RetryPass,
   words: RecognizedWord[],
 ): Promise<GrayImage> {
   if (channel === 'luminance') return eraseCertainWords(page.luminance, words);
@@ -99,8 +85,12 @@ async function createRetryImage(
     : eraseCertainWords(redChannel, words);
 }
 
-async function runPass(worker: Worker, image: GrayImage, pass: Pass): Promise<RecognizedLine[]> {
-  const { segmentation, horizontalScale, blurSigma, gamma } = pass;
+async function runRetryPass(
+  worker: Worker,
+  image: GrayImage,
+  pass: RetryPass,
+): Promise<RecognizedLine[]> {
+  const { horizontalScale, blurSigma, gamma } = pass;
   const blurred = await renderGrayImage(
     openGrayImage(image)
       .resize(Math.round(image.width * horizontalScale), image.height, {
@@ -110,7 +100,7 @@ async function runPass(worker: Worker, image: GrayImage, pass: Pass): Promise<Re
       .blur(blurSigma),
   );
   const darkened = mapPixels(blurred, (value) => WHITE * (value / WHITE) ** gamma);
-  const lines = await recognizeLines(worker, darkened, segmentation);
+  const lines = await recognizeLines(worker, darkened, 'sparse');
   return lines.map((line) =>
     line.map((word) => ({
       ...word,
@@ -125,12 +115,13 @@ async function runPass(worker: Worker, image: GrayImage, pass: Pass): Promise<Re
  * uncertain, and a clean page needs none.
  */
 export async function runPagePasses(worker: Worker, page: PageChannels): Promise<Transcript> {
-  const transcript = new Transcript(await runPass(worker, page.luminance, FIRST_PASS));
+  // As one block, a label and its value stay on one line however far apart they are.
+  const transcript = new Transcript(await recognizeLines(worker, page.luminance, 'block'));
   for (const pass of RETRY_PASSES) {
     const words = transcript.getWords();
     const uncertainCount = countCharacters(words.filter(isUncertain));
     if (uncertainCount < MAX_UNCERTAIN_FRACTION * countCharacters(words)) break;
-    const lines = await runPass(worker, await createRetryImage(page, pass, words), pass);
+    const lines = await runRetryPass(worker, await createRetryImage(page, pass, words), pass);
     transcript.mergeWords(lines.flat());
   }
   return transcript;

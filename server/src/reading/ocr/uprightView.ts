@@ -7,6 +7,8 @@ import { type GrayImage, openGrayImage, renderGrayImage } from './grayImage';
 const TARGET_GLYPH_HEIGHT_PIXELS = 22;
 const BACKGROUND_WINDOW_PIXELS = 5 * TARGET_GLYPH_HEIGHT_PIXELS;
 const MAX_SCALE = 3;
+/** A full page at 200 dpi is legible as it is. */
+const MAX_ENLARGED_PIXEL_COUNT = 3_500_000;
 const MAX_PIXEL_COUNT = 6_000_000;
 
 export interface TextGeometry {
@@ -43,12 +45,18 @@ export async function createUprightView(
   const scale = Math.min(
     TARGET_GLYPH_HEIGHT_PIXELS / glyphHeight,
     Math.sqrt(MAX_PIXEL_COUNT / page.pixels.length),
+    Math.max(1, Math.sqrt(MAX_ENLARGED_PIXEL_COUNT / page.pixels.length)),
     MAX_SCALE,
   );
   const degrees = rotation - skewDegrees;
-  const rotateImage = (source: GrayImage): Promise<GrayImage> =>
-    renderGrayImage(openGrayImage(source).rotate(degrees, { background: 'white' }));
-  const scaled = await renderGrayImage(openGrayImage(page).resize(Math.ceil(page.width * scale)));
+  const rotateImage = async (source: GrayImage): Promise<GrayImage> =>
+    degrees === 0
+      ? source
+      : renderGrayImage(openGrayImage(source).rotate(degrees, { background: 'white' }));
+  const scaled =
+    scale === 1
+      ? page
+      : await renderGrayImage(openGrayImage(page).resize(Math.ceil(page.width * scale)));
   const image = await rotateImage(scaled);
   const cleanImage = await rotateImage(await removeBackground(scaled, BACKGROUND_WINDOW_PIXELS));
 
