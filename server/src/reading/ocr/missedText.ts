@@ -19,8 +19,6 @@ const LIGHT_TEXT_RANGES: ValueRange[] = [
   { minValue: 240, maxValue: WHITE },
   { minValue: 170, maxValue: WHITE },
 ];
-/** The width of the range of grays, below a light range, that forms the edges of its strokes. */
-const EDGE_VALUE_COUNT = 60;
 /** A cell is larger than a letter, so cells of ordinary dark text average lighter than this. */
 const DARK_CELL_THRESHOLD = 170;
 const CELL_SIZE_PIXELS = 24;
@@ -58,8 +56,9 @@ function findMissedRuns(image: GrayImage, range: ValueRange, transcript: Transcr
 
 function convertToDarkText(image: GrayImage, range: ValueRange): GrayImage {
   if (range === INK_RANGE) return image;
-  const backgroundValue = range.minValue - EDGE_VALUE_COUNT;
-  return mapPixels(image, (value) => (WHITE * (WHITE - value)) / (WHITE - backgroundValue));
+  // `minValue` becomes middle gray, so the strokes keep the outline that `findGlyphs` found.
+  const contrast = WHITE / 2 / (WHITE - range.minValue);
+  return mapPixels(image, (value) => (WHITE - value) * contrast);
 }
 
 async function recognizeRun(
