@@ -1,4 +1,5 @@
 import { accountEndpoints } from './accounts';
+import { assigneeEndpoints } from './assignees';
 import { auditEndpoints } from './audit';
 import { cabinetEndpoints } from './cabinet';
 import { dateEndpoints } from './dates';
@@ -25,6 +26,7 @@ export const endpoints = {
   ...readingEndpoints,
   ...dateEndpoints,
   ...lockEndpoints,
+  ...assigneeEndpoints,
   ...auditEndpoints,
   ...trashEndpoints,
   ...searchEndpoints,

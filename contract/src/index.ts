@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './assignees';
 export * from './audit';
 export * from './cabinet';
 export * from './common';

@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts/routes';
+import { assigneeRoutes } from './assignees/routes';
 import { auditRoutes } from './audit/routes';
 import { cabinetRoutes } from './cabinet/routes';
 import { dateRoutes } from './dates/routes';
@@ -27,6 +28,7 @@ export const routes: Route[] = [
   ...readingRoutes,
   ...dateRoutes,
   ...lockRoutes,
+  ...assigneeRoutes,
   ...searchRoutes,
   ...suggestionRoutes,
 ];

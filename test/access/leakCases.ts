@@ -113,6 +113,7 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
   setDocumentLock: [targetItem('document', buildLockBody)],
   getDrawerAccess: [targetItem('drawer')],
   getFolderAccess: [targetItem('folder')],
+  listAssignees: [targetItem('document')],
   getDocumentAccess: [targetItem('document')],
 
   createDrawer: [sendBody(() => ({ name: 'New' }))],

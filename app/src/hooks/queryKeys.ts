@@ -18,11 +18,13 @@ export const queryKeys = {
   readingStatus: (documentId: string) => ['readingStatus', documentId] as const,
   history: (documentId: string) => ['history', documentId] as const,
   itemAccess: (itemId: string) => ['itemAccess', itemId] as const,
+  assignees: (documentId?: string) => ['assignees', documentId] as const,
   fileSuggestion: (fileKey: string) => ['fileSuggestion', fileKey] as const,
   pageSuggestion: (documentId: string, pageIndex?: number) =>
     ['pageSuggestion', documentId, pageIndex] as const,
   members: ['members'],
   devices: ['devices'],
+  notificationPermission: ['notificationPermission'],
   invites: ['invites'],
   recentSearches: ['recentSearches'],
 } as const;

@@ -1,10 +1,11 @@
 import { endpoints, MAX_LIST_LIMIT } from '@drawerful/contract';
-import type { Member, MemberAccess } from '@drawerful/contract';
+import type { AssigneeList, Member, MemberAccess } from '@drawerful/contract';
 import type { ApiClient } from '../client';
 
 export interface TeamApi {
   /** Returns the members of every page. */
   listMembers(signal?: AbortSignal): Promise<Member[]>;
+  listAssignees(documentId: string, signal?: AbortSignal): Promise<AssigneeList>;
   updateMember(memberId: string, changes: Partial<MemberAccess>): Promise<Member>;
   removeMember(memberId: string): Promise<void>;
   leaveBusiness(): Promise<void>;
@@ -19,6 +20,8 @@ export function createTeamApi(client: ApiClient): TeamApi {
 
   return {
     listMembers,
+    listAssignees: (id, signal) =>
+      client.request(endpoints.listAssignees, { params: { id }, signal }),
     updateMember: (id, body) => client.request(endpoints.updateMember, { params: { id }, body }),
     removeMember: (id) => client.request(endpoints.removeMember, { params: { id } }),
     leaveBusiness: () => client.request(endpoints.leaveBusiness),

@@ -31,6 +31,7 @@ export * from './RowText';
 export * from './Screen';
 export * from './SearchBar';
 export * from './SectionHeading';
+export * from './SelectButton';
 export * from './SettingsGroup';
 export * from './SettingsRow';
 export * from './Sheet';

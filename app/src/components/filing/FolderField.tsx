@@ -2,8 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import type { View } from 'react-native';
 import { getFolderAppearance } from '../../constants/folderAppearance';
 import { useFilingFolder } from '../../hooks/useFilingFolder';
-import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { AppText, FieldLayout, Icon, IconTile, Touchable } from '../common';
+import { FieldLayout, IconTile, SelectButton } from '../common';
 import { FolderPickerSheet } from './FolderPickerSheet';
 
 interface FolderFieldProps {
@@ -21,25 +20,20 @@ export function FolderField({
   onChange,
   ref,
 }: FolderFieldProps): ReactElement {
-  const styles = useStyles(createStyles);
   const folder = useFilingFolder(value);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const text = folder?.label ?? 'Choose a folder';
 
   return (
     <FieldLayout label="Folder" labelAccessory={labelAccessory} error={error}>
-      <Touchable
+      <SelectButton
         ref={ref}
-        aria-label={`Folder: ${text}`}
-        style={[styles.input, error !== undefined && styles.invalid]}
+        label="Folder"
+        value={folder?.label}
+        placeholder="Choose a folder"
+        leading={folder && <IconTile {...getFolderAppearance(folder)} size={28} />}
+        invalid={error !== undefined}
         onPress={() => setIsPickerVisible(true)}
-      >
-        {folder && <IconTile {...getFolderAppearance(folder)} size={28} />}
-        <AppText color={folder ? 'text' : 'textSecondary'} style={styles.value}>
-          {text}
-        </AppText>
-        <Icon name="chevron-down" color="textSecondary" />
-      </Touchable>
+      />
       <FolderPickerSheet
         isVisible={isPickerVisible}
         selectedFolderId={value}
@@ -49,19 +43,3 @@ export function FolderField({
     </FieldLayout>
   );
 }
-
-const createStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
-  input: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.ms,
-    paddingVertical: spacing.xs,
-    borderWidth: 1,
-    borderColor: colors.inputOutline,
-    borderRadius: radii.md,
-  },
-  invalid: { borderColor: colors.error },
-  value: { flex: 1 },
-}));

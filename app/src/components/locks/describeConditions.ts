@@ -21,7 +21,7 @@ const REASONS: Record<AccessCondition, string> = {
 /** Returns the distinct user-facing reasons for `failedConditions`. */
 export function describeConditions(
   failedConditions: AccessCondition[],
-  { isInBasket }: LockableItem,
+  { isInBasket }: Pick<LockableItem, 'isInBasket'>,
 ): string[] {
   const reasons = failedConditions.map((condition) =>
     isInBasket && condition === 'documentSensitivity'

@@ -1,0 +1,49 @@
+import {
+  addMember,
+  createOwner,
+  type MemberClient,
+  setMemberAccess,
+  uploadDocument,
+} from '@drawerful/test/helpers/cabinet';
+import { putLock } from '@drawerful/test/helpers/locks';
+import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+
+let server: TestServer;
+let owner: MemberClient;
+let member: MemberClient;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  owner = await createOwner(server, { displayName: 'Olivia' });
+  member = await addMember(server, owner, { displayName: 'Ben' });
+});
+
+it('tells a member who cannot see the document, and why', async () => {
+  await addMember(server, owner, { displayName: 'Carla' });
+  const { id } = await uploadDocument(owner, { folderId: owner.folderIds.AP });
+  await putLock(owner, 'document', id, [member.memberId]);
+
+  expect((await member.get(`/documents/${id}/assignees`)).body.members).toMatchObject([
+    { displayName: 'Ben', failedConditions: [] },
+    { displayName: 'Carla', failedConditions: ['documentLock'] },
+    { displayName: 'Olivia', failedConditions: [] },
+  ]);
+});
+
+it('lists a limited member as assignable for a released basket entry', async () => {
+  await setMemberAccess(server, member, { allowedDrawerIds: [] });
+  const { id } = await uploadDocument(owner, { folderId: null });
+  await owner.post(`/documents/${id}/release`);
+
+  const [limitedMember] = (await owner.get(`/documents/${id}/assignees`)).body.members;
+  expect(limitedMember).toMatchObject({ id: member.memberId, failedConditions: [] });
+});
+
+it('refuses a caller who cannot see the document', async () => {
+  const { id } = await uploadDocument(owner, { folderId: owner.folderIds.HR });
+  expect((await member.get(`/documents/${id}/assignees`)).status).toBe(403);
+});
