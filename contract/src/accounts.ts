@@ -48,6 +48,8 @@ export const memberSchema = z.object({
   allowedFolderIds: z.array(idSchema).nullable(),
   aiConsent: z.enum(['unset', 'allowed', 'off']),
   reminderHour: z.int().min(0).max(23),
+  /** Whether the daily reminder is sent by mail. */
+  reminderMail: z.boolean(),
   timeZone: z.string(),
 });
 export type Member = z.infer<typeof memberSchema>;
@@ -148,7 +150,7 @@ export const accountEndpoints = {
     summary: "Change the signed-in member's settings",
     access: 'account',
     body: memberSchema
-      .pick({ aiConsent: true, reminderHour: true })
+      .pick({ aiConsent: true, reminderHour: true, reminderMail: true })
       .extend({ displayName: nameSchema, timeZone: timeZoneSchema })
       .partial(),
     response: currentMemberSchema,

@@ -8,6 +8,7 @@ import { inviteEndpoints } from './invites';
 import { lockEndpoints } from './locks';
 import { pageEndpoints } from './pages';
 import { readingEndpoints } from './reading';
+import { reminderEndpoints } from './reminders';
 import { searchEndpoints } from './search';
 import { suggestionEndpoints } from './suggestions';
 import { systemEndpoints } from './system';
@@ -31,4 +32,5 @@ export const endpoints = {
   ...trashEndpoints,
   ...searchEndpoints,
   ...suggestionEndpoints,
+  ...reminderEndpoints,
 };

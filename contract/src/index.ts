@@ -15,6 +15,7 @@ export * from './limits';
 export * from './locks';
 export * from './pages';
 export * from './reading';
+export * from './reminders';
 export * from './search';
 export * from './suggestions';
 export * from './system';

@@ -6,6 +6,7 @@ import { startAiStandIn } from './ai/aiStandIn';
 import { prepareDevDatabase } from './devDatabase';
 import { loadDevState } from './devState';
 import { printMail } from './printMail';
+import { createRecordingPushSender } from './recordingPushSender';
 import { ensureSampleBusiness, SAMPLE_PEOPLE } from './sample/sampleBusiness';
 import { SAMPLE_PASSWORD } from './sample/sampleClient';
 import { startSmtpServer } from './smtpServer';
@@ -38,7 +39,8 @@ const settings = parseSettings({
   PORT: '0',
 });
 const dependencies = createDependencies(settings);
-const apiServer = await startServer(dependencies);
+const pushSender = createRecordingPushSender(dependencies.pushSender, console.log);
+const apiServer = await startServer({ ...dependencies, pushSender });
 await ensureSampleBusiness(apiServer.url, dependencies.database);
 const webServer = await startWebServer({ host: settings.host, port, apiUrl: apiServer.url });
 

@@ -6,6 +6,8 @@ import { createLogger, type Logger } from './logger';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createDecoder, type Decoder } from './pages/decoder';
 import { createPageReader, type PageReader } from './reading/pageReader';
+import type { PushSender } from './reminders/pushSender';
+import { createSmtpPushSender } from './reminders/smtpPushSender';
 import type { Settings } from './settings';
 import { createDiskStore } from './storage/diskStore';
 import { createFileStore, type FileStore } from './storage/fileStore';
@@ -17,6 +19,7 @@ export interface Dependencies {
   logger: Logger;
   clock: Clock;
   mailer: Mailer;
+  pushSender: PushSender;
   keyStore: KeyStore;
   fileStore: FileStore;
   decoder: Decoder;
@@ -29,12 +32,14 @@ export function createDependencies(settings: Settings): Dependencies {
   const logger = createLogger(settings.logLevel);
   const database = createDatabase(settings.databaseUrl, logger);
   const keyStore = createKeyStore(database, settings.encryptionKey);
+  const mailer = createSmtpMailer(settings);
   return {
     settings,
     database,
     logger,
     clock: systemClock,
-    mailer: createSmtpMailer(settings),
+    mailer,
+    pushSender: createSmtpPushSender({ settings, database, clock: systemClock, mailer }),
     keyStore,
     fileStore: createFileStore(createDiskStore(settings.dataDirectory), keyStore),
     decoder: createDecoder(),

@@ -9,6 +9,7 @@ import { inviteRoutes } from './invites/routes';
 import { lockRoutes } from './locks/routes';
 import { pageRoutes } from './pages/routes';
 import { readingRoutes } from './reading/routes';
+import { reminderRoutes } from './reminders/routes';
 import { searchRoutes } from './search/routes';
 import { suggestionRoutes } from './suggestions/routes';
 import { systemRoutes } from './system/routes';
@@ -31,4 +32,5 @@ export const routes: Route[] = [
   ...assigneeRoutes,
   ...searchRoutes,
   ...suggestionRoutes,
+  ...reminderRoutes,
 ];

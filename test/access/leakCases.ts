@@ -24,6 +24,7 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
   getSession: [{}],
   getCurrentMember: [{}],
   updateCurrentMember: [sendBody(() => ({ reminderHour: 9 }))],
+  registerPushToken: [sendBody(() => ({ token: 'device-token' }))],
 
   getCabinet: [{}],
   listDrawers: [listPages()],

@@ -59,6 +59,7 @@ export function insertMember(store: Store, fields: Partial<CurrentMember>): Stor
     aiConsent: 'unset',
     suggestionsAvailable: false,
     reminderHour: 8,
+    reminderMail: true,
     timeZone: 'UTC',
     recentSearches: [],
     ...fields,

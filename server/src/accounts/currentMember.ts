@@ -10,6 +10,7 @@ const profileColumns = {
   displayName: accounts.displayName,
   aiConsent: accounts.aiConsent,
   reminderHour: accounts.reminderHour,
+  reminderMail: accounts.reminderMail,
   timeZone: accounts.timeZone,
 };
 

@@ -1,5 +1,6 @@
 import {
   bigint,
+  boolean,
   index,
   integer,
   pgTable,
@@ -20,6 +21,7 @@ export const accounts = pgTable('accounts', {
     .notNull()
     .default('unset'),
   reminderHour: smallint().notNull().default(8),
+  reminderMail: boolean().notNull().default(true),
   timeZone: text().notNull().default('UTC'),
   createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
   /** A deleted account keeps its row, so that documents and audit events keep `displayName`. */

@@ -6,6 +6,8 @@ const SMTP_TIMEOUT_MS = 10_000;
 export interface MailMessage extends MailContent {
   to: string;
   subject: string;
+  /** The Message-ID header, with angle brackets. Defaults to a random one. */
+  messageId?: string;
 }
 
 export interface Mailer {
@@ -15,7 +17,7 @@ export interface Mailer {
 
 export function createSmtpMailer({ smtpUrl, mailFrom }: Settings): Mailer {
   return {
-    async sendMail({ to, subject, ...content }) {
+    async sendMail({ to, subject, messageId, ...content }) {
       // Loaded on first use, to keep the idle process small.
       const { createTransport } = await import('nodemailer');
       const transport = createTransport({
@@ -28,6 +30,7 @@ export function createSmtpMailer({ smtpUrl, mailFrom }: Settings): Mailer {
         from: mailFrom,
         to,
         subject,
+        messageId,
         text: renderText(content),
         html: renderHtml(content),
         headers: { 'Auto-Submitted': 'auto-generated' },

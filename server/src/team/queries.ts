@@ -17,6 +17,7 @@ function selectActors(executor: QueryExecutor, condition: SQL | undefined): Prom
       allowedFolderIds: members.allowedFolderIds,
       aiConsent: accounts.aiConsent,
       reminderHour: accounts.reminderHour,
+      reminderMail: accounts.reminderMail,
       timeZone: accounts.timeZone,
     })
     .from(members)

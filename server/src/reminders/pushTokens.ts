@@ -1,0 +1,27 @@
+import { and, desc, eq, notInArray } from 'drizzle-orm';
+import type { Database } from '../db/types';
+import { pushTokens } from './tables';
+
+export const MAX_PUSH_TOKENS_PER_MEMBER = 20;
+
+/** Upserts `row`, then deletes the member's oldest tokens beyond the limit. */
+export async function storePushToken(
+  database: Database,
+  row: typeof pushTokens.$inferInsert,
+): Promise<void> {
+  await database
+    .insert(pushTokens)
+    .values(row)
+    .onConflictDoUpdate({ target: pushTokens.token, set: row });
+
+  const belongsToMember = eq(pushTokens.memberId, row.memberId);
+  const newestTokens = database
+    .select({ token: pushTokens.token })
+    .from(pushTokens)
+    .where(belongsToMember)
+    .orderBy(desc(pushTokens.registeredAt))
+    .limit(MAX_PUSH_TOKENS_PER_MEMBER);
+  await database
+    .delete(pushTokens)
+    .where(and(belongsToMember, notInArray(pushTokens.token, newestTokens)));
+}
