@@ -44,7 +44,10 @@ export interface ProtectedPdfViewProps {
 
 export interface DateInputProps {
   label: string;
-  /** YYYY-MM-DD, or null when blank. */
+  /**
+   * YYYY-MM-DD, or null when blank. Invalid or ambiguous typed text is reported verbatim, so that
+   * the form's validation rejects it.
+   */
   value: string | null;
   onChange(value: string | null): void;
 }

@@ -1,10 +1,11 @@
-import { timeZoneSchema } from '@drawerful/contract';
+import { calendarDateSchema, timeZoneSchema } from '@drawerful/contract';
 
 const DAY_MS = 86_400_000;
 
 const FORMAT_OPTIONS = {
   date: { year: 'numeric', month: 'short', day: 'numeric' },
   weekdayDate: { weekday: 'long', year: 'numeric', month: 'short', day: 'numeric' },
+  month: { year: 'numeric', month: 'long' },
   numericDate: { year: 'numeric', month: '2-digit', day: '2-digit' },
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -37,6 +38,20 @@ export function formatCalendarDate(calendarDate: string): string {
   return formatInstant(calendarDate, 'date', 'UTC');
 }
 
+/** Formats YYYY-MM-DD as "Friday, Jan 8, 2027". */
+export function formatWeekdayDate(calendarDate: string): string {
+  return formatInstant(calendarDate, 'weekdayDate', 'UTC');
+}
+
+/** Formats YYYY-MM-DD as "January 2027". */
+export function formatMonth(calendarDate: string): string {
+  return formatInstant(calendarDate, 'month', 'UTC');
+}
+
+export function isCalendarDate(text: string): boolean {
+  return calendarDateSchema.safeParse(text).success;
+}
+
 export function formatDate(instant: Instant, timeZone: string): string {
   return formatInstant(instant, 'date', timeZone);
 }
@@ -55,7 +70,7 @@ export function toCalendarDate(instant: Instant, timeZone: string): string {
   return `${year}-${month}-${day}`;
 }
 
-/** Formats YYYY-MM-DD as "Today", "Yesterday" or "Monday, Jan 4, 2027". */
+/** Formats YYYY-MM-DD as "Today", "Yesterday", "Tomorrow" or "Monday, Jan 4, 2027". */
 export function formatDayHeading(
   calendarDate: string,
   timeZone: string,
@@ -64,5 +79,6 @@ export function formatDayHeading(
   const ageInDays = (Date.parse(toCalendarDate(now, timeZone)) - Date.parse(calendarDate)) / DAY_MS;
   if (ageInDays === 0) return 'Today';
   if (ageInDays === 1) return 'Yesterday';
-  return formatInstant(calendarDate, 'weekdayDate', 'UTC');
+  if (ageInDays === -1) return 'Tomorrow';
+  return formatWeekdayDate(calendarDate);
 }

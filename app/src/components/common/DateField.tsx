@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import type { DateInputProps } from '../../device/components';
+import { isCalendarDate } from '../../utils/dates';
 import { FieldLayout, type FieldLayoutProps } from './FieldLayout';
 
+/** Validate `value` with `calendarDateSchema`: it may hold typed text that is not a date. */
 export function DateField({
   label,
   hint,
@@ -11,8 +13,10 @@ export function DateField({
   onChange,
 }: DateInputProps & FieldLayoutProps): ReactElement {
   const { DateInput } = useDevice().components;
+  // The input shows its own, more specific message for unresolved text.
+  const messages = value === null || isCalendarDate(value) ? { hint, error } : {};
   return (
-    <FieldLayout label={label} hint={hint} error={error}>
+    <FieldLayout label={label} {...messages}>
       <DateInput label={label} value={value} onChange={onChange} />
     </FieldLayout>
   );

@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { useStyles } from '../../hooks/useStyles';
 import { FieldLayout, type FieldLayoutProps } from './FieldLayout';
 import { IconButton } from './IconButton';
+import { createInputStyles } from './inputStyles';
 
 export interface TextFieldProps extends TextInputProps, FieldLayoutProps {
   ref?: Ref<TextInput>;
@@ -21,7 +22,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createInputStyles);
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -46,7 +47,7 @@ export function TextField({
           }}
           style={[
             styles.input,
-            secureTextEntry && styles.secureInput,
+            secureTextEntry && styles.withTrailingButton,
             isFocused && styles.focused,
             isInvalid && styles.invalid,
             style,
@@ -58,34 +59,10 @@ export function TextField({
             label={isRevealed ? 'Hide characters' : 'Show characters'}
             color="textSecondary"
             onPress={() => setIsRevealed(!isRevealed)}
-            style={styles.revealButton}
+            style={styles.trailingButton}
           />
         )}
       </View>
     </FieldLayout>
   );
 }
-
-const createStyles = defineStyles(({ colors, radii, sizes, spacing, typography }) => ({
-  container: { justifyContent: 'center' },
-  input: {
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.ms,
-    paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.inputOutline,
-    borderRadius: radii.md,
-    backgroundColor: colors.card,
-    color: colors.text,
-    fontSize: typography.body.fontSize,
-  },
-  secureInput: { paddingRight: sizes.touchTarget },
-  focused: {
-    borderColor: colors.primary,
-    outlineColor: colors.primary,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-  },
-  invalid: { borderColor: colors.error, outlineColor: colors.error },
-  revealButton: { position: 'absolute', right: 0 },
-}));

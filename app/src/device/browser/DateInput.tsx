@@ -1,55 +1,108 @@
-import { useState, type CSSProperties, type ReactElement } from 'react';
-import { AppText } from '../../components/common';
-import type { Theme } from '../../constants/theme';
-import { useStyles } from '../../hooks/useStyles';
-import { formatCalendarDate } from '../../utils/dates';
+import { useState, type ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { AppText, Chip } from '../../components/common';
+import { createInputStyles } from '../../components/common/inputStyles';
+import { useTheme } from '../../context/ThemeContext';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { useToday } from '../../hooks/useToday';
+import { formatCalendarDate, formatWeekdayDate, isCalendarDate } from '../../utils/dates';
+import { parseTypedDate } from '../../utils/typedDates';
 import type { DateInputProps } from '../components';
+import { DatePickerButton } from './DatePickerButton';
 
-/** The browser's date input. Its day and month order varies, so the date is repeated in words. */
+interface TypedEntry {
+  text: string;
+  /** The value that was reported for `text`. */
+  value: string | null;
+}
+
+function resolveText(text: string, today: string): string | null {
+  if (text.trim() === '') return null;
+  const [date, ...otherDates] = parseTypedDate(text, today);
+  return date && otherDates.length === 0 ? date : text;
+}
+
+/** A text input for dates in any common notation, with a button for the browser's picker. */
 export function DateInput({ label, value, onChange }: DateInputProps): ReactElement {
-  const style = useStyles(createStyle);
-  // The browser reports an incomplete or impossible date as an empty value.
-  const [hasBadInput, setHasBadInput] = useState(false);
-  const isInvalid = hasBadInput && value === null;
+  const styles = useStyles(createStyles);
+  const inputStyles = useStyles(createInputStyles);
+  const { colors } = useTheme();
+  const today = useToday();
+  const [entry, setEntry] = useState<TypedEntry | null>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  const date = value !== null && isCalendarDate(value) ? value : null;
+  const unresolvedText = date === null ? value : null;
+  // The entry is stale once the form sets a different value.
+  const typedText = entry?.value === value ? entry.text : null;
+  const candidates = unresolvedText === null ? [] : parseTypedDate(unresolvedText, today);
+  const isInvalid = unresolvedText !== null && !isFocused;
+
+  function changeText(text: string): void {
+    const newValue = resolveText(text, today);
+    setEntry({ text, value: newValue });
+    onChange(newValue);
+  }
+
+  function selectDate(selectedDate: string | null): void {
+    setEntry(null);
+    onChange(selectedDate);
+  }
 
   return (
     <>
-      <input
-        type="date"
-        aria-label={label}
-        aria-invalid={isInvalid}
-        // Without `max`, Chromium accepts a six-digit year.
-        max="9999-12-31"
-        value={value ?? ''}
-        onChange={(event) => onChange(event.target.value || null)}
-        onBlur={(event) => setHasBadInput(event.target.validity.badInput)}
-        style={style}
-      />
-      {value !== null && (
-        <AppText variant="small" color="textSecondary">
-          {formatCalendarDate(value)}
+      <View style={inputStyles.container}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={isInvalid}
+          autoComplete="off"
+          autoCorrect={false}
+          placeholder="Type a date"
+          placeholderTextColor={colors.textSecondary}
+          value={typedText ?? (date ? formatCalendarDate(date) : (unresolvedText ?? ''))}
+          onChangeText={changeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            inputStyles.input,
+            inputStyles.withTrailingButton,
+            isFocused && inputStyles.focused,
+            isInvalid && inputStyles.invalid,
+          ]}
+        />
+        <DatePickerButton value={date} onChange={selectDate} />
+      </View>
+      {date !== null && typedText !== null && (
+        <AppText aria-live="polite" variant="small" color="textSecondary">
+          {formatWeekdayDate(date)}
         </AppText>
       )}
-      {isInvalid && (
-        <AppText role="alert" variant="small" color="error">
-          Enter a full, real date, or it won't be saved.
+      {unresolvedText !== null && (
+        <AppText
+          role={isInvalid ? 'alert' : 'status'}
+          variant="small"
+          color={isInvalid ? 'error' : 'textSecondary'}
+        >
+          {candidates.length > 0
+            ? 'Which date do you mean?'
+            : `Enter a real date, like ${formatCalendarDate(today)}.`}
         </AppText>
+      )}
+      {candidates.length > 0 && (
+        <View style={styles.candidates}>
+          {candidates.map((candidate) => (
+            <Chip
+              key={candidate}
+              label={formatCalendarDate(candidate)}
+              onPress={() => selectDate(candidate)}
+            />
+          ))}
+        </View>
       )}
     </>
   );
 }
 
-const createStyle = (theme: Theme): CSSProperties => ({
-  boxSizing: 'border-box',
-  width: '100%',
-  minHeight: theme.sizes.touchTarget,
-  paddingInline: theme.spacing.ms,
-  border: `1px solid ${theme.colors.inputOutline}`,
-  borderRadius: theme.radii.md,
-  outlineColor: theme.colors.primary,
-  backgroundColor: theme.colors.card,
-  color: theme.colors.text,
-  colorScheme: theme.isDark ? 'dark' : 'light',
-  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
-  fontSize: theme.typography.body.fontSize,
-});
+const createStyles = defineStyles(({ spacing }) => ({
+  candidates: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));

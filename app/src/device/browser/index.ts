@@ -1,10 +1,10 @@
 import { ScrollView, View } from 'react-native';
 import type { Device } from '..';
 import { createTabCoordinator } from './coordinator';
-import { DateInput } from './DateInput';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { IconGlyph } from './IconGlyph';
+import { LazyDateInput } from './LazyDateInput';
 import { network } from './network';
 import { openInPhoneApp } from './phoneAppHandOff';
 import { recordStore } from './recordStore';
@@ -38,7 +38,7 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
       ThumbnailImage,
       ZoomablePage,
       ProtectedPdfView: null,
-      DateInput,
+      DateInput: LazyDateInput,
     },
     coordinator: createTabCoordinator(),
     files: fileStorage,
