@@ -6,6 +6,7 @@ CREATE TABLE "accounts" (
 	"display_name" text NOT NULL,
 	"ai_consent" text DEFAULT 'unset' NOT NULL,
 	"reminder_hour" smallint DEFAULT 8 NOT NULL,
+	"reminder_mail" boolean DEFAULT true NOT NULL,
 	"time_zone" text DEFAULT 'UTC' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
@@ -183,6 +184,26 @@ CREATE TABLE "uploads" (
 	CONSTRAINT "uploads_document_id_sha256_pk" PRIMARY KEY("document_id","sha256")
 );
 --> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reminder_checkpoint" (
+	"id" smallint PRIMARY KEY DEFAULT 1 NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"member_id" uuid NOT NULL,
+	"local_date" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone,
+	CONSTRAINT "reminders_member_id_local_date_pk" PRIMARY KEY("member_id","local_date")
+);
+--> statement-breakpoint
 CREATE TABLE "search_documents" (
 	"document_id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -249,6 +270,8 @@ ALTER TABLE "pages" ADD CONSTRAINT "pages_document_id_documents_id_fk" FOREIGN K
 ALTER TABLE "pages" ADD CONSTRAINT "pages_file_page_fk" FOREIGN KEY ("file_id","file_page_index") REFERENCES "public"."file_pages"("file_id","index") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_uploaded_by_accounts_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_member_id_accounts_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_pages" ADD CONSTRAINT "search_pages_file_page_fk" FOREIGN KEY ("file_id","file_page_index") REFERENCES "public"."file_pages"("file_id","index") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -274,6 +297,8 @@ CREATE INDEX "documents_locked_index" ON "documents" USING btree ("business_id")
 CREATE INDEX "documents_trash_index" ON "documents" USING btree ("business_id","deleted_at","arrival_number") WHERE "documents"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "invites_business_index" ON "invites" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "pages_file_index" ON "pages" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "push_tokens_member_index" ON "push_tokens" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "reminders_pending_index" ON "reminders" USING btree ("next_attempt_at") WHERE "reminders"."next_attempt_at" is not null;--> statement-breakpoint
 CREATE INDEX "search_documents_order_index" ON "search_documents" USING btree ("business_id","paper_date","arrival_number");--> statement-breakpoint
 CREATE INDEX "search_documents_terms_index" ON "search_documents" USING gin (("terms" || "text_terms")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE UNIQUE INDEX "search_entries_query_index" ON "search_entries" USING btree ("member_id","query_hash");--> statement-breakpoint
