@@ -72,6 +72,8 @@ export const cabinetSchema = z.object({
   drawers: z.array(drawerSchema),
   folders: z.array(folderSchema),
   basketCount: z.int(),
+  /** The number of items in the caller's Review Basket today. */
+  reviewCount: z.int(),
 });
 export type Cabinet = z.infer<typeof cabinetSchema>;
 

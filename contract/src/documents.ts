@@ -22,6 +22,7 @@ export const documentTypeFilterSchema = z.enum([
   'pdfs',
   'photos',
   'bills',
+  'unpaid',
   'expiring',
 ]);
 export type DocumentTypeFilter = z.infer<typeof documentTypeFilterSchema>;
@@ -47,6 +48,10 @@ export const documentSummarySchema = z.object({
   paperDate: calendarDateSchema,
   dueDate: calendarDateSchema.nullable(),
   expiryDate: calendarDateSchema.nullable(),
+  /** The member chosen for the due and expiry items. Null: the latest reviewer, or the creator. */
+  assigneeId: idSchema.nullable(),
+  /** True once the "due" item is done. */
+  paid: z.boolean(),
   source: documentSourceSchema,
   needsPassword: z.boolean(),
   createdBy: idSchema,
@@ -75,6 +80,7 @@ const editableFieldsSchema = z
     paperDate: calendarDateSchema,
     dueDate: calendarDateSchema.nullable(),
     expiryDate: calendarDateSchema.nullable(),
+    assigneeId: idSchema.nullable(),
   })
   .partial();
 

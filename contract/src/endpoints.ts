@@ -9,6 +9,7 @@ import { lockEndpoints } from './locks';
 import { pageEndpoints } from './pages';
 import { readingEndpoints } from './reading';
 import { reminderEndpoints } from './reminders';
+import { reviewEndpoints } from './review';
 import { searchEndpoints } from './search';
 import { suggestionEndpoints } from './suggestions';
 import { systemEndpoints } from './system';
@@ -30,6 +31,7 @@ export const endpoints = {
   ...assigneeEndpoints,
   ...auditEndpoints,
   ...trashEndpoints,
+  ...reviewEndpoints,
   ...searchEndpoints,
   ...suggestionEndpoints,
   ...reminderEndpoints,

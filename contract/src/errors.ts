@@ -47,6 +47,11 @@ export const ERROR_DEFINITIONS = {
     status: 409,
     message: 'This move shows the paper to people whom a lock keeps out.',
   },
+  assignee_no_access: {
+    status: 409,
+    message: "That person can't see this paper. Choose someone else.",
+  },
+  review_item_done: { status: 409, message: 'This item is already done.' },
   document_id_conflict: { status: 409, message: 'This id is already in use.' },
   page_index_conflict: { status: 409, message: 'Another page is already at this position.' },
   no_pages: { status: 409, message: 'This paper has no pages. Add a page or delete it.' },

@@ -16,6 +16,7 @@ export * from './locks';
 export * from './pages';
 export * from './reading';
 export * from './reminders';
+export * from './review';
 export * from './search';
 export * from './suggestions';
 export * from './system';

@@ -44,6 +44,8 @@ export const teamEndpoints = {
     summary: 'Remove a member from the business',
     access: 'owner',
     params: idParamsSchema,
+    /** `reassignTo` takes the open review items that they can see. Owners take the others. */
+    query: z.object({ reassignTo: idSchema.optional() }),
     status: 204,
   },
   leaveBusiness: {

@@ -37,6 +37,8 @@ export function buildSummary(
     paperDate: row.paperDate,
     dueDate: row.dueDate,
     expiryDate: row.expiryDate,
+    assigneeId: row.assigneeId,
+    paid: row.paid,
     source: row.source,
     needsPassword: row.needsPassword,
     createdBy: row.createdBy,

@@ -45,6 +45,7 @@ export const documents = pgTable(
     paperDate: date().notNull(),
     dueDate: date(),
     expiryDate: date(),
+    assigneeId: uuid().references(() => accounts.id),
     suggestedName: text(),
     suggestedFolderId: uuid(),
     createdBy: uuid()
@@ -63,6 +64,10 @@ export const documents = pgTable(
     firstPageRotation: smallint().$type<Rotation>().notNull().default(0),
     hasPdf: boolean().notNull().default(false),
     needsPassword: boolean().notNull().default(false),
+    // Denormalized from `review_items`.
+    paid: boolean().notNull().default(false),
+    /** The assignees of the open and done items; null if there are none. */
+    itemAssigneeIds: uuid().array(),
   },
   // One partial index per type filter. Lists scan them backward: Drizzle declares a descending index
   // column NULLS LAST, which would not match ORDER BY ... DESC.
@@ -72,6 +77,12 @@ export const documents = pgTable(
         .on(table.businessId, table.folderId, table.paperDate, table.arrivalNumber)
         .where(sql`${table.deletedAt} is null and ${typeFilter}`),
     ),
+    index('documents_due_index')
+      .on(table.businessId, table.dueDate, table.arrivalNumber)
+      .where(sql`${table.dueDate} is not null`),
+    index('documents_expiry_index')
+      .on(table.businessId, table.expiryDate, table.arrivalNumber)
+      .where(sql`${table.expiryDate} is not null`),
     index('documents_locked_index')
       .on(table.businessId)
       .where(sql`${table.lockedTo} is not null`),
@@ -96,6 +107,8 @@ export const documentCounts = pgTable(
     holdReason: text().$type<HoldReason>(),
     lockedTo: uuid().array(),
     createdBy: uuid().notNull(),
+    /** Null outside the Filing Basket, where an assignment does not affect visibility. */
+    itemAssigneeIds: uuid().array(),
     documentCount: integer().notNull(),
   },
   (table) => [

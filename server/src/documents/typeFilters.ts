@@ -2,7 +2,7 @@ import type { DocumentTypeFilter } from '@drawerful/contract';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 type TypeFilterColumns = Record<
-  'source' | 'hasPdf' | 'pageCount' | 'dueDate' | 'expiryDate',
+  'source' | 'hasPdf' | 'pageCount' | 'dueDate' | 'expiryDate' | 'paid',
   SQLWrapper
 >;
 
@@ -17,6 +17,7 @@ export function buildTypeFilters(columns: TypeFilterColumns): Record<DocumentTyp
     pdfs: sql`${columns.hasPdf}`,
     photos: sql`${columns.source} <> 'scan' and not ${columns.hasPdf} and ${columns.pageCount} > 0`,
     bills: sql`${columns.dueDate} is not null`,
+    unpaid: sql`${columns.dueDate} is not null and not ${columns.paid}`,
     expiring: sql`${columns.expiryDate} is not null`,
   };
 }
