@@ -7,6 +7,7 @@ import { createHistoryApi, type HistoryApi } from './services/historyApi';
 import { createInvitesApi, type InvitesApi } from './services/invitesApi';
 import { createLocksApi, type LocksApi } from './services/locksApi';
 import { createPagesApi, type PagesApi } from './services/pagesApi';
+import { createReviewApi, type ReviewApi } from './services/reviewApi';
 import { createSearchApi, type SearchApi } from './services/searchApi';
 import { createSuggestionsApi, type SuggestionsApi } from './services/suggestionsApi';
 import { createTeamApi, type TeamApi } from './services/teamApi';
@@ -22,6 +23,7 @@ export interface Api {
   invites: InvitesApi;
   locks: LocksApi;
   pages: PagesApi;
+  review: ReviewApi;
   search: SearchApi;
   suggestions: SuggestionsApi;
   team: TeamApi;
@@ -40,6 +42,7 @@ export function createApi(serverUrl: string): Api {
     invites: createInvitesApi(client),
     locks: createLocksApi(client),
     pages: createPagesApi(client),
+    review: createReviewApi(client),
     search: createSearchApi(client),
     suggestions: createSuggestionsApi(client),
     team: createTeamApi(client),

@@ -14,3 +14,11 @@ export function flattenPages<Item>({ pages }: InfiniteData<ListResponse<Item>>):
 export function keepFirstPage<Page>({ pages, pageParams }: InfiniteData<Page>): InfiniteData<Page> {
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }
+
+export function filterPages<Item>(
+  data: InfiniteData<ListResponse<Item>>,
+  predicate: (item: Item) => boolean,
+): InfiniteData<ListResponse<Item>> {
+  const pages = data.pages.map((page) => ({ ...page, items: page.items.filter(predicate) }));
+  return { ...data, pages };
+}

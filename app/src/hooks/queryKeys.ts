@@ -9,6 +9,10 @@ export const queryKeys = {
     ['lists', 'documents', folderId, type] as const,
   searches: ['lists', 'search'],
   search: (query: string) => ['lists', 'search', query] as const,
+  review: ['lists', 'review'],
+  /** The prefix of the infinite queries whose items have a `document`. */
+  reviewLists: ['lists', 'review', 'paged'],
+  reviewBasket: ['lists', 'review', 'paged', 'basket'],
   trash: ['lists', 'trash'],
   activity: (filter: object) => ['lists', 'activity', filter] as const,
   document: (documentId: string) => ['document', documentId] as const,

@@ -1,0 +1,33 @@
+import type { ReviewItem } from '@drawerful/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { getErrorMessage } from '../../api/errors';
+import { useUndoableReviewUpdate } from '../../hooks/useReviewActions';
+import { showErrorToast } from '../../utils/toast';
+import { Button } from '../common';
+import { REASONS } from './reviewText';
+
+export function MarkDoneButton({ item }: { item: ReviewItem }): ReactElement {
+  const updateItem = useUndoableReviewUpdate();
+  const { mutate: markDone, isPending } = useMutation({
+    mutationFn: () =>
+      updateItem({
+        itemId: item.id,
+        changes: { status: 'done' },
+        undoChanges: { status: 'open' },
+        message: REASONS[item.reason].doneMessage,
+      }),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+
+  return (
+    <Button
+      label="Mark done"
+      icon="check"
+      variant="secondary"
+      compact
+      loading={isPending}
+      onPress={markDone}
+    />
+  );
+}
