@@ -4,6 +4,7 @@ import { createMemoryDevice } from '../helpers/memoryDevice';
 import { createFakePicker, createFakeScanner } from './capture';
 import { fakeComponents } from './components';
 import { createFakeDownloads } from './downloads';
+import { createFakeNotifications } from './notifications';
 import { createFakeSharedInbox } from './sharedInbox';
 import { createFakeSettingsStore, createFakeTokenStore } from './stores';
 
@@ -19,6 +20,7 @@ export function createFakeDevice(serverUrl: string, incomingFiles: IncomingFile[
     reloadApp: null,
     hasNativeAnimationDriver: true,
     components: fakeComponents,
+    notifications: createFakeNotifications(),
     picker: createFakePicker(incomingFiles),
     scanner: createFakeScanner(incomingFiles),
     settingsStore: createFakeSettingsStore(),

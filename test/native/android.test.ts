@@ -102,7 +102,11 @@ describe('privacy', () => {
       .filter((permission) => permission.getAttribute('tools:node') !== 'remove')
       .map((permission) => permission.getAttribute('android:name'));
 
-    expect(permissions).toEqual(['android.permission.INTERNET', 'android.permission.CAMERA']);
+    expect(permissions).toEqual([
+      'android.permission.INTERNET',
+      'android.permission.CAMERA',
+      'android.permission.POST_NOTIFICATIONS',
+    ]);
   });
 
   test('backup is disabled', () => {

@@ -61,6 +61,7 @@ export function AuthProvider({ children }: PropsWithChildren): ReactElement {
         device,
         onScopeEnd() {
           queryClient.clear();
+          device.notifications?.cancelAll().catch(console.warn);
           device.clearPageCache?.().catch(console.warn);
         },
       }),

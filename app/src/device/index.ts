@@ -2,6 +2,7 @@ import type { DeviceComponents } from './components';
 import type { Coordinator } from './coordinator';
 import type { FileStorage } from './files';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { FilePicker, Scanner } from './scanner';
 import type { Share } from './share';
 import type { SharedInbox } from './sharedInbox';
@@ -29,6 +30,8 @@ export interface Device {
   coordinator: Coordinator;
   files: FileStorage;
   network: Network;
+  /** Null where reminders arrive by mail only. */
+  notifications: Notifications | null;
   picker: FilePicker;
   recordStore: RecordStore;
   scanner: Scanner;

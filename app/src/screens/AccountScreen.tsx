@@ -4,6 +4,7 @@ import { LeavingSettings } from '../components/account/LeavingSettings';
 import { NameSetting } from '../components/account/NameSetting';
 import { PasswordSetting } from '../components/account/PasswordSetting';
 import { ProfileSummary } from '../components/account/ProfileSummary';
+import { ReminderSettings } from '../components/account/ReminderSettings';
 import { SignOutButton } from '../components/account/SignOutButton';
 import { SuggestionSettings } from '../components/account/SuggestionSettings';
 import { Header, Screen, SettingsGroup, SettingsRow } from '../components/common';
@@ -31,6 +32,7 @@ export function AccountScreen(): ReactElement {
           onPress={() => navigation.navigate('Devices')}
         />
       </SettingsGroup>
+      <ReminderSettings />
       {member.businessName !== null && <SuggestionSettings />}
       {member.businessName !== null && (
         <SettingsGroup title="Business">

@@ -43,6 +43,7 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
     coordinator: createTabCoordinator(),
     files: fileStorage,
     network,
+    notifications: null,
     picker: filePicker,
     recordStore,
     scanner,

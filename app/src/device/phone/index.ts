@@ -9,6 +9,7 @@ import { fileStorage } from './fileStorage';
 import { IconGlyph } from './IconGlyph';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboardViews';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
 import { clearPageCache } from './pageCache';
 import { picker } from './picker';
 import { ProtectedPdfView } from './ProtectedPdfView';
@@ -26,6 +27,7 @@ import { ZoomablePage } from './ZoomablePage';
 /** Call once per launch: it deletes the PDFs that the previous launch downloaded. */
 export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultServerUrl'>): Device {
   deleteDownloads().catch(console.warn);
+  const coordinator = createInProcessCoordinator();
 
   return {
     defaultServerUrl,
@@ -43,10 +45,11 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
       ProtectedPdfView,
       DateInput,
     },
-    coordinator: createInProcessCoordinator(),
+    coordinator,
     files: fileStorage,
     links: { prefixes: [APP_LINK_PREFIX], basePath: '/app/' },
     network: createNetwork(),
+    notifications: createNotifications(coordinator),
     picker,
     recordStore: createSqliteRecordStore(openDatabaseSync('drawerful.db')),
     reloadApp: null,
