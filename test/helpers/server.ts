@@ -4,7 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startSmtpServer } from '@drawerful/dev/src/smtpServer';
 import { createDependencies, type Dependencies } from '@drawerful/server/src/dependencies';
+import type { Task } from '@drawerful/server/src/jobs/task';
 import { readingTasks } from '@drawerful/server/src/reading/tasks';
+import { checkRemindersTask } from '@drawerful/server/src/reminders/tasks';
 import { startServer } from '@drawerful/server/src/server';
 import { parseSettings } from '@drawerful/server/src/settings';
 import { tasks as allTasks } from '@drawerful/server/src/tasks';
@@ -12,10 +14,14 @@ import { TestClock } from './clock';
 import { createTestDatabase } from './database';
 import { Mailbox } from './mailbox';
 
+const DEFAULT_TASKS = allTasks.filter((task) => task !== checkRemindersTask);
+
 export interface TestServerOptions extends Partial<Dependencies> {
   webRoot?: string;
   /** Runs the reading jobs. By default they stay queued, and every document stays "pending". */
   readsPages?: boolean;
+  /** Defaults to every task but the reminder check, which tests run with `runReminderCheck`. */
+  tasks?: Task[];
   env?: Record<string, string>;
 }
 
@@ -29,7 +35,7 @@ export interface TestServer {
 
 /** Starts the real server with its own database, data directory and SMTP server. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const { webRoot, env, readsPages, ...overrides } = options;
+  const { webRoot, env, readsPages, tasks: selectedTasks = DEFAULT_TASKS, ...overrides } = options;
   const clock = new TestClock();
   const mailbox = new Mailbox();
   const database = await createTestDatabase();
@@ -58,7 +64,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       ...env,
     });
     const dependencies = { ...createDependencies(settings), clock, ...overrides };
-    const tasks = allTasks.filter((task) => readsPages || !readingTasks.includes(task));
+    const tasks = selectedTasks.filter((task) => readsPages || !readingTasks.includes(task));
     const server = await startServer(dependencies, { webRoot, tasks });
     // The port is known only once the server listens.
     settings.publicUrl = env?.PUBLIC_URL ?? server.url;

@@ -24,6 +24,7 @@ export const reminders = pgTable(
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
     /** The end of `localDate`. Delivery is not attempted after it. */
     expiresAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+    attemptCount: smallint().notNull().default(0),
     /** Null once the reminder has been delivered. */
     nextAttemptAt: timestamp(TIMESTAMP_OPTIONS),
   },

@@ -1,0 +1,45 @@
+import { createOwner, requireSuccess } from '@drawerful/test/helpers/cabinet';
+import { startTestServer } from '@drawerful/test/helpers/server';
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { MAX_PUSH_TOKENS_PER_MEMBER } from './pushTokens';
+import { pushTokens } from './tables';
+
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+function registerToken(member, token) {
+  return requireSuccess(member.post('/me/push-tokens', { token }));
+}
+
+async function listTokens({ memberId }) {
+  const rows = await server.dependencies.database
+    .select()
+    .from(pushTokens)
+    .where(eq(pushTokens.memberId, memberId))
+    .orderBy(pushTokens.registeredAt);
+  return rows.map((row) => row.token);
+}
+
+test('a token belongs to the member who registered it last', async () => {
+  const firstMember = await createOwner(server);
+  const secondMember = await createOwner(server);
+  await registerToken(firstMember, 'shared-phone');
+  await registerToken(secondMember, 'shared-phone');
+  expect(await listTokens(firstMember)).toEqual([]);
+  expect(await listTokens(secondMember)).toEqual(['shared-phone']);
+});
+
+test('a token beyond the limit replaces the oldest', async () => {
+  const owner = await createOwner(server);
+  const tokens = Array.from(
+    { length: MAX_PUSH_TOKENS_PER_MEMBER + 1 },
+    (_, index) => `token-${index}`,
+  );
+  for (const token of tokens) await registerToken(owner, token);
+  expect(await listTokens(owner)).toEqual(tokens.slice(1));
+});
