@@ -13,6 +13,8 @@ export interface LeakCase {
   visibleStatus?: number;
   /** The status for a hidden or unknown `id`, if it is not 403. */
   hiddenStatus?: number;
+  /** For the document's creator this is a repeat, which succeeds even once it is hidden. */
+  isRepeatForCreator?: boolean;
 }
 
 /** A request whose `:id` path parameter is an item of type `target`. */

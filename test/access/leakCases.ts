@@ -95,7 +95,7 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
     },
   ],
   cancelUpload: [{ ...targetItem('document'), hiddenStatus: 204 }],
-  finishUpload: [targetItem('document')],
+  finishUpload: [{ ...targetItem('document'), isRepeatForCreator: true }],
   updateDocument: [
     targetItem('document', () => ({ name: 'Renamed', sensitive: false })),
     targetItem('document', ({ viewer }) => ({ folderId: viewer.folderIds.AR })),

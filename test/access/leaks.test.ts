@@ -76,7 +76,9 @@ async function runScenario(scenario: HidingScenario, viewerRole: Role) {
   const files = await createLeakFiles();
   const control = await createLeakFixture(server, scenario, viewerRole, files);
   const hiddenTypes = ['document', ...Object.keys(control.location.hiddenIds ?? {})];
-  const targetingCases = ALL_CASES.filter(({ target }) => target && hiddenTypes.includes(target));
+  const targetingCases = ALL_CASES.filter(
+    ({ target }) => target && hiddenTypes.includes(target),
+  ).filter(({ isRepeatForCreator }) => !(isRepeatForCreator && scenario.isCreatedByViewer));
   const forUnknownIds = await runCases(targetingCases, control, {});
   const withoutDocument = await runCases(ALL_CASES, control, control.visibleIds);
 

@@ -171,6 +171,7 @@ export async function insertBusiness(server: TestServer, plan: BusinessPlan) {
     await transaction
       .insert(businesses)
       .values({ id: businessId, name: 'Test Co', createdAt: now });
+    await server.dependencies.keyStore.createBusinessKey(transaction, businessId);
     await transaction.insert(accounts).values(accountRows);
     await transaction.insert(members).values(memberRows);
     await transaction.insert(drawers).values(drawerRows);
