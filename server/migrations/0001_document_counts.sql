@@ -9,10 +9,12 @@ DECLARE
 BEGIN
   FOR change IN
     SELECT business_id, created_by, status, folder_id, sensitive, hold_reason, locked_to,
+      CASE WHEN folder_id IS NULL THEN item_assignee_ids END AS basket_assignee_ids,
       multiplier * count(*) AS delta
     FROM changed_documents
     WHERE deleted_at IS NULL
-    GROUP BY business_id, created_by, status, folder_id, sensitive, hold_reason, locked_to
+    GROUP BY business_id, created_by, status, folder_id, sensitive, hold_reason, locked_to,
+      basket_assignee_ids
   LOOP
     UPDATE document_counts
     SET document_count = document_count + change.delta
@@ -20,8 +22,9 @@ BEGIN
       SELECT id
       FROM document_counts
       WHERE (business_id, created_by, status) = (change.business_id, change.created_by, change.status)
-        AND (folder_id, sensitive, hold_reason, locked_to) IS NOT DISTINCT FROM
-          (change.folder_id, change.sensitive, change.hold_reason, change.locked_to)
+        AND (folder_id, sensitive, hold_reason, locked_to, item_assignee_ids) IS NOT DISTINCT FROM
+          (change.folder_id, change.sensitive, change.hold_reason, change.locked_to,
+            change.basket_assignee_ids)
       LIMIT 1
       FOR UPDATE SKIP LOCKED
     )
@@ -29,10 +32,11 @@ BEGIN
 
     IF NOT FOUND THEN
       INSERT INTO document_counts
-        (business_id, created_by, status, folder_id, sensitive, hold_reason, locked_to, document_count)
+        (business_id, created_by, status, folder_id, sensitive, hold_reason, locked_to,
+          item_assignee_ids, document_count)
       VALUES
         (change.business_id, change.created_by, change.status, change.folder_id, change.sensitive,
-          change.hold_reason, change.locked_to, change.delta);
+          change.hold_reason, change.locked_to, change.basket_assignee_ids, change.delta);
     ELSIF updated_row.document_count = 0 THEN
       DELETE FROM document_counts WHERE id = updated_row.id;
     END IF;
