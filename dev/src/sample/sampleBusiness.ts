@@ -6,6 +6,7 @@ import type { AxiosInstance } from 'axios';
 import { eq } from 'drizzle-orm';
 import { formatCalendarDate, SAMPLE_BUSINESS_NAME } from './paperContent';
 import { renderPaperPdf, renderPaperScan } from './renderPaper';
+import { assignSamplePaper } from './sampleAssignments';
 import { signUpPerson, uploadPages, type SamplePerson } from './sampleClient';
 import { addSampleColleagues, SAMPLE_COLLEAGUES } from './sampleColleagues';
 import { SAMPLE_PAPERS, type SamplePaper } from './samplePapers';
@@ -37,6 +38,7 @@ async function uploadPaper(
   };
   await client.post('/documents', body);
   await uploadPages(client, body.id, files);
+  await assignSamplePaper(client, { id: body.id, name: paper.name });
 }
 
 /** Creates the sample business through the API, unless its owner already has an account. */
