@@ -10,6 +10,7 @@ import { lockRoutes } from './locks/routes';
 import { pageRoutes } from './pages/routes';
 import { readingRoutes } from './reading/routes';
 import { reminderRoutes } from './reminders/routes';
+import { reviewRoutes } from './review/routes';
 import { searchRoutes } from './search/routes';
 import { suggestionRoutes } from './suggestions/routes';
 import { systemRoutes } from './system/routes';
@@ -30,6 +31,7 @@ export const routes: Route[] = [
   ...dateRoutes,
   ...lockRoutes,
   ...assigneeRoutes,
+  ...reviewRoutes,
   ...searchRoutes,
   ...suggestionRoutes,
   ...reminderRoutes,

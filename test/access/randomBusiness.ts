@@ -67,6 +67,7 @@ export function generateBusiness({ hasLocks }: { hasLocks: boolean }) {
     holdReason: fc.constantFrom(null, null, ...holdReasonSchema.options),
     sensitive: generateFlag(4),
     isDeleted: generateFlag(6),
+    assigneeIndexes: generateRestriction('member'),
     lockIndexes,
   });
   return fc.record({
@@ -119,6 +120,7 @@ function buildDocumentRows(plan: BusinessPlan, businessId: string, ids: RecordId
       sensitive: document.sensitive,
       holdReason: isInBasket ? document.holdReason : null,
       lockedTo: resolveIds(ids.member, document.lockIndexes),
+      itemAssigneeIds: resolveIds(ids.member, document.assigneeIndexes),
       paperDate: '2026-01-15',
       createdBy,
       createdAt: now,

@@ -19,7 +19,10 @@ export type DocumentFields = Pick<
   | 'lockedTo'
   | 'createdBy'
   | 'deletedAt'
->;
+> & {
+  /** The assignees of the document's review items. */
+  itemAssigneeIds?: string[] | null;
+};
 
 /** The records that `drawerId` and `folderId` refer to. */
 export interface CabinetFields {
@@ -73,7 +76,8 @@ export function canSeeFolder(
 
 function canSeeBasketEntry(member: MemberFields, document: DocumentFields): boolean {
   if (isOwner(member) || document.createdBy === member.id) return true;
-  if (document.sensitive || !hasWholeCabinet(member)) return false;
+  if (document.sensitive) return false;
+  if (!hasWholeCabinet(member) && !document.itemAssigneeIds?.includes(member.id)) return false;
   return document.holdReason === null || member.sensitiveAccess;
 }
 

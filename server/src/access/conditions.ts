@@ -21,6 +21,7 @@ export interface DocumentVisibilityColumns {
   holdReason: SQLWrapper;
   lockedTo: SQLWrapper;
   createdBy: SQLWrapper;
+  itemAssigneeIds: SQLWrapper;
   deletedAt: SQLWrapper;
 }
 
@@ -67,6 +68,7 @@ export function buildDocumentConditions(
   columns: DocumentVisibilityColumns,
 ): Record<DocumentConditionName, SQL> {
   const isCreator = sql`${columns.createdBy} = ${actor.id}`;
+  const isAssignee = sql`coalesce(${actor.id} = any(${columns.itemAssigneeIds}), false)`;
   const isUploading = sql`(${columns.status} = 'uploading')`;
   const isInBasket = sql`(${columns.folderId} is null)`;
 
@@ -91,7 +93,7 @@ export function buildDocumentConditions(
     ),
     basketAllowed: applyUnlessExempt(
       hasWholeCabinetAccess(actor),
-      sql`(not ${isInBasket} or ${isCreator})`,
+      sql`(not ${isInBasket} or ${isCreator} or ${isAssignee})`,
     ),
   };
 }

@@ -9,6 +9,8 @@ import type { AuditEventRow, ChangedFields } from './tables';
 
 /** The fields of `before` and `after` that hold one or several folder or drawer ids. */
 const CONTAINER_FIELD_NAMES = ['folderId', 'allowedFolderIds', 'allowedDrawerIds'];
+/** The fields of `before` and `after` that hold one or several account ids. */
+const ACCOUNT_FIELD_NAMES = ['lockedTo', 'assigneeId', 'passToId'];
 
 function listFieldIds({ before, after }: AuditEventRow, fieldName: string): string[] {
   return [before?.[fieldName], after?.[fieldName]].flat().filter((id) => typeof id === 'string');
@@ -19,7 +21,7 @@ function listContainerIds(row: AuditEventRow): string[] {
 }
 
 function listAccountIds(row: AuditEventRow): string[] {
-  const accountIds = listFieldIds(row, 'lockedTo');
+  const accountIds = ACCOUNT_FIELD_NAMES.flatMap((fieldName) => listFieldIds(row, fieldName));
   if (row.actorId !== null) accountIds.push(row.actorId);
   if (row.subjectType === 'member') accountIds.push(row.subjectId);
   return accountIds;

@@ -67,7 +67,12 @@ it('renames a drawer to another case of its own name', async () => {
 
 it('deletes an empty drawer with its folders', async () => {
   await owner.delete(`/drawers/${owner.drawerId}`);
-  expect((await owner.get('/cabinet')).body).toEqual({ drawers: [], folders: [], basketCount: 0 });
+  expect((await owner.get('/cabinet')).body).toEqual({
+    drawers: [],
+    folders: [],
+    basketCount: 0,
+    reviewCount: 0,
+  });
 });
 
 it('refuses to delete a drawer that holds a document in a hidden folder', async () => {

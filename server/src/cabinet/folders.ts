@@ -9,6 +9,8 @@ import type { Dependencies } from '../dependencies';
 import { countVisibleDocuments } from '../documents/counts';
 import { markFolderDocumentsSensitive } from '../documents/sensitivity';
 import { ApiError } from '../http/apiError';
+import { reassignInaccessibleItems } from '../review/reassignment';
+import { lockBusinessAccess } from '../team/accessLock';
 import { acquireCabinetMutex, assertFoldersEmpty, assertNameAvailable } from './constraints';
 import { listVisibleFolderRows, listVisibleFolders, serializeFolder } from './queries';
 import { type FolderRow, folders } from './tables';
@@ -67,6 +69,7 @@ export function updateFolder(
   body: Partial<FolderBody>,
 ): Promise<Folder> {
   return database.transaction(async (transaction) => {
+    if (body.sensitive) await lockBusinessAccess(transaction, actor.businessId, 'shared');
     await acquireCabinetMutex(transaction, actor.businessId);
     const current = await loadVisibleFolder(transaction, actor, id, { forUpdate: true });
     const { name = current.name, sensitive = current.sensitive } = body;
@@ -91,6 +94,7 @@ export function updateFolder(
     }
     if (sensitive && !current.sensitive) {
       await markFolderDocumentsSensitive(transaction, actor, id, now);
+      await reassignInaccessibleItems(transaction, { businessId: actor.businessId }, now);
     }
 
     const counts = await countVisibleDocuments(transaction, actor);

@@ -4,6 +4,7 @@ import type { Actor } from '../access/actor';
 import { buildDrawerVisibility, buildFolderVisibility } from '../access/visibility';
 import type { QueryExecutor } from '../db/types';
 import { countVisibleDocuments } from '../documents/counts';
+import { countReviewItems } from '../review/queries';
 import { type DrawerRow, drawers, type FolderRow, folders } from './tables';
 
 const nameCollator = new Intl.Collator('en', { numeric: true });
@@ -68,7 +69,11 @@ export async function listVisibleFolders(
   return rows.map((row) => serializeFolder(row, counts.get(row.id)));
 }
 
-export async function getCabinet(executor: QueryExecutor, actor: Actor): Promise<Cabinet> {
+export async function getCabinet(
+  executor: QueryExecutor,
+  actor: Actor,
+  now: Date,
+): Promise<Cabinet> {
   const drawerRows = await listVisibleDrawerRows(executor, actor);
   const folderRows = await listVisibleFolderRows(executor, actor);
   const counts = await countVisibleDocuments(executor, actor);
@@ -77,5 +82,6 @@ export async function getCabinet(executor: QueryExecutor, actor: Actor): Promise
     drawers: drawerRows.map((row) => serializeDrawer(row, visibleFolders)),
     folders: visibleFolders,
     basketCount: counts.get(null) ?? 0,
+    reviewCount: await countReviewItems(executor, actor, now),
   };
 }

@@ -11,10 +11,10 @@ export const cabinetRoutes: Route[] = [
     createBusiness(dependencies, session.accountId, body.name),
   ),
   defineRoute(endpoints.getCabinet, ({ dependencies, actor }) =>
-    getCabinet(dependencies.database, actor),
+    getCabinet(dependencies.database, actor, dependencies.clock.now()),
   ),
   defineRoute(endpoints.listDrawers, async ({ dependencies, actor, query }) => {
-    const { drawers } = await getCabinet(dependencies.database, actor);
+    const { drawers } = await getCabinet(dependencies.database, actor, dependencies.clock.now());
     return paginateArray(drawers, query);
   }),
   defineRoute(endpoints.createDrawer, ({ dependencies, actor, body }) =>

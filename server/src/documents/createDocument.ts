@@ -12,7 +12,10 @@ import type { FolderRow } from '../cabinet/tables';
 import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
+import { syncDocumentItems } from '../review/deadlineItems';
 import { indexDocumentName } from '../search/indexing';
+import { lockBusinessAccess } from '../team/accessLock';
+import { findActor } from '../team/queries';
 import { loadDestination } from './destination';
 import { loadDocumentDetail } from './getDocument';
 import { type DocumentValues, serializeDocumentDetail } from './serializers';
@@ -42,6 +45,7 @@ function buildRequestedValues(
     paperDate: body.paperDate ?? formatDefaultPaperDate(capturedAt ?? createdAt, actor.timeZone),
     dueDate: body.dueDate ?? null,
     expiryDate: body.expiryDate ?? null,
+    assigneeId: null,
     suggestedName: body.suggestedName || null,
     suggestedFolderId: null,
     createdBy: actor.id,
@@ -56,6 +60,8 @@ function buildRequestedValues(
     firstPageRotation: 0,
     hasPdf: false,
     needsPassword: false,
+    paid: false,
+    itemAssigneeIds: null,
   };
 }
 
@@ -83,6 +89,17 @@ async function findSuggestedFolder(
   return visibleFolders.get(suggestedFolderId);
 }
 
+/** An assignee who is not a member is dropped; it never fails the upload. */
+async function findAssigneeId(
+  transaction: Transaction,
+  actor: Actor,
+  { assigneeId }: CreateDocumentBody,
+): Promise<string | null> {
+  if (!assigneeId) return null;
+  const assignee = await findActor(transaction, actor.businessId, assigneeId);
+  return assignee?.id ?? null;
+}
+
 /** Inserts, indexes and audits a document. Returns undefined if `body.id` is already in use. */
 async function insertDocument(
   transaction: Transaction,
@@ -92,6 +109,10 @@ async function insertDocument(
 ): Promise<DocumentRow | undefined> {
   // Checked before the folder, because a repeat succeeds even if its folder is now forbidden.
   if (await findOrigin(transaction, body.id)) return undefined;
+
+  const hasDeadline = Boolean(body.dueDate ?? body.expiryDate);
+  // The assignee of the new items must not lose access before they are committed.
+  if (hasDeadline) await lockBusinessAccess(transaction, actor.businessId, 'shared');
 
   const destination = await loadDestination(transaction, actor, body.folderId);
   const suggestedFolder = await findSuggestedFolder(transaction, actor, body);
@@ -103,6 +124,7 @@ async function insertDocument(
       sensitive: destination.sensitive || isMarkedSensitive,
       holdReason: destination.holdReason,
       suggestedFolderId: suggestedFolder?.id ?? null,
+      assigneeId: await findAssigneeId(transaction, actor, body),
     })
     .onConflictDoNothing({ target: documents.id })
     .returning();
@@ -118,7 +140,7 @@ async function insertDocument(
     after: { name, folderId, source, sensitive, paperDate, dueDate, expiryDate },
     at: now,
   });
-  return document;
+  return hasDeadline ? syncDocumentItems(transaction, null, document, now) : document;
 }
 
 /** A document that its creator can no longer see is described from the request, not from its row. */

@@ -11,12 +11,16 @@ import { type ChangeKind, listChanges } from '../audit/changes';
 import { recordAuditEvents } from '../audit/recordEvent';
 import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
+import { ApiError } from '../http/apiError';
 import { enqueueJob } from '../jobs/task';
 import { assertMoveAllowed } from '../locks/moveRules';
+import { loadAssignee } from '../review/assigneeAccess';
+import { syncDocumentItems } from '../review/deadlineItems';
 import { isPersonalName } from '../screening/personalName';
 import { screenDocumentTask } from '../screening/tasks';
 import { indexDocumentName } from '../search/indexing';
 import { acquireAccessLock } from '../team/accessLock';
+import { findActor } from '../team/queries';
 import { loadDestination } from './destination';
 import { loadDocumentDetail } from './getDocument';
 import { assertMayClearSensitivity } from './sensitivity';
@@ -27,6 +31,7 @@ const DOCUMENT_CHANGE_KINDS: ChangeKind<DocumentRow>[] = [
   { action: 'move', fields: ['folderId'] },
   { action: 'change_sensitivity', fields: ['sensitive'] },
   { action: 'change_dates', fields: ['paperDate', 'dueDate', 'expiryDate'] },
+  { action: 'change_assignee', fields: ['assigneeId'] },
 ];
 
 /** A document that still lacks files keeps its status when it moves. */
@@ -48,6 +53,10 @@ async function resolveUpdate(
   const values: Partial<DocumentRow> = { ...body };
   if (body.name === '') {
     values.name = formatDefaultName(current.capturedAt ?? current.createdAt, actor.timeZone);
+  }
+
+  if (body.assigneeId && !(await findActor(transaction, actor.businessId, body.assigneeId))) {
+    throw new ApiError('forbidden');
   }
 
   const { folderId = current.folderId } = body;
@@ -102,6 +111,9 @@ async function applyUpdate(
   } else {
     await moveDocument(transaction, actor, id, values, confirmedMemberIds);
   }
+  if (updated.assigneeId !== null && updated.assigneeId !== current.assigneeId) {
+    await loadAssignee(transaction, updated, updated.assigneeId);
+  }
   if (updated.name !== current.name) await indexDocumentName(transaction, updated);
   if (values.holdReason === 'unread') {
     await enqueueJob(transaction, screenDocumentTask, {
@@ -119,7 +131,7 @@ async function applyUpdate(
       at: now,
     })),
   );
-  return updated;
+  return syncDocumentItems(transaction, current, updated, now);
 }
 
 /** Changes only the fields in `body`, and writes one audit event per kind of change. */

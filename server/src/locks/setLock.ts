@@ -10,6 +10,7 @@ import type { Dependencies } from '../dependencies';
 import { countVisibleDocuments } from '../documents/counts';
 import { loadDocumentDetail } from '../documents/getDocument';
 import { ApiError } from '../http/apiError';
+import { reassignInaccessibleItems } from '../review/reassignment';
 import { acquireOwnerLock } from '../team/accessLock';
 import { listActors } from '../team/queries';
 import { assertOwnerReach } from './ownerReach';
@@ -59,6 +60,8 @@ async function writeLock(
     after: { lockedTo },
     at: now,
   });
+  const documentId = item.type === 'document' ? item.id : undefined;
+  await reassignInaccessibleItems(transaction, { businessId: actor.businessId, documentId }, now);
 }
 
 export function setDrawerLock(

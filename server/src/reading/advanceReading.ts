@@ -56,11 +56,12 @@ export async function advanceReading(
   transaction: Transaction,
   keys: BusinessKeys,
   document: DocumentRow,
+  now: Date,
 ): Promise<void> {
   await indexDocumentText(transaction, keys, document.id);
   if ((await countPendingPages(transaction, document.id)) > 0) return;
 
   const pageTexts = await loadDocumentTexts(transaction, keys, document.id);
-  await screenDocument(transaction, document, pageTexts);
+  await screenDocument(transaction, document, pageTexts, now);
   await transaction.update(documents).set({ reading: 'done' }).where(eq(documents.id, document.id));
 }

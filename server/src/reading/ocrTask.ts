@@ -70,7 +70,7 @@ export const ocrTask = defineTask<FilePageId>({
       await transaction.update(filePages).set(columns).where(isPendingPage);
       for (const document of await lockFileDocuments(transaction, file.id)) {
         if (await isIndexUpdateDue(transaction, document)) {
-          await advanceReading(transaction, keys, document);
+          await advanceReading(transaction, keys, document, dependencies.clock.now());
         }
       }
     });

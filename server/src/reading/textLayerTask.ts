@@ -111,7 +111,7 @@ export const textLayerTask: Task<TextLayerPayload> = defineTask({
         await enqueueFollowingJobs(transaction, file, payload, layers);
       }
       for (const document of await lockFileDocuments(transaction, file.id)) {
-        await advanceReading(transaction, keys, document);
+        await advanceReading(transaction, keys, document, dependencies.clock.now());
       }
     });
   },

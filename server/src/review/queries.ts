@@ -4,8 +4,9 @@ import type { Actor } from '../access/actor';
 import { buildDocumentVisibility } from '../access/visibility';
 import type { QueryExecutor } from '../db/types';
 import { documents } from '../documents/tables';
+import { ApiError } from '../http/apiError';
 import { addDays, getLocalDate } from './calendarDates';
-import { reviewItems } from './tables';
+import { type ReviewItemRow, reviewItems } from './tables';
 
 /** Has no bind parameter, so the planner can always match it to the partial indexes. */
 export const IS_OPEN_ITEM = sql`${reviewItems.status} = 'open'`;
@@ -20,6 +21,13 @@ export function buildOpenItemVisibility(actor: Actor): SQL {
 export function buildReviewBasketFilter(actor: Actor, date: string): SQL {
   return sql`(${buildOpenItemVisibility(actor)}
     and ${reviewItems.assigneeId} = ${actor.id} and ${reviewItems.remindOn} <= ${date})`;
+}
+
+/** Applies no visibility predicate: the caller authorizes the item's document. */
+export async function loadItemRow(executor: QueryExecutor, id: string): Promise<ReviewItemRow> {
+  const [item] = await executor.select().from(reviewItems).where(eq(reviewItems.id, id));
+  if (!item) throw new ApiError('forbidden');
+  return item;
 }
 
 /** Counts the items that the Review Basket of `actor` lists at `now`. */

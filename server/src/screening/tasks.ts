@@ -12,7 +12,7 @@ interface ScreeningPayload {
 /** Screens a document that returned to the Filing Basket, for which no reading job may remain. */
 export const screenDocumentTask = defineTask<ScreeningPayload>({
   name: 'screen_document',
-  async run({ database, keyStore }, { businessId, documentId }) {
+  async run({ database, keyStore, clock }, { businessId, documentId }) {
     const keys = await keyStore.getBusinessKeys(businessId);
     await database.transaction(async (transaction) => {
       const [document] = await transaction
@@ -22,7 +22,7 @@ export const screenDocumentTask = defineTask<ScreeningPayload>({
         .for('no key update');
       if (!document) return;
       const texts = await loadDocumentTexts(transaction, keys, documentId);
-      await screenDocument(transaction, document, texts);
+      await screenDocument(transaction, document, texts, clock.now());
     });
   },
 });

@@ -5,6 +5,7 @@ import { type Actor, isOwner } from '../access/actor';
 import { recordAuditEvent } from '../audit/recordEvent';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
+import { reassignInaccessibleItems } from '../review/reassignment';
 import { acquireOwnerLock } from './accessLock';
 import { loadVisibleIds, mergeAllowedIds, omitHiddenIds } from './allowedIds';
 import { assertAnotherOwner, endOwnership } from './membership';
@@ -59,6 +60,7 @@ export function updateMember(
       at: now,
     });
     if (isDemotion) await endOwnership(transaction, owner, member, now);
+    await reassignInaccessibleItems(transaction, { businessId: owner.businessId }, now);
     return omitHiddenIds({ ...member, ...access }, visibleIds);
   });
 }

@@ -9,6 +9,7 @@ import { ApiError } from '../http/apiError';
 import { revokeUnusedInvites } from '../invites/revokeInvite';
 import { invites } from '../invites/tables';
 import { restoreOwnerReach } from '../locks/ownerReach';
+import { reassignInaccessibleItems } from '../review/reassignment';
 import { acquireAccessLock, acquireOwnerLock } from './accessLock';
 import { findActor } from './queries';
 import { members } from './tables';
@@ -56,28 +57,53 @@ async function removeFromLocks(transaction: Transaction, { id, businessId }: Act
   }
 }
 
-/** Deletes the membership and repairs the locks. The caller holds the exclusive access lock. */
+/**
+ * Deletes the membership, repairs the locks and passes the open review items to `successorId` or an
+ * owner. The caller holds the exclusive access lock.
+ */
 export async function endMembership(
   transaction: Transaction,
   actor: Actor,
   member: Actor,
   now: Date,
+  successorId?: string,
 ): Promise<void> {
   if (isOwner(member)) await assertAnotherOwner(transaction, member);
   await transaction.delete(members).where(eq(members.id, member.id));
   if (isOwner(member)) await endOwnership(transaction, actor, member, now);
   await removeFromLocks(transaction, member);
+
+  const { businessId } = member;
+  await reassignInaccessibleItems(transaction, { businessId, preferredMemberId: successorId }, now);
+  await transaction
+    .update(documents)
+    .set({ assigneeId: successorId ?? null })
+    .where(and(eq(documents.businessId, businessId), eq(documents.assigneeId, member.id)));
+}
+
+async function assertValidSuccessor(
+  transaction: Transaction,
+  member: Actor,
+  successorId: string,
+): Promise<void> {
+  if (successorId === member.id) {
+    throw new ApiError('invalid_request', { message: 'Choose someone else to take their items.' });
+  }
+  const successor = await findActor(transaction, member.businessId, successorId);
+  if (!successor) throw new ApiError('forbidden');
 }
 
 export function removeMember(
   { database, clock }: Dependencies,
   actor: Actor,
   memberId: string,
+  successorId?: string,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     const owner = await acquireOwnerLock(transaction, actor);
     const member = await findActor(transaction, owner.businessId, memberId);
     if (!member) throw new ApiError('forbidden');
+    if (successorId) await assertValidSuccessor(transaction, member, successorId);
     const now = clock.now();
     await recordAuditEvent(transaction, {
       actor: owner,
@@ -86,7 +112,7 @@ export function removeMember(
       subjectId: member.id,
       at: now,
     });
-    await endMembership(transaction, owner, member, now);
+    await endMembership(transaction, owner, member, now, successorId);
   });
 }
 

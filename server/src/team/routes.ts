@@ -11,8 +11,8 @@ export const teamRoutes: Route[] = [
   defineRoute(endpoints.updateMember, ({ dependencies, actor, params, body }) =>
     updateMember(dependencies, actor, params.id, body),
   ),
-  defineRoute(endpoints.removeMember, ({ dependencies, actor, params }) =>
-    removeMember(dependencies, actor, params.id),
+  defineRoute(endpoints.removeMember, ({ dependencies, actor, params, query }) =>
+    removeMember(dependencies, actor, params.id, query.reassignTo),
   ),
   defineRoute(endpoints.leaveBusiness, ({ dependencies, actor }) =>
     leaveBusiness(dependencies, actor),

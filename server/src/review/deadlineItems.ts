@@ -1,0 +1,93 @@
+import { type DeadlineReason, deadlineReasonSchema, REMINDER_LEAD_DAYS } from '@drawerful/contract';
+import { and, desc, eq, ne } from 'drizzle-orm';
+import type { Transaction } from '../db/types';
+import type { DocumentRow } from '../documents/tables';
+import { addDays } from './calendarDates';
+import { IS_OPEN_ITEM } from './queries';
+import { reconcileDocument } from './reassignment';
+import { reviewItems } from './tables';
+
+/* A deadline item is a "due" or "expiry" item. Callers hold the document's row lock. */
+
+export const DEADLINE_FIELDS = { due: 'dueDate', expiry: 'expiryDate' } as const;
+
+/** Returns the chosen assignee, or else the latest reviewer, or else the creator. */
+export async function findDeadlineAssigneeId(
+  transaction: Transaction,
+  document: DocumentRow,
+): Promise<string> {
+  if (document.assigneeId !== null) return document.assigneeId;
+  const [latestReview] = await transaction
+    .select({ assigneeId: reviewItems.assigneeId })
+    .from(reviewItems)
+    .where(and(eq(reviewItems.documentId, document.id), eq(reviewItems.reason, 'review')))
+    .orderBy(desc(reviewItems.sequenceNumber))
+    .limit(1);
+  return latestReview?.assigneeId ?? document.createdBy;
+}
+
+/**
+ * Moves the open deadline items to the result of `findDeadlineAssigneeId`. With `formerAssigneeId`
+ * it moves only that member's, so that an item that was reassigned individually stays.
+ */
+export async function updateDeadlineAssignee(
+  transaction: Transaction,
+  document: DocumentRow,
+  formerAssigneeId?: string,
+): Promise<void> {
+  await transaction
+    .update(reviewItems)
+    .set({ assigneeId: await findDeadlineAssigneeId(transaction, document) })
+    .where(
+      and(
+        eq(reviewItems.documentId, document.id),
+        IS_OPEN_ITEM,
+        ne(reviewItems.reason, 'review'),
+        formerAssigneeId ? eq(reviewItems.assigneeId, formerAssigneeId) : undefined,
+      ),
+    );
+}
+
+/** An open item keeps its assignee and note. Done items belong to the former date and are deleted. */
+async function applyDateChange(
+  transaction: Transaction,
+  document: DocumentRow,
+  reason: DeadlineReason,
+): Promise<void> {
+  const date = document[DEADLINE_FIELDS[reason]];
+  const hasReason = and(eq(reviewItems.documentId, document.id), eq(reviewItems.reason, reason));
+  if (date === null) {
+    await transaction.delete(reviewItems).where(hasReason);
+    return;
+  }
+
+  const dates = { date, remindOn: addDays(date, -REMINDER_LEAD_DAYS[reason]) };
+  await transaction.delete(reviewItems).where(and(hasReason, eq(reviewItems.status, 'done')));
+  const { rowCount } = await transaction.update(reviewItems).set(dates).where(hasReason);
+  if (rowCount !== 0) return;
+  await transaction.insert(reviewItems).values({
+    businessId: document.businessId,
+    documentId: document.id,
+    assigneeId: await findDeadlineAssigneeId(transaction, document),
+    reason,
+    ...dates,
+  });
+}
+
+/** Updates the items of a saved document and returns its row. `previous` is null for a new one. */
+export async function syncDocumentItems(
+  transaction: Transaction,
+  previous: DocumentRow | null,
+  document: DocumentRow,
+  now: Date,
+): Promise<DocumentRow> {
+  for (const reason of deadlineReasonSchema.options) {
+    const field = DEADLINE_FIELDS[reason];
+    const previousDate = previous?.[field] ?? null;
+    if (document[field] !== previousDate) await applyDateChange(transaction, document, reason);
+  }
+  if (previous && previous.assigneeId !== document.assigneeId) {
+    await updateDeadlineAssignee(transaction, document);
+  }
+  return reconcileDocument(transaction, document, now);
+}
