@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { ActivityFilter } from '../../hooks/useActivity';
-import { useMembers } from '../../hooks/useMembers';
 import { DateRangeFilter } from '../filters/DateRangeFilter';
 import { FilterBar } from '../filters/FilterBar';
-import { OptionFilter, type FilterOption } from '../filters/OptionFilter';
+import { MemberFilter } from '../filters/MemberFilter';
+import { OptionFilter } from '../filters/OptionFilter';
 import { ACTION_GROUPS } from './actionGroups';
 
 interface ActivityFilterBarProps {
@@ -12,21 +12,10 @@ interface ActivityFilterBarProps {
 }
 
 export function ActivityFilterBar({ filter, onChange }: ActivityFilterBarProps): ReactElement {
-  const { data: members = [] } = useMembers();
-  const memberOptions = members.map((member): FilterOption<string> => ({
-    label: member.displayName,
-    description: member.email,
-    icon: 'account',
-    value: member.id,
-  }));
-
   return (
     <FilterBar>
-      <OptionFilter
-        title="Person"
-        defaultOption={{ label: 'Everyone', icon: 'account-group', value: undefined }}
-        options={memberOptions}
-        value={filter.actorId}
+      <MemberFilter
+        memberId={filter.actorId}
         onChange={(actorId) => onChange({ ...filter, actorId })}
       />
       <OptionFilter

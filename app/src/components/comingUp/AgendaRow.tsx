@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useMember } from '../../context/AuthContext';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { formatDayHeading } from '../../utils/dates';
+import { AppText, Badge, ListRow, SectionHeading } from '../common';
+import { DocumentThumbnail } from '../documents/DocumentThumbnail';
+import type { AgendaEntry } from './agenda';
+import { AGENDA_KINDS } from './agendaKinds';
+import type { DocumentSelectionProps } from './viewProps';
+
+interface AgendaRowProps extends DocumentSelectionProps {
+  entry: AgendaEntry;
+  /** The row has a day heading unless this entry has the same date. */
+  previousEntry: AgendaEntry | undefined;
+}
+
+export function AgendaRow({
+  entry,
+  previousEntry,
+  selectedDocumentId,
+  onOpenDocument,
+}: AgendaRowProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { timeZone } = useMember();
+  const { date, document, kind, note } = entry;
+
+  return (
+    <View style={styles.entry}>
+      {date !== previousEntry?.date && <SectionHeading title={formatDayHeading(date, timeZone)} />}
+      <ListRow
+        title={document.name}
+        leading={<DocumentThumbnail document={document} />}
+        selected={document.id === selectedDocumentId}
+        onPress={() => onOpenDocument(document.id)}
+      >
+        <Badge {...AGENDA_KINDS[kind]} />
+        {note !== null && (
+          <AppText variant="small" color="textSecondary" numberOfLines={2}>
+            “{note}”
+          </AppText>
+        )}
+      </ListRow>
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  entry: { gap: spacing.sm },
+}));

@@ -1,0 +1,58 @@
+import type { ReviewItem } from '@drawerful/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useMemberName } from '../../hooks/useMemberName';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { useToday } from '../../hooks/useToday';
+import { Badge, Button, ListRow, SectionHeading } from '../common';
+import { DocumentThumbnail } from '../documents/DocumentThumbnail';
+import { describeItemDate, REASONS } from '../review/reviewText';
+import type { DocumentSelectionProps } from './viewProps';
+
+interface TeamItemRowProps extends DocumentSelectionProps {
+  item: ReviewItem;
+  /** The row has a heading unless this item is in the same section. */
+  previousItem: ReviewItem | undefined;
+  onReassign(): void;
+}
+
+function getSectionTitle({ date }: ReviewItem, today: string): string {
+  return date < today ? 'Overdue' : 'Open';
+}
+
+export function TeamItemRow({
+  item,
+  previousItem,
+  selectedDocumentId,
+  onOpenDocument,
+  onReassign,
+}: TeamItemRowProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const today = useToday();
+  const assigneeName = useMemberName(item.assigneeId);
+  const { document } = item;
+  const sectionTitle = getSectionTitle(item, today);
+  const startsSection = !previousItem || getSectionTitle(previousItem, today) !== sectionTitle;
+
+  return (
+    <View style={styles.entry}>
+      {startsSection && <SectionHeading title={sectionTitle} />}
+      <View role="group" aria-label={document.name}>
+        <ListRow
+          title={document.name}
+          details={[assigneeName, REASONS[item.reason].label]}
+          leading={<DocumentThumbnail document={document} />}
+          action={<Button compact variant="text" label="Reassign" onPress={onReassign} />}
+          selected={document.id === selectedDocumentId}
+          onPress={() => onOpenDocument(document.id)}
+        >
+          <Badge {...describeItemDate(item, today)} />
+        </ListRow>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  entry: { gap: spacing.sm },
+}));

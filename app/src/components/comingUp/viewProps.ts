@@ -1,0 +1,4 @@
+export interface DocumentSelectionProps {
+  selectedDocumentId?: string;
+  onOpenDocument(documentId: string): void;
+}
