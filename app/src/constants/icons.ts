@@ -48,6 +48,7 @@ export type IconName =
   | 'cloud-upload'
   | 'cloud-upload-outline'
   | 'cog'
+  | 'comment-check-outline'
   | 'content-copy'
   | 'creation'
   | 'delete'

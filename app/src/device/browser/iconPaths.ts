@@ -51,6 +51,7 @@ export const ICON_PATHS: Record<IconName, string> = {
   'cloud-upload': mdi.mdiCloudUpload,
   'cloud-upload-outline': mdi.mdiCloudUploadOutline,
   cog: mdi.mdiCog,
+  'comment-check-outline': mdi.mdiCommentCheckOutline,
   'content-copy': mdi.mdiContentCopy,
   creation: mdi.mdiCreation,
   delete: mdi.mdiDelete,
