@@ -2,6 +2,7 @@ import { MAX_LIST_LIMIT, type ListResponse } from '@drawerful/contract';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import {
   buildAgenda,
+  buildAgendaPage,
   getCursorInRange,
   type AgendaEntry,
   type AgendaPage,
@@ -29,7 +30,7 @@ export function useAgenda(range: AgendaRange): UseInfiniteQueryResult<AgendaEntr
   async function fetchPage(
     { deadlineCursor, itemCursor }: AgendaCursors,
     signal: AbortSignal,
-  ): Promise<AgendaPage> {
+  ): Promise<AgendaPage & { nextCursors: AgendaCursors }> {
     const limit = MAX_LIST_LIMIT;
     const [deadlines, upcomingItems] = await Promise.all([
       deadlineCursor === null
@@ -39,21 +40,20 @@ export function useAgenda(range: AgendaRange): UseInfiniteQueryResult<AgendaEntr
         ? EMPTY_LIST
         : api.review.listReviewItems({ upcoming: 'true', limit, cursor: itemCursor }, signal),
     ]);
-    return { deadlines, upcomingItems };
-  }
-
-  function getNextCursors({ deadlines, upcomingItems }: AgendaPage): AgendaCursors | null {
-    const deadlineCursor = deadlines.nextCursor;
-    const itemCursor = getCursorInRange(upcomingItems, range);
-    return deadlineCursor || itemCursor ? { deadlineCursor, itemCursor } : null;
+    const nextCursors = {
+      deadlineCursor: deadlines.nextCursor,
+      itemCursor: getCursorInRange(upcomingItems, range),
+    };
+    return { ...buildAgendaPage(deadlines, upcomingItems, today), nextCursors };
   }
 
   const query = useInfiniteQuery({
-    queryKey: [...queryKeys.review, 'agenda', range],
+    queryKey: [...queryKeys.reviewLists, 'agenda', range, today],
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: INITIAL_CURSORS,
-    getNextPageParam: getNextCursors,
-    select: ({ pages }) => buildAgenda(pages, range, today),
+    getNextPageParam: ({ nextCursors }) =>
+      nextCursors.deadlineCursor || nextCursors.itemCursor ? nextCursors : null,
+    select: ({ pages }) => buildAgenda(pages, range),
   });
   useRefetchOnFocus(query.refetch);
   return query;

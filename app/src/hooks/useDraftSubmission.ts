@@ -77,7 +77,9 @@ export function useDraftSubmission(): DraftSubmission {
     if (invalidCount === 0) {
       showSuccessToast(describeSubmission(drafts.length, destination));
     } else if (drafts.length > 1) {
-      showErrorToast(`Check the name and folder of ${formatCount(invalidCount, 'document')}.`);
+      showErrorToast(
+        `Check the name, folder and dates of ${formatCount(invalidCount, 'document')}.`,
+      );
     }
   }
 

@@ -1,20 +1,16 @@
 import { expect, test } from 'vitest';
-import { buildAgenda, getCursorInRange, type AgendaPage } from './agenda';
+import { buildAgenda, buildAgendaPage, getCursorInRange } from './agenda';
 
 const TODAY = '2027-01-08';
 const document = { id: 'bill', paid: false };
 
-function listEntries(deadlines: object[], items: object[], deadlineCursor: string | null = null) {
-  const page = {
-    deadlines: {
-      items: deadlines.map((fields) => ({ document, ...fields })),
-      nextCursor: deadlineCursor,
-    },
-    upcomingItems: { items: items.map((fields) => ({ document, ...fields })), nextCursor: null },
-  } as AgendaPage;
-  return buildAgenda([page], { from: '2027-01-01' }, TODAY).map(
-    ({ kind, date }) => `${kind} ${date}`,
-  );
+function buildList<Item>(rows: object[], nextCursor: string | null = null) {
+  return { items: rows.map((fields) => ({ document, ...fields }) as Item), nextCursor };
+}
+
+function listEntries(deadlines: object[], items: object[], deadlineCursor?: string) {
+  const page = buildAgendaPage(buildList(deadlines, deadlineCursor), buildList(items), TODAY);
+  return buildAgenda([page], { from: '2027-01-01' }).map(({ kind, date }) => `${kind} ${date}`);
 }
 
 test('merges deadlines and reviews in date order', () => {

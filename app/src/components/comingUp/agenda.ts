@@ -16,10 +16,10 @@ export interface AgendaEntry {
   note: string | null;
 }
 
-/** One page of each source list. Both are sorted by `date`. */
 export interface AgendaPage {
-  deadlines: ListResponse<Deadline>;
-  upcomingItems: ListResponse<ReviewItem>;
+  items: AgendaEntry[];
+  /** The last loaded date of each source list that has more pages. */
+  loadedUntilDates: string[];
 }
 
 /** Inclusive calendar dates. */
@@ -65,23 +65,31 @@ export function getCursorInRange(
   return to && loadedUntil && loadedUntil > to ? null : list.nextCursor;
 }
 
-/**
- * Merges deadlines and the member's upcoming items by date. Entries after the last loaded date of
- * either list are omitted, so that a later page never inserts rows on an earlier day.
- */
-export function buildAgenda(pages: AgendaPage[], range: AgendaRange, today: string): AgendaEntry[] {
-  const lastPage = pages.at(-1);
-  const upperBounds = [
-    range.to,
-    getLoadedUntil(lastPage?.deadlines),
-    getLoadedUntil(lastPage?.upcomingItems),
-  ].filter((date) => date !== undefined);
-
-  return pages
-    .flatMap(({ deadlines, upcomingItems }) => [
+/** Combines one page of each source list. Both must be sorted by `date`. */
+export function buildAgendaPage(
+  deadlines: ListResponse<Deadline>,
+  upcomingItems: ListResponse<ReviewItem>,
+  today: string,
+): AgendaPage {
+  return {
+    items: [
       ...deadlines.items.map((deadline) => buildDeadlineEntry(deadline, today)),
       ...upcomingItems.items.filter(needsOwnEntry).map(buildItemEntry),
-    ])
-    .filter(({ date }) => date >= range.from && upperBounds.every((bound) => date <= bound))
+    ],
+    loadedUntilDates: [deadlines, upcomingItems].flatMap((list) => getLoadedUntil(list) ?? []),
+  };
+}
+
+/**
+ * Returns the entries within `range`, sorted by date. Entries after the last loaded date of either
+ * source list are omitted, so that a later page never inserts rows on an earlier day.
+ */
+export function buildAgenda(pages: AgendaPage[], { from, to }: AgendaRange): AgendaEntry[] {
+  const loadedUntilDates = pages.at(-1)?.loadedUntilDates ?? [];
+  const upperBounds = to ? [to, ...loadedUntilDates] : loadedUntilDates;
+
+  return pages
+    .flatMap(({ items }) => items)
+    .filter(({ date }) => date >= from && upperBounds.every((bound) => date <= bound))
     .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
 }
