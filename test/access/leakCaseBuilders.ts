@@ -1,6 +1,7 @@
 import type { MemberAccess } from '@drawerful/contract';
 import { ApiClient } from '../helpers/apiClient';
 import { requireSuccess } from '../helpers/cabinet';
+import { assignReview } from '../helpers/review';
 import type { ItemType, LeakFixture } from './leakFixture';
 import type { RequestInput } from './leakRequests';
 
@@ -56,6 +57,11 @@ export function targetAllowLists(
       buildInput: (fixture, id) => buildInput(fixture, { allowedFolderIds: [id] }),
     },
   ];
+}
+
+export async function buildReviewItemInput({ viewer, visibleIds }: LeakFixture) {
+  const { id } = await assignReview(viewer, visibleIds.document, viewer);
+  return { params: { id }, body: { status: 'done' } };
 }
 
 export async function openSecondSession(fixture: LeakFixture) {

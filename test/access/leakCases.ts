@@ -6,6 +6,7 @@ import { HIDDEN_WORD } from './hidingScenarios';
 import {
   buildLockBody,
   buildLogInBody,
+  buildReviewItemInput,
   buildSuggestionInput,
   type LeakCase,
   listPages,
@@ -108,6 +109,14 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
     },
   ],
   releaseHold: [targetItem('document')],
+
+  createReviewItem: [targetItem('document', ({ viewer }) => ({ assigneeId: viewer.memberId }))],
+  listReviewItems: [listPages(), listPages({ upcoming: 'true' })],
+  listTeamReviewItems: [listPages()],
+  listDocumentReviewItems: [targetItem('document')],
+  getReviewForecast: [{}],
+  listDeadlines: [listPages({ from: '2026-01-01' })],
+  updateReviewItem: [{ buildInput: buildReviewItemInput }],
 
   setDrawerLock: [targetItem('drawer', buildLockBody)],
   setFolderLock: [targetItem('folder', buildLockBody)],
