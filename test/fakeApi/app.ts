@@ -5,6 +5,7 @@ import { accountRoutes } from './accountRoutes';
 import { cabinetRoutes } from './cabinetRoutes';
 import { documentRoutes } from './documentRoutes';
 import { lockRoutes } from './lockRoutes';
+import { reviewRoutes } from './reviewRoutes';
 import { FakeApiError } from './route';
 import { searchRoutes } from './searchRoutes';
 import type { Store } from './store';
@@ -15,6 +16,7 @@ const ROUTES = [
   ...cabinetRoutes,
   ...documentRoutes,
   ...lockRoutes,
+  ...reviewRoutes,
   ...searchRoutes,
   ...suggestionRoutes,
 ];

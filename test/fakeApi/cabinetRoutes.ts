@@ -8,6 +8,7 @@ import {
   serializeDrawer,
   serializeFolder,
 } from './queries';
+import { countReviewItems } from './reviewRoutes';
 import { defineFakeRoute } from './route';
 
 /** The lists do not implement the `type` filter. */
@@ -20,6 +21,7 @@ export const cabinetRoutes = [
       serializeFolder(store, member, folder),
     ),
     basketCount: listFolderDocuments(store, member, null).length,
+    reviewCount: countReviewItems(store, member),
   })),
 
   defineFakeRoute(endpoints.listFolderDocuments, ({ store, member, params, query }) => {

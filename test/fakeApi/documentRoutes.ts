@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { endpoints, formatDefaultName, formatDefaultPaperDate } from '@drawerful/contract';
 import type { CreateDocumentBody } from '@drawerful/contract';
 import { listVisibleDocuments, listVisibleFolders, paginateItems, requireItem } from './queries';
+import { insertDeadlineItems } from './reviewRoutes';
 import { defineFakeRoute, FakeApiError } from './route';
 import { insertDocumentEvent, type Store, type StoredDocument, type StoredMember } from './store';
 
@@ -33,6 +34,8 @@ function buildDocument(
     paperDate: body.paperDate ?? formatDefaultPaperDate(capturedAt, member.timeZone),
     dueDate: body.dueDate ?? null,
     expiryDate: body.expiryDate ?? null,
+    assigneeId: body.assigneeId ?? null,
+    paid: false,
     needsPassword: false,
     createdBy: member.id,
     createdAt: now,
@@ -46,7 +49,9 @@ function buildDocument(
 export const documentRoutes = [
   defineFakeRoute(endpoints.createDocument, ({ store, member, body }) => {
     if (!store.documents.some(({ id }) => id === body.id)) {
-      store.documents.unshift(buildDocument(store, member, body));
+      const document = buildDocument(store, member, body);
+      store.documents.unshift(document);
+      insertDeadlineItems(store, document);
       insertDocumentEvent(store, member, body.id, 'create');
     }
     return requireItem(listVisibleDocuments(store, member), body.id);

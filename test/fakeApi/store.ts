@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_FOLDER_NAMES, SENSITIVE_FOLDER_NAMES } from '@drawerful/contract';
 import type { AuditEvent, CurrentMember, DocumentDetail } from '@drawerful/contract';
-import type { Drawer, Folder, SearchEntry } from '@drawerful/contract';
+import type { Drawer, Folder, ReviewItem, SearchEntry } from '@drawerful/contract';
 
 export type StoredMember = CurrentMember & { password: string; recentSearches: SearchEntry[] };
 export type StoredDocument = DocumentDetail & { fileCount: number };
 export type StoredDrawer = Omit<Drawer, 'documentCount'>;
 export type StoredFolder = Omit<Folder, 'documentCount'>;
+export type StoredReviewItem = Omit<ReviewItem, 'document'> & { passedFromId?: string };
 
 /** One business. `documents` and `auditEvents` are ordered newest first. */
 export interface Store {
@@ -16,6 +17,7 @@ export interface Store {
   drawers: [StoredDrawer];
   folders: StoredFolder[];
   documents: StoredDocument[];
+  reviewItems: StoredReviewItem[];
   auditEvents: AuditEvent[];
 }
 
@@ -38,6 +40,7 @@ export function createStore(): Store {
       lockedTo: null,
     })),
     documents: [],
+    reviewItems: [],
     auditEvents: [],
   };
 }

@@ -16,6 +16,12 @@ import { useApi } from './ApiContext';
 import { useDevice } from './DeviceContext';
 
 const MAX_RETRY_COUNT = 1;
+const PERSISTED_QUERY_KEYS = [
+  queryKeys.cabinet,
+  queryKeys.documentLists,
+  queryKeys.reviewBasket,
+  queryKeys.recentSearches,
+];
 
 function shouldRetry(failureCount: number, error: Error): boolean {
   const isClientError = error instanceof ApiError && error.status < 500;
@@ -39,7 +45,7 @@ function createQueryClient(): QueryClient {
     },
   });
   // Garbage collection would also delete a query's persisted copy.
-  for (const queryKey of [queryKeys.cabinet, queryKeys.documentLists, queryKeys.recentSearches]) {
+  for (const queryKey of PERSISTED_QUERY_KEYS) {
     queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
   }
   queryClient.getQueryCache().subscribe(truncateUnusedList);

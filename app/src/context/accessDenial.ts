@@ -2,6 +2,7 @@ import { idSchema } from '@drawerful/contract';
 import type { Cabinet, DocumentSummary, Folder, ListResponse } from '@drawerful/contract';
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import type { AccessDenial } from '../api/client';
+import { filterPages } from '../hooks/pagination';
 import { queryKeys } from '../hooks/queryKeys';
 
 /** The pages of a document list, or of a search, which also has folders. */
@@ -47,6 +48,12 @@ function evictItem(queryClient: QueryClient, itemId: string, error: Error): void
       (data) => data && omitFromPages(data, itemId),
     );
   }
+  queryClient.setQueriesData<InfiniteData<ListResponse<{ document: DocumentSummary }>>>(
+    { queryKey: queryKeys.reviewLists },
+    (data) =>
+      data &&
+      filterPages(data, ({ document }) => document.id !== itemId && document.folderId !== itemId),
+  );
 }
 
 /** Updates the query cache after a `forbidden` response. */

@@ -12,7 +12,7 @@ const WRITE_THROTTLE_MS = 250;
 type DehydratedQuery = DehydratedState['queries'][number];
 
 /**
- * Returns the cabinet, the recent searches, and the first page of the Filing Basket and of the most
+ * Returns the cabinet, the recent searches, and the first page of both baskets and of the most
  * recently loaded folders that the cabinet still lists.
  */
 export function selectPersistedQueries(queries: DehydratedQuery[]): DehydratedQuery[] {
@@ -25,7 +25,8 @@ export function selectPersistedQueries(queries: DehydratedQuery[]): DehydratedQu
   const folderLists = findQueries(folderKeys)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .slice(0, MAX_PERSISTED_FOLDER_COUNT);
-  const lists = [...findQueries([queryKeys.documentList(null, 'all')]), ...folderLists];
+  const baskets = findQueries([queryKeys.documentList(null, 'all'), queryKeys.reviewBasket]);
+  const lists = [...baskets, ...folderLists];
 
   return [
     ...findQueries([queryKeys.cabinet, queryKeys.recentSearches]),

@@ -30,7 +30,12 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
       style={styles.tab}
     >
       <Icon name={icon} size={26} color={color} />
-      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </AppText>
       {count > 0 && (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useLayout } from '../hooks/useLayout';
 import { CabinetScreen } from '../screens/CabinetScreen';
 import { FilingBasketScreen } from '../screens/FilingBasketScreen';
-import { AccountScreen } from './lazyScreens';
+import { AccountScreen, ReviewBasketScreen } from './lazyScreens';
 import { renderScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
@@ -22,6 +22,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Cabinet" component={CabinetScreen} />
       <Tab.Screen name="FilingBasket" component={FilingBasketScreen} />
+      <Tab.Screen name="ReviewBasket" component={ReviewBasketScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

@@ -24,6 +24,10 @@ export const HistoryScreen = createLazyComponent(
   async () => (await import('../screens/HistoryScreen')).HistoryScreen,
 );
 
+export const ReviewBasketScreen = createLazyComponent(
+  async () => (await import('../screens/ReviewBasketScreen')).ReviewBasketScreen,
+);
+
 export const ReviewScanScreen = createLazyComponent(
   async () => (await import('../screens/ReviewScanScreen')).ReviewScanScreen,
 );

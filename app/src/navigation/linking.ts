@@ -35,7 +35,14 @@ export const memberLinkingConfig: LinkingConfig = {
   // Puts the tabs under a screen that was opened by URL, so that it has a back destination.
   initialRouteName: 'Tabs',
   screens: {
-    Tabs: { screens: { Cabinet: 'cabinet', FilingBasket: 'basket', Account: 'account' } },
+    Tabs: {
+      screens: {
+        Cabinet: 'cabinet',
+        FilingBasket: 'basket',
+        ReviewBasket: 'review',
+        Account: 'account',
+      },
+    },
     Drawer: 'drawers/:drawerId',
     Folder: {
       path: 'folders/:folderId',

@@ -4,12 +4,15 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { SearchFilter } from '../hooks/useSearchResults';
 
+export type ReviewView = 'mine' | 'comingUp' | 'team';
+
 // On a list route, `documentId` is the document that is open beside the list in the wide layout.
 // `page` is the 1-based page at which a document opens.
 
 export type TabParamList = {
   Cabinet: undefined;
   FilingBasket: { documentId?: string } | undefined;
+  ReviewBasket: { documentId?: string; view?: ReviewView } | undefined;
   Account: undefined;
 };
 

@@ -1,4 +1,3 @@
-import type { Cabinet } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { CabinetScrollView } from '../components/cabinet/CabinetScrollView';
 import { DrawerList } from '../components/cabinet/DrawerList';
@@ -8,10 +7,6 @@ import { ScanButton } from '../components/layout/ScanButton';
 import { useMember } from '../context/AuthContext';
 import { useCanFile } from '../hooks/useCanFile';
 import type { TabScreenProps } from '../navigation/types';
-
-function countFiledDocuments({ drawers }: Cabinet): number {
-  return drawers.reduce((total, drawer) => total + drawer.documentCount, 0);
-}
 
 export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>): ReactElement {
   const { businessName } = useMember();
@@ -33,13 +28,18 @@ export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>): ReactE
                     value: cabinet.basketCount,
                     onPress: () => navigation.navigate('FilingBasket'),
                   },
-                  { label: 'Filed papers', value: countFiledDocuments(cabinet), tone: 'success' },
+                  {
+                    label: 'Review Basket',
+                    value: cabinet.reviewCount,
+                    tone: cabinet.reviewCount > 0 ? 'warning' : 'success',
+                    onPress: () => navigation.navigate('ReviewBasket'),
+                  },
                 ]}
               />
               <DrawerList cabinet={cabinet} />
             </>
           ) : (
-            <SendInOnlyHome basketCount={cabinet.basketCount} />
+            <SendInOnlyHome cabinet={cabinet} />
           )
         }
       </CabinetScrollView>

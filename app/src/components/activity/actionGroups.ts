@@ -9,6 +9,18 @@ export const ACTION_GROUPS: FilterOption<AuditAction[]>[] = [
   { label: 'Sent for AI suggestions', icon: 'creation', value: ['send_page_to_ai'] },
   { label: 'Names and dates', icon: 'pencil', value: ['rename', 'change_dates'] },
   { label: 'Filed or moved', icon: 'folder-move', value: ['move'] },
+  {
+    label: 'Reviews, bills and renewals',
+    icon: 'clipboard-check',
+    value: [
+      'change_assignee',
+      'assign_review',
+      'complete_review',
+      'reopen_review',
+      'snooze_review',
+      'reassign_review',
+    ],
+  },
   { label: 'Deleted or restored', icon: 'delete', value: ['delete', 'restore'] },
   {
     label: 'Locks and sensitive papers',

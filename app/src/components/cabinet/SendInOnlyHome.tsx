@@ -1,10 +1,12 @@
+import type { Cabinet } from '@drawerful/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../utils/format';
 import { ContainerCard, EmptyState } from '../common';
 
 /** Replaces the counts and drawers for a member who can only send papers in. */
-export function SendInOnlyHome({ basketCount }: { basketCount: number }): ReactElement {
+export function SendInOnlyHome({ cabinet }: { cabinet: Cabinet }): ReactElement {
+  const { basketCount, reviewCount } = cabinet;
   const navigation = useNavigation();
   return (
     <>
@@ -18,6 +20,15 @@ export function SendInOnlyHome({ basketCount }: { basketCount: number }): ReactE
         }
         onPress={() => navigation.navigate('Tabs', { screen: 'FilingBasket' })}
       />
+      {reviewCount > 0 && (
+        <ContainerCard
+          icon="clipboard-check"
+          tone="warning"
+          title="Review Basket"
+          subtitle={`${formatCount(reviewCount, 'paper')} to review`}
+          onPress={() => navigation.navigate('Tabs', { screen: 'ReviewBasket' })}
+        />
+      )}
       <EmptyState
         icon="line-scan"
         title="Tap Scan to send in a paper"

@@ -3,27 +3,30 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { formatCalendarDate } from '../../utils/dates';
+import { useToday } from '../../hooks/useToday';
 import { Badge } from '../common';
+import { describeItemDate } from '../review/reviewText';
 
 interface DocumentBadge {
   label: string;
   tone: Tone;
 }
 
-function listBadges({ status, holdReason, dueDate, expiryDate }: DocumentSummary): DocumentBadge[] {
+function listBadges(document: DocumentSummary, today: string): DocumentBadge[] {
+  const { status, holdReason, dueDate, expiryDate, paid } = document;
   const badges: DocumentBadge[] = [];
   if (status === 'uploading') badges.push({ label: 'Still uploading', tone: 'info' });
   if (status === 'failed') badges.push({ label: 'Incomplete', tone: 'error' });
   if (holdReason && status !== 'uploading') badges.push({ label: 'Held', tone: 'neutral' });
-  if (dueDate) badges.push({ label: `Due ${formatCalendarDate(dueDate)}`, tone: 'warning' });
-  if (expiryDate) badges.push({ label: `Expires ${formatCalendarDate(expiryDate)}`, tone: 'teal' });
+  if (paid) badges.push({ label: 'Paid', tone: 'success' });
+  if (dueDate && !paid) badges.push(describeItemDate({ reason: 'due', date: dueDate }, today));
+  if (expiryDate) badges.push(describeItemDate({ reason: 'expiry', date: expiryDate }, today));
   return badges;
 }
 
 export function DocumentBadges({ document }: { document: DocumentSummary }): ReactElement | null {
   const styles = useStyles(createStyles);
-  const badges = listBadges(document);
+  const badges = listBadges(document, useToday());
   if (badges.length === 0) return null;
 
   return (

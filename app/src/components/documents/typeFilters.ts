@@ -34,6 +34,11 @@ export const TYPE_FILTER_TEXTS: Record<DocumentTypeFilter, TypeFilterText> = {
     emptyTitle: 'No bills here',
     emptyHint: 'Papers with a due date show up here.',
   },
+  unpaid: {
+    label: 'Unpaid bills',
+    emptyTitle: 'No unpaid bills here',
+    emptyHint: 'A bill shows up here until it is marked done.',
+  },
   expiring: {
     label: 'Expiring',
     emptyTitle: 'Nothing expiring here',

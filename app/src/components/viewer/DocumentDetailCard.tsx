@@ -1,9 +1,12 @@
 import type { DocumentDetail } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useCabinet } from '../../hooks/useCabinet';
+import { useDeadlineAssigneeId } from '../../hooks/useDocumentReviewItems';
+import { useMemberName } from '../../hooks/useMemberName';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatCalendarDate } from '../../utils/dates';
-import { AppText, Card, DetailRow } from '../common';
+import { AppText, Badge, Card, DetailRow } from '../common';
 import { AccessBadges } from './AccessBadges';
 import { DATE_FIELDS } from './dateFields';
 import { DatesSheet } from './DatesSheet';
@@ -16,6 +19,8 @@ export function DocumentDetailCard({ document }: { document: DocumentDetail }): 
   const styles = useStyles(createStyles);
   const { data: cabinet } = useCabinet();
   const [isEditingDates, setIsEditingDates] = useState(false);
+  const assigneeName = useMemberName(useDeadlineAssigneeId(document));
+  const hasDeadline = (document.dueDate !== null && !document.paid) || document.expiryDate !== null;
   const folder = cabinet?.folders.find(({ id }) => id === document.folderId);
   const drawer = cabinet?.drawers.find(({ id }) => id === folder?.drawerId);
 
@@ -27,6 +32,11 @@ export function DocumentDetailCard({ document }: { document: DocumentDetail }): 
         </AppText>
       )}
       <AccessBadges document={document} style={styles.badges} />
+      {document.paid && (
+        <View style={styles.badges}>
+          <Badge label="Paid" icon="check" tone="success" />
+        </View>
+      )}
       {folder && drawer && <DetailRow label="Folder" value={`${drawer.name} › ${folder.name}`} />}
       {DATE_FIELDS.map(({ name, label }) => {
         const date = document[name];
@@ -39,6 +49,13 @@ export function DocumentDetailCard({ document }: { document: DocumentDetail }): 
           />
         );
       })}
+      {hasDeadline && (
+        <DetailRow
+          label="Remind whom?"
+          value={assigneeName}
+          onPress={() => setIsEditingDates(true)}
+        />
+      )}
       {document.folderId !== null && <FoundDates document={document} />}
       <DatesSheet
         document={document}

@@ -52,6 +52,7 @@ export function Sidebar({ selection }: { selection: SidebarSelection }): ReactEl
         />
         {renderTab('Cabinet')}
         {renderTab('FilingBasket')}
+        {renderTab('ReviewBasket')}
         <View style={styles.divider} />
         {cabinet?.drawers.map((drawer, index) => (
           <SidebarDrawer
