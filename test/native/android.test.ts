@@ -97,7 +97,7 @@ describe('identifiers', () => {
 });
 
 describe('privacy', () => {
-  test('the manifest requests only the network and the camera', () => {
+  test('the manifest requests only the network, the camera and notifications', () => {
     const permissions = listElements(manifest, 'uses-permission')
       .filter((permission) => permission.getAttribute('tools:node') !== 'remove')
       .map((permission) => permission.getAttribute('android:name'));

@@ -23,11 +23,13 @@ export function useUpdateMember(
   });
 }
 
-export function useRemoveMember(member: Member): UseMutationResult<void, Error, void> {
+export type MemberRemoval = UseMutationResult<void, Error, { reassignTo: string }>;
+
+export function useRemoveMember(member: Member): MemberRemoval {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => api.team.removeMember(member.id),
+    mutationFn: ({ reassignTo }) => api.team.removeMember(member.id, reassignTo),
     onSuccess() {
       showSuccessToast(`${member.displayName} was removed`);
       // A removal also changes locks and invites.

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { LazyDocumentViewer } from '../components/layout/ListDetailLayout';
 import { LazyAccessSheets } from '../components/locks/LazyAccessSheets';
+import { ReminderNotifications } from '../components/review/ReminderNotifications';
 import { ShareInSheet } from '../components/shareIn/ShareInSheet';
+import { useDevice } from '../context/DeviceContext';
 import { PersistedQueries } from '../context/PersistedQueries';
 import { ScanStackProvider } from '../context/ScanStackContext';
 import { UploadQueueProvider } from '../context/UploadQueueContext';
@@ -47,6 +49,7 @@ const PRELOADED_COMPONENTS = [
 ];
 
 export function MemberNavigator({ initialPath }: { initialPath?: string }): ReactElement {
+  const { notifications } = useDevice();
   usePreload(PRELOADED_COMPONENTS);
   useResetOnAccessChange();
 
@@ -104,6 +107,7 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
               <Stack.Screen name="Trash" component={TrashScreen} options={{ title: 'Trash' }} />
             </Stack.Navigator>
             <ShareInSheet />
+            {notifications && <ReminderNotifications notifications={notifications} />}
           </AppNavigationContainer>
         </ScanStackProvider>
       </UploadQueueProvider>

@@ -9,6 +9,7 @@ import {
   buildDocumentConditions,
   buildDrawerConditions,
   buildFolderConditions,
+  type DocumentVisibilityColumns,
 } from './conditions';
 import { type ItemReference, LOCKABLE_TABLES } from './items';
 
@@ -29,13 +30,17 @@ function selectFailedNames(conditions: Partial<Record<AccessCondition, SQL>>): S
   return sql`array_remove(array[${sql.join(names, sql`, `)}], null)`;
 }
 
-function selectFailedConditions(member: Actor, type: LockableType): SQL {
+function selectFailedConditions(
+  member: Actor,
+  type: LockableType,
+  columns: DocumentVisibilityColumns,
+): SQL {
   const drawerFailures = selectFailedNames(buildDrawerConditions(member));
   if (type === 'drawer') return drawerFailures;
   const folderFailures = sql`${drawerFailures} || ${selectFailedNames(buildFolderConditions(member))}`;
   if (type === 'folder') return folderFailures;
   return sql`(case when ${documents.folderId} is null then '{}' else ${folderFailures} end)
-    || ${selectFailedNames(buildDocumentConditions(member, documents))}`;
+    || ${selectFailedNames(buildDocumentConditions(member, columns))}`;
 }
 
 /**
@@ -46,11 +51,12 @@ export async function listMemberVisibility(
   executor: QueryExecutor,
   businessId: string,
   { type, id }: ItemReference,
+  getDocumentColumns: (member: Actor) => DocumentVisibilityColumns = () => documents,
 ): Promise<MemberVisibility[]> {
   const members = await listActors(executor, businessId);
   const memberRows = members.map(
     (member, index) => sql`(${index}::int, ${member.id}, ${member.displayName}, ${member.email},
-      ${member.role}, ${selectFailedConditions(member, type)})`,
+      ${member.role}, ${selectFailedConditions(member, type, getDocumentColumns(member))})`,
   );
   const { rows } = await executor.execute<MemberVisibility>(sql`
     select member.id, member."displayName", member.email, member.role, member."failedConditions"

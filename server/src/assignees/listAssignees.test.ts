@@ -25,7 +25,7 @@ beforeEach(async () => {
 it('tells a member who cannot see the document, and why', async () => {
   await addMember(server, owner, { displayName: 'Carla' });
   const { id } = await uploadDocument(owner, { folderId: owner.folderIds.AP });
-  await putLock(owner, 'document', id, [member.memberId]);
+  await putLock(owner, 'document', id, [member]);
 
   expect((await member.get(`/documents/${id}/assignees`)).body.members).toMatchObject([
     { displayName: 'Ben', failedConditions: [] },

@@ -3,6 +3,7 @@ import type { Actor } from '../access/actor';
 import { loadVisibleDocument } from '../access/loaders';
 import { listMemberVisibility } from '../access/memberVisibility';
 import type { Dependencies } from '../dependencies';
+import { buildAssigneeColumns } from '../review/assigneeAccess';
 
 export async function listAssignees(
   { database }: Dependencies,
@@ -10,13 +11,11 @@ export async function listAssignees(
   documentId: string,
 ): Promise<AssigneeList> {
   const { id, folderId } = await loadVisibleDocument(database, actor, documentId);
-  const members = await listMemberVisibility(database, actor.businessId, { type: 'document', id });
-  return {
-    isInBasket: folderId === null,
-    members: members.map((member) => ({
-      ...member,
-      // The assignment itself satisfies `basketAllowed`.
-      failedConditions: member.failedConditions.filter((name) => name !== 'basketAllowed'),
-    })),
-  };
+  const members = await listMemberVisibility(
+    database,
+    actor.businessId,
+    { type: 'document', id },
+    buildAssigneeColumns,
+  );
+  return { isInBasket: folderId === null, members };
 }

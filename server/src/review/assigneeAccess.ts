@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
+import type { DocumentVisibilityColumns } from '../access/conditions';
 import { buildDocumentVisibility } from '../access/visibility';
 import type { Transaction } from '../db/types';
 import { type DocumentRow, documents } from '../documents/tables';
@@ -7,17 +8,21 @@ import { ApiError } from '../http/apiError';
 import { findActor } from '../team/queries';
 
 /**
- * Returns the predicate for the documents that `member` would see as an assignee. It ignores the
- * temporary states: an unfinished upload, an "unread" hold and a deletion.
+ * Returns a document's visibility columns as if `member` were its assignee. They omit the temporary
+ * states: an unfinished upload and an "unread" hold.
  */
-export function buildAssigneeAccess(member: Actor): SQL {
-  const columns = {
+export function buildAssigneeColumns(member: Actor): DocumentVisibilityColumns {
+  return {
     ...getTableColumns(documents),
     status: sql`'filed'`,
     holdReason: sql`nullif(${documents.holdReason}, 'unread')`,
     itemAssigneeIds: sql`array[${member.id}::uuid]`,
   };
-  return buildDocumentVisibility(member, columns, { includeDeleted: true });
+}
+
+/** Returns the predicate for the documents, deleted or not, that `member` would see as an assignee. */
+export function buildAssigneeAccess(member: Actor): SQL {
+  return buildDocumentVisibility(member, buildAssigneeColumns(member), { includeDeleted: true });
 }
 
 /** Returns the member `assigneeId`. Throws unless they can be assigned `document`. */

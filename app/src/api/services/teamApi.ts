@@ -7,7 +7,8 @@ export interface TeamApi {
   listMembers(signal?: AbortSignal): Promise<Member[]>;
   listAssignees(documentId: string, signal?: AbortSignal): Promise<AssigneeList>;
   updateMember(memberId: string, changes: Partial<MemberAccess>): Promise<Member>;
-  removeMember(memberId: string): Promise<void>;
+  /** The member `reassignTo` takes the open review items. */
+  removeMember(memberId: string, reassignTo: string): Promise<void>;
   leaveBusiness(): Promise<void>;
 }
 
@@ -23,7 +24,8 @@ export function createTeamApi(client: ApiClient): TeamApi {
     listAssignees: (id, signal) =>
       client.request(endpoints.listAssignees, { params: { id }, signal }),
     updateMember: (id, body) => client.request(endpoints.updateMember, { params: { id }, body }),
-    removeMember: (id) => client.request(endpoints.removeMember, { params: { id } }),
+    removeMember: (id, reassignTo) =>
+      client.request(endpoints.removeMember, { params: { id }, query: { reassignTo } }),
     leaveBusiness: () => client.request(endpoints.leaveBusiness),
   };
 }

@@ -14,6 +14,7 @@ import { AppText, Button, Card } from '../common';
 import { FilingFields } from '../filing/FilingFields';
 import { describeFiles } from '../uploads/describeFiles';
 import { DiscardDialog } from '../uploads/DiscardDialog';
+import { DraftAssigneeField } from './DraftAssigneeField';
 import { DraftDateFields } from './DraftDateFields';
 import { DraftThumbnail } from './DraftThumbnail';
 
@@ -70,6 +71,7 @@ export function ReviewCard({
         />
       </FormProvider>
       <DraftDateFields control={form.control} />
+      <DraftAssigneeField control={form.control} />
       {hasSubmitButtons && (
         <View style={styles.actions}>
           <Button

@@ -1,16 +1,21 @@
 import type { Member } from '@drawerful/contract';
-import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors';
+import { useMember } from '../../context/AuthContext';
+import type { MemberRemoval } from '../../hooks/useMemberActions';
 import { Button, Dialog, Notice } from '../common';
+import { AssigneeField } from '../review/AssigneeField';
 
 interface RemoveMemberButtonProps {
   member: Member;
-  mutation: UseMutationResult<void, Error, void>;
+  mutation: MemberRemoval;
 }
 
 export function RemoveMemberButton({ member, mutation }: RemoveMemberButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  const currentMember = useMember();
+  const [reassignTo, setReassignTo] = useState(currentMember.id);
+
   return (
     <>
       <Button
@@ -27,9 +32,16 @@ export function RemoveMemberButton({ member, mutation }: RemoveMemberButtonProps
         message="They lose access right away and come off every lock. Their papers and history stay."
         confirmLabel="Remove"
         loading={mutation.isPending}
-        onConfirm={() => mutation.mutate()}
+        onConfirm={() => mutation.mutate({ reassignTo })}
         onCancel={() => setIsConfirming(false)}
       >
+        <AssigneeField
+          label="Who takes their Review Basket?"
+          hint="Papers this person can't see go to an owner."
+          value={reassignTo}
+          excludedMemberId={member.id}
+          onChange={setReassignTo}
+        />
         {mutation.isError && <Notice tone="error" message={getErrorMessage(mutation.error)} />}
       </Dialog>
     </>

@@ -1,16 +1,19 @@
-import { updateDocumentBodySchema, type DocumentDetail } from '@drawerful/contract';
+import { idSchema, updateDocumentBodySchema, type DocumentDetail } from '@drawerful/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { getErrorMessage } from '../../api/errors';
+import { useDeadlineAssigneeId } from '../../hooks/useDocumentReviewItems';
 import { useUpdateDocument } from '../../hooks/useUpdateDocument';
 import { pickChangedFields } from '../../utils/changedFields';
 import { Button, DateField, Notice, Sheet } from '../common';
+import { RemindWhomField } from '../review/RemindWhomField';
 import { DATE_FIELDS } from './dateFields';
 
 const datesSchema = updateDocumentBodySchema
   .pick({ paperDate: true, dueDate: true, expiryDate: true })
-  .required();
+  .required()
+  .extend({ assigneeId: idSchema });
 
 interface DatesSheetProps {
   document: DocumentDetail;
@@ -20,16 +23,19 @@ interface DatesSheetProps {
 
 export function DatesSheet({ document, isVisible, onClose }: DatesSheetProps): ReactElement {
   const { id: documentId, paperDate, dueDate, expiryDate } = document;
+  const assigneeId = useDeadlineAssigneeId(document);
+  const savedValues = { paperDate, dueDate, expiryDate, assigneeId };
   const updateDocument = useUpdateDocument();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(datesSchema),
-    values: { paperDate, dueDate, expiryDate },
+    values: savedValues,
   });
   const { isDirty } = formState;
+  const [editedDueDate, editedExpiryDate] = useWatch({ control, name: ['dueDate', 'expiryDate'] });
 
   const submitForm = handleSubmit((values) => {
     if (!isDirty) return onClose();
-    const changes = pickChangedFields(values, document);
+    const changes = pickChangedFields(values, savedValues);
     updateDocument.mutate({ documentId, changes }, { onSuccess: onClose });
   });
 
@@ -64,6 +70,19 @@ export function DatesSheet({ document, isVisible, onClose }: DatesSheetProps): R
           )}
         />
       ))}
+      <Controller
+        control={control}
+        name="assigneeId"
+        render={({ field }) => (
+          <RemindWhomField
+            documentId={documentId}
+            dueDate={editedDueDate}
+            expiryDate={editedExpiryDate}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
       {updateDocument.isError && (
         <Notice tone="error" icon="alert-circle" message={getErrorMessage(updateDocument.error)} />
       )}

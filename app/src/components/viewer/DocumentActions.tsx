@@ -5,6 +5,7 @@ import { NameSheet, Sheet } from '../common';
 import { toLockableDocument } from '../locks/lockableItem';
 import { LockEditor } from '../locks/LockEditor';
 import { VisibilitySheet } from '../locks/VisibilitySheet';
+import { AssignSheet } from '../review/AssignSheet';
 import { AddPagesSheet } from '../scan/AddPagesSheet';
 import { ActionToolbar } from './ActionToolbar';
 import { DocumentDetails } from './DocumentDetails';
@@ -50,6 +51,11 @@ export function DocumentActions({
       />
       <MoveSheet document={document} isVisible={openSheet === 'move'} onClose={closeSheet} />
       <AddPagesSheet document={document} isVisible={openSheet === 'addPage'} onClose={closeSheet} />
+      <AssignSheet
+        documentId={document.id}
+        isVisible={openSheet === 'assign'}
+        onClose={closeSheet}
+      />
       <LockEditor item={item} isVisible={openSheet === 'lock'} onClose={closeSheet} />
       <VisibilitySheet item={item} isVisible={openSheet === 'visibility'} onClose={closeSheet} />
     </>

@@ -2,6 +2,7 @@ import type { DocumentDetail } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { DocumentAccessCard } from './DocumentAccessCard';
 import { DocumentDetailCard } from './DocumentDetailCard';
+import { DocumentReviewCard } from './DocumentReviewCard';
 import { FilingCard } from './FilingCard';
 
 interface DocumentDetailsProps {
@@ -14,6 +15,7 @@ export function DocumentDetails({ document, onCloseViewer }: DocumentDetailsProp
     <>
       {document.folderId === null && <FilingCard document={document} onFiled={onCloseViewer} />}
       <DocumentDetailCard document={document} />
+      <DocumentReviewCard documentId={document.id} />
       <DocumentAccessCard document={document} onAccessLost={onCloseViewer} />
     </>
   );

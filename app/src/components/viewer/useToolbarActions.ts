@@ -9,7 +9,8 @@ import type { AccessSheetName } from '../locks/AccessSheets';
 import type { ToolbarAction } from './ActionToolbar';
 import type { ViewerLayout } from './viewerLayout';
 
-export type ViewerSheetName = 'details' | 'rename' | 'move' | 'addPage' | AccessSheetName;
+export type ViewerSheetName =
+  'details' | 'rename' | 'move' | 'addPage' | 'assign' | AccessSheetName;
 
 interface ToolbarOptions {
   document: DocumentDetail;
@@ -64,6 +65,12 @@ export function useToolbarActions({
       isBusy: isSharing,
       isHidden: document.pages.length === 0,
       onPress: sharePdf,
+    },
+    {
+      label: 'Assign for review',
+      icon: 'account-arrow-right',
+      isHidden: isAtBottom,
+      onPress: () => onOpenSheet('assign'),
     },
     {
       label: 'Lock',

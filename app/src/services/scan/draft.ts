@@ -7,7 +7,8 @@ export const DRAFT_COLLECTION = 'scanDrafts';
 
 export const draftFieldsSchema = updateDocumentBodySchema
   .pick({ name: true, folderId: true, sensitive: true, dueDate: true, expiryDate: true })
-  .required();
+  .required()
+  .extend({ assigneeId: updateDocumentBodySchema.shape.assigneeId });
 export type DraftFields = z.infer<typeof draftFieldsSchema>;
 
 /** The answer for one file. `name` and `folderId` are null if the request failed. */

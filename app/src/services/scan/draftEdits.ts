@@ -107,6 +107,7 @@ export function joinDrafts(head: Draft, tail: Draft): Draft {
       sensitive: head.fields.sensitive || tail.fields.sensitive,
       dueDate: head.fields.dueDate ?? tail.fields.dueDate,
       expiryDate: head.fields.expiryDate ?? tail.fields.expiryDate,
+      assigneeId: head.fields.assigneeId ?? tail.fields.assigneeId,
     },
   };
 }
