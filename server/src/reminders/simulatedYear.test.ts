@@ -9,7 +9,16 @@ import { createDueReminders } from './createReminders';
 import { deliverReminder } from './deliverReminder';
 import { reminders } from './tables';
 
-const HOUR_MS = 60 * 60_000;
+const STEP_MS = 30 * 60_000;
+/** The UTC dates of the clock changes in `SCHEDULES`. */
+const CLOCK_CHANGE_DATES = [
+  '2030-03-10',
+  '2030-03-31',
+  '2030-04-06',
+  '2030-10-05',
+  '2030-10-27',
+  '2030-11-03',
+];
 const SIMULATION_TIMEOUT_MS = 180_000;
 /** `skippedOn` is the date on which a clock change skips the whole of `reminderHour`. */
 const SCHEDULES = [
@@ -43,12 +52,11 @@ function createHourFormatter(timeZone) {
   return (instant) => format.format(instant).slice(0, 'YYYY-MM-DD HH'.length);
 }
 
-/** Returns whether any member's local hour is their reminder hour or adjacent to it. */
-function isNearReminderHour(now) {
-  return members.some(({ formatHour, reminderHour }) => {
-    const localHour = Number(formatHour(now).slice(-2));
-    return [23, 0, 1].includes((localHour - reminderHour + 24) % 24);
-  });
+/** Selects every step on the day of a clock change, and otherwise one step per reminder hour. */
+function shouldRunCheck(now) {
+  if (CLOCK_CHANGE_DATES.some((date) => now.toISOString().startsWith(date))) return true;
+  if (now.getUTCMinutes() !== 30) return false;
+  return members.some((member) => Number(member.formatHour(now).slice(-2)) === member.reminderHour);
 }
 
 /** Snoozes the member's item until the first date with items that is not before `now`. */
@@ -85,9 +93,9 @@ beforeAll(async () => {
     members.push({ ...schedule, memberId, item, formatHour, deliveryHours: [] });
   }
 
-  for (let timeMs = startMs; timeMs < endMs; timeMs += HOUR_MS) {
+  for (let timeMs = startMs; timeMs < endMs; timeMs += STEP_MS) {
     const now = new Date(timeMs);
-    if (!isNearReminderHour(now)) continue;
+    if (!shouldRunCheck(now)) continue;
     for (const member of members) await updateItem(member, now);
     for (const message of await sendDueReminders(now)) {
       const member = members.find(({ memberId }) => memberId === message.memberId);
