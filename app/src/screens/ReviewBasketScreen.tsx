@@ -7,12 +7,14 @@ import { ReviewViewTabs } from '../components/review/ReviewViewTabs';
 import { useMember } from '../context/AuthContext';
 import { useCabinet } from '../hooks/useCabinet';
 import { useDocumentSelection } from '../hooks/useDocumentSelection';
+import { usePreload } from '../hooks/usePreload';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import type { ReviewView, TabScreenProps } from '../navigation/types';
 import { formatCount } from '../utils/format';
 
 const MEMBER_VIEWS: ReviewView[] = ['mine', 'comingUp'];
 const OWNER_VIEWS: ReviewView[] = [...MEMBER_VIEWS, 'team'];
+const PRELOADED_COMPONENTS = [LazyComingUp, LazyTeamItems];
 const VIEW_COMPONENTS = { mine: ReviewItemList, comingUp: LazyComingUp, team: LazyTeamItems };
 
 export function ReviewBasketScreen({
@@ -23,6 +25,7 @@ export function ReviewBasketScreen({
   const views = useMember().role === 'owner' ? OWNER_VIEWS : MEMBER_VIEWS;
   const cabinetQuery = useCabinet();
   useRefetchOnFocus(cabinetQuery.refetch);
+  usePreload(PRELOADED_COMPONENTS);
 
   const currentView = views.find((view) => view === route.params?.view) ?? 'mine';
   const ViewComponent = VIEW_COMPONENTS[currentView];
