@@ -7,7 +7,7 @@ import type {
 } from '@drawerful/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { InfiniteData, QueryClient, UseMutationResult } from '@tanstack/react-query';
-import { getErrorMessage } from '../api/errors';
+import { getErrorMessage, hasErrorCode } from '../api/errors';
 import { useApi } from '../context/ApiContext';
 import { showErrorToast, showSuccessToast } from '../utils/toast';
 import { filterPages } from './pagination';
@@ -60,6 +60,11 @@ export function useUpdateReviewItem(): UseMutationResult<ReviewItem, Error, Revi
   return useMutation({
     mutationFn: ({ itemId, changes }) => api.review.updateReviewItem(itemId, changes),
     onSuccess: (item) => cacheChangedItem(queryClient, item),
+    onError(error) {
+      if (hasErrorCode(error, 'review_item_done')) {
+        void queryClient.invalidateQueries({ queryKey: queryKeys.lists });
+      }
+    },
   });
 }
 
@@ -73,7 +78,8 @@ export function useUndoableReviewUpdate(): (update: UndoableUpdate) => Promise<v
       showSuccessToast('Back in the Review Basket');
     } catch (error) {
       const retryAction = { label: 'Retry', onPress: () => void undoUpdate(update) };
-      showErrorToast(getErrorMessage(error), retryAction);
+      const isRetryable = !hasErrorCode(error, 'review_item_done');
+      showErrorToast(getErrorMessage(error), isRetryable ? retryAction : undefined);
     }
   }
 

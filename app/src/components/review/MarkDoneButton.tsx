@@ -7,7 +7,13 @@ import { showErrorToast } from '../../utils/toast';
 import { Button } from '../common';
 import { REASONS } from './reviewText';
 
-export function MarkDoneButton({ item }: { item: ReviewItem }): ReactElement {
+interface MarkDoneButtonProps {
+  item: ReviewItem;
+  /** Shared by a list's buttons, because the next item moves under the pointer after a press. */
+  checkDoublePress?(): boolean;
+}
+
+export function MarkDoneButton({ item, checkDoublePress }: MarkDoneButtonProps): ReactElement {
   const updateItem = useUndoableReviewUpdate();
   const { mutate: markDone, isPending } = useMutation({
     mutationFn: () =>
@@ -20,6 +26,10 @@ export function MarkDoneButton({ item }: { item: ReviewItem }): ReactElement {
     onError: (error) => showErrorToast(getErrorMessage(error)),
   });
 
+  function handlePress(): void {
+    if (!checkDoublePress?.()) markDone();
+  }
+
   return (
     <Button
       label="Mark done"
@@ -27,7 +37,7 @@ export function MarkDoneButton({ item }: { item: ReviewItem }): ReactElement {
       variant="secondary"
       compact
       loading={isPending}
-      onPress={markDone}
+      onPress={handlePress}
     />
   );
 }

@@ -13,6 +13,7 @@ import { describeItemDate, REASONS } from './reviewText';
 interface ReviewItemCardProps {
   item: ReviewItem;
   isSelected: boolean;
+  checkDoublePress(): boolean;
   onOpen(): void;
   onPass(): void;
   onSnooze(): void;
@@ -22,6 +23,7 @@ interface ReviewItemCardProps {
 export function ReviewItemCard({
   item,
   isSelected,
+  checkDoublePress,
   onOpen,
   onPass,
   onSnooze,
@@ -55,7 +57,7 @@ export function ReviewItemCard({
         </View>
       </Touchable>
       <View style={styles.actions}>
-        <MarkDoneButton item={item} />
+        <MarkDoneButton item={item} checkDoublePress={checkDoublePress} />
         <Button label="Pass to…" variant="text" compact onPress={onPass} />
         <Button label="Snooze" variant="text" compact onPress={onSnooze} />
         <IconButton

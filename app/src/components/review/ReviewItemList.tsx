@@ -1,5 +1,6 @@
 import type { ReviewItem } from '@drawerful/contract';
 import type { ReactElement } from 'react';
+import { useDoublePressCheck } from '../../hooks/useDoublePressCheck';
 import { useItemMenu } from '../../hooks/useItemMenu';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useReviewItems } from '../../hooks/useReviewItems';
@@ -22,6 +23,7 @@ export function ReviewItemList({
 }: ReviewItemListProps): ReactElement {
   const query = useReviewItems();
   const today = useToday();
+  const checkDoublePress = useDoublePressCheck();
   const passSheet = useItemMenu<ReviewItem>();
   const noteSheet = useItemMenu<ReviewItem>();
   const snoozeSheet = useItemMenu<ReviewItem>();
@@ -38,6 +40,7 @@ export function ReviewItemList({
             <ReviewItemCard
               item={item}
               isSelected={item.documentId === selectedDocumentId}
+              checkDoublePress={checkDoublePress}
               onOpen={() => onOpenDocument(item.documentId)}
               onPass={() => passSheet.open(item)}
               onSnooze={() => snoozeSheet.open(item)}

@@ -1,0 +1,105 @@
+import type { Page } from '@playwright/test';
+import { addMember, type MemberClient, uploadDocument } from '../helpers/cabinet';
+import { expect, signIn, test } from './fixtures';
+
+const PAST_DATE = '2020-03-05';
+
+function uploadOverdueBill(member: MemberClient, name = 'Fuel bill') {
+  return uploadDocument(member, { folderId: member.folderIds.AP, name, dueDate: PAST_DATE });
+}
+
+function getItemCard(page: Page) {
+  return page.getByRole('group', { name: 'Fuel bill' });
+}
+
+async function markBillDone(page: Page) {
+  await getItemCard(page).getByRole('button', { name: 'Mark done' }).click();
+  await expect(getItemCard(page)).toBeHidden();
+}
+
+async function passBill(page: Page, displayName: string, note: string) {
+  await page.getByRole('button', { name: 'Pass to…' }).click();
+  await page.getByRole('button', { name: 'Who takes it next?' }).click();
+  await page.getByRole('radio', { name: displayName }).click();
+  await expect(page.getByRole('radiogroup', { name: 'People' })).toBeHidden();
+  await page.getByLabel('Note (optional)').fill(note);
+  await page.getByRole('button', { name: 'Mark done and pass on' }).click();
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+}
+
+test('the count on Cabinet opens the basket', { tag: '@both' }, async ({ page, owner }) => {
+  await uploadOverdueBill(owner);
+  await signIn(page, owner, '/app/cabinet');
+
+  await page.getByRole('button', { name: /^Review Basket\s*1$/ }).click();
+
+  await expect(getItemCard(page)).toContainText('Overdue since Mar 5, 2020');
+});
+
+test('a completed bill shows Paid instead of its due date', async ({ page, owner }) => {
+  await uploadOverdueBill(owner);
+  await signIn(page, owner, '/app/review');
+  await markBillDone(page);
+
+  await page.goto(`/app/folders/${owner.folderIds.AP}`);
+
+  const row = page.getByRole('button', { name: /^Fuel bill/ });
+  await expect(row).toContainText('Paid');
+  await expect(row).not.toContainText('Overdue');
+});
+
+test('Unpaid only omits a paid bill', async ({ page, owner }) => {
+  await uploadOverdueBill(owner);
+  await uploadOverdueBill(owner, 'Water bill');
+  await signIn(page, owner, '/app/review');
+  await markBillDone(page);
+  await page.goto(`/app/folders/${owner.folderIds.AP}?type=bills`);
+  await expect(page.getByText('Fuel bill')).toBeVisible();
+
+  await page.getByRole('switch', { name: 'Unpaid only' }).click();
+
+  await expect(page.getByText(/^(Fuel|Water) bill$/)).toHaveText(['Water bill']);
+});
+
+test('Undo restores a snoozed item', async ({ page, owner }) => {
+  await uploadOverdueBill(owner);
+  await signIn(page, owner, '/app/review');
+  await page.getByRole('button', { name: 'Snooze' }).click();
+  await page.getByRole('radio', { name: 'In a week' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Snooze' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(getItemCard(page)).toBeVisible();
+});
+
+test('Pass to… gives the payer the bill and the note', async ({
+  page,
+  server,
+  owner,
+  openSession,
+}) => {
+  const payer = await addMember(server, owner, { displayName: 'Marco Diaz' });
+  await uploadOverdueBill(owner);
+  await signIn(page, owner, '/app/review');
+
+  await passBill(page, 'Marco Diaz', 'Approved');
+
+  const payerPage = await openSession(payer, '/app/review');
+  await expect(getItemCard(payerPage)).toContainText('“Approved”');
+});
+
+test('History shows to whom a bill was passed, with the note', async ({ page, server, owner }) => {
+  await addMember(server, owner, { displayName: 'Marco Diaz' });
+  const bill = await uploadOverdueBill(owner);
+  await signIn(page, owner, '/app/review');
+  await passBill(page, 'Marco Diaz', 'Approved');
+
+  await page.goto(`/app/documents/${bill.id}/history`);
+
+  await expect(page.getByText('passed on the payment')).toBeVisible();
+  await expect(page.getByText('To Marco Diaz')).toBeVisible();
+  await expect(page.getByText('“Approved”')).toBeVisible();
+});
