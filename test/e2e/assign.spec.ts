@@ -22,7 +22,7 @@ test('a paper is assigned for review with a note', async ({ page, server, owner 
   const { id } = await uploadDocument(owner, { folderId: owner.folderIds.AP });
   await signIn(page, owner, `/app/documents/${id}`);
   await clickButton(page, 'Assign for review');
-  await choosePerson(page, /^Assign to:/, 'Ben Ortiz');
+  await page.getByRole('radio', { name: 'Ben Ortiz' }).click();
   await page.getByLabel('Note (optional)').fill('Check the total');
   await clickButton(page, 'Assign');
 
@@ -35,7 +35,6 @@ test('the picker says who cannot see the paper, and why', async ({ page, server,
   const { id } = await uploadDocument(owner, { folderId: owner.folderIds.HR });
   await signIn(page, owner, `/app/documents/${id}`);
   await clickButton(page, 'Assign for review');
-  await clickButton(page, /^Assign to:/);
 
   await expect(page.getByText("Ben Ortiz can't see this paper")).toBeVisible();
   await expect(page.getByText('No access to sensitive papers')).toBeVisible();

@@ -5,8 +5,8 @@ import { Controller, useForm } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCreateReviewItem } from '../../hooks/useReviewActions';
 import { showSuccessToast } from '../../utils/toast';
-import { Button, DateField, FormTextField, Notice, Sheet } from '../common';
-import { AssigneeField } from './AssigneeField';
+import { Button, DateField, FieldLayout, FormTextField, Notice, Sheet } from '../common';
+import { AssigneePicker } from './AssigneePicker';
 
 interface AssignSheetProps {
   documentId: string;
@@ -41,13 +41,16 @@ export function AssignSheet({ documentId, isVisible, onClose }: AssignSheetProps
         control={form.control}
         name="assigneeId"
         render={({ field, fieldState }) => (
-          <AssigneeField
+          <FieldLayout
             label="Assign to"
-            documentId={documentId}
-            value={field.value}
             error={fieldState.error && 'Choose who should review this.'}
-            onChange={field.onChange}
-          />
+          >
+            <AssigneePicker
+              documentId={documentId}
+              value={field.value}
+              onChange={({ id }) => field.onChange(id)}
+            />
+          </FieldLayout>
         )}
       />
       <FormTextField
