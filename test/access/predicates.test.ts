@@ -38,7 +38,8 @@ it('makes at least 10,000 decisions in SQL that equal those of the plain-functio
   let decisionCount = 0;
   let visibleCount = 0;
 
-  const property = fc.asyncProperty(generateBusiness({ hasLocks: true }), async (plan) => {
+  const business = generateBusiness({ hasLocks: true, hasAssignees: true });
+  const property = fc.asyncProperty(business, async (plan) => {
     const { businessId } = await insertBusiness(server, plan);
     const state = await loadBusinessState(server, businessId);
     for (const member of state.members) {

@@ -52,7 +52,7 @@ export const accessArbitrary = fc.record({
 });
 
 /** Random locks can exclude every owner, which the API refuses, so API tests turn `hasLocks` off. */
-export function generateBusiness({ hasLocks }: { hasLocks: boolean }) {
+export function generateBusiness({ hasLocks = false, hasAssignees = false }) {
   const lockIndexes = hasLocks ? generateRestriction('member') : fc.constant(null);
   const drawer = fc.record({ lockIndexes });
   const folder = fc.record({
@@ -67,7 +67,7 @@ export function generateBusiness({ hasLocks }: { hasLocks: boolean }) {
     holdReason: fc.constantFrom(null, null, ...holdReasonSchema.options),
     sensitive: generateFlag(4),
     isDeleted: generateFlag(6),
-    assigneeIndexes: generateRestriction('member'),
+    assigneeIndexes: hasAssignees ? generateRestriction('member') : fc.constant(null),
     lockIndexes,
   });
   return fc.record({
