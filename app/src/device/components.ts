@@ -42,8 +42,12 @@ export interface ProtectedPdfViewProps {
   onError(error: ProtectedPdfError): void;
 }
 
+export type DateDirection = 'past' | 'future';
+
 export interface DateInputProps {
   label: string;
+  /** Selects the year of a date that is typed without one. Defaults to "future". */
+  direction?: DateDirection;
   /**
    * YYYY-MM-DD, or null when blank. Invalid or ambiguous typed text is reported verbatim, so that
    * the form's validation rejects it.

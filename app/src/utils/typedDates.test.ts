@@ -33,6 +33,18 @@ test('returns both years for a recent date without a year', () => {
 });
 
 test.each([
+  ['mar 5', '2026-03-05'],
+  ['dec 20', '2026-12-20'],
+  ['jan 8', '2027-01-08'],
+])('parses "%s" as %s when the direction is past', (text, expectedDate) => {
+  expect(parseTypedDate(text, TODAY, 'past')).toEqual([expectedDate]);
+});
+
+test('returns both years for a date within the next month when the direction is past', () => {
+  expect(parseTypedDate('jan 31', TODAY, 'past')).toEqual(['2026-01-31', '2027-01-31']);
+});
+
+test.each([
   'feb 30',
   '2/29/2027',
   '2027-25-03',

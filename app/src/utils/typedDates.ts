@@ -1,5 +1,6 @@
 import { calendarDateSchema } from '@drawerful/contract';
 import { addDays, addMonths, formatISO, isValid, parse, parseISO } from 'date-fns';
+import type { DateDirection } from '../device/components';
 
 const RELATIVE_DAY_OFFSETS = new Map([
   ['yesterday', -1],
@@ -15,8 +16,11 @@ const FULL_DATE_PATTERNS = [
   ...MONTH_DAY_PATTERNS.flatMap((pattern) => [`${pattern} yyyy`, `${pattern} yy`]),
 ];
 
-/** A date without a year means its next occurrence, or its last one if that is this recent. */
-const YEARLESS_LOOKBACK_MONTHS = 6;
+/** The exclusive range around today for a date without a year. Two matches are ambiguous. */
+const YEARLESS_RANGES: Record<DateDirection, { monthsBefore: number; monthsAfter: number }> = {
+  future: { monthsBefore: 6, monthsAfter: 12 },
+  past: { monthsBefore: 12, monthsAfter: 1 },
+};
 
 const LEADING_WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]* /;
 /** date-fns would read "j" as January, although it may stand for June or July. */
@@ -52,9 +56,10 @@ function parseFullDate(text: string, today: Date): string[] {
   return [...new Set(dates)];
 }
 
-function parseYearlessDate(text: string, today: Date): string[] {
-  const earliestDate = formatIsoDate(addMonths(today, -YEARLESS_LOOKBACK_MONTHS));
-  const endDate = formatIsoDate(addMonths(today, 12));
+function parseYearlessDate(text: string, today: Date, direction: DateDirection): string[] {
+  const { monthsBefore, monthsAfter } = YEARLESS_RANGES[direction];
+  const earliestDate = formatIsoDate(addMonths(today, -monthsBefore));
+  const endDate = formatIsoDate(addMonths(today, monthsAfter));
   const currentYear = today.getFullYear();
   return [currentYear - 1, currentYear, currentYear + 1]
     .flatMap((year) => parseFullDate(`${text} ${year}`, today))
@@ -65,7 +70,11 @@ function parseYearlessDate(text: string, today: Date): string[] {
  * Returns every YYYY-MM-DD date that `text` can mean: none if it is invalid, and several if its
  * day and month order or its year is ambiguous. `today` is YYYY-MM-DD.
  */
-export function parseTypedDate(text: string, today: string): string[] {
+export function parseTypedDate(
+  text: string,
+  today: string,
+  direction: DateDirection = 'future',
+): string[] {
   const normalizedText = normalizeDateText(text);
   const referenceDate = parseISO(today);
   const dayOffset = RELATIVE_DAY_OFFSETS.get(normalizedText);
@@ -75,5 +84,5 @@ export function parseTypedDate(text: string, today: string): string[] {
   const hasYear = normalizedText.split(' ').length > 2;
   return hasYear
     ? parseFullDate(normalizedText, referenceDate)
-    : parseYearlessDate(normalizedText, referenceDate);
+    : parseYearlessDate(normalizedText, referenceDate, direction);
 }

@@ -9,6 +9,7 @@ export function DateField({
   label,
   hint,
   error,
+  direction,
   value,
   onChange,
 }: DateInputProps & FieldLayoutProps): ReactElement {
@@ -17,7 +18,7 @@ export function DateField({
   const messages = value === null || isCalendarDate(value) ? { hint, error } : {};
   return (
     <FieldLayout label={label} {...messages}>
-      <DateInput label={label} value={value} onChange={onChange} />
+      <DateInput label={label} direction={direction} value={value} onChange={onChange} />
     </FieldLayout>
   );
 }

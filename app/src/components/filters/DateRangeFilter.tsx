@@ -82,12 +82,14 @@ export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): Reac
         </View>
         <DateField
           label="First day"
+          direction="past"
           value={draft.from ?? null}
           error={fromError}
           onChange={(date) => setDraft({ ...draft, from: date ?? undefined })}
         />
         <DateField
           label="Last day"
+          direction="past"
           value={draft.to ?? null}
           error={toError}
           onChange={(date) => setDraft({ ...draft, to: date ?? undefined })}

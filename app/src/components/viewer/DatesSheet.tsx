@@ -55,7 +55,7 @@ export function DatesSheet({ document, isVisible, onClose }: DatesSheetProps): R
         <Button label="Save" loading={updateDocument.isPending} onPress={() => void submitForm()} />
       }
     >
-      {DATE_FIELDS.map(({ name, label }) => (
+      {DATE_FIELDS.map(({ name, label, direction }) => (
         <Controller
           key={name}
           control={control}
@@ -63,6 +63,7 @@ export function DatesSheet({ document, isVisible, onClose }: DatesSheetProps): R
           render={({ field, fieldState }) => (
             <DateField
               label={label}
+              direction={direction}
               value={field.value}
               onChange={field.onChange}
               error={fieldState.error && 'Choose a date.'}

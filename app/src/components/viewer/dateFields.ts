@@ -1,5 +1,5 @@
 export const DATE_FIELDS = [
-  { name: 'paperDate', label: 'Paper date' },
-  { name: 'dueDate', label: 'Due date' },
-  { name: 'expiryDate', label: 'Expiry date' },
+  { name: 'paperDate', label: 'Paper date', direction: 'past' },
+  { name: 'dueDate', label: 'Due date', direction: 'future' },
+  { name: 'expiryDate', label: 'Expiry date', direction: 'future' },
 ] as const;

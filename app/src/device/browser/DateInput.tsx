@@ -7,7 +7,7 @@ import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
 import { formatCalendarDate, formatWeekdayDate, isCalendarDate } from '../../utils/dates';
 import { parseTypedDate } from '../../utils/typedDates';
-import type { DateInputProps } from '../components';
+import type { DateDirection, DateInputProps } from '../components';
 import { DatePickerButton } from './DatePickerButton';
 
 interface TypedEntry {
@@ -16,14 +16,14 @@ interface TypedEntry {
   value: string | null;
 }
 
-function resolveText(text: string, today: string): string | null {
+function resolveText(text: string, today: string, direction?: DateDirection): string | null {
   if (text.trim() === '') return null;
-  const [date, ...otherDates] = parseTypedDate(text, today);
+  const [date, ...otherDates] = parseTypedDate(text, today, direction);
   return date && otherDates.length === 0 ? date : text;
 }
 
 /** A text input for dates in any common notation, with a button for the browser's picker. */
-export function DateInput({ label, value, onChange }: DateInputProps): ReactElement {
+export function DateInput({ label, direction, value, onChange }: DateInputProps): ReactElement {
   const styles = useStyles(createStyles);
   const inputStyles = useStyles(createInputStyles);
   const { colors } = useTheme();
@@ -35,11 +35,12 @@ export function DateInput({ label, value, onChange }: DateInputProps): ReactElem
   const unresolvedText = date === null ? value : null;
   // The entry is stale once the form sets a different value.
   const typedText = entry?.value === value ? entry.text : null;
-  const candidates = unresolvedText === null ? [] : parseTypedDate(unresolvedText, today);
+  const candidates =
+    unresolvedText === null ? [] : parseTypedDate(unresolvedText, today, direction);
   const isInvalid = unresolvedText !== null && !isFocused;
 
   function changeText(text: string): void {
-    const newValue = resolveText(text, today);
+    const newValue = resolveText(text, today, direction);
     setEntry({ text, value: newValue });
     onChange(newValue);
   }
