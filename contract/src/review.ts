@@ -64,6 +64,11 @@ export const teamReviewItemQuerySchema = listQuerySchema.extend({
 });
 export type TeamReviewItemQuery = z.infer<typeof teamReviewItemQuerySchema>;
 
+export const documentReviewItemQuerySchema = listQuerySchema.extend({
+  status: reviewItemSchema.shape.status.default('open'),
+});
+export type DocumentReviewItemQuery = z.infer<typeof documentReviewItemQuerySchema>;
+
 export const createReviewItemBodySchema = z.object({
   assigneeId: idSchema,
   note: reviewNoteSchema.optional(),
@@ -145,10 +150,10 @@ export const reviewEndpoints = {
   listDocumentReviewItems: {
     method: 'get',
     path: '/documents/:id/review-items',
-    summary: "List a document's open items, earliest date first",
+    summary: "List a document's open or done items, earliest date first",
     access: 'member',
     params: idParamsSchema,
-    query: listQuerySchema,
+    query: documentReviewItemQuerySchema,
     response: reviewItemListSchema,
   },
   createReviewItem: {

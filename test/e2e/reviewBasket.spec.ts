@@ -61,6 +61,19 @@ test('Unpaid only omits a paid bill', async ({ page, owner }) => {
   await expect(page.getByText(/^(Fuel|Water) bill$/)).toHaveText(['Water bill']);
 });
 
+test('Mark unpaid returns a paid bill to the basket', async ({ page, owner }) => {
+  const bill = await uploadOverdueBill(owner);
+  await signIn(page, owner, '/app/review');
+  await markBillDone(page);
+  await page.goto(`/app/documents/${bill.id}`);
+
+  await page.getByRole('button', { name: 'Mark unpaid' }).click();
+
+  await expect(page.getByText('Paid', { exact: true })).toBeHidden();
+  await page.goto('/app/review');
+  await expect(getItemCard(page)).toBeVisible();
+});
+
 test('Undo restores a snoozed item', async ({ page, owner }) => {
   await uploadOverdueBill(owner);
   await signIn(page, owner, '/app/review');

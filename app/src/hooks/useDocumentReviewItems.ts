@@ -3,13 +3,16 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../context/ApiContext';
 import { queryKeys } from './queryKeys';
 
-/** Returns a document's open items, earliest date first. */
-export function useDocumentReviewItems(documentId: string): UseQueryResult<ReviewItem[]> {
+/** Returns a document's items that have `status`, earliest date first. */
+export function useDocumentReviewItems(
+  documentId: string,
+  status: ReviewItem['status'] = 'open',
+): UseQueryResult<ReviewItem[]> {
   const api = useApi();
   return useQuery({
-    queryKey: [...queryKeys.review, 'document', documentId],
+    queryKey: [...queryKeys.review, 'document', documentId, status],
     queryFn: ({ signal }) =>
-      api.review.listDocumentReviewItems(documentId, { limit: MAX_LIST_LIMIT }, signal),
+      api.review.listDocumentReviewItems(documentId, { status, limit: MAX_LIST_LIMIT }, signal),
     select: ({ items }) => items,
   });
 }

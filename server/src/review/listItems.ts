@@ -1,5 +1,6 @@
 import {
   calendarDateSchema,
+  type DocumentReviewItemQuery,
   type ListQuery,
   type ListResponse,
   type ReviewItem,
@@ -15,7 +16,7 @@ import { findSuggestedFolders } from '../documents/serializers';
 import { documents } from '../documents/tables';
 import { buildKeysetPage } from '../http/pagination';
 import { getLocalDate } from './calendarDates';
-import { buildOpenItemVisibility, buildReviewBasketFilter } from './queries';
+import { buildItemVisibility, buildOpenItemVisibility, buildReviewBasketFilter } from './queries';
 import { buildReviewItem, type ItemWithDocument } from './serializers';
 import { reviewItems } from './tables';
 
@@ -84,9 +85,13 @@ export async function listDocumentReviewItems(
   dependencies: Dependencies,
   actor: Actor,
   documentId: string,
-  query: ListQuery,
+  query: DocumentReviewItemQuery,
 ): Promise<ListResponse<ReviewItem>> {
   await loadVisibleDocument(dependencies.database, actor, documentId);
-  const filter = and(buildOpenItemVisibility(actor), eq(reviewItems.documentId, documentId));
+  const filter = and(
+    buildItemVisibility(actor),
+    eq(reviewItems.documentId, documentId),
+    eq(reviewItems.status, query.status),
+  );
   return listItems(dependencies, actor, filter, query);
 }

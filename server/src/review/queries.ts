@@ -11,10 +11,14 @@ import { type ReviewItemRow, reviewItems } from './tables';
 /** Has no bind parameter, so the planner can always match it to the partial indexes. */
 export const IS_OPEN_ITEM = sql`${reviewItems.status} = 'open'`;
 
-/** Returns the predicate, on `review_items` joined to `documents`, for visible open items. */
-export function buildOpenItemVisibility(actor: Actor): SQL {
-  return sql`(${IS_OPEN_ITEM} and ${reviewItems.businessId} = ${actor.businessId}
+/** Returns the predicate, on `review_items` joined to `documents`, for visible items. */
+export function buildItemVisibility(actor: Actor): SQL {
+  return sql`(${reviewItems.businessId} = ${actor.businessId}
     and ${documents.status} <> 'uploading' and ${buildDocumentVisibility(actor)})`;
+}
+
+export function buildOpenItemVisibility(actor: Actor): SQL {
+  return sql`(${IS_OPEN_ITEM} and ${buildItemVisibility(actor)})`;
 }
 
 /** Returns the predicate for the Review Basket of `actor` on `date`. Lists and counts share it. */

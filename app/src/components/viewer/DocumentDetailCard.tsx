@@ -1,16 +1,16 @@
 import type { DocumentDetail } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useCabinet } from '../../hooks/useCabinet';
 import { useDeadlineAssigneeId } from '../../hooks/useDocumentReviewItems';
 import { useMemberName } from '../../hooks/useMemberName';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatCalendarDate } from '../../utils/dates';
-import { AppText, Badge, Card, DetailRow } from '../common';
+import { AppText, Card, DetailRow } from '../common';
 import { AccessBadges } from './AccessBadges';
 import { DATE_FIELDS } from './dateFields';
 import { DatesSheet } from './DatesSheet';
 import { FoundDates } from './FoundDates';
+import { PaidStatusRow } from './PaidStatusRow';
 
 /** The header truncates longer names on a phone, so the card repeats them in full. */
 const MAX_HEADER_NAME_LENGTH = 24;
@@ -32,11 +32,7 @@ export function DocumentDetailCard({ document }: { document: DocumentDetail }): 
         </AppText>
       )}
       <AccessBadges document={document} style={styles.badges} />
-      {document.paid && (
-        <View style={styles.badges}>
-          <Badge label="Paid" icon="check" tone="success" />
-        </View>
-      )}
+      {document.paid && <PaidStatusRow document={document} />}
       {folder && drawer && <DetailRow label="Folder" value={`${drawer.name} › ${folder.name}`} />}
       {DATE_FIELDS.map(({ name, label }) => {
         const date = document[name];
