@@ -137,3 +137,14 @@ it("refuses a member's change to someone else's item", async () => {
   const { body } = await member.patch(`/review-items/${id}`, { status: 'done' });
   expect(body.code).toBe('forbidden');
 });
+
+it('gives a reopened bill to an owner if its payer has been removed', async () => {
+  await uploadBill({ assigneeId: member.memberId });
+  const { id } = await getFirstReviewItem(member);
+  await updateReviewItem(member, id, { status: 'done' });
+  await owner.delete(`/members/${member.memberId}`);
+
+  await updateReviewItem(owner, id, { status: 'open' });
+
+  expect(await getFirstReviewItem(owner)).toMatchObject({ id, document: { paid: false } });
+});
