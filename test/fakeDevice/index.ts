@@ -16,6 +16,7 @@ export function createFakeDevice(serverUrl: string, incomingFiles: IncomingFile[
     defaultServerUrl: serverUrl,
     serverPolicy: { allowsHttp: true },
     openInPhoneApp: null,
+    keyboard: null,
     links: { prefixes: ['drawerful://'], basePath: '/app/' },
     reloadApp: null,
     hasNativeAnimationDriver: true,

@@ -1,6 +1,7 @@
 import type { DeviceComponents } from './components';
 import type { Coordinator } from './coordinator';
 import type { FileStorage } from './files';
+import type { HardwareKeyboard } from './keyboard';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { FilePicker, Scanner } from './scanner';
@@ -29,6 +30,8 @@ export interface Device {
   components: DeviceComponents;
   coordinator: Coordinator;
   files: FileStorage;
+  /** Null where the platform reports no key presses outside text fields. */
+  keyboard: HardwareKeyboard | null;
   network: Network;
   /** Null where reminders arrive by mail only. */
   notifications: Notifications | null;

@@ -4,6 +4,7 @@ import { createTabCoordinator } from './coordinator';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { IconGlyph } from './IconGlyph';
+import { keyboard } from './keyboard';
 import { LazyDateInput } from './LazyDateInput';
 import { network } from './network';
 import { openInPhoneApp } from './phoneAppHandOff';
@@ -42,6 +43,7 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
     },
     coordinator: createTabCoordinator(),
     files: fileStorage,
+    keyboard,
     network,
     notifications: null,
     picker: filePicker,

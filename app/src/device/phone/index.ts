@@ -47,6 +47,7 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
     },
     coordinator,
     files: fileStorage,
+    keyboard: null,
     links: { prefixes: [APP_LINK_PREFIX], basePath: '/app/' },
     network: createNetwork(),
     notifications: createNotifications(coordinator),
