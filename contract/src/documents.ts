@@ -111,7 +111,18 @@ export type CreateDocumentBody = z.infer<typeof createDocumentBodySchema>;
 export const documentListQuerySchema = listQuerySchema.extend({
   type: documentTypeFilterSchema.default('all'),
 });
-export type DocumentListQuery = z.infer<typeof documentListQuerySchema>;
+
+export const documentSortSchema = z.object({
+  sort: z.enum(['paperDate', 'name', 'pageCount', 'dueDate', 'expiryDate']).default('paperDate'),
+  order: z.enum(['asc', 'desc']).default('desc'),
+});
+export type DocumentSort = z.infer<typeof documentSortSchema>;
+export type DocumentSortField = DocumentSort['sort'];
+export type SortOrder = DocumentSort['order'];
+export const DEFAULT_DOCUMENT_SORT: DocumentSort = documentSortSchema.parse({});
+
+const sortedDocumentListQuerySchema = documentListQuerySchema.extend(documentSortSchema.shape);
+export type SortedDocumentListQuery = z.infer<typeof sortedDocumentListQuerySchema>;
 export const documentListSchema = createListSchema(documentSummarySchema);
 
 export const documentEndpoints = {
@@ -159,18 +170,18 @@ export const documentEndpoints = {
   listFolderDocuments: {
     method: 'get',
     path: '/folders/:id/documents',
-    summary: "List a folder's documents, newest first",
+    summary: "List a folder's documents, by default newest first",
     access: 'member',
     params: idParamsSchema,
-    query: documentListQuerySchema,
+    query: sortedDocumentListQuerySchema,
     response: documentListSchema,
   },
   listBasketDocuments: {
     method: 'get',
     path: '/basket',
-    summary: 'List the Filing Basket, newest first',
+    summary: 'List the Filing Basket, by default newest first',
     access: 'member',
-    query: documentListQuerySchema,
+    query: sortedDocumentListQuerySchema,
     response: documentListSchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,10 +1,5 @@
-import {
-  calendarDateSchema,
-  type DocumentListQuery,
-  type DocumentSummary,
-  type ListResponse,
-} from '@drawerful/contract';
-import { and, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import type { DocumentSummary, ListResponse, SortedDocumentListQuery } from '@drawerful/contract';
+import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Actor } from '../access/actor';
 import { loadVisibleFolder } from '../access/loaders';
@@ -12,42 +7,62 @@ import { buildDocumentVisibility } from '../access/visibility';
 import type { Dependencies } from '../dependencies';
 import { buildKeysetPage } from '../http/pagination';
 import { serializeDocumentSummaries } from './serializers';
-import { type DocumentRow, documents } from './tables';
+import { buildSortKeys } from './sortKeys';
+import { documents } from './tables';
 import { buildTypeFilters } from './typeFilters';
 
-const positionSchema = z.tuple([calendarDateSchema, z.int()]);
+/** A long name exceeds the cursor's padding, so `arrivalNumber` needs a fixed width of its own. */
+const ARRIVAL_NUMBER_WIDTH = String(Number.MAX_SAFE_INTEGER).length;
 
-function getPosition(row: DocumentRow): z.infer<typeof positionSchema> {
-  return [row.paperDate, row.arrivalNumber];
-}
+const ORDER_OPERATORS = {
+  asc: { applyOrder: asc, isAfter: gt },
+  desc: { applyOrder: desc, isAfter: lt },
+};
 
-function buildPositionFilter([paperDate, arrivalNumber]: z.infer<typeof positionSchema>): SQL {
-  return sql`(${documents.paperDate}, ${documents.arrivalNumber}) < (${paperDate}, ${arrivalNumber})`;
-}
-
-/** Lists the visible documents in `folderId` (null: the Filing Basket), newest first. */
+/** Lists the visible documents in `folderId` (null: the Filing Basket) by `sort`, then by arrival. */
 export async function listDocuments(
   { database, cursorCodec }: Dependencies,
   actor: Actor,
   folderId: string | null,
-  { cursor, limit, type }: DocumentListQuery,
+  { cursor, limit, type, sort, order }: SortedDocumentListQuery,
 ): Promise<ListResponse<DocumentSummary>> {
   if (folderId !== null) await loadVisibleFolder(database, actor, folderId);
+  const sortKey = buildSortKeys(documents, order)[sort];
+  const { applyOrder, isAfter } = ORDER_OPERATORS[order];
+
+  function buildCursorFilter(encodedPosition: string): SQL {
+    const positionSchema = z.tuple([z.string(), z.string(), z.literal(sort), z.literal(order)]);
+    const [sortValue, arrivalNumber] = cursorCodec.decodeCursor(encodedPosition, positionSchema);
+    return isAfter(
+      sql`(${sortKey}, ${documents.arrivalNumber})`,
+      sql`(${sortValue}, ${arrivalNumber})`,
+    );
+  }
+
   const rows = await database
-    .select()
+    .select({ ...getTableColumns(documents), sortValue: sql<string>`(${sortKey})::text` })
     .from(documents)
     .where(
       and(
         buildDocumentVisibility(actor),
         folderId === null ? isNull(documents.folderId) : eq(documents.folderId, folderId),
         buildTypeFilters(documents)[type],
-        cursor ? buildPositionFilter(cursorCodec.decodeCursor(cursor, positionSchema)) : undefined,
+        cursor ? buildCursorFilter(cursor) : undefined,
       ),
     )
     // `folderId` is constant, but the planner does not infer that from IS NULL and would add a sort.
-    .orderBy(desc(documents.folderId), desc(documents.paperDate), desc(documents.arrivalNumber))
+    .orderBy(
+      applyOrder(documents.folderId),
+      applyOrder(sortKey),
+      applyOrder(documents.arrivalNumber),
+    )
     .limit(limit + 1);
 
-  const { items, nextCursor } = buildKeysetPage(cursorCodec, rows, limit, getPosition);
+  const { items, nextCursor } = buildKeysetPage(cursorCodec, rows, limit, (row) => [
+    row.sortValue,
+    String(row.arrivalNumber).padStart(ARRIVAL_NUMBER_WIDTH, '0'),
+    sort,
+    order,
+  ]);
   return { items: await serializeDocumentSummaries(database, actor, items), nextCursor };
 }

@@ -21,7 +21,18 @@ import {
 import { accounts } from '../accounts/tables';
 import { businesses, folders } from '../cabinet/tables';
 import { TIMESTAMP_OPTIONS } from '../db/columns';
+import { buildSortKeys } from './sortKeys';
 import { buildTypeFilters } from './typeFilters';
+
+/** One index serves both orders of a non-null field. A nullable date has a key for each order. */
+const SORT_INDEXES = [
+  { indexName: 'name', sort: 'name', order: 'asc' },
+  { indexName: 'page_count', sort: 'pageCount', order: 'asc' },
+  { indexName: 'due_asc', sort: 'dueDate', order: 'asc' },
+  { indexName: 'due_desc', sort: 'dueDate', order: 'desc' },
+  { indexName: 'expiry_asc', sort: 'expiryDate', order: 'asc' },
+  { indexName: 'expiry_desc', sort: 'expiryDate', order: 'desc' },
+] as const;
 
 export const documents = pgTable(
   'documents',
@@ -76,6 +87,16 @@ export const documents = pgTable(
       index(`documents_list_${type}_index`)
         .on(table.businessId, table.folderId, table.paperDate, table.arrivalNumber)
         .where(sql`${table.deletedAt} is null and ${typeFilter}`),
+    ),
+    ...SORT_INDEXES.map(({ indexName, sort, order }) =>
+      index(`documents_sort_${indexName}_index`)
+        .on(
+          table.businessId,
+          table.folderId,
+          buildSortKeys(table, order)[sort],
+          table.arrivalNumber,
+        )
+        .where(sql`${table.deletedAt} is null`),
     ),
     index('documents_due_index')
       .on(table.businessId, table.dueDate, table.arrivalNumber)
