@@ -20,7 +20,8 @@ export const pageSchema = z.object({
 });
 export type Page = z.infer<typeof pageSchema>;
 
-export const pageImageSizeSchema = z.enum(['thumb', 'full']);
+/** "large" is for a zoomed page. */
+export const pageImageSizeSchema = z.enum(['thumb', 'full', 'large']);
 export type PageImageSize = z.infer<typeof pageImageSizeSchema>;
 
 const pageParamsSchema = idParamsSchema.extend({

@@ -62,6 +62,6 @@ export async function openPage(
   const document = await loadVisibleDocument(database, actor, input.documentId);
   const [source] = await listPageSources(database, document.id, eq(pages.index, input.index));
   if (!source) throw new ApiError('page_not_found');
-  if (input.size === 'full') await recordViewUnlessRecent(dependencies, actor, document.id);
+  if (input.size !== 'thumb') await recordViewUnlessRecent(dependencies, actor, document.id);
   return source;
 }

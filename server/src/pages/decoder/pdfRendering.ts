@@ -4,8 +4,9 @@ import { flattenPages, PdfPasswordError, withDocument, withPage, type Pdfium } f
 import { fitPreviewSize, LETTER_SIZE, scaleSize } from './sizes';
 import type { RenderOptions, Size } from './types';
 
-/** 200 dpi. */
-const PIXELS_PER_POINT = 200 / 72;
+const POINTS_PER_INCH = 72;
+const DEFAULT_DPI = 200;
+const LARGE_DPI = 450;
 const CHANNEL_COUNT = 4;
 const WITHOUT_ALPHA = 0;
 const OPAQUE_WHITE = 0xffffffff;
@@ -18,7 +19,8 @@ function getRenderSize(library: Pdfium, page: number, options: RenderOptions): S
   const width = library.FPDF_GetPageWidthF(page);
   const height = library.FPDF_GetPageHeightF(page);
   const enlargement = Math.max(1, LETTER_SIZE.height / Math.max(width, height));
-  return fitPreviewSize(scaleSize({ width, height }, enlargement * PIXELS_PER_POINT), options.size);
+  const pixelsPerPoint = (options.size === 'large' ? LARGE_DPI : DEFAULT_DPI) / POINTS_PER_INCH;
+  return fitPreviewSize(scaleSize({ width, height }, enlargement * pixelsPerPoint), options.size);
 }
 
 export function drawPage(library: Pdfium, page: number, { width, height }: Size): Sharp {

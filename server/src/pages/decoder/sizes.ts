@@ -5,6 +5,8 @@ export const LETTER_SIZE: Size = { width: 612, height: 792 };
 
 /** Previews are limited by area, so that a long receipt keeps a legible width. */
 const PREVIEW_LIMITS: Record<RenderSize, { maxPixels: number; maxSide: number }> = {
+  // Android cannot draw a bitmap of over 100 MB, which is 25 megapixels.
+  large: { maxPixels: 20_000_000, maxSide: 16_384 },
   full: { maxPixels: 6_000_000, maxSide: 8_192 },
   reduced: { maxPixels: 1_900_000, maxSide: 2_000 },
   thumb: { maxPixels: 120_000, maxSide: 512 },
