@@ -7,6 +7,7 @@ import { documentEndpoints } from './documents';
 import { inviteEndpoints } from './invites';
 import { lockEndpoints } from './locks';
 import { pageEndpoints } from './pages';
+import { pageToolEndpoints } from './pageTools';
 import { readingEndpoints } from './reading';
 import { reminderEndpoints } from './reminders';
 import { reviewEndpoints } from './review';
@@ -25,6 +26,7 @@ export const endpoints = {
   ...cabinetEndpoints,
   ...documentEndpoints,
   ...pageEndpoints,
+  ...pageToolEndpoints,
   ...readingEndpoints,
   ...dateEndpoints,
   ...lockEndpoints,

@@ -54,6 +54,11 @@ export const ERROR_DEFINITIONS = {
   review_item_done: { status: 409, message: 'This item is already done.' },
   document_id_conflict: { status: 409, message: 'This id is already in use.' },
   page_index_conflict: { status: 409, message: 'Another page is already at this position.' },
+  pages_changed: {
+    status: 409,
+    message: "This paper's pages changed while you were editing. Reload them and try again.",
+  },
+  pages_not_editable: { status: 409, message: "These pages can't be edited or merged." },
   no_pages: { status: 409, message: 'This paper has no pages. Add a page or delete it.' },
   file_too_large: { status: 413, message: 'This file is over the 50 MB limit.' },
   image_too_large: { status: 413, message: 'This image is over the 210 megapixel limit.' },

@@ -14,6 +14,7 @@ export * from './invites';
 export * from './limits';
 export * from './locks';
 export * from './pages';
+export * from './pageTools';
 export * from './reading';
 export * from './reminders';
 export * from './review';

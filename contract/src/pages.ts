@@ -46,7 +46,11 @@ export const pageEndpoints = {
     summary: 'Get a page as an upright JPEG',
     access: 'member',
     params: pageParamsSchema,
-    query: z.object({ size: pageImageSizeSchema.default('full') }),
+    query: z.object({
+      size: pageImageSizeSchema.default('full'),
+      /** Ignored by the server. It changes the URL, so that clients reload a rotated page. */
+      rotation: z.coerce.number<number>().optional(),
+    }),
     responseMediaType: 'image/jpeg',
   },
   getDocumentPdf: {

@@ -8,6 +8,7 @@ import type { Route } from './http/route';
 import { inviteRoutes } from './invites/routes';
 import { lockRoutes } from './locks/routes';
 import { pageRoutes } from './pages/routes';
+import { pageToolRoutes } from './pageTools/routes';
 import { readingRoutes } from './reading/routes';
 import { reminderRoutes } from './reminders/routes';
 import { reviewRoutes } from './review/routes';
@@ -27,6 +28,7 @@ export const routes: Route[] = [
   ...auditRoutes,
   ...trashRoutes,
   ...pageRoutes,
+  ...pageToolRoutes,
   ...readingRoutes,
   ...dateRoutes,
   ...lockRoutes,

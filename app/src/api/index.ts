@@ -7,6 +7,7 @@ import { createHistoryApi, type HistoryApi } from './services/historyApi';
 import { createInvitesApi, type InvitesApi } from './services/invitesApi';
 import { createLocksApi, type LocksApi } from './services/locksApi';
 import { createPagesApi, type PagesApi } from './services/pagesApi';
+import { createPageToolsApi, type PageToolsApi } from './services/pageToolsApi';
 import { createReviewApi, type ReviewApi } from './services/reviewApi';
 import { createSearchApi, type SearchApi } from './services/searchApi';
 import { createSuggestionsApi, type SuggestionsApi } from './services/suggestionsApi';
@@ -23,6 +24,7 @@ export interface Api {
   invites: InvitesApi;
   locks: LocksApi;
   pages: PagesApi;
+  pageTools: PageToolsApi;
   review: ReviewApi;
   search: SearchApi;
   suggestions: SuggestionsApi;
@@ -42,6 +44,7 @@ export function createApi(serverUrl: string): Api {
     invites: createInvitesApi(client),
     locks: createLocksApi(client),
     pages: createPagesApi(client),
+    pageTools: createPageToolsApi(client),
     review: createReviewApi(client),
     search: createSearchApi(client),
     suggestions: createSuggestionsApi(client),

@@ -19,6 +19,7 @@ export const queryKeys = {
   /** The key changes when reading finishes or the pages change, which refetches the dates. */
   foundDates: ({ id, reading, pages }: DocumentDetail) =>
     ['foundDates', id, reading, pages.map(({ index }) => index)] as const,
+  pageLayout: (documentId: string) => ['pageLayout', documentId] as const,
   readingStatus: (documentId: string) => ['readingStatus', documentId] as const,
   history: (documentId: string) => ['history', documentId] as const,
   itemAccess: (itemId: string) => ['itemAccess', itemId] as const,

@@ -70,6 +70,8 @@ export const pages = pgTable(
     filePageIndex: integer().notNull(),
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
     removedAt: timestamp(TIMESTAMP_OPTIONS),
+    /** Null on a removed page if a split or merge transferred it to another document. */
+    removedBy: uuid().references(() => accounts.id),
   },
   (table) => [
     primaryKey({ columns: [table.documentId, table.index] }),

@@ -11,21 +11,27 @@ import { loadDocumentTexts } from './pageText';
 /** Indexing covers all of a document's pages, so doing it after each page would be quadratic. */
 const MAX_INDEX_UPDATE_COUNT = 25;
 
-/** Locks and returns the documents that currently hold a page of the file. */
+/**
+ * Locks and returns the documents that have a row for a page of the file. Removed pages count,
+ * because a concurrent transaction may be restoring one.
+ */
 export async function lockFileDocuments(
   transaction: Transaction,
   fileId: string,
 ): Promise<DocumentRow[]> {
-  const documentIds = transaction
-    .select({ id: pages.documentId })
-    .from(pages)
-    .where(and(eq(pages.fileId, fileId), isNull(pages.removedAt)));
-  return transaction
+  const hasFilePage = inArray(
+    documents.id,
+    transaction.select({ id: pages.documentId }).from(pages).where(eq(pages.fileId, fileId)),
+  );
+  const lockedDocuments = await transaction
     .select()
     .from(documents)
-    .where(inArray(documents.id, documentIds))
+    .where(hasFilePage)
     .orderBy(documents.id)
     .for('update');
+  // A split or merge that committed during the wait for a lock is not in that statement's snapshot.
+  const isComplete = (await transaction.$count(documents, hasFilePage)) === lockedDocuments.length;
+  return isComplete ? lockedDocuments : lockFileDocuments(transaction, fileId);
 }
 
 async function countPendingPages(transaction: Transaction, documentId: string): Promise<number> {

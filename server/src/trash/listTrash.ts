@@ -4,7 +4,7 @@ import {
   timestampSchema,
   type TrashItem,
 } from '@drawerful/contract';
-import { and, desc, eq, getTableColumns, isNotNull, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, ne, not, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Actor } from '../access/actor';
 import { buildDocumentVisibility } from '../access/visibility';
@@ -14,6 +14,7 @@ import type { Dependencies } from '../dependencies';
 import { buildSummary, findSuggestedFolders } from '../documents/serializers';
 import { documents } from '../documents/tables';
 import { buildKeysetPage } from '../http/pagination';
+import { IS_MERGE_SOURCE } from '../pageTools/queries';
 
 const positionSchema = z.tuple([timestampSchema, z.int()]);
 
@@ -21,7 +22,7 @@ function buildPositionFilter([deletedAt, arrivalNumber]: z.infer<typeof position
   return sql`(${documents.deletedAt}, ${documents.arrivalNumber}) < (${deletedAt}, ${arrivalNumber})`;
 }
 
-/** Lists the deleted documents that `actor` would see if restored, except canceled uploads. */
+/** Lists the deleted documents visible to `actor`, except canceled uploads and merge sources. */
 export async function listTrash(
   { database, cursorCodec }: Dependencies,
   actor: Actor,
@@ -43,6 +44,7 @@ export async function listTrash(
         buildDocumentVisibility(actor, documents, { includeDeleted: true }),
         isNotNull(documents.deletedAt),
         ne(documents.status, 'uploading'),
+        not(IS_MERGE_SOURCE),
         cursor ? buildPositionFilter(cursorCodec.decodeCursor(cursor, positionSchema)) : undefined,
       ),
     )

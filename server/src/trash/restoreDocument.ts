@@ -1,5 +1,5 @@
 import { DELETE_UNDO_WINDOW_MS, type DocumentDetail } from '@drawerful/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { type Actor, isOwner } from '../access/actor';
 import { buildDocumentVisibility } from '../access/visibility';
 import { recordAuditEvent } from '../audit/recordEvent';
@@ -8,6 +8,7 @@ import type { Dependencies } from '../dependencies';
 import { loadDocumentDetail } from '../documents/getDocument';
 import { type DocumentRow, documents } from '../documents/tables';
 import { ApiError } from '../http/apiError';
+import { IS_MERGE_SOURCE } from '../pageTools/queries';
 import { acquireAccessLock } from '../team/accessLock';
 import { restoreContainers } from './restoreContainers';
 
@@ -30,7 +31,7 @@ export function restoreDocument(
     const [document] = await transaction
       .select()
       .from(documents)
-      .where(and(eq(documents.id, id), isVisible))
+      .where(and(eq(documents.id, id), isVisible, not(IS_MERGE_SOURCE)))
       .for('no key update');
     if (!document) throw new ApiError('forbidden');
     if (document.deletedAt === null) return loadDocumentDetail(transaction, actor, document);

@@ -6,7 +6,7 @@ import type { ApiClient } from '../client';
 export interface PagesApi {
   getImageSource(
     documentId: string,
-    page: Pick<Page, 'index'>,
+    page: Pick<Page, 'index' | 'rotation'>,
     size: PageImageSize,
   ): RemoteImageSource;
   getPdfUrl(documentId: string): string;
@@ -15,8 +15,11 @@ export interface PagesApi {
 
 export function createPagesApi(client: ApiClient): PagesApi {
   return {
-    getImageSource: (id, { index }, size) => ({
-      uri: client.buildUrl(endpoints.getPageImage, { params: { id, index }, query: { size } }),
+    getImageSource: (id, { index, rotation }, size) => ({
+      uri: client.buildUrl(endpoints.getPageImage, {
+        params: { id, index },
+        query: { size, rotation },
+      }),
       headers: client.getAuthHeaders(),
     }),
     getPdfUrl: (id) => client.buildUrl(endpoints.getDocumentPdf, { params: { id } }),

@@ -8,6 +8,11 @@ export const ACTION_GROUPS: FilterOption<AuditAction[]>[] = [
   { label: 'Shared or downloaded', icon: 'share-variant', value: ['share'] },
   { label: 'Sent for AI suggestions', icon: 'creation', value: ['send_page_to_ai'] },
   { label: 'Names and dates', icon: 'pencil', value: ['rename', 'change_dates'] },
+  {
+    label: 'Pages edited, split or merged',
+    icon: 'call-split',
+    value: ['edit_pages', 'split', 'create_from_split', 'merge', 'merge_into'],
+  },
   { label: 'Filed or moved', icon: 'folder-move', value: ['move'] },
   {
     label: 'Reviews, bills and renewals',

@@ -3,11 +3,13 @@ import { CABINET_DESCRIBERS } from './cabinetDescribers';
 import { DOCUMENT_DESCRIBERS } from './documentDescribers';
 import type { EventDescribers, EventDescription } from './eventDescription';
 import { LOCK_DESCRIBERS } from './lockDescribers';
+import { PAGE_TOOL_DESCRIBERS } from './pageToolDescribers';
 import { REVIEW_DESCRIBERS } from './reviewDescribers';
 import { TEAM_DESCRIBERS } from './teamDescribers';
 
 const DESCRIBERS: EventDescribers = {
   ...DOCUMENT_DESCRIBERS,
+  ...PAGE_TOOL_DESCRIBERS,
   ...LOCK_DESCRIBERS,
   ...REVIEW_DESCRIBERS,
   ...CABINET_DESCRIBERS,
