@@ -4,6 +4,7 @@ import { auditRoutes } from './audit/routes';
 import { cabinetRoutes } from './cabinet/routes';
 import { dateRoutes } from './dates/routes';
 import { documentRoutes } from './documents/routes';
+import { exportRoutes } from './exports/routes';
 import type { Route } from './http/route';
 import { inviteRoutes } from './invites/routes';
 import { lockRoutes } from './locks/routes';
@@ -29,6 +30,7 @@ export const routes: Route[] = [
   ...trashRoutes,
   ...pageRoutes,
   ...pageToolRoutes,
+  ...exportRoutes,
   ...readingRoutes,
   ...dateRoutes,
   ...lockRoutes,
