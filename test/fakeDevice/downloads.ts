@@ -5,6 +5,7 @@ export function createFakeDownloads() {
   const downloadedFileNames = new Set<string>();
   const share: Share = {
     shareRemoteFile: async ({ fileName }) => void downloadedFileNames.add(fileName),
+    printRemoteFile: async ({ fileName }) => void downloadedFileNames.add(fileName),
     copyText: () => Promise.resolve(),
     shareText: () => Promise.resolve(),
   };

@@ -22,10 +22,14 @@ export interface ThumbnailImageProps {
 
 export interface ZoomablePageProps {
   source: RemoteImageSource;
+  /** A higher resolution of `source`, drawn over it once loaded. A load failure is ignored. */
+  detailSource?: RemoteImageSource;
   label: string;
   /** The displayed size at scale 1. The component fills its parent and centers the image. */
   fittedSize: Size;
   scale: number;
+  /** Shows the top of the page when `scale` changes, instead of keeping the visible center. */
+  isTopAligned?: boolean;
   /** False for a page that is rendered off screen, ahead of a swipe. */
   isActive: boolean;
   onScaleChange(scale: number): void;

@@ -12,4 +12,6 @@ export interface Share {
   shareText: ((text: string) => Promise<void>) | null;
   /** Downloads `file` and hands it to the system share sheet, or saves it where there is none. */
   shareRemoteFile(file: RemoteFile): Promise<void>;
+  /** Downloads the PDF `file` and opens the print dialog. Resolves on cancellation too. */
+  printRemoteFile(file: RemoteFile): Promise<void>;
 }

@@ -13,6 +13,8 @@ export function createSecurityHeaders({ publicUrl }: Settings): RequestHandler {
         // Pages that are not uploaded yet are read and displayed from object URLs.
         imgSrc: ["'self'", 'data:', 'blob:'],
         connectSrc: ["'self'", 'blob:'],
+        // Print loads a PDF's object URL in a frame, whose PDF viewer inherits this policy.
+        frameSrc: ["'self'", 'blob:'],
         // react-native-web generates its style sheet at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: ["'self'", 'data:'],

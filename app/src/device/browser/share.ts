@@ -2,6 +2,7 @@ import { createApiError, NetworkError } from '../../api/errors';
 import { showInfoToast } from '../../utils/toast';
 import type { RemoteFile, Share } from '../share';
 import { downloadFile } from './downloadFile';
+import { printFile } from './printFile';
 
 function throwNetworkError(): never {
   throw new NetworkError();
@@ -11,6 +12,10 @@ async function fetchFile({ url, headers, fileName, mediaType }: RemoteFile): Pro
   const response = await fetch(url, { headers }).catch(throwNetworkError);
   if (!response.ok) throw createApiError(response.status, await response.json().catch(() => null));
   return new File([await response.blob().catch(throwNetworkError)], fileName, { type: mediaType });
+}
+
+function isTouchDevice(): boolean {
+  return matchMedia('(pointer: coarse)').matches;
 }
 
 function isAbortError(error: unknown): boolean {
@@ -36,11 +41,17 @@ async function openShareSheet(file: File): Promise<void> {
 export const share: Share = {
   copyText: async (text) => navigator.clipboard.writeText(text),
   shareText: 'share' in navigator ? shareText : null,
+  async printRemoteFile(remoteFile) {
+    const file = await fetchFile(remoteFile);
+    // Safari on iOS has a PDF viewer, but shows only the first page of a PDF in a frame.
+    if (navigator.pdfViewerEnabled && !isTouchDevice()) return printFile(file);
+    downloadFile(file);
+    showInfoToast('Open the downloaded PDF to print it.');
+  },
   async shareRemoteFile(remoteFile) {
     const file = await fetchFile(remoteFile);
     // A desktop share sheet cannot save a file, so it is used on touch devices only.
-    const isTouchDevice = matchMedia('(pointer: coarse)').matches;
-    if (!isTouchDevice || !navigator.canShare?.({ files: [file] })) return downloadFile(file);
+    if (!isTouchDevice() || !navigator.canShare?.({ files: [file] })) return downloadFile(file);
 
     if (navigator.userActivation.isActive) return openShareSheet(file);
     // The tap's user activation expired during the fetch, and Web Share requires a new one.
