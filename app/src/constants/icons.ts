@@ -89,6 +89,7 @@ export type IconName =
   | 'inbox-outline'
   | 'information'
   | 'key'
+  | 'keyboard'
   | 'laptop'
   | 'line-scan'
   | 'link'

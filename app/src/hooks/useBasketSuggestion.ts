@@ -1,4 +1,4 @@
-import type { DocumentDetail } from '@drawerful/contract';
+import type { DocumentSummary } from '@drawerful/contract';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { FilingValues, SuggestionState } from '../components/filing/filingForm';
@@ -9,7 +9,7 @@ import { useSuggestionsEnabled } from './useAiConsent';
 import { useFilingFolder } from './useFilingFolder';
 import { useSuggestionQuery } from './useSuggestionQuery';
 
-export function hasReadableFirstPage(document: DocumentDetail): boolean {
+export function hasReadableFirstPage(document: DocumentSummary): boolean {
   return document.firstPage !== null && !document.needsPassword;
 }
 
@@ -18,7 +18,7 @@ export function hasReadableFirstPage(document: DocumentDetail): boolean {
  * that arrived with the upload is reused, so its page is not sent again.
  */
 export function useBasketSuggestion(
-  document: DocumentDetail,
+  document: DocumentSummary,
   { getValues, setValue }: UseFormReturn<FilingValues>,
 ): SuggestionState {
   const { id, name: savedName, firstPage, suggestedName, suggestedFolderId } = document;

@@ -3,6 +3,7 @@ import { LazyDocumentViewer } from '../components/layout/ListDetailLayout';
 import { LazyAccessSheets } from '../components/locks/LazyAccessSheets';
 import { ReminderNotifications } from '../components/review/ReminderNotifications';
 import { ShareInSheet } from '../components/shareIn/ShareInSheet';
+import { GlobalShortcuts } from '../components/shortcuts/GlobalShortcuts';
 import { useDevice } from '../context/DeviceContext';
 import { PersistedQueries } from '../context/PersistedQueries';
 import { ScanStackProvider } from '../context/ScanStackContext';
@@ -26,6 +27,7 @@ import {
   ScanScreen,
   SearchScreen,
   SentScreen,
+  SortScreen,
   TeamScreen,
   TrashScreen,
 } from './lazyScreens';
@@ -58,6 +60,8 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
       <UploadQueueProvider>
         <ScanStackProvider>
           <AppNavigationContainer linkingConfig={memberLinkingConfig} initialPath={initialPath}>
+            {/* First, so that a screen's own shortcuts take precedence. */}
+            <GlobalShortcuts />
             <Stack.Navigator
               screenOptions={stackScreenOptions}
               screenLayout={renderScreenLayout}
@@ -88,6 +92,11 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
                 options={{ title: 'Review Scan' }}
               />
               <Stack.Screen name="Sent" component={SentScreen} options={{ title: 'Sent' }} />
+              <Stack.Screen
+                name="Sort"
+                component={SortScreen}
+                options={{ title: 'Sort the basket' }}
+              />
               <Stack.Screen name="Team" component={TeamScreen} options={{ title: 'Team' }} />
               <Stack.Screen
                 name="Member"

@@ -48,6 +48,10 @@ export const SignUpScreen = createLazyComponent(
   async () => (await import('../screens/SignUpScreen')).SignUpScreen,
 );
 
+export const SortScreen = createLazyComponent(
+  async () => (await import('../screens/SortScreen')).SortScreen,
+);
+
 export const TrashScreen = createLazyComponent(
   async () => (await import('../screens/TrashScreen')).TrashScreen,
 );

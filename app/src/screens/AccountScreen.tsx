@@ -8,6 +8,7 @@ import { ReminderSettings } from '../components/account/ReminderSettings';
 import { SignOutButton } from '../components/account/SignOutButton';
 import { SuggestionSettings } from '../components/account/SuggestionSettings';
 import { Header, Screen, SettingsGroup, SettingsRow } from '../components/common';
+import { ShortcutsSetting } from '../components/shortcuts/ShortcutsSetting';
 import { useAuth, useMember } from '../context/AuthContext';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import { OWNER_SCREENS } from '../navigation/ownerScreens';
@@ -62,6 +63,7 @@ export function AccountScreen(): ReactElement {
             ))}
         </SettingsGroup>
       )}
+      <ShortcutsSetting />
       <LeavingSettings />
       <SignOutButton />
     </Screen>

@@ -1,6 +1,6 @@
 import { MAX_SEARCH_LENGTH } from '@drawerful/contract';
-import { useCallback, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 import { Header, Screen, SearchBar } from '../components/common';
 import { ListDetailLayout } from '../components/layout/ListDetailLayout';
 import { RecentSearches } from '../components/search/RecentSearches';
@@ -10,6 +10,7 @@ import { useDocumentSelection } from '../hooks/useDocumentSelection';
 import { useLayout } from '../hooks/useLayout';
 import { useSearchHistory } from '../hooks/useSearchHistory';
 import { useSearchText } from '../hooks/useSearchText';
+import { useShortcut } from '../hooks/useShortcut';
 import type { RootScreenProps } from '../navigation/types';
 
 export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>): ReactElement {
@@ -21,6 +22,8 @@ export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>): 
   const [wasOpenedEmpty] = useState(text === '');
   const { folderId, type, from, to } = route.params ?? {};
   const filter = { folderId, type, from, to };
+  const searchInputRef = useRef<TextInput>(null);
+  useShortcut('/', () => searchInputRef.current?.focus());
 
   const openDocumentResult = useCallback(
     (documentId: string, pageNumber?: number) => {
@@ -50,6 +53,7 @@ export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>): 
   const header = (
     <Header onBack={isWide ? undefined : navigation.goBack}>
       <SearchBar
+        ref={searchInputRef}
         label="Search papers and folders"
         value={text}
         autoFocus={wasOpenedEmpty}

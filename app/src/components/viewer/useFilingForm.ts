@@ -1,4 +1,4 @@
-import type { DocumentDetail } from '@drawerful/contract';
+import type { DocumentSummary } from '@drawerful/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -10,7 +10,7 @@ import { filingSchema, type FilingValues } from '../filing/filingForm';
  * Returns the form of a Filing Basket entry. Unsaved edits are kept in the query cache, so they
  * survive opening another document and are cleared on sign-out.
  */
-export function useFilingForm(document: DocumentDetail): UseFormReturn<FilingValues> {
+export function useFilingForm(document: DocumentSummary): UseFormReturn<FilingValues> {
   const { id, name, folderId } = document;
   // Filing ends the hold, so a personal paper needs the sensitive mark to stay hidden.
   const sensitive = document.sensitive || document.holdReason === 'personal';

@@ -92,6 +92,7 @@ export const ICON_PATHS: Record<IconName, string> = {
   'inbox-outline': mdi.mdiInboxOutline,
   information: mdi.mdiInformation,
   key: mdi.mdiKey,
+  keyboard: mdi.mdiKeyboard,
   laptop: mdi.mdiLaptop,
   'line-scan': mdi.mdiLineScan,
   link: mdi.mdiLink,

@@ -11,6 +11,7 @@ export function getSidebarSelection({ routes, index }: NavigationState): Sidebar
   const route = routes[index];
   if (route?.name === 'Tabs')
     return { routeName: getFocusedRouteNameFromRoute(route) ?? 'Cabinet' };
+  if (route?.name === 'Sort') return { routeName: 'FilingBasket' };
   if (route?.name === 'Member' || route?.name === 'Invite') return { routeName: 'Team' };
   if (route?.name === 'Devices' || route?.name === 'Sent') return { routeName: 'Account' };
 

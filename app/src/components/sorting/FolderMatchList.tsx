@@ -1,0 +1,101 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { getFolderAppearance } from '../../constants/folderAppearance';
+import { sizes } from '../../constants/theme';
+import { useCabinet } from '../../hooks/useCabinet';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { AppText, Badge, Icon, IconTile, Touchable } from '../common';
+import { findLockedContainer } from '../locks/lockableItem';
+import { LockIcon } from '../locks/LockIcon';
+import type { FolderTypeAhead } from './useFolderTypeAhead';
+
+/** The half row shows that the list scrolls. A fixed height keeps the controls below it still. */
+const LIST_HEIGHT = 5.5 * sizes.touchTarget;
+
+export function FolderMatchList({ typeAhead }: { typeAhead: FolderTypeAhead }): ReactElement {
+  const { matches, query, selectedFolder, selectFolder } = typeAhead;
+  const styles = useStyles(createStyles);
+  const { data: cabinet } = useCabinet();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const selectedRowRef = useRef<View>(null);
+  const tabStopFolder = selectedFolder ?? matches[0];
+
+  useEffect(() => {
+    if (!contentRef.current) return;
+    selectedRowRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const centeredOffset = Math.max(0, top - (LIST_HEIGHT - height) / 2);
+      scrollViewRef.current?.scrollTo({ y: centeredOffset, animated: false });
+    });
+  }, [selectedFolder?.id, query]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      nestedScrollEnabled
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+    >
+      {matches.length === 0 && query !== '' && (
+        <AppText variant="small" color="textSecondary" align="center" style={styles.message}>
+          No folder has that name. Try fewer letters.
+        </AppText>
+      )}
+      <View ref={contentRef} collapsable={false} role="radiogroup" aria-label="Matching folders">
+        {matches.map((folder) => {
+          const isSelected = folder === selectedFolder;
+          return (
+            <Touchable
+              key={folder.id}
+              ref={isSelected ? selectedRowRef : undefined}
+              role="radio"
+              aria-checked={isSelected}
+              tabIndex={folder === tabStopFolder ? 0 : -1}
+              style={[styles.row, isSelected && styles.selectedRow]}
+              onPress={() => selectFolder(folder.id)}
+            >
+              <IconTile {...getFolderAppearance(folder)} size={28} />
+              <AppText variant={isSelected ? 'bodyStrong' : 'body'} style={styles.name}>
+                {folder.drawerName && (
+                  <AppText color="textSecondary">{folder.drawerName} / </AppText>
+                )}
+                {folder.name}
+              </AppText>
+              <LockIcon
+                hasOwnLock={folder.lockedTo !== null}
+                lockedContainer={findLockedContainer(cabinet, folder.id)}
+              />
+              {folder.sensitive && (
+                <View>
+                  <Badge label="Sensitive" tone="neutral" />
+                </View>
+              )}
+              {isSelected && <Icon name="check" size={20} color="primary" />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const createStyles = defineStyles(({ colors, radii, spacing, tints }) => ({
+  list: {
+    flexGrow: 0,
+    height: LIST_HEIGHT,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.md,
+  },
+  message: { padding: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.ms,
+    paddingVertical: spacing.xs,
+    outlineOffset: -spacing.xxs,
+  },
+  selectedRow: { backgroundColor: tints.primary },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,55 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useDevice } from '../../context/DeviceContext';
+import { useLayout } from '../../hooks/useLayout';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { ActionBar } from '../common';
+
+const PANEL_WIDTH = 400;
+const STACKED_PAGE_HEIGHT_RATIO = 0.42;
+
+interface SortLayoutProps extends PropsWithChildren {
+  notices: ReactNode;
+  pages: ReactNode;
+  actions: ReactNode;
+}
+
+/** Wide: the pages beside the form (`children`). Narrow: the pages above it. */
+export function SortLayout({ notices, pages, actions, children }: SortLayoutProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { KeyboardAwareScrollView } = useDevice().components;
+  const { isWide } = useLayout();
+  const { height } = useWindowDimensions();
+
+  return (
+    <View style={styles.columns}>
+      {isWide && (
+        <View style={styles.fill}>
+          {notices}
+          {pages}
+        </View>
+      )}
+      <View style={[styles.panel, isWide ? styles.sidePanel : styles.fill]}>
+        {!isWide && notices}
+        <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" style={styles.fill}>
+          {!isWide && <View style={{ height: height * STACKED_PAGE_HEIGHT_RATIO }}>{pages}</View>}
+          <View style={styles.form}>{children}</View>
+        </KeyboardAwareScrollView>
+        <ActionBar>{actions}</ActionBar>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ colors, spacing }) => ({
+  columns: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  panel: { backgroundColor: colors.card },
+  sidePanel: {
+    width: PANEL_WIDTH,
+    maxWidth: '48%',
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
+  form: { gap: spacing.ms, padding: spacing.md },
+}));
