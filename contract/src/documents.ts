@@ -158,6 +158,14 @@ export const documentEndpoints = {
     params: idParamsSchema,
     response: documentDetailSchema,
   },
+  getDocumentMetadata: {
+    method: 'get',
+    path: '/documents/:id/metadata',
+    summary: 'Get the current fields of a document; writes no "view" event',
+    access: 'member',
+    params: idParamsSchema,
+    response: documentDetailSchema,
+  },
   updateDocument: {
     method: 'patch',
     path: '/documents/:id',

@@ -2,6 +2,7 @@ import type { endpoints } from '@drawerful/contract';
 import { createEmailAddress } from '../helpers/apiClient';
 import { buildDocumentBody, createDocument } from '../helpers/cabinet';
 import { createInvite } from '../helpers/invites';
+import { BULK_LEAK_CASES } from './bulkLeakCases';
 import { HIDDEN_WORD } from './hidingScenarios';
 import {
   buildLockBody,
@@ -44,6 +45,8 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
   clearRecentSearches: [{}],
 
   getDocument: [targetItem('document')],
+  getDocumentMetadata: [targetItem('document')],
+  listRecentDocuments: [{}],
   listFoundDates: [targetItem('document')],
   getReadingStatus: [targetItem('document')],
   getDocumentPdf: [targetItem('document')],
@@ -133,6 +136,7 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
   updateFolder: [targetItem('folder', () => ({ name: 'Renamed' }))],
   deleteFolder: [{ ...targetItem('folder'), visibleStatus: 409 }],
 
+  applyBulkAction: BULK_LEAK_CASES,
   deleteDocument: [targetItem('document')],
   listTrash: [listPages()],
   restoreDocument: [targetItem('document')],

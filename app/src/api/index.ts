@@ -1,6 +1,7 @@
 import { createApiClient, type ApiClient } from './client';
 import { createAccountApi, type AccountApi } from './services/accountApi';
 import { createAuthApi, type AuthApi } from './services/authApi';
+import { createBulkApi, type BulkApi } from './services/bulkApi';
 import { createCabinetApi, type CabinetApi } from './services/cabinetApi';
 import { createDocumentsApi, type DocumentsApi } from './services/documentsApi';
 import { createHistoryApi, type HistoryApi } from './services/historyApi';
@@ -18,6 +19,7 @@ export interface Api {
   client: ApiClient;
   account: AccountApi;
   auth: AuthApi;
+  bulk: BulkApi;
   cabinet: CabinetApi;
   documents: DocumentsApi;
   history: HistoryApi;
@@ -38,6 +40,7 @@ export function createApi(serverUrl: string): Api {
     client,
     account: createAccountApi(client),
     auth: createAuthApi(client),
+    bulk: createBulkApi(client),
     cabinet: createCabinetApi(client),
     documents: createDocumentsApi(client),
     history: createHistoryApi(client),

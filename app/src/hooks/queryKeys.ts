@@ -4,6 +4,7 @@ import type { DocumentDetail, DocumentTypeFilter } from '@drawerful/contract';
 export const queryKeys = {
   lists: ['lists'],
   cabinet: ['lists', 'cabinet'],
+  recentDocuments: ['lists', 'recent'],
   documentLists: ['lists', 'documents'],
   documentList: (folderId: string | null, type: DocumentTypeFilter) =>
     ['lists', 'documents', folderId, type] as const,
@@ -15,6 +16,7 @@ export const queryKeys = {
   reviewBasket: ['lists', 'review', 'paged', 'basket'],
   trash: ['lists', 'trash'],
   activity: (filter: object) => ['lists', 'activity', filter] as const,
+  documents: ['document'],
   document: (documentId: string) => ['document', documentId] as const,
   /** The key changes when reading finishes or the pages change, which refetches the dates. */
   foundDates: ({ id, reading, pages }: DocumentDetail) =>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { CabinetScrollView } from '../components/cabinet/CabinetScrollView';
 import { DrawerList } from '../components/cabinet/DrawerList';
+import { RecentDocuments } from '../components/cabinet/RecentDocuments';
 import { SendInOnlyHome } from '../components/cabinet/SendInOnlyHome';
 import { Header, Screen, SearchButton, SummaryCard } from '../components/common';
 import { ScanButton } from '../components/layout/ScanButton';
@@ -37,6 +38,7 @@ export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>): ReactE
                 ]}
               />
               <DrawerList cabinet={cabinet} />
+              <RecentDocuments cabinet={cabinet} />
             </>
           ) : (
             <SendInOnlyHome cabinet={cabinet} />

@@ -34,3 +34,12 @@ export async function getDocument(
   });
   return loadDocumentDetail(database, actor, document);
 }
+
+/** Returns a visible document without a "view" event. The result holds no page content. */
+export async function getDocumentMetadata(
+  { database }: Dependencies,
+  actor: Actor,
+  id: string,
+): Promise<DocumentDetail> {
+  return loadDocumentDetail(database, actor, await loadVisibleDocument(database, actor, id));
+}

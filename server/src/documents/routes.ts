@@ -3,7 +3,7 @@ import { defineRoute, type Route } from '../http/route';
 import { cancelUpload } from './cancelUpload';
 import { createDocument } from './createDocument';
 import { finishUpload } from './finishUpload';
-import { getDocument } from './getDocument';
+import { getDocument, getDocumentMetadata } from './getDocument';
 import { listDocuments } from './listDocuments';
 import { updateDocument } from './updateDocument';
 
@@ -20,6 +20,9 @@ export const documentRoutes: Route[] = [
   }),
   defineRoute(endpoints.getDocument, ({ dependencies, actor, params }) =>
     getDocument(dependencies, actor, params.id),
+  ),
+  defineRoute(endpoints.getDocumentMetadata, ({ dependencies, actor, params }) =>
+    getDocumentMetadata(dependencies, actor, params.id),
   ),
   defineRoute(endpoints.updateDocument, ({ dependencies, actor, params, body }) =>
     updateDocument(dependencies, actor, params.id, body),

@@ -18,6 +18,8 @@ export interface DocumentsApi {
   finishUpload(documentId: string): Promise<{ id: string }>;
   /** Each call writes a "view" audit event. */
   getDocument(documentId: string, signal?: AbortSignal): Promise<DocumentDetail>;
+  getDocumentMetadata(documentId: string): Promise<DocumentDetail>;
+  listRecentDocuments(signal?: AbortSignal): Promise<DocumentList>;
   getReadingStatus(documentId: string, signal?: AbortSignal): Promise<ReadingStatus>;
   updateDocument(documentId: string, body: UpdateDocumentBody): Promise<DocumentDetail>;
   listFoundDates(documentId: string, signal?: AbortSignal): Promise<ListResponse<FoundDate>>;
@@ -34,6 +36,8 @@ export function createDocumentsApi(client: ApiClient): DocumentsApi {
     createDocument: (body) => client.request(endpoints.createDocument, { body }),
     finishUpload: (id) => client.request(endpoints.finishUpload, { params: { id } }),
     getDocument: (id, signal) => client.request(endpoints.getDocument, { params: { id }, signal }),
+    getDocumentMetadata: (id) => client.request(endpoints.getDocumentMetadata, { params: { id } }),
+    listRecentDocuments: (signal) => client.request(endpoints.listRecentDocuments, { signal }),
     getReadingStatus: (id, signal) =>
       client.request(endpoints.getReadingStatus, { params: { id }, signal }),
     updateDocument: (id, body) =>

@@ -10,7 +10,7 @@ import { describeConditions } from './describeConditions';
 import type { LockableItem } from './lockableItem';
 
 interface LockMemberListProps {
-  item: LockableItem;
+  item: Pick<LockableItem, 'type' | 'isInBasket'>;
   members: MemberVisibility[];
   selectedIds: string[];
   onChange(selectedIds: string[]): void;

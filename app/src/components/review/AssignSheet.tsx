@@ -1,12 +1,8 @@
-import { createReviewItemBodySchema, type CreateReviewItemBody } from '@drawerful/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { CreateReviewItemBody } from '@drawerful/contract';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCreateReviewItem } from '../../hooks/useReviewActions';
 import { showSuccessToast } from '../../utils/toast';
-import { Button, DateField, FieldLayout, FormTextField, Notice, Sheet } from '../common';
-import { AssigneePicker } from './AssigneePicker';
+import { AssignFormSheet } from './AssignFormSheet';
 
 interface AssignSheetProps {
   documentId: string;
@@ -16,11 +12,6 @@ interface AssignSheetProps {
 
 export function AssignSheet({ documentId, isVisible, onClose }: AssignSheetProps): ReactElement {
   const { mutateAsync: createReviewItem } = useCreateReviewItem();
-  const form = useForm({
-    resolver: zodResolver(createReviewItemBodySchema),
-    defaultValues: { assigneeId: '', note: '', remindOn: null },
-  });
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, assignDocument);
 
   async function assignDocument(body: CreateReviewItemBody): Promise<void> {
     await createReviewItem({ documentId, body });
@@ -29,51 +20,12 @@ export function AssignSheet({ documentId, isVisible, onClose }: AssignSheetProps
   }
 
   return (
-    <Sheet
-      visible={isVisible}
+    <AssignFormSheet
       title="Assign for review"
-      hasUnsavedChanges={form.formState.isDirty}
+      documentId={documentId}
+      isVisible={isVisible}
+      onSubmit={assignDocument}
       onClose={onClose}
-      onClosed={() => form.reset()}
-      footer={<Button label="Assign" loading={isSubmitting} onPress={submitForm} />}
-    >
-      <Controller
-        control={form.control}
-        name="assigneeId"
-        render={({ field, fieldState }) => (
-          <FieldLayout
-            label="Assign to"
-            error={fieldState.error && 'Choose who should review this.'}
-          >
-            <AssigneePicker
-              documentId={documentId}
-              value={field.value}
-              onChange={({ id }) => field.onChange(id)}
-            />
-          </FieldLayout>
-        )}
-      />
-      <FormTextField
-        control={form.control}
-        name="note"
-        label="Note (optional)"
-        placeholder="What should they check?"
-        autoComplete="off"
-      />
-      <Controller
-        control={form.control}
-        name="remindOn"
-        render={({ field, fieldState }) => (
-          <DateField
-            label="Review on (optional)"
-            hint="Leave blank to put it in their Review Basket now."
-            value={field.value ?? null}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
-    </Sheet>
+    />
   );
 }

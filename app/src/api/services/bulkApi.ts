@@ -1,0 +1,12 @@
+import { endpoints, type BulkActionBody, type BulkActionResponse } from '@drawerful/contract';
+import type { ApiClient } from '../client';
+
+export interface BulkApi {
+  applyAction(body: BulkActionBody): Promise<BulkActionResponse>;
+}
+
+export function createBulkApi(client: ApiClient): BulkApi {
+  return {
+    applyAction: (body) => client.request(endpoints.applyBulkAction, { body }),
+  };
+}
