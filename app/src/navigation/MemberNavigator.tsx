@@ -18,6 +18,7 @@ import {
   ActivityScreen,
   DevicesScreen,
   DocumentViewerScreen,
+  EditPagesScreen,
   HistoryScreen,
   InviteScreen,
   MemberJoinScreen,
@@ -90,6 +91,11 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
                 name="ReviewScan"
                 component={ReviewScanScreen}
                 options={{ title: 'Review Scan' }}
+              />
+              <Stack.Screen
+                name="EditPages"
+                component={EditPagesScreen}
+                options={{ title: 'Edit pages' }}
               />
               <Stack.Screen name="Sent" component={SentScreen} options={{ title: 'Sent' }} />
               <Stack.Screen

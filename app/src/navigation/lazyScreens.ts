@@ -16,6 +16,10 @@ export const DocumentViewerScreen = createLazyComponent(
   async () => (await import('../screens/DocumentViewerScreen')).DocumentViewerScreen,
 );
 
+export const EditPagesScreen = createLazyComponent(
+  async () => (await import('../screens/EditPagesScreen')).EditPagesScreen,
+);
+
 export const EmailLinkScreen = createLazyComponent(
   async () => (await import('../screens/EmailLinkScreen')).EmailLinkScreen,
 );
