@@ -1,6 +1,7 @@
 import { accountEndpoints } from './accounts';
 import { assigneeEndpoints } from './assignees';
 import { auditEndpoints } from './audit';
+import { bulkEndpoints } from './bulk';
 import { cabinetEndpoints } from './cabinet';
 import { dateEndpoints } from './dates';
 import { documentEndpoints } from './documents';
@@ -9,6 +10,7 @@ import { lockEndpoints } from './locks';
 import { pageEndpoints } from './pages';
 import { pageToolEndpoints } from './pageTools';
 import { readingEndpoints } from './reading';
+import { recentEndpoints } from './recent';
 import { reminderEndpoints } from './reminders';
 import { reviewEndpoints } from './review';
 import { searchEndpoints } from './search';
@@ -25,6 +27,8 @@ export const endpoints = {
   ...inviteEndpoints,
   ...cabinetEndpoints,
   ...documentEndpoints,
+  ...bulkEndpoints,
+  ...recentEndpoints,
   ...pageEndpoints,
   ...pageToolEndpoints,
   ...readingEndpoints,

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './assignees';
 export * from './audit';
+export * from './bulk';
 export * from './cabinet';
 export * from './common';
 export * from './dates';
@@ -16,6 +17,7 @@ export * from './locks';
 export * from './pages';
 export * from './pageTools';
 export * from './reading';
+export * from './recent';
 export * from './reminders';
 export * from './review';
 export * from './search';

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts/routes';
 import { assigneeRoutes } from './assignees/routes';
 import { auditRoutes } from './audit/routes';
+import { bulkRoutes } from './bulk/routes';
 import { cabinetRoutes } from './cabinet/routes';
 import { dateRoutes } from './dates/routes';
 import { documentRoutes } from './documents/routes';
@@ -11,6 +12,7 @@ import { lockRoutes } from './locks/routes';
 import { pageRoutes } from './pages/routes';
 import { pageToolRoutes } from './pageTools/routes';
 import { readingRoutes } from './reading/routes';
+import { recentRoutes } from './recent/routes';
 import { reminderRoutes } from './reminders/routes';
 import { reviewRoutes } from './review/routes';
 import { searchRoutes } from './search/routes';
@@ -26,6 +28,8 @@ export const routes: Route[] = [
   ...inviteRoutes,
   ...cabinetRoutes,
   ...documentRoutes,
+  ...bulkRoutes,
+  ...recentRoutes,
   ...auditRoutes,
   ...trashRoutes,
   ...pageRoutes,
