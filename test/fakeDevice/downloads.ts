@@ -6,6 +6,7 @@ export function createFakeDownloads() {
   const share: Share = {
     shareRemoteFile: async ({ fileName }) => void downloadedFileNames.add(fileName),
     printRemoteFile: async ({ fileName }) => void downloadedFileNames.add(fileName),
+    saveRemoteFile: async ({ fileName }) => void downloadedFileNames.add(fileName),
     copyText: () => Promise.resolve(),
     shareText: () => Promise.resolve(),
   };

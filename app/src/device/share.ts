@@ -12,6 +12,11 @@ export interface Share {
   shareText: ((text: string) => Promise<void>) | null;
   /** Downloads `file` and hands it to the system share sheet, or saves it where there is none. */
   shareRemoteFile(file: RemoteFile): Promise<void>;
+  /**
+   * Downloads `file`, of any size, without holding it in memory. A browser resolves once its download
+   * manager has the URL. A phone resolves after the download and its share sheet.
+   */
+  saveRemoteFile(file: RemoteFile): Promise<void>;
   /** Downloads the PDF `file` and opens the print dialog. Resolves on cancellation too. */
   printRemoteFile(file: RemoteFile): Promise<void>;
 }

@@ -17,6 +17,7 @@ export const queryKeys = {
   trash: ['lists', 'trash'],
   activity: (filter: object) => ['lists', 'activity', filter] as const,
   documents: ['document'],
+  exportPreview: (filter?: object) => ['lists', 'exportPreview', filter] as const,
   document: (documentId: string) => ['document', documentId] as const,
   /** The key changes when reading finishes or the pages change, which refetches the dates. */
   foundDates: ({ id, reading, pages }: DocumentDetail) =>

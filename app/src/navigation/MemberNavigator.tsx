@@ -19,6 +19,7 @@ import {
   DevicesScreen,
   DocumentViewerScreen,
   EditPagesScreen,
+  ExportScreen,
   HistoryScreen,
   InviteScreen,
   MemberJoinScreen,
@@ -103,6 +104,7 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
                 component={SortScreen}
                 options={{ title: 'Sort the basket' }}
               />
+              <Stack.Screen name="Export" component={ExportScreen} options={{ title: 'Export' }} />
               <Stack.Screen name="Team" component={TeamScreen} options={{ title: 'Team' }} />
               <Stack.Screen
                 name="Member"

@@ -24,6 +24,10 @@ export const EmailLinkScreen = createLazyComponent(
   async () => (await import('../screens/EmailLinkScreen')).EmailLinkScreen,
 );
 
+export const ExportScreen = createLazyComponent(
+  async () => (await import('../screens/ExportScreen')).ExportScreen,
+);
+
 export const HistoryScreen = createLazyComponent(
   async () => (await import('../screens/HistoryScreen')).HistoryScreen,
 );

@@ -65,6 +65,7 @@ export const memberLinkingConfig: LinkingConfig = {
     Scan: 'scan',
     ReviewScan: 'scan/review',
     Sent: 'sent',
+    Export: 'export',
     Sort: 'basket/sort',
     Activity: 'activity',
     Trash: 'trash',

@@ -33,6 +33,7 @@ export type RootStackParamList = {
   Scan: { folderId?: string; resume?: boolean } | undefined;
   ReviewScan: undefined;
   Sent: undefined;
+  Export: { drawerId?: string; folderId?: string } | undefined;
   Sort: undefined;
   Activity: undefined;
   Trash: undefined;

@@ -50,6 +50,13 @@ export function AccountScreen(): ReactElement {
             subtitle="What this device sent, and when it arrived"
             onPress={() => navigation.navigate('Sent')}
           />
+          <SettingsRow
+            icon="download"
+            tone="teal"
+            title="Export"
+            subtitle="Download a folder, a drawer or everything"
+            onPress={() => navigation.navigate('Export')}
+          />
           {member.role === 'owner' &&
             OWNER_SCREENS.map(({ name, description, icon, tone }) => (
               <SettingsRow

@@ -48,6 +48,11 @@ export function formatMonth(calendarDate: string): string {
   return formatInstant(calendarDate, 'month', 'UTC');
 }
 
+/** Returns the first and last calendar date of `year`. */
+export function getYearRange(year: number): { from: string; to: string } {
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
 export function isCalendarDate(text: string): boolean {
   return calendarDateSchema.safeParse(text).success;
 }

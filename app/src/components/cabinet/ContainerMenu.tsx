@@ -1,4 +1,5 @@
 import type { Drawer, Folder } from '@drawerful/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors';
@@ -34,6 +35,7 @@ export function ContainerMenu({
   onDelete,
   onClose,
 }: ContainerMenuProps): ReactElement {
+  const navigation = useNavigation();
   const [action, setAction] = useState<'rename' | 'delete' | null>(null);
   const [accessSheet, setAccessSheet] = useState<AccessSheetName | null>(null);
   const closeAction = (): void => setAction(null);
@@ -44,6 +46,7 @@ export function ContainerMenu({
     onSettled: closeAction,
   });
   const hasDocuments = container.documentCount > 0;
+  const exportScope = kind === 'drawer' ? { drawerId: container.id } : { folderId: container.id };
 
   return (
     <>
@@ -59,6 +62,11 @@ export function ContainerMenu({
             onPress: () => setAccessSheet('lock'),
           },
           { label: 'Who can see this?', icon: 'eye', onPress: () => setAccessSheet('visibility') },
+          {
+            label: `Export ${kind}`,
+            icon: 'download',
+            onPress: () => navigation.navigate('Export', exportScope),
+          },
           ...extraActions,
           {
             label: `Delete ${kind}`,

@@ -2,7 +2,7 @@ import { calendarDateSchema } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { formatCalendarDate } from '../../utils/dates';
+import { formatCalendarDate, getYearRange } from '../../utils/dates';
 import { Button, ButtonRow, Chip, DateField, Sheet } from '../common';
 import { FilterButton } from './FilterButton';
 
@@ -25,10 +25,6 @@ function formatRange({ from, to }: DateRange): string {
   if (from) return `Since ${formatCalendarDate(from)}`;
   if (to) return `Through ${formatCalendarDate(to)}`;
   return 'Any date';
-}
-
-function getYearRange(year: number): DateRange {
-  return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
 
 function getDateError(date: string | undefined): string | undefined {

@@ -1,7 +1,7 @@
 import { createApiError, NetworkError } from '../../api/errors';
 import { showInfoToast } from '../../utils/toast';
 import type { RemoteFile, Share } from '../share';
-import { downloadFile } from './downloadFile';
+import { downloadFile, downloadUrl } from './downloadFile';
 import { printFile } from './printFile';
 
 function throwNetworkError(): never {
@@ -48,6 +48,7 @@ export const share: Share = {
     downloadFile(file);
     showInfoToast('Open the downloaded PDF to print it.');
   },
+  saveRemoteFile: async ({ url, fileName }) => downloadUrl(url, fileName),
   async shareRemoteFile(remoteFile) {
     const file = await fetchFile(remoteFile);
     // A desktop share sheet cannot save a file, so it is used on touch devices only.
