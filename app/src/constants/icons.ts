@@ -101,6 +101,7 @@ export type IconName =
   | 'magnify-minus-outline'
   | 'magnify-plus-outline'
   | 'medical-bag'
+  | 'minus-box'
   | 'open-in-new'
   | 'pencil'
   | 'percent-box'
@@ -115,5 +116,9 @@ export type IconName =
   | 'share-variant'
   | 'shield-check'
   | 'shield-lock'
+  | 'swap-vertical'
+  | 'table'
   | 'truck'
-  | 'upload';
+  | 'upload'
+  | 'view-agenda'
+  | 'view-grid';

@@ -104,6 +104,7 @@ export const ICON_PATHS: Record<IconName, string> = {
   'magnify-minus-outline': mdi.mdiMagnifyMinusOutline,
   'magnify-plus-outline': mdi.mdiMagnifyPlusOutline,
   'medical-bag': mdi.mdiMedicalBag,
+  'minus-box': mdi.mdiMinusBox,
   'open-in-new': mdi.mdiOpenInNew,
   pencil: mdi.mdiPencil,
   'percent-box': mdi.mdiPercentBox,
@@ -118,6 +119,10 @@ export const ICON_PATHS: Record<IconName, string> = {
   'share-variant': mdi.mdiShareVariant,
   'shield-check': mdi.mdiShieldCheck,
   'shield-lock': mdi.mdiShieldLock,
+  'swap-vertical': mdi.mdiSwapVertical,
+  table: mdi.mdiTable,
   truck: mdi.mdiTruck,
   upload: mdi.mdiUpload,
+  'view-agenda': mdi.mdiViewAgenda,
+  'view-grid': mdi.mdiViewGrid,
 };
