@@ -1,0 +1,5 @@
+import { createLazyComponent } from '../layout/lazyComponent';
+
+export const LazyDocumentList = createLazyComponent(
+  async () => (await import('./DocumentList')).DocumentList,
+);
