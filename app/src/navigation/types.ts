@@ -1,4 +1,4 @@
-import type { DocumentTypeFilter } from '@drawerful/contract';
+import type { DocumentSort, DocumentTypeFilter } from '@drawerful/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
@@ -11,7 +11,7 @@ export type ReviewView = 'mine' | 'comingUp' | 'team';
 
 export type TabParamList = {
   Cabinet: undefined;
-  FilingBasket: { documentId?: string } | undefined;
+  FilingBasket: (Partial<DocumentSort> & { documentId?: string }) | undefined;
   ReviewBasket: { documentId?: string; view?: ReviewView } | undefined;
   Account: undefined;
 };
@@ -25,7 +25,12 @@ export type RootStackParamList = {
   Join: { code?: string } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Drawer: { drawerId: string };
-  Folder: { folderId: string; documentId?: string; page?: number; type?: DocumentTypeFilter };
+  Folder: Partial<DocumentSort> & {
+    folderId: string;
+    documentId?: string;
+    page?: number;
+    type?: DocumentTypeFilter;
+  };
   DocumentViewer: { documentId: string; page?: number };
   History: { documentId: string };
   Search: (SearchFilter & { q?: string; documentId?: string; page?: number }) | undefined;

@@ -7,7 +7,7 @@ import { joinDetails, type Detail } from '../../utils/format';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends PropsWithChildren {
   title: ReactNode;
@@ -20,7 +20,12 @@ interface ListRowProps extends PropsWithChildren {
   trailing?: ReactNode;
   /** A control at the end of the row, outside the row's own button. */
   action?: ReactNode;
+  /** A control at the start of the row, outside the row's own button. */
+  leadingAction?: ReactNode;
   selected?: boolean;
+  /** Tints the row like `selected`, without announcing it as the current one. */
+  highlighted?: boolean;
+  buttonProps?: Pick<TouchableProps, 'ref' | 'onFocus' | 'onLongPress'>;
   onPress?(): void;
 }
 
@@ -32,7 +37,10 @@ export function ListRow({
   leading,
   trailing,
   action,
+  leadingAction,
   selected,
+  highlighted,
+  buttonProps,
   children,
   onPress,
 }: ListRowProps): ReactElement {
@@ -57,9 +65,15 @@ export function ListRow({
   );
 
   return (
-    <Card style={[styles.card, selected && styles.selected]}>
+    <Card style={[styles.card, (selected || highlighted) && styles.selected]}>
+      {leadingAction}
       {onPress ? (
-        <Touchable aria-current={selected} onPress={() => onPress()} style={styles.main}>
+        <Touchable
+          {...buttonProps}
+          aria-current={selected}
+          onPress={() => onPress()}
+          style={[styles.main, Boolean(leadingAction) && styles.mainAfterAction]}
+        >
           {content}
         </Touchable>
       ) : (
@@ -81,6 +95,7 @@ const createStyles = defineStyles(({ colors, radii, spacing, tints }) => ({
     padding: spacing.ms,
     borderRadius: radii.lg,
   },
+  mainAfterAction: { paddingLeft: spacing.xs },
   text: { flex: 1, gap: spacing.xxs },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
 }));
