@@ -5,6 +5,7 @@ import { bulkEndpoints } from './bulk';
 import { cabinetEndpoints } from './cabinet';
 import { dateEndpoints } from './dates';
 import { documentEndpoints } from './documents';
+import { exportEndpoints } from './exports';
 import { inviteEndpoints } from './invites';
 import { lockEndpoints } from './locks';
 import { pageEndpoints } from './pages';
@@ -31,6 +32,7 @@ export const endpoints = {
   ...recentEndpoints,
   ...pageEndpoints,
   ...pageToolEndpoints,
+  ...exportEndpoints,
   ...readingEndpoints,
   ...dateEndpoints,
   ...lockEndpoints,

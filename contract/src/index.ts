@@ -10,6 +10,7 @@ export * from './documents';
 export * from './endpoint';
 export * from './endpoints';
 export * from './errors';
+export * from './exports';
 export * from './fileName';
 export * from './invites';
 export * from './limits';

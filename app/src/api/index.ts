@@ -4,6 +4,7 @@ import { createAuthApi, type AuthApi } from './services/authApi';
 import { createBulkApi, type BulkApi } from './services/bulkApi';
 import { createCabinetApi, type CabinetApi } from './services/cabinetApi';
 import { createDocumentsApi, type DocumentsApi } from './services/documentsApi';
+import { createExportsApi, type ExportsApi } from './services/exportsApi';
 import { createHistoryApi, type HistoryApi } from './services/historyApi';
 import { createInvitesApi, type InvitesApi } from './services/invitesApi';
 import { createLocksApi, type LocksApi } from './services/locksApi';
@@ -22,6 +23,7 @@ export interface Api {
   bulk: BulkApi;
   cabinet: CabinetApi;
   documents: DocumentsApi;
+  exports: ExportsApi;
   history: HistoryApi;
   invites: InvitesApi;
   locks: LocksApi;
@@ -43,6 +45,7 @@ export function createApi(serverUrl: string): Api {
     bulk: createBulkApi(client),
     cabinet: createCabinetApi(client),
     documents: createDocumentsApi(client),
+    exports: createExportsApi(client),
     history: createHistoryApi(client),
     invites: createInvitesApi(client),
     locks: createLocksApi(client),
