@@ -7,6 +7,7 @@ import { ShareInSheet } from '../components/shareIn/ShareInSheet';
 import { GlobalShortcuts } from '../components/shortcuts/GlobalShortcuts';
 import { BulkActionProvider } from '../context/BulkActionContext';
 import { useDevice } from '../context/DeviceContext';
+import { ImportProvider } from '../context/ImportContext';
 import { PersistedQueries } from '../context/PersistedQueries';
 import { ScanStackProvider } from '../context/ScanStackContext';
 import { UploadQueueProvider } from '../context/UploadQueueContext';
@@ -24,6 +25,7 @@ import {
   EditPagesScreen,
   ExportScreen,
   HistoryScreen,
+  ImportScreen,
   InviteScreen,
   MemberJoinScreen,
   MemberScreen,
@@ -74,7 +76,9 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
                 screenOptions={stackScreenOptions}
                 screenLayout={renderScreenLayout}
                 layout={({ state, children }) => (
-                  <SidebarLayout state={state}>{children}</SidebarLayout>
+                  <ImportProvider state={state}>
+                    <SidebarLayout state={state}>{children}</SidebarLayout>
+                  </ImportProvider>
                 )}
               >
                 <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -115,6 +119,11 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
                   name="EditPages"
                   component={EditPagesScreen}
                   options={{ title: 'Edit pages' }}
+                />
+                <Stack.Screen
+                  name="Import"
+                  component={ImportScreen}
+                  options={{ title: 'Import' }}
                 />
                 <Stack.Screen name="Sent" component={SentScreen} options={{ title: 'Sent' }} />
                 <Stack.Screen

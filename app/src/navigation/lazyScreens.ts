@@ -91,3 +91,7 @@ export const MemberScreen = createLazyComponent(
 export const TeamScreen = createLazyComponent(
   async () => (await import('../screens/TeamScreen')).TeamScreen,
 );
+
+export const ImportScreen = createLazyComponent(
+  async () => (await import('../screens/ImportScreen')).ImportScreen,
+);

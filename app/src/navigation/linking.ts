@@ -65,6 +65,7 @@ export const memberLinkingConfig: LinkingConfig = {
     Scan: 'scan',
     ReviewScan: 'scan/review',
     Sent: 'sent',
+    Import: 'import',
     Export: 'export',
     Sort: 'basket/sort',
     Activity: 'activity',

@@ -38,6 +38,7 @@ export type RootStackParamList = {
   Scan: { folderId?: string; resume?: boolean } | undefined;
   ReviewScan: undefined;
   Sent: undefined;
+  Import: undefined;
   Export: { drawerId?: string; folderId?: string } | undefined;
   Sort: undefined;
   Activity: undefined;

@@ -6,6 +6,9 @@ const HEADER_LENGTH = 1_024;
 /** An ISO `ftyp` box with an HEVC image brand, as its major brand or a compatible one. */
 const HEIC_SIGNATURE = /^[^]{4}ftyp(?:[^]{4}){0,10}he(?:ic|ix|im|is|vc|vx)/;
 
+export type RefusalCode = 'empty_file' | 'unsupported_file_type' | 'file_too_large';
+type FileCheck = { bytes: number; mediaType: MediaType } | { refusalCode: RefusalCode };
+
 /** A file that cannot be filed. Its message is fit to show. */
 export class FileRefusedError extends Error {}
 
@@ -18,22 +21,22 @@ function detectMediaType(header: Uint8Array): MediaType | null {
   return null;
 }
 
-/**
- * Checks the size and type of `file`, so that a refusal needs no connection, and stores it.
- * Throws `FileRefusedError` for a file that the server would refuse on those grounds.
- */
-export async function acceptFile(files: FileStorage, file: IncomingFile): Promise<StoredFile> {
-  async function refuseFile(code: keyof typeof ERROR_DEFINITIONS): Promise<never> {
-    await files.releaseFile(file);
-    throw new FileRefusedError(ERROR_DEFINITIONS[code].message);
-  }
-
+/** Checks the size and type of `file` as the server would, so that a refusal needs no connection. */
+export async function checkFile(files: FileStorage, file: IncomingFile): Promise<FileCheck> {
   const { bytes, header } = await files.inspectFile(file, HEADER_LENGTH);
   const mediaType = detectMediaType(header);
-  if (bytes === 0) return refuseFile('empty_file');
-  if (!mediaType) return refuseFile('unsupported_file_type');
-  if (bytes > MAX_FILE_BYTES) return refuseFile('file_too_large');
-  return files.storeFile(file, mediaType);
+  if (bytes === 0) return { refusalCode: 'empty_file' };
+  if (!mediaType) return { refusalCode: 'unsupported_file_type' };
+  if (bytes > MAX_FILE_BYTES) return { refusalCode: 'file_too_large' };
+  return { bytes, mediaType };
+}
+
+/** Stores `file`, or releases it and throws `FileRefusedError` if it fails `checkFile`. */
+export async function acceptFile(files: FileStorage, file: IncomingFile): Promise<StoredFile> {
+  const check = await checkFile(files, file);
+  if ('mediaType' in check) return files.storeFile(file, check.mediaType);
+  await files.releaseFile(file);
+  throw new FileRefusedError(ERROR_DEFINITIONS[check.refusalCode].message);
 }
 
 export async function deleteFiles(files: FileStorage, storedFiles: StoredFile[]): Promise<void> {

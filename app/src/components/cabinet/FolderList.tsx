@@ -7,6 +7,7 @@ import { useItemMenu } from '../../hooks/useItemMenu';
 import { showSuccessToast } from '../../utils/toast';
 import { EmptyState, NameSheet, Notice } from '../common';
 import { NO_PAPERS_MESSAGE } from '../documents/typeFilters';
+import { FolderDropTarget } from '../import/FolderDropTarget';
 import { CardGrid } from './CardGrid';
 import { FolderCard } from './FolderCard';
 import { FolderMenu } from './FolderMenu';
@@ -42,12 +43,14 @@ export function FolderList({ drawer, folders }: FolderListProps): ReactElement {
         }
         items={folders}
         renderCard={(folder) => (
-          <FolderCard
-            folder={folder}
-            isDrawerLocked={drawer.lockedTo !== null}
-            onPress={() => navigation.navigate('Folder', { folderId: folder.id })}
-            onMorePress={isOwner ? () => menu.open(folder) : undefined}
-          />
+          <FolderDropTarget folder={folder}>
+            <FolderCard
+              folder={folder}
+              isDrawerLocked={drawer.lockedTo !== null}
+              onPress={() => navigation.navigate('Folder', { folderId: folder.id })}
+              onMorePress={isOwner ? () => menu.open(folder) : undefined}
+            />
+          </FolderDropTarget>
         )}
       />
       {folders.length === 0 && (

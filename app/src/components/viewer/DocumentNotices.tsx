@@ -1,10 +1,12 @@
 import type { DocumentDetail } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { useDuplicate } from '../../hooks/useDuplicate';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePendingUploads } from '../../hooks/usePendingUploads';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { Notice } from '../common';
+import { DuplicateNotice } from '../import/DuplicateNotice';
 import { PendingUploads } from '../uploads/PendingUploads';
 import { HoldNotice } from './HoldNotice';
 import { IncompleteNotice } from './IncompleteNotice';
@@ -13,10 +15,12 @@ export function DocumentNotices({ document }: { document: DocumentDetail }): Rea
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
   const pendingUploads = usePendingUploads({ documentId: document.id });
+  const duplicate = useDuplicate(document);
   const isComplete = document.status === 'basket' || document.status === 'filed';
   // Each file that arrives renews the hold, so an unfinished upload offers no Release.
   const holdReason = document.status === 'uploading' ? null : document.holdReason;
-  if (isOnline && isComplete && !holdReason && pendingUploads.length === 0) return null;
+  if (isOnline && isComplete && !holdReason && !duplicate && pendingUploads.length === 0)
+    return null;
 
   return (
     <ScrollView style={styles.container} contentContainerStyle={styles.content}>
@@ -36,6 +40,7 @@ export function DocumentNotices({ document }: { document: DocumentDetail }): Rea
       )}
       {document.status === 'failed' && <IncompleteNotice document={document} />}
       {holdReason && <HoldNotice document={document} reason={holdReason} />}
+      {duplicate && <DuplicateNotice duplicate={duplicate} />}
       <PendingUploads documentId={document.id} />
     </ScrollView>
   );

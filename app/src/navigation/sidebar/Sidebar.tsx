@@ -53,6 +53,12 @@ export function Sidebar({ selection }: { selection: SidebarSelection }): ReactEl
         {renderTab('Cabinet')}
         {renderTab('FilingBasket')}
         {renderTab('ReviewBasket')}
+        <SidebarItem
+          label="Import"
+          icon="upload"
+          isSelected={selection.routeName === 'Import'}
+          destination={{ screen: 'Import', params: undefined }}
+        />
         <View style={styles.divider} />
         {cabinet?.drawers.map((drawer, index) => (
           <SidebarDrawer

@@ -2,6 +2,7 @@ import type { Drawer, Folder } from '@drawerful/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/common';
+import { FolderDropTarget } from '../../components/import/FolderDropTarget';
 import { getFolderAppearance } from '../../constants/folderAppearance';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { SidebarSelection } from './selection';
@@ -51,15 +52,16 @@ export function SidebarDrawer({
       {isExpanded && (
         <View style={styles.folders}>
           {folders.map((folder) => (
-            <SidebarItem
-              key={folder.id}
-              {...getFolderAppearance(folder)}
-              label={folder.name}
-              count={folder.documentCount}
-              isLocked={folder.lockedTo !== null}
-              isSelected={selection.routeName === 'Folder' && selection.folderId === folder.id}
-              destination={{ screen: 'Folder', params: { folderId: folder.id } }}
-            />
+            <FolderDropTarget key={folder.id} folder={folder}>
+              <SidebarItem
+                {...getFolderAppearance(folder)}
+                label={folder.name}
+                count={folder.documentCount}
+                isLocked={folder.lockedTo !== null}
+                isSelected={selection.routeName === 'Folder' && selection.folderId === folder.id}
+                destination={{ screen: 'Folder', params: { folderId: folder.id } }}
+              />
+            </FolderDropTarget>
           ))}
         </View>
       )}

@@ -7,7 +7,8 @@ import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatNumber } from '../../utils/format';
 import type { RootStackParamList } from '../types';
 
-type DestinationName = 'Tabs' | 'Search' | 'Team' | 'Activity' | 'Trash' | 'Drawer' | 'Folder';
+type DestinationName =
+  'Tabs' | 'Search' | 'Import' | 'Team' | 'Activity' | 'Trash' | 'Drawer' | 'Folder';
 type Destination = {
   [Name in DestinationName]: { screen: Name; params: RootStackParamList[Name] };
 }[DestinationName];

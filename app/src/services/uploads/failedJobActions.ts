@@ -1,6 +1,7 @@
 import type { FileStorage } from '../../device/files';
 import type { RecordChange } from '../../device/stores';
 import { deleteFiles } from '../fileIntake';
+import { buildDiscardChanges } from '../import/importRecord';
 import type { RecordScope } from '../records/recordScope';
 import { getNextSequence } from '../records/sequence';
 import {
@@ -53,7 +54,11 @@ export function createFailedJobActions({
 
   /** Restarts `job` under a new document id, because the server ignores a repeated create. */
   function buildRestartChanges(job: UploadJob): RecordChange[] {
-    const newJob = { ...buildCreateJob(createId(), job.fields, job.files), localId: job.localId };
+    const newJob = {
+      ...buildCreateJob(createId(), job.fields, job.files),
+      localId: job.localId,
+      importId: job.importId,
+    };
     return [buildPutJobChange(newJob), ...buildCancelChanges(job)];
   }
 
@@ -96,7 +101,12 @@ export function createFailedJobActions({
 
     discardJob: (localId) =>
       runWithFailedJob(localId, async (job) => {
-        await records.commit([buildDeleteJobChange(job), ...buildCancelChanges(job)]);
+        const importChanges = await buildDiscardChanges(records, job);
+        await records.commit([
+          buildDeleteJobChange(job),
+          ...buildCancelChanges(job),
+          ...importChanges,
+        ]);
         await deleteFiles(files, job.files);
       }),
   };

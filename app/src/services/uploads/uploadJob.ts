@@ -34,6 +34,8 @@ export interface UploadJob {
   documentId: string;
   fields: DocumentFields;
   files: StoredFile[];
+  /** The import record that counts this job, if any. */
+  importId?: string;
   /** How many of `getDistinctFiles(job)` the server has confirmed. */
   sentFileCount: number;
   /** The page index for the next file; null until the first file of a new document is confirmed. */

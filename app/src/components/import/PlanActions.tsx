@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { getErrorMessage } from '../../api/errors';
+import { useImport } from '../../context/ImportContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { listIncludedFiles, type ImportPlan } from '../../services/import/importPlan';
+import { formatCount } from '../../utils/format';
+import { ActionBar, Button, ButtonRow, Notice } from '../common';
+
+export function PlanActions({ plan }: { plan: ImportPlan }): ReactElement {
+  const { cancelPlan, confirmPlan } = useImport();
+  const isOnline = useIsOnline();
+  const confirmation = useMutation({ mutationFn: () => confirmPlan(plan) });
+  const fileCount = plan.groups.flatMap(listIncludedFiles).length;
+
+  return (
+    <ActionBar>
+      {!isOnline && (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          message="You're offline. Connect to start this import."
+        />
+      )}
+      {confirmation.error && <Notice tone="error" message={getErrorMessage(confirmation.error)} />}
+      <ButtonRow>
+        <Button
+          label="Cancel"
+          variant="outline"
+          disabled={confirmation.isPending}
+          onPress={() => void cancelPlan(plan).catch(console.warn)}
+        />
+        <Button
+          label={`Import ${formatCount(fileCount, 'file')}`}
+          loading={confirmation.isPending}
+          disabled={fileCount === 0 || !isOnline}
+          onPress={() => confirmation.mutate()}
+        />
+      </ButtonRow>
+    </ActionBar>
+  );
+}

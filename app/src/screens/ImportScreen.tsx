@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { ErrorState, Header, LoadingState, Screen } from '../components/common';
+import { ImportHistory } from '../components/import/ImportHistory';
+import { ImportStart } from '../components/import/ImportStart';
+import { PlanActions } from '../components/import/PlanActions';
+import { PlanEditor } from '../components/import/PlanEditor';
+import { useImport } from '../context/ImportContext';
+import { useCabinet } from '../hooks/useCabinet';
+import type { RootScreenProps } from '../navigation/types';
+
+export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactElement {
+  const { plan, setPlan, isInspecting } = useImport();
+  const { data: cabinet, error, refetch } = useCabinet();
+  const header = <Header title="Import" subtitle={plan?.name} onBack={() => navigation.goBack()} />;
+
+  if (plan && cabinet) {
+    return (
+      <Screen header={header} footer={<PlanActions plan={plan} />}>
+        <PlanEditor plan={plan} cabinet={cabinet} onChange={setPlan} />
+      </Screen>
+    );
+  }
+  if (plan || isInspecting) {
+    return (
+      <Screen header={header}>
+        {plan && error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <LoadingState label="Looking through the files" />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen scroll header={header}>
+      <ImportStart />
+      <ImportHistory />
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import type { Cabinet } from '@drawerful/contract';
+import { formatCount } from '../../utils/format';
+import {
+  findNearestFolder,
+  proposeDestination,
+  type Mapping,
+  type PlanContext,
+} from './destinations';
+import type { DropLocation, ImportFile, ImportGroup, ImportPlan, RootLevel } from './importPlan';
+import type { Inspection } from './inspectEntries';
+import { findByName, isSensitiveName } from './pathRules';
+
+function listNamesAtDepth(files: ImportFile[], depth: number): string[] {
+  return [...new Set(files.flatMap(({ directoryNames }) => directoryNames[depth] ?? []))];
+}
+
+function detectRootLevel(
+  files: ImportFile[],
+  location: DropLocation,
+  { drawers, folders }: Cabinet,
+): RootLevel {
+  const rootNames = listNamesAtDepth(files, 0);
+  const childNames = listNamesAtDepth(files, 1);
+  if (rootNames.some((name) => findByName(drawers, name))) return 'drawer';
+  if (location.drawerId !== undefined || childNames.length === 0) return 'folder';
+  if (rootNames.some((name) => findByName(folders, name))) return 'folder';
+  return childNames.some((name) => findByName(drawers, name)) ? 'cabinet' : 'drawer';
+}
+
+function formatPlanName({ acceptedFiles, refusedFiles }: Inspection): string {
+  const paths = [...acceptedFiles, ...refusedFiles].map(({ path }) => path);
+  const [firstName = '', ...otherNames] = new Set(paths.map((path) => path.split('/')[0]));
+  if (otherNames.length === 0) return firstName;
+  return `${firstName} and ${formatCount(otherNames.length, 'other')}`;
+}
+
+function isSensitivePath(directoryNames: string[], mapping: Mapping, cabinet: Cabinet): boolean {
+  return (
+    directoryNames.some(isSensitiveName) ||
+    findNearestFolder(directoryNames, mapping, cabinet)?.sensitive === true
+  );
+}
+
+function groupFiles(files: ImportFile[], mapping: Mapping, context: PlanContext): ImportGroup[] {
+  const groupsByPath = new Map<string, ImportGroup>();
+  for (const file of files) {
+    const { directoryNames } = file;
+    const path = directoryNames.join('/');
+    const group: ImportGroup = groupsByPath.get(path) ?? {
+      path,
+      directoryNames,
+      files: [],
+      destination: proposeDestination(directoryNames, mapping, context),
+      hasCustomDestination: false,
+      sensitive: isSensitivePath(directoryNames, mapping, context.cabinet),
+      marksSensitiveNames: true,
+    };
+    group.files.push(file);
+    groupsByPath.set(path, group);
+  }
+  return [...groupsByPath.values()];
+}
+
+export function buildPlan(
+  inspection: Inspection,
+  location: DropLocation,
+  context: PlanContext,
+): ImportPlan {
+  const collator = new Intl.Collator('en-US', { numeric: true });
+  const files = [...inspection.acceptedFiles].sort((left, right) =>
+    collator.compare(left.path, right.path),
+  );
+  const mapping = { location, rootLevel: detectRootLevel(files, location, context.cabinet) };
+  return {
+    ...mapping,
+    name: formatPlanName(inspection),
+    groups: groupFiles(files, mapping, context),
+    refusedFiles: inspection.refusedFiles,
+    skipsDuplicates: true,
+  };
+}
+
+/** Proposes destinations again, except those that the user chose. It clears no sensitive mark. */
+export function changeRootLevel(
+  plan: ImportPlan,
+  rootLevel: RootLevel,
+  context: PlanContext,
+): ImportPlan {
+  const mapping = { location: plan.location, rootLevel };
+  const groups = plan.groups.map((group) => {
+    if (group.hasCustomDestination) return group;
+    const nearestFolder = findNearestFolder(group.directoryNames, mapping, context.cabinet);
+    return {
+      ...group,
+      destination: proposeDestination(group.directoryNames, mapping, context),
+      sensitive: group.sensitive || nearestFolder?.sensitive === true,
+    };
+  });
+  return { ...plan, rootLevel, groups };
+}
