@@ -1,6 +1,6 @@
-import { DEFAULT_LIST_LIMIT, MAX_LIST_LIMIT } from '@drawerful/contract';
-import type { DocumentSummary, DocumentTypeFilter } from '@drawerful/contract';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { DEFAULT_DOCUMENT_SORT, DEFAULT_LIST_LIMIT, MAX_LIST_LIMIT } from '@drawerful/contract';
+import type { DocumentSort, DocumentSummary, DocumentTypeFilter } from '@drawerful/contract';
+import { matchQuery, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useApi } from '../context/ApiContext';
 import { cursorPagination, flattenPages } from './pagination';
 import { queryKeys } from './queryKeys';
@@ -10,16 +10,23 @@ import { READING_POLL_INTERVAL_MS } from './useReadingPoll';
 export function useDocumentList(
   folderId: string | null,
   type: DocumentTypeFilter = 'all',
+  { sort, order }: DocumentSort = DEFAULT_DOCUMENT_SORT,
 ): UseInfiniteQueryResult<DocumentSummary[]> {
   const api = useApi();
+  const listKey = queryKeys.documentList(folderId, type);
+  const isDefaultSort =
+    sort === DEFAULT_DOCUMENT_SORT.sort && order === DEFAULT_DOCUMENT_SORT.order;
   return useInfiniteQuery({
     ...cursorPagination,
-    queryKey: queryKeys.documentList(folderId, type),
+    queryKey: isDefaultSort ? listKey : [...listKey, sort, order],
     queryFn: ({ pageParam: cursor, signal }) => {
       // A small first page renders sooner; large later pages keep ahead of fast scrolling.
       const limit = cursor === undefined ? DEFAULT_LIST_LIMIT : MAX_LIST_LIMIT;
-      return api.documents.listDocuments(folderId, { type, cursor, limit }, signal);
+      return api.documents.listDocuments(folderId, { type, sort, order, cursor, limit }, signal);
     },
+    // Keeps the rows and their headings on screen while the same list loads in another order.
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery && matchQuery({ queryKey: listKey }, previousQuery) ? previousData : undefined,
     select: flattenPages<DocumentSummary>,
     refetchInterval: ({ state }) => {
       const hasUnreadEntry = state.data?.pages.some(({ items }) =>

@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
 import { EmptyState, Header, Screen } from '../components/common';
-import { DocumentList } from '../components/documents/DocumentList';
+import { LazyDocumentList } from '../components/documents/LazyDocumentList';
 import { ListDetailLayout } from '../components/layout/ListDetailLayout';
-import { ScanButton } from '../components/layout/ScanButton';
+import { SortButton } from '../components/sorting/SortButton';
 import { useCabinet } from '../hooks/useCabinet';
 import { useDocumentList } from '../hooks/useDocumentList';
 import { useDocumentSelection } from '../hooks/useDocumentSelection';
+import { useListSort } from '../hooks/useListSort';
+import { useListView } from '../hooks/useListView';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import { formatCount } from '../utils/format';
 
 export function FilingBasketScreen(): ReactElement {
   const { selectedDocumentId, closeDocument } = useDocumentSelection();
-  const listQuery = useDocumentList(null);
+  const { view } = useListView();
+  const [sort] = useListSort();
+  const listQuery = useDocumentList(null, 'all', sort);
   const cabinetQuery = useCabinet();
   useRefetchOnFocus(listQuery.refetch);
   useRefetchOnFocus(cabinetQuery.refetch);
@@ -20,9 +24,16 @@ export function FilingBasketScreen(): ReactElement {
   const subtitle = basketCount ? `${formatCount(basketCount, 'paper')} to file` : undefined;
 
   return (
-    <ListDetailLayout documentId={selectedDocumentId} onClose={closeDocument}>
-      <Screen header={<Header title="Filing Basket" subtitle={subtitle} />}>
-        <DocumentList
+    <ListDetailLayout
+      documentId={selectedDocumentId}
+      expandsList={view !== 'rows'}
+      hasCompactList
+      onClose={closeDocument}
+    >
+      <Screen
+        header={<Header title="Filing Basket" subtitle={subtitle} actions={<SortButton />} />}
+      >
+        <LazyDocumentList
           folderId={null}
           query={listQuery}
           emptyState={
@@ -33,7 +44,6 @@ export function FilingBasketScreen(): ReactElement {
             />
           }
         />
-        <ScanButton />
       </Screen>
     </ListDetailLayout>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { hasErrorCode } from '../api/errors';
 import { UnavailableState } from '../components/cabinet/UnavailableState';
-import { EmptyState, Header, Screen } from '../components/common';
-import { DocumentList } from '../components/documents/DocumentList';
+import { EmptyState, Header, IconButton, Screen } from '../components/common';
+import { LazyDocumentList } from '../components/documents/LazyDocumentList';
 import { TypeFilterChips } from '../components/documents/TypeFilterChips';
 import { TYPE_FILTER_TEXTS } from '../components/documents/typeFilters';
 import { ListDetailLayout } from '../components/layout/ListDetailLayout';
@@ -12,6 +12,8 @@ import { useCabinet } from '../hooks/useCabinet';
 import { useDocumentList } from '../hooks/useDocumentList';
 import { useDocumentSelection } from '../hooks/useDocumentSelection';
 import { useLayout } from '../hooks/useLayout';
+import { useListSort } from '../hooks/useListSort';
+import { useListView } from '../hooks/useListView';
 import { useScreenTitle } from '../hooks/useScreenTitle';
 import type { RootScreenProps } from '../navigation/types';
 import { formatCount, joinDetails } from '../utils/format';
@@ -20,7 +22,9 @@ export function FolderScreen({ navigation, route }: RootScreenProps<'Folder'>): 
   const { folderId, type = 'all' } = route.params;
   const { isWide } = useLayout();
   const { selectedDocumentId, closeDocument } = useDocumentSelection();
-  const query = useDocumentList(folderId, type);
+  const { view } = useListView();
+  const [sort] = useListSort();
+  const query = useDocumentList(folderId, type, sort);
   const { data: cabinet } = useCabinet();
   const folder = cabinet?.folders.find(({ id }) => id === folderId);
   const drawer = cabinet?.drawers.find(({ id }) => id === folder?.drawerId);
@@ -33,10 +37,18 @@ export function FolderScreen({ navigation, route }: RootScreenProps<'Folder'>): 
       subtitle={folder && joinDetails([drawer?.name, formatCount(folder.documentCount, 'paper')])}
       actions={
         folder && (
-          <AccessHeaderActions
-            item={{ ...folder, type: 'folder' }}
-            hasInheritedLock={Boolean(drawer?.lockedTo)}
-          />
+          <>
+            <IconButton
+              icon="download"
+              label="Export folder"
+              color="primary"
+              onPress={() => navigation.navigate('Export', { folderId })}
+            />
+            <AccessHeaderActions
+              item={{ ...folder, type: 'folder' }}
+              hasInheritedLock={Boolean(drawer?.lockedTo)}
+            />
+          </>
         )
       }
       onBack={isWide ? undefined : navigation.goBack}
@@ -54,19 +66,22 @@ export function FolderScreen({ navigation, route }: RootScreenProps<'Folder'>): 
 
   const { emptyTitle, emptyHint } = TYPE_FILTER_TEXTS[type];
   return (
-    <ListDetailLayout documentId={selectedDocumentId} onClose={closeDocument}>
+    <ListDetailLayout
+      documentId={selectedDocumentId}
+      expandsList={view !== 'rows'}
+      onClose={closeDocument}
+    >
       <Screen header={header}>
         <TypeFilterChips
           value={type}
           onChange={(value) => navigation.setParams({ type: value === 'all' ? undefined : value })}
         />
-        <DocumentList
-          key={type}
+        <LazyDocumentList
+          key={`${folderId} ${type}`}
           folderId={folderId}
           query={query}
           emptyState={<EmptyState icon="folder-open-outline" title={emptyTitle} hint={emptyHint} />}
         />
-        <ScanButton folderId={folderId} />
       </Screen>
     </ListDetailLayout>
   );

@@ -1,14 +1,30 @@
 import type { DocumentSummary } from '@drawerful/contract';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useCallback, useMemo, type ReactElement } from 'react';
-import type { ListRenderItem } from 'react-native';
-import { useCabinet } from '../../hooks/useCabinet';
+import { useMemo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { sizes } from '../../constants/theme';
 import { useDocumentSelection } from '../../hooks/useDocumentSelection';
+import { useLayout } from '../../hooks/useLayout';
+import { useListSort } from '../../hooks/useListSort';
+import { useListView } from '../../hooks/useListView';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { usePendingUploads } from '../../hooks/usePendingUploads';
-import { findLockedContainer } from '../locks/lockableItem';
-import { PendingUploads } from '../uploads/PendingUploads';
-import { DocumentRow } from './DocumentRow';
-import { PagedList } from './PagedList';
+import { usePreload } from '../../hooks/usePreload';
+import { useSelection } from '../../hooks/useSelection';
+import { useShortcut } from '../../hooks/useShortcut';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { createLazyComponent } from '../layout/lazyComponent';
+import { ScanButton } from '../layout/ScanButton';
+import { DocumentItems } from './DocumentItems';
+import { getListLayout } from './listLayout';
+import { ListToolbar } from './ListToolbar';
+import { TableHeader } from './TableHeader';
+
+const LazySelectionBar = createLazyComponent(
+  async () => (await import('../bulk/SelectionBar')).SelectionBar,
+  { showsSpinner: false },
+);
+const PRELOADED_COMPONENTS = [LazySelectionBar];
 
 interface DocumentListProps {
   /** Null for the Filing Basket. */
@@ -17,38 +33,70 @@ interface DocumentListProps {
   emptyState: ReactElement;
 }
 
-/** A folder's documents, below this device's pending uploads to that folder. */
+/** A folder's documents, with the controls that order, display and select them. */
 export function DocumentList({ folderId, query, emptyState }: DocumentListProps): ReactElement {
-  const { selectedDocumentId, openDocument } = useDocumentSelection();
+  const styles = useStyles(createStyles);
+  const { isWide } = useLayout();
+  const { view } = useListView();
+  const [{ sort, order }] = useListSort();
+  const { selectedDocumentId: openDocumentId, closeDocument } = useDocumentSelection();
   const pendingJobs = usePendingUploads({ folderId });
-  const { data: cabinet } = useCabinet();
-  const lockedContainer = findLockedContainer(cabinet, folderId);
+  usePreload(PRELOADED_COMPONENTS);
+
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [size, handleLayout] = useMeasuredSize();
+  const listWidth = size?.width ?? windowWidth - (isWide ? sizes.sidebarWidth : 0);
+  const layout = useMemo(
+    () => getListLayout(view, listWidth, fontScale),
+    [view, listWidth, fontScale],
+  );
 
   // The server also lists the caller's unfinished uploads; those with a local job have a row above.
   const documents = useMemo(() => {
     const pendingIds = new Set(pendingJobs.map((job) => job.documentId));
-    return query.data?.filter(({ id, status }) => status !== 'uploading' || !pendingIds.has(id));
+    return (
+      query.data?.filter(({ id, status }) => status !== 'uploading' || !pendingIds.has(id)) ?? []
+    );
   }, [pendingJobs, query.data]);
 
-  const renderItem = useCallback<ListRenderItem<DocumentSummary>>(
-    ({ item }) => (
-      <DocumentRow
-        document={item}
-        lockedContainer={lockedContainer}
-        isSelected={item.id === selectedDocumentId}
-        onPress={openDocument}
-      />
-    ),
-    [lockedContainer, openDocument, selectedDocumentId],
-  );
+  const selection = useSelection(documents);
+  const { clearSelection } = selection.actions;
+  const hasSelection = selection.selectedDocuments.length > 0;
+  useShortcut('Escape', hasSelection ? clearSelection : closeDocument, {
+    isEnabled: hasSelection || openDocumentId !== undefined,
+  });
 
   return (
-    <PagedList
-      query={query}
-      items={documents}
-      renderItem={renderItem}
-      header={<PendingUploads folderId={folderId} />}
-      emptyState={pendingJobs.length > 0 ? null : emptyState}
-    />
+    <View onLayout={handleLayout} style={styles.container}>
+      {documents.length > 0 && (
+        <>
+          <ListToolbar
+            query={query}
+            rowCount={documents.length}
+            selection={selection}
+            listWidth={listWidth}
+          />
+          {layout.view === 'table' && <TableHeader layout={layout} />}
+        </>
+      )}
+      <DocumentItems
+        key={`${sort} ${order}`}
+        folderId={folderId}
+        query={query}
+        documents={documents}
+        layout={layout}
+        selection={selection}
+        emptyState={pendingJobs.length > 0 ? null : emptyState}
+      />
+      {hasSelection ? (
+        <LazySelectionBar documents={selection.selectedDocuments} onDone={clearSelection} />
+      ) : (
+        <ScanButton folderId={folderId ?? undefined} />
+      )}
+    </View>
   );
 }
+
+const createStyles = defineStyles(() => ({
+  container: { flex: 1 },
+}));

@@ -1,53 +1,47 @@
 import type { DocumentSummary, PageMatch } from '@drawerful/contract';
-import { memo, type ReactElement } from 'react';
-import { formatCalendarDate } from '../../utils/dates';
-import { formatCount } from '../../utils/format';
-import { Icon, ListRow } from '../common';
-import { LockIcon } from '../locks/LockIcon';
+import type { ReactElement } from 'react';
+import { ListRow } from '../common';
+import { AccessIcons } from './AccessIcons';
+import { describeDocument } from './describeDocument';
 import { DocumentBadges } from './DocumentBadges';
 import { DocumentThumbnail } from './DocumentThumbnail';
+import type { ItemViewProps } from './itemProps';
 import { PageSnippet } from './PageSnippet';
 
-interface DocumentRowProps {
+interface DocumentRowProps extends Partial<ItemViewProps> {
   document: DocumentSummary;
-  isSelected?: boolean;
   /** The name of the document's folder or basket, for lists that span several. */
   location?: string;
-  lockedContainer?: 'folder' | 'drawer';
   /** The page that matched a search. */
   match?: PageMatch | null;
-  /** Must be referentially stable, or every row renders again when a page is appended. */
-  onPress(documentId: string, pageNumber?: number): void;
+  onPress(): void;
 }
 
-export const DocumentRow = memo(function DocumentRow({
+export function DocumentRow({
   document,
-  isSelected,
+  isOpen,
+  isChecked,
   location,
   lockedContainer,
   match,
+  checkbox,
+  buttonProps,
   onPress,
 }: DocumentRowProps): ReactElement {
   return (
     <ListRow
       title={document.name}
-      details={[
-        location,
-        formatCalendarDate(document.paperDate),
-        formatCount(document.pageCount, 'page'),
-      ]}
+      details={[location, describeDocument(document)]}
+      leadingAction={checkbox}
       leading={<DocumentThumbnail document={document} />}
-      trailing={
-        <>
-          {document.sensitive && <Icon name="shield-lock" size={18} label="Sensitive" />}
-          <LockIcon hasOwnLock={document.lockedTo !== null} lockedContainer={lockedContainer} />
-        </>
-      }
-      selected={isSelected}
-      onPress={() => onPress(document.id, match?.pageNumber)}
+      trailing={<AccessIcons document={document} lockedContainer={lockedContainer} />}
+      selected={isOpen}
+      highlighted={isChecked}
+      buttonProps={buttonProps}
+      onPress={onPress}
     >
       {match && <PageSnippet match={match} showsPageNumber={document.pageCount > 1} />}
       <DocumentBadges document={document} />
     </ListRow>
   );
-});
+}

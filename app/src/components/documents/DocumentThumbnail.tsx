@@ -1,6 +1,6 @@
 import type { DocumentSummary } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useApi } from '../../context/ApiContext';
 import { useDevice } from '../../context/DeviceContext';
 import { useAccessCheck } from '../../hooks/useAccessCheck';
@@ -9,7 +9,12 @@ import { Icon } from '../common';
 
 type ThumbnailDocument = Pick<DocumentSummary, 'id' | 'firstPage' | 'needsPassword'>;
 
-export function DocumentThumbnail({ document }: { document: ThumbnailDocument }): ReactElement {
+interface DocumentThumbnailProps {
+  document: ThumbnailDocument;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function DocumentThumbnail({ document, style }: DocumentThumbnailProps): ReactElement {
   const styles = useStyles(createStyles);
   const api = useApi();
   const { ThumbnailImage } = useDevice().components;
@@ -23,7 +28,7 @@ export function DocumentThumbnail({ document }: { document: ThumbnailDocument })
   }
 
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, style]}>
       {firstPage && !needsPassword && !hasFailed ? (
         <ThumbnailImage
           source={api.pages.getImageSource(id, firstPage, 'thumb')}

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, View, type ListRenderItem } from 'react-native';
+import { ActivityIndicator, FlatList, type ListRenderItem } from 'react-native';
 import { sizes } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -9,6 +9,8 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { ErrorState, LoadingState, Notice } from '../common';
 import { StaleDataNotice } from '../layout/StaleDataNotice';
+import type { ListLayout } from './listLayout';
+import { useFlatListLayout } from './useFlatListLayout';
 
 // Both are measured in viewport heights.
 const RENDER_WINDOW_SIZE = 7;
@@ -18,13 +20,12 @@ interface PagedListProps<Item> {
   query: UseInfiniteQueryResult;
   items: readonly Item[] | undefined;
   renderItem: ListRenderItem<Item>;
+  layout?: ListLayout;
+  /** The item that a grid is scrolled to when it mounts. */
+  initialItemId?: string;
   /** Rendered above the rows in every state of `query`. */
   header?: ReactNode;
   emptyState: ReactElement | null;
-}
-
-function RowSeparator(): ReactElement {
-  return <View style={useStyles(createStyles).separator} />;
 }
 
 function NextPageStatus({ query }: { query: UseInfiniteQueryResult }): ReactElement {
@@ -49,8 +50,10 @@ function NextPageStatus({ query }: { query: UseInfiniteQueryResult }): ReactElem
 /** A virtualized list that fetches the next page of `query` as its end approaches. */
 export function PagedList<Item extends { id: string }>({
   query,
-  items,
+  items = [],
   renderItem,
+  layout,
+  initialItemId,
   header,
   emptyState,
 }: PagedListProps<Item>): ReactElement {
@@ -59,6 +62,12 @@ export function PagedList<Item extends { id: string }>({
   const refreshControl = usePullToRefresh(query.refetch);
   const paddingBottom = sizes.floatingButtonClearance + useBottomInset();
   const hasData = query.data !== undefined;
+  const layoutProps = useFlatListLayout<Item>(layout, () =>
+    Math.max(
+      0,
+      items.findIndex(({ id }) => id === initialItemId),
+    ),
+  );
   useScrollToTop(listRef);
 
   async function fetchNextPage(): Promise<void> {
@@ -77,10 +86,10 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
+      {...layoutProps}
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={
         <>
           {hasData && <StaleDataNotice query={query} style={styles.notice} />}
@@ -95,21 +104,13 @@ export function PagedList<Item extends { id: string }>({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[styles.content, layoutProps.contentContainerStyle, { paddingBottom }]}
     />
   );
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
-  content: {
-    flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.md,
-  },
-  separator: { height: spacing.sm },
+  content: { flexGrow: 1 },
   notice: { marginBottom: spacing.sm },
   footer: { marginTop: spacing.md },
 }));

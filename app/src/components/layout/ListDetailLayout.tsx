@@ -5,6 +5,8 @@ import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { EmptyState } from '../common';
 import { createLazyComponent } from './lazyComponent';
 
+const COMPACT_LIST_WIDTH = 336;
+
 export const LazyDocumentViewer = createLazyComponent(
   async () => (await import('../viewer/DocumentViewer')).DocumentViewer,
 );
@@ -12,6 +14,10 @@ export const LazyDocumentViewer = createLazyComponent(
 interface ListDetailLayoutProps extends PropsWithChildren {
   documentId: string | undefined;
   initialPageNumber?: number;
+  /** Gives the list the whole width while no document is open. */
+  expandsList?: boolean;
+  /** Leaves more width for the open document. */
+  hasCompactList?: boolean;
   onClose(): void;
 }
 
@@ -22,16 +28,20 @@ interface ListDetailLayoutProps extends PropsWithChildren {
 export function ListDetailLayout({
   documentId,
   initialPageNumber,
+  expandsList,
+  hasCompactList,
   onClose,
   children,
 }: ListDetailLayoutProps): ReactElement {
   const styles = useStyles(createStyles);
   const { isWide } = useLayout();
-  const narrowListStyle = documentId ? styles.hidden : styles.pane;
+  const isSplit = isWide && (documentId !== undefined || !expandsList);
+  const splitListStyle = [styles.listPane, hasCompactList && styles.compactListPane];
+  const unsplitListStyle = documentId ? styles.hidden : styles.pane;
 
   return (
     <View style={styles.row}>
-      <View style={isWide ? styles.listPane : narrowListStyle}>{children}</View>
+      <View style={isSplit ? splitListStyle : unsplitListStyle}>{children}</View>
       {documentId ? (
         <View style={styles.pane}>
           <LazyDocumentViewer
@@ -42,7 +52,7 @@ export function ListDetailLayout({
           />
         </View>
       ) : (
-        isWide && (
+        isSplit && (
           <View style={styles.pane}>
             <EmptyState
               icon="file-document-outline"
@@ -65,5 +75,6 @@ const createStyles = defineStyles(({ colors, sizes }) => ({
     borderRightWidth: 1,
     borderRightColor: colors.border,
   },
+  compactListPane: { maxWidth: COMPACT_LIST_WIDTH },
   hidden: { display: 'none' },
 }));

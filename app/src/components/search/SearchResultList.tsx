@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCabinet } from '../../hooks/useCabinet';
+import { useListKeys } from '../../hooks/useListKeys';
 import { useSearchResults, type SearchFilter } from '../../hooks/useSearchResults';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { FolderCard } from '../cabinet/FolderCard';
 import { SectionHeading } from '../common';
-import { DocumentRow } from '../documents/DocumentRow';
 import { PagedList } from '../documents/PagedList';
 import { findLockedContainer } from '../locks/lockableItem';
-import { getDrawerName, getLocationName } from './locationNames';
+import { getDrawerName } from './locationNames';
 import { SearchMessage } from './SearchMessage';
+import { SearchResultRow } from './SearchResultRow';
 
 interface SearchResultListProps {
   query: string;
@@ -32,6 +33,11 @@ export function SearchResultList({
   const { data: cabinet } = useCabinet();
   const results = useSearchResults(query, filter);
   const { searchKey, folders = [], documents = [] } = results.data ?? {};
+  const rowRegistry = useListKeys({
+    items: documents,
+    openId: selectedDocumentId,
+    onOpen: ({ id, match }) => onOpenDocument(id, match?.pageNumber),
+  });
 
   const folderSection = (
     <View style={styles.folderSection}>
@@ -68,13 +74,12 @@ export function SearchResultList({
       header={folders.length > 0 && folderSection}
       emptyState={folders.length > 0 ? null : noResultsMessage}
       renderItem={({ item: document }) => (
-        <DocumentRow
+        <SearchResultRow
           document={document}
-          match={document.match}
-          location={getLocationName(cabinet, document.folderId)}
-          lockedContainer={findLockedContainer(cabinet, document.folderId)}
-          isSelected={document.id === selectedDocumentId}
-          onPress={onOpenDocument}
+          cabinet={cabinet}
+          isOpen={document.id === selectedDocumentId}
+          rowRegistry={rowRegistry}
+          onOpen={onOpenDocument}
         />
       )}
     />

@@ -1,0 +1,66 @@
+import { useMemo, useRef } from 'react';
+import type { View } from 'react-native';
+import { useShortcut } from './useShortcut';
+
+/** Referentially stable. */
+export interface RowRegistry {
+  /** Returns the props through which the row with `id` reports its button and its focus. */
+  getButtonProps(id: string): { ref(button: View | null): void; onFocus(): void };
+}
+
+interface ListKeysOptions<Item> {
+  items: readonly Item[];
+  columnCount?: number;
+  /** The id of the item that is open beside the list. */
+  openId: string | undefined;
+  onOpen(item: Item): void;
+}
+
+/** Arrow keys move the focus through `items`. While one is open, Up and Down open its neighbor. */
+export function useListKeys<Item extends { id: string }>({
+  items,
+  columnCount = 1,
+  openId,
+  onOpen,
+}: ListKeysOptions<Item>): RowRegistry {
+  const buttonsRef = useRef(new Map<string, View>());
+  const focusedIdRef = useRef<string>(undefined);
+  const hasOpenItem = openId !== undefined;
+
+  function moveFocus(offset: number): void {
+    const buttons = buttonsRef.current;
+    const focusedId = focusedIdRef.current;
+    // Virtualization unmounts the focused row once the list is scrolled far from it.
+    const currentId = openId ?? (focusedId && buttons.has(focusedId) ? focusedId : undefined);
+    const currentIndex = items.findIndex(({ id }) => id === currentId);
+    const target =
+      currentIndex === -1 ? items.find(({ id }) => buttons.has(id)) : items[currentIndex + offset];
+    if (!target) return;
+    buttons.get(target.id)?.focus();
+    if (hasOpenItem) onOpen(target);
+  }
+
+  // Opening a document writes a "view" event, so auto-repeat only moves the focus.
+  const verticalOptions = { firesOnRepeat: !hasOpenItem };
+  const horizontalOptions = { firesOnRepeat: true, isEnabled: columnCount > 1 && !hasOpenItem };
+  const verticalOffset = hasOpenItem ? 1 : columnCount;
+  useShortcut('ArrowDown', () => moveFocus(verticalOffset), verticalOptions);
+  useShortcut('ArrowUp', () => moveFocus(-verticalOffset), verticalOptions);
+  useShortcut('ArrowRight', () => moveFocus(1), horizontalOptions);
+  useShortcut('ArrowLeft', () => moveFocus(-1), horizontalOptions);
+
+  return useMemo(
+    () => ({
+      getButtonProps: (id) => ({
+        ref(button) {
+          if (button) buttonsRef.current.set(id, button);
+          else buttonsRef.current.delete(id);
+        },
+        onFocus() {
+          focusedIdRef.current = id;
+        },
+      }),
+    }),
+    [],
+  );
+}

@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+import { createDocument, type MemberClient, uploadDocument } from '../helpers/cabinet';
+import { expect, signIn, test } from './fixtures';
+
+const LONG_PRESS_MS = 800;
+
+function getRows(page: Page) {
+  return page.getByRole('button', { name: /^Invoice \d/ });
+}
+
+function getRow(page: Page, invoiceNumber: number) {
+  return page.getByRole('button', { name: new RegExp(`^Invoice ${invoiceNumber} `) });
+}
+
+function getCheckbox(page: Page, invoiceNumber: number) {
+  return page.getByRole('checkbox', { name: `Select Invoice ${invoiceNumber}`, exact: true });
+}
+
+/** Opens AP, which lists "Invoice 4" down to "Invoice 1". */
+async function openShortFolder(page: Page, owner: MemberClient) {
+  for (const invoiceNumber of [1, 2, 3, 4]) {
+    await uploadDocument(owner, { folderId: owner.folderIds.AP, name: `Invoice ${invoiceNumber}` });
+  }
+  await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
+  await expect(getRows(page)).toHaveCount(4);
+}
+
+/** Opens AP, which lists "Invoice 120" down to "Invoice 1" on several API pages. */
+async function openLongFolder(page: Page, owner: MemberClient) {
+  for (let invoiceNumber = 1; invoiceNumber <= 120; invoiceNumber++) {
+    await createDocument(owner, { folderId: owner.folderIds.AP, name: `Invoice ${invoiceNumber}` });
+  }
+  await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
+}
+
+test.describe('wide layout', { tag: '@desktop' }, () => {
+  test('a column heading sets an order that survives a reload', async ({ page, owner }) => {
+    await openShortFolder(page, owner);
+    await page.getByRole('button', { name: 'Name', exact: true }).click();
+    await expect(page).toHaveURL(/sort=name/);
+    await page.reload();
+
+    await expect(getRows(page)).toHaveText([/Invoice 1/, /Invoice 2/, /Invoice 3/, /Invoice 4/]);
+  });
+
+  test('the device remembers the view', async ({ page, owner }) => {
+    await openShortFolder(page, owner);
+    await page.getByRole('radio', { name: 'Thumbnails' }).click();
+    await page.reload();
+
+    await expect(page.getByRole('radio', { name: 'Thumbnails' })).toBeChecked();
+  });
+
+  test('a shift-click selects a range', async ({ page, owner }) => {
+    await openShortFolder(page, owner);
+    await getCheckbox(page, 4).click();
+    await getCheckbox(page, 2).click({ modifiers: ['Shift'] });
+
+    await expect(getCheckbox(page, 3)).toBeChecked();
+    await expect(getCheckbox(page, 1)).not.toBeChecked();
+  });
+
+  test('Escape clears the selection', async ({ page, owner }) => {
+    await openShortFolder(page, owner);
+    await getCheckbox(page, 4).check();
+    await page.keyboard.press('Escape');
+
+    await expect(getCheckbox(page, 4)).not.toBeChecked();
+  });
+
+  test('ArrowDown moves the focus through the list', async ({ page, owner }) => {
+    await openShortFolder(page, owner);
+    await page.keyboard.press('ArrowDown');
+    await page.keyboard.press('ArrowDown');
+
+    await expect(getRow(page, 3)).toBeFocused();
+  });
+
+  test('ArrowDown opens the document after the open one', async ({ page, owner }) => {
+    await openShortFolder(page, owner);
+    await getRow(page, 3).click();
+    await expect(page.getByRole('heading', { name: 'Invoice 3' })).toBeVisible();
+    await page.keyboard.press('ArrowDown');
+
+    await expect(page.getByRole('heading', { name: 'Invoice 2' })).toBeVisible();
+  });
+
+  test('Select all includes the pages that have not loaded', async ({ page, owner }) => {
+    await openLongFolder(page, owner);
+    await page.getByRole('checkbox', { name: 'Select all' }).click();
+
+    await expect(page.getByText('120 selected')).toBeVisible();
+  });
+
+  for (const view of ['Table', 'Thumbnails']) {
+    test(`${view} keeps an opened document in view as the list narrows`, async ({
+      page,
+      owner,
+    }) => {
+      await openLongFolder(page, owner);
+      await page.getByRole('radio', { name: view, exact: true }).click();
+      await expect(async () => {
+        await getRows(page).last().scrollIntoViewIfNeeded();
+        expect(await getRow(page, 60).count()).toBe(1);
+      }).toPass({ intervals: [100] });
+      await getRow(page, 60).click();
+      await expect(page.getByRole('heading', { name: 'Invoice 60' })).toBeVisible();
+
+      await expect(getRow(page, 60)).toBeInViewport();
+    });
+  }
+});
+
+test('after a long press, a tap selects instead of opening', async ({ page, owner }) => {
+  await openShortFolder(page, owner);
+  await getRow(page, 4).click({ delay: LONG_PRESS_MS });
+  await getRow(page, 2).click();
+
+  await expect(page.getByText('2 selected')).toBeVisible();
+});
