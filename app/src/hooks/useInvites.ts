@@ -5,11 +5,14 @@ import { useApi } from '../context/ApiContext';
 import { queryKeys } from './queryKeys';
 
 /** Returns the pending invites, newest first. For owners only. */
-export function useInvites(): UseQueryResult<PendingInvite[]> {
+export function useInvites({ enabled = true }: { enabled?: boolean } = {}): UseQueryResult<
+  PendingInvite[]
+> {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.invites,
     queryFn: ({ signal }) => api.invites.listInvites(signal),
+    enabled,
   });
 }
 

@@ -4,6 +4,7 @@ import { DrawerList } from '../components/cabinet/DrawerList';
 import { RecentDocuments } from '../components/cabinet/RecentDocuments';
 import { SendInOnlyHome } from '../components/cabinet/SendInOnlyHome';
 import { Header, Screen, SearchButton, SummaryCard } from '../components/common';
+import { FirstRunGuide } from '../components/firstRun/FirstRunGuide';
 import { ScanButton } from '../components/layout/ScanButton';
 import { useMember } from '../context/AuthContext';
 import { useCanFile } from '../hooks/useCanFile';
@@ -38,6 +39,7 @@ export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>): ReactE
                 ]}
               />
               <DrawerList cabinet={cabinet} />
+              <FirstRunGuide cabinet={cabinet} />
               <RecentDocuments cabinet={cabinet} />
             </>
           ) : (
