@@ -10,7 +10,9 @@ import { useAccessCheck } from './useAccessCheck';
 interface DocumentPdf {
   file: RemoteFile;
   isSharing: boolean;
+  isPrinting: boolean;
   sharePdf(): void;
+  printPdf(): void;
 }
 
 export function useDocumentPdf(document: Pick<DocumentSummary, 'id' | 'name'>): DocumentPdf {
@@ -23,12 +25,25 @@ export function useDocumentPdf(document: Pick<DocumentSummary, 'id' | 'name'>): 
     fileName: buildFileName(document.name, 'pdf'),
     mediaType: 'application/pdf',
   };
-  const { mutate, isPending } = useMutation({
+
+  function handleError(error: Error): void {
+    showErrorToast(getErrorMessage(error));
+    checkAccess();
+  }
+
+  const sharing = useMutation({
     mutationFn: () => share.shareRemoteFile(file),
-    onError(error) {
-      showErrorToast(getErrorMessage(error));
-      checkAccess();
-    },
+    onError: handleError,
   });
-  return { file, isSharing: isPending, sharePdf: () => mutate() };
+  const printing = useMutation({
+    mutationFn: () => share.printRemoteFile(file),
+    onError: handleError,
+  });
+  return {
+    file,
+    isSharing: sharing.isPending,
+    isPrinting: printing.isPending,
+    sharePdf: () => sharing.mutate(),
+    printPdf: () => printing.mutate(),
+  };
 }

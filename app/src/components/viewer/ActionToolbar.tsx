@@ -92,7 +92,7 @@ const createStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.md,
   },
   bottomAction: { flex: 1, maxWidth: MAX_ACTION_WIDTH },
-  sideAction: { paddingVertical: spacing.ms, paddingHorizontal: spacing.sm },
+  sideAction: { paddingVertical: spacing.sm },
   destructiveAction: { marginTop: 'auto' },
   spinner: { height: ICON_SIZE },
 }));

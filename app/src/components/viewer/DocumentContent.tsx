@@ -9,6 +9,7 @@ import { DeleteDocumentButton } from '../trash/DeleteDocumentButton';
 import { DocumentActions } from './DocumentActions';
 import { DocumentDetails } from './DocumentDetails';
 import { DocumentNotices } from './DocumentNotices';
+import { PageActionButtons } from './PageActionButtons';
 import { PagePager } from './PagePager';
 import { ProtectedDocument } from './ProtectedDocument';
 import { getStackedPagerHeight, SIDE_PANEL_WIDTH, type ViewerLayout } from './viewerLayout';
@@ -40,6 +41,7 @@ export function DocumentContent({
       document={document}
       position={Math.min(position, document.pages.length - 1)}
       isExpanded={isExpanded}
+      allowsThumbnailPanel={layout !== 'stacked'}
       onPositionChange={setPosition}
       onExpandedChange={hasSideToolbar ? undefined : setIsExpanded}
     />
@@ -47,6 +49,8 @@ export function DocumentContent({
 
   const details = (
     <View style={[styles.details, isExpanded && styles.hidden]}>
+      {/* A basket entry's toolbar has room for these actions. */}
+      {document.folderId !== null && <PageActionButtons document={document} />}
       <DocumentDetails document={document} onCloseViewer={onClose} />
       <DeleteDocumentButton document={document} onDeleted={onClose} />
     </View>

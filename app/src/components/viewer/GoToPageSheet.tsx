@@ -1,13 +1,17 @@
+import type { DocumentDetail } from '@drawerful/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
+import { useLayout } from '../../hooks/useLayout';
 import { formatNumber } from '../../utils/format';
 import { Button, FormTextField, Sheet } from '../common';
+import { PageThumbnailList } from './PageThumbnailList';
 
 interface GoToPageSheetProps {
+  document: DocumentDetail;
+  position: number;
   isVisible: boolean;
-  pageCount: number;
   onSelect(position: number): void;
   onClose(): void;
 }
@@ -21,20 +25,25 @@ function createPageNumberSchema(pageCount: number): z.ZodType<number, string> {
 }
 
 export function GoToPageSheet({
+  document,
+  position,
   isVisible,
-  pageCount,
   onSelect,
   onClose,
 }: GoToPageSheetProps): ReactElement {
+  const { isWide } = useLayout();
+  const pageCount = document.pages.length;
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(z.object({ pageNumber: createPageNumberSchema(pageCount) })),
     defaultValues: { pageNumber: '' },
   });
 
-  const submitForm = handleSubmit(({ pageNumber }) => {
-    onSelect(pageNumber - 1);
+  function selectPage(nextPosition: number): void {
+    onSelect(nextPosition);
     onClose();
-  });
+  }
+
+  const submitForm = handleSubmit(({ pageNumber }) => selectPage(pageNumber - 1));
 
   return (
     <Sheet
@@ -44,13 +53,19 @@ export function GoToPageSheet({
       onClosed={() => reset()}
       footer={<Button label="Go" onPress={() => void submitForm()} />}
     >
+      <PageThumbnailList
+        isHorizontal
+        document={document}
+        position={position}
+        onSelect={selectPage}
+      />
       <FormTextField
         control={control}
         name="pageNumber"
         label="Page number"
         hint={`1 to ${formatNumber(pageCount)}`}
         inputMode="numeric"
-        autoFocus
+        autoFocus={isWide}
         onSubmitEditing={() => void submitForm()}
       />
     </Sheet>

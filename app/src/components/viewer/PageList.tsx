@@ -13,6 +13,7 @@ interface PageListProps {
   viewportSize: Size;
   position: number;
   scale: number;
+  isTopAligned: boolean;
   onPositionChange(position: number): void;
   onScaleChange(scale: number): void;
 }
@@ -26,6 +27,7 @@ export function PageList({
   viewportSize,
   position,
   scale,
+  isTopAligned,
   onPositionChange,
   onScaleChange,
 }: PageListProps): ReactElement {
@@ -75,13 +77,14 @@ export function PageList({
         const isActive = pagePosition === position;
         return (
           <PageSlide
-            key={page.index}
+            key={`${page.index} ${page.rotation}`}
             documentId={document.id}
             page={page}
             label={`Page ${pagePosition + 1} of ${document.name}`}
             viewportSize={viewportSize}
             isActive={isActive}
             scale={isActive ? scale : MIN_SCALE}
+            isTopAligned={isTopAligned}
             onScaleChange={(nextScale) => {
               if (isActive) onScaleChange(nextScale);
             }}

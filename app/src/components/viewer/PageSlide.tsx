@@ -1,13 +1,14 @@
 import type { Page } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
 import { useApi } from '../../context/ApiContext';
 import { useDevice } from '../../context/DeviceContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAccessCheck } from '../../hooks/useAccessCheck';
-import { fitSize, type Size } from '../../utils/zoom';
+import { fitSize, needsLargeImage, type Size } from '../../utils/zoom';
 import { Button } from '../common';
 import { PagerMessage } from './PagerMessage';
+import { getPageBounds } from './viewerLayout';
 
 interface PageSlideProps {
   documentId: string;
@@ -16,6 +17,7 @@ interface PageSlideProps {
   viewportSize: Size;
   isActive: boolean;
   scale: number;
+  isTopAligned: boolean;
   onScaleChange(scale: number): void;
 }
 
@@ -26,17 +28,21 @@ export function PageSlide({
   viewportSize,
   isActive,
   scale,
+  isTopAligned,
   onScaleChange,
 }: PageSlideProps): ReactElement {
   const api = useApi();
-  const { colors, spacing } = useTheme();
+  const { colors } = useTheme();
   const { ZoomablePage } = useDevice().components;
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const checkAccess = useAccessCheck(documentId);
-  const bounds = {
-    width: viewportSize.width - 2 * spacing.ms,
-    height: viewportSize.height - 2 * spacing.ms,
-  };
+  const fittedSize = fitSize(page, getPageBounds(viewportSize));
+
+  // The large image is kept after zooming out, to avoid a second download, until the page is left.
+  const [hasLargeImage, setHasLargeImage] = useState(false);
+  const showsLargeImage =
+    isActive && (hasLargeImage || needsLargeImage(fittedSize, scale * PixelRatio.get()));
+  if (showsLargeImage !== hasLargeImage) setHasLargeImage(showsLargeImage);
 
   function handleError(): void {
     setStatus('failed');
@@ -63,9 +69,13 @@ export function PageSlide({
       ) : (
         <ZoomablePage
           source={api.pages.getImageSource(documentId, page, 'full')}
+          detailSource={
+            showsLargeImage ? api.pages.getImageSource(documentId, page, 'large') : undefined
+          }
           label={label}
-          fittedSize={fitSize(page, bounds)}
+          fittedSize={fittedSize}
           scale={scale}
+          isTopAligned={isTopAligned}
           isActive={isActive}
           onScaleChange={onScaleChange}
           onLoad={() => setStatus('loaded')}

@@ -7,6 +7,7 @@ import { useDocumentPdf } from '../../hooks/useDocumentPdf';
 import { useHasSensitiveAccess } from '../../hooks/useHasSensitiveAccess';
 import type { AccessSheetName } from '../locks/AccessSheets';
 import type { ToolbarAction } from './ActionToolbar';
+import { usePageActions } from './usePageActions';
 import type { ViewerLayout } from './viewerLayout';
 
 export type ViewerSheetName =
@@ -31,6 +32,7 @@ export function useToolbarActions({
   const canFile = useCanFile();
   const hasSensitiveAccess = useHasSensitiveAccess();
   const { sharePdf, isSharing } = useDocumentPdf(document);
+  const pageActions = usePageActions(document);
   const deletion = useDeleteDocument();
   const isAtBottom = layout !== 'sideToolbar';
   const hasAccessActions = member.role === 'owner' && !isAtBottom;
@@ -59,6 +61,7 @@ export function useToolbarActions({
       isHidden: document.needsPassword || losesAccessOnHold,
       onPress: () => onOpenSheet('addPage'),
     },
+    ...(isAtBottom && !isInBasket ? [] : pageActions),
     {
       label: 'Share',
       icon: 'share-variant',

@@ -1,7 +1,7 @@
 import type { DocumentDetail } from '@drawerful/contract';
 import type { Size } from '../../utils/zoom';
 
-export const SIDE_PANEL_WIDTH = 312;
+export const SIDE_PANEL_WIDTH = 300;
 export const PAGER_TOOLBAR_HEIGHT = 48;
 
 /**
@@ -15,6 +15,7 @@ const MIN_SIDE_PANEL_LAYOUT_WIDTH = 720;
 const MIN_SIDE_TOOLBAR_LAYOUT_WIDTH = 400;
 /** Above this width, a side panel no longer makes a portrait page smaller. */
 const MAX_SIDE_TOOLBAR_LAYOUT_WIDTH = 1050;
+const PAGE_MARGIN = 12;
 const MIN_PAGER_HEIGHT = 280;
 const PROTECTED_PAGER_HEIGHT = 420;
 const FILED_HEIGHT_RATIO = 0.76;
@@ -46,4 +47,9 @@ export function getStackedPagerHeight(document: DocumentDetail, bodySize: Size):
   return Math.round(
     Math.max(MIN_PAGER_HEIGHT, Math.min(fullWidthHeight, bodySize.height * heightRatio)),
   );
+}
+
+/** Returns the area of the pager's viewport that a fitted page may fill. */
+export function getPageBounds({ width, height }: Size): Size {
+  return { width: width - 2 * PAGE_MARGIN, height: height - 2 * PAGE_MARGIN };
 }

@@ -49,16 +49,18 @@ function panWithMouse(event: PointerEvent<HTMLElement>): void {
 /** `source.headers` is unused: the session cookie authorizes the image request. */
 export function ZoomablePage({
   source,
+  detailSource,
   label,
   fittedSize,
   scale,
+  isTopAligned,
   isActive,
   onScaleChange,
   onLoad,
   onError,
 }: ZoomablePageProps): ReactElement {
   const viewportRef = useRef<HTMLDivElement>(null);
-  const imageRef = useRef<HTMLImageElement>(null);
+  const imageRef = useRef<HTMLDivElement>(null);
   const focalPointRef = useRef<ClientPoint | null>(null);
   const isZoomed = scale > MIN_SCALE;
   const width = fittedSize.width * scale;
@@ -86,7 +88,8 @@ export function ZoomablePage({
     if (!viewport || !imageRef.current) return;
     const focalPoint = focalPointRef.current ?? getCenter(viewport);
     resizeImage(viewport, imageRef.current, { width, height }, focalPoint);
-  }, [width, height]);
+    if (isTopAligned) viewport.scrollTo({ top: 0 });
+  }, [width, height, isTopAligned]);
 
   return (
     <div
@@ -96,15 +99,20 @@ export function ZoomablePage({
       onDoubleClick={(event) => zoomTo(isZoomed ? MIN_SCALE : DOUBLE_CLICK_SCALE, event)}
       onPointerMove={panWithMouse}
     >
-      <img
-        ref={imageRef}
-        src={source.uri}
-        alt={label}
-        draggable={false}
-        style={imageStyle}
-        onLoad={onLoad}
-        onError={onError}
-      />
+      <div ref={imageRef} style={pageStyle}>
+        <img
+          src={source.uri}
+          alt={label}
+          draggable={false}
+          style={imageStyle}
+          onLoad={onLoad}
+          onError={onError}
+        />
+        {/* Unlike an `img`, a background image draws nothing if it fails to load. */}
+        {detailSource && (
+          <div style={{ ...detailStyle, backgroundImage: `url("${detailSource.uri}")` }} />
+        )}
+      </div>
     </div>
   );
 }
@@ -124,4 +132,10 @@ const zoomedViewportStyle: CSSProperties = {
   cursor: 'grab',
   overscrollBehavior: 'contain',
 };
-const imageStyle: CSSProperties = { flex: 'none', margin: 'auto' };
+const pageStyle: CSSProperties = { position: 'relative', flex: 'none', margin: 'auto' };
+const imageStyle: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
+const detailStyle: CSSProperties = {
+  ...imageStyle,
+  backgroundSize: '100% 100%',
+  pointerEvents: 'none',
+};

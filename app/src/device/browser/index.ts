@@ -8,6 +8,7 @@ import { keyboard } from './keyboard';
 import { LazyDateInput } from './LazyDateInput';
 import { network } from './network';
 import { openInPhoneApp } from './phoneAppHandOff';
+import { removePrintFrame } from './printFile';
 import { recordStore } from './recordStore';
 import { Root } from './Root';
 import { scanner } from './scanner';
@@ -26,8 +27,9 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
     createId: () => crypto.randomUUID(),
     links: { prefixes: [location.origin], basePath },
     reloadApp: () => location.reload(),
-    // The server sends page images and PDFs with `Cache-Control: no-store`.
-    clearPageCache: null,
+    // The server sends page images and PDFs with `Cache-Control: no-store`, so only the
+    // last printed PDF is retained.
+    clearPageCache: async () => removePrintFrame(),
     hasNativeAnimationDriver: false,
     components: {
       Root,

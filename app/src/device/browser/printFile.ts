@@ -13,7 +13,10 @@ export async function printFile(pdf: File): Promise<void> {
   removePrintFrame();
   const frame = document.createElement('iframe');
   printFrame = frame;
-  frame.hidden = true;
+  frame.ariaHidden = 'true';
+  frame.tabIndex = -1;
+  // Firefox does not print a frame that has no layout.
+  frame.style.cssText = 'position: fixed; top: 0; width: 1px; height: 1px; border: 0; opacity: 0';
   frame.src = URL.createObjectURL(pdf);
   await new Promise((resolve) => {
     frame.addEventListener('load', resolve, { once: true });

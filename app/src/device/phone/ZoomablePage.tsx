@@ -1,14 +1,17 @@
 import { Image } from 'expo-image';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { clampScale, MAX_SCALE, MIN_SCALE } from '../../utils/zoom';
 import type { ZoomablePageProps } from '../components';
 
 export function ZoomablePage({
   source,
+  detailSource,
   label,
   fittedSize,
   scale,
+  isTopAligned,
   onScaleChange,
   onLoad,
   onError,
@@ -16,8 +19,9 @@ export function ZoomablePage({
   const zoomRef = useRef<ResumableZoomRefType>(null);
 
   useEffect(() => {
-    if (zoomRef.current?.getState().scale !== scale) zoomRef.current?.zoom(scale);
-  }, [scale]);
+    const focalPoint = isTopAligned ? { x: fittedSize.width / 2, y: 0 } : undefined;
+    if (zoomRef.current?.getState().scale !== scale) zoomRef.current?.zoom(scale, focalPoint);
+  }, [scale, isTopAligned, fittedSize.width]);
 
   function reportScale(): void {
     if (zoomRef.current) onScaleChange(clampScale(zoomRef.current.getState().scale));
@@ -32,17 +36,28 @@ export function ZoomablePage({
       panEnabled={scale > MIN_SCALE}
       onGestureEnd={reportScale}
     >
-      <Image
-        source={source}
-        accessible
-        accessibilityLabel={label}
-        style={fittedSize}
-        // A disk cache would keep unencrypted pages after sign-out or a loss of access.
-        cachePolicy="memory"
-        allowDownscaling={false}
-        onLoad={onLoad}
-        onError={onError}
-      />
+      <View style={fittedSize}>
+        <Image
+          source={source}
+          accessible
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+          // A disk cache would keep unencrypted pages after sign-out or a loss of access.
+          cachePolicy="memory"
+          allowDownscaling={false}
+          onLoad={onLoad}
+          onError={onError}
+        />
+        {detailSource && (
+          <Image
+            source={detailSource}
+            style={StyleSheet.absoluteFill}
+            // One large bitmap would evict every other page from the memory cache.
+            cachePolicy="none"
+            allowDownscaling={false}
+          />
+        )}
+      </View>
     </ResumableZoom>
   );
 }
