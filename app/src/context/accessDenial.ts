@@ -42,6 +42,9 @@ function evictItem(queryClient: QueryClient, itemId: string, error: Error): void
     queryKeys.cabinet,
     (cabinet) => cabinet && omitFromCabinet(cabinet, itemId),
   );
+  queryClient.setQueryData<DocumentSummary[]>(queryKeys.recentDocuments, (documents) =>
+    documents?.filter(({ id, folderId }) => id !== itemId && folderId !== itemId),
+  );
   for (const queryKey of [queryKeys.documentLists, queryKeys.searches]) {
     queryClient.setQueriesData<DocumentPages>(
       { queryKey },
