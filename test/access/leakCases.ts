@@ -16,6 +16,7 @@ import {
   targetAllowLists,
   targetItem,
 } from './leakCaseBuilders';
+import { PAGE_TOOL_CASES } from './pageToolCases';
 
 /**
  * The requests of the leak test, for every endpoint. They are sent in this order and change the
@@ -137,6 +138,8 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
   deleteFolder: [{ ...targetItem('folder'), visibleStatus: 409 }],
 
   applyBulkAction: BULK_LEAK_CASES,
+  ...PAGE_TOOL_CASES,
+
   deleteDocument: [targetItem('document')],
   listTrash: [listPages()],
   restoreDocument: [targetItem('document')],

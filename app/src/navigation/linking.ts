@@ -49,6 +49,7 @@ export const memberLinkingConfig: LinkingConfig = {
       parse: { type: (value) => documentTypeFilterSchema.catch('all').parse(value) },
     },
     DocumentViewer: { path: 'documents/:documentId', parse: { page: parsePageNumber } },
+    EditPages: 'documents/:documentId/pages',
     History: 'documents/:documentId/history',
     Search: {
       path: 'search',

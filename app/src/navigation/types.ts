@@ -32,6 +32,7 @@ export type RootStackParamList = {
     type?: DocumentTypeFilter;
   };
   DocumentViewer: { documentId: string; page?: number };
+  EditPages: { documentId: string };
   History: { documentId: string };
   Search: (SearchFilter & { q?: string; documentId?: string; page?: number }) | undefined;
   /** `resume` opens the scanner again on a Scan screen that is already mounted. */

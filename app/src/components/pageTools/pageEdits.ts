@@ -2,9 +2,9 @@ import type {
   LayoutPage,
   PageLayout,
   PagePlacement,
-  Rotation,
   UpdatePageLayoutBody,
 } from '@drawerful/contract';
+import { NEXT_ROTATION } from '../../services/scan/draftEdits';
 
 /** The unsaved state of the Edit pages screen. */
 export interface PageDraft {
@@ -15,8 +15,6 @@ export interface PageDraft {
 
 /** The `index` of each selected page. */
 export type PageSelection = ReadonlySet<number>;
-
-const NEXT_ROTATION: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180: 270, 270: 0 };
 
 function omitEmptyParts(parts: LayoutPage[][]): LayoutPage[][] {
   return parts.filter((part) => part.length > 0);

@@ -10,7 +10,7 @@ import { FileRefusedError } from '../fileIntake';
 import { getNextSequence } from '../records/sequence';
 import type { Draft } from './draft';
 
-const NEXT_ROTATION: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180: 270, 270: 0 };
+export const NEXT_ROTATION: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180: 270, 270: 0 };
 
 function getSource(firstFile: StoredFile): DocumentSource {
   return firstFile.name === null ? 'scan' : 'web';
