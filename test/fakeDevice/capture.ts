@@ -16,5 +16,5 @@ export function createFakeScanner(incomingFiles: IncomingFile[]): Scanner {
 /** Each pick consumes all of `incomingFiles`. */
 export function createFakePicker(incomingFiles: IncomingFile[]): FilePicker {
   const pickFiles = async () => incomingFiles.splice(0);
-  return { pickFiles, pickPhotos: pickFiles };
+  return { pickFiles, pickPhotos: pickFiles, pickDirectory: null };
 }

@@ -1,11 +1,14 @@
 import type { DeviceComponents } from '@drawerful/app/src/device/components';
+import { inertDragAndDropComponents } from '@drawerful/app/src/device/dragAndDrop';
 import { ScreenContainer } from '@drawerful/app/src/device/phone/ScreenContainer';
 import { Fragment } from 'react';
 import { Image, ScrollView, TextInput, View } from 'react-native';
 
 /** Core components in place of those with native code. A test fires their load and error events. */
 export const fakeComponents: DeviceComponents = {
+  ...inertDragAndDropComponents,
   Root: Fragment,
+  UnloadGuard: () => null,
   ScreenContainer,
   IconGlyph: () => null,
   KeyboardAwareScrollView: ScrollView,

@@ -2,6 +2,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { ScrollViewProps, ViewProps } from 'react-native';
 import type { IconName } from '../constants/icons';
 import type { Size } from '../utils/zoom';
+import type { DragAndDropComponents } from './dragAndDrop';
 import type { RemoteFile } from './share';
 
 export interface IconGlyphProps {
@@ -60,7 +61,7 @@ export interface DateInputProps {
   onChange(value: string | null): void;
 }
 
-export interface DeviceComponents {
+export interface DeviceComponents extends DragAndDropComponents {
   /** Wraps the app in the platform's providers and overlays. Rendered inside the theme provider. */
   Root: ComponentType<PropsWithChildren>;
   /** Wraps each screen, so that the platform can manage focus on navigation. */
@@ -74,4 +75,6 @@ export interface DeviceComponents {
   /** Null on a platform that leaves password-protected PDFs to another program. */
   ProtectedPdfView: ComponentType<ProtectedPdfViewProps> | null;
   DateInput: ComponentType<DateInputProps>;
+  /** While mounted, asks for confirmation before the page closes or reloads. */
+  UnloadGuard: ComponentType;
 }

@@ -1,3 +1,4 @@
+import type { TreeEntry } from './dragAndDrop';
 import type { IncomingFile } from './files';
 
 export type CameraPermission = 'granted' | 'denied' | 'unavailable';
@@ -26,4 +27,6 @@ export interface Scanner {
 export interface FilePicker {
   pickPhotos(): Promise<IncomingFile[]>;
   pickFiles(): Promise<IncomingFile[]>;
+  /** Lists every file under a chosen directory. Null where directories cannot be chosen. */
+  pickDirectory: (() => Promise<TreeEntry[]>) | null;
 }

@@ -1,11 +1,13 @@
+import type { TreeEntry } from '../dragAndDrop';
 import type { IncomingFile } from '../files';
 import type { FilePicker } from '../scanner';
+import { createTreeEntry } from './dragAndDrop/readTree';
 import { createIncomingFile } from './incomingFiles';
 
 /** Windows has no media type for HEIC, so its extensions are listed too. */
 const IMAGE_FILE_TYPES = 'image/jpeg,image/png,image/heic,.heic,.heif';
 
-type ChooserOptions = Pick<HTMLInputElement, 'accept'> & Partial<Pick<HTMLInputElement, 'capture'>>;
+type ChooserOptions = Partial<Pick<HTMLInputElement, 'accept' | 'capture' | 'webkitdirectory'>>;
 
 /** Opens the browser's file chooser. Resolves with an empty array when it is cancelled. */
 export function chooseFiles(options: ChooserOptions): Promise<File[]> {
@@ -32,7 +34,15 @@ async function pickFilesOfType(accept: string): Promise<IncomingFile[]> {
   return files.map((file) => createIncomingFile(file, file.name));
 }
 
+async function pickDirectory(): Promise<TreeEntry[]> {
+  const files = await chooseFiles({ webkitdirectory: true });
+  return files.map((file) =>
+    createTreeEntry(file, file.webkitRelativePath.split('/').slice(0, -1)),
+  );
+}
+
 export const filePicker: FilePicker = {
+  pickDirectory,
   pickPhotos: () => pickFilesOfType(IMAGE_FILE_TYPES),
   pickFiles: () => pickFilesOfType(`application/pdf,${IMAGE_FILE_TYPES}`),
 };

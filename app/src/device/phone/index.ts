@@ -4,6 +4,7 @@ import { openDatabaseSync } from 'expo-sqlite';
 import type { Device } from '..';
 import { APP_LINK_PREFIX } from '../../services/appLinks';
 import { createInProcessCoordinator } from '../coordinator';
+import { inertDragAndDropComponents } from '../dragAndDrop';
 import { DateInput } from './DateInput';
 import { fileStorage } from './fileStorage';
 import { IconGlyph } from './IconGlyph';
@@ -35,6 +36,7 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
     openInPhoneApp: null,
     createId: randomUUID,
     components: {
+      ...inertDragAndDropComponents,
       Root,
       ScreenContainer,
       IconGlyph,
@@ -44,6 +46,7 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
       ZoomablePage,
       ProtectedPdfView,
       DateInput,
+      UnloadGuard: () => null,
     },
     coordinator,
     files: fileStorage,

@@ -22,6 +22,8 @@ async function copyToCache({ uri, name }: DocumentPickerResponse): Promise<Incom
 }
 
 export const picker: FilePicker = {
+  pickDirectory: null,
+
   async pickPhotos() {
     const { assets = [], errorCode } = await launchImageLibrary({
       mediaType: 'photo',

@@ -1,0 +1,10 @@
+import type { DragAndDropComponents } from '../../dragAndDrop';
+import { DragSource } from './DragSource';
+import { DropTarget } from './DropTarget';
+import { WindowDropTarget } from './WindowDropTarget';
+
+export const dragAndDropComponents: DragAndDropComponents = {
+  DragSource,
+  DropTarget,
+  WindowDropTarget,
+};

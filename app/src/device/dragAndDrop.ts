@@ -1,0 +1,45 @@
+import type { DocumentSummary } from '@drawerful/contract';
+import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
+import type { IncomingFile } from './files';
+
+/** One file of a dropped, pasted or chosen tree. */
+export interface TreeEntry {
+  /** The names of the enclosing directories, outermost first. Empty for a loose file. */
+  directoryNames: string[];
+  name: string;
+  /** Null if the file or directory `name` could not be read. */
+  file: IncomingFile | null;
+}
+
+/** Receives a promise, because listing a large tree takes time. */
+export type FileDropHandler = (entries: Promise<TreeEntry[]>) => void;
+
+export interface DragSourceProps extends PropsWithChildren {
+  /** Called when a drag starts. */
+  getDocuments(): DocumentSummary[];
+}
+
+export interface DropTargetProps extends PropsWithChildren {
+  onDropFiles: FileDropHandler;
+  onDropDocuments(documents: DocumentSummary[]): void;
+}
+
+export interface WindowDropTargetProps {
+  /** Displayed while files are dragged over the window, outside any `DropTarget`. */
+  hint: ReactNode;
+  /** Also receives pasted files. */
+  onDropFiles: FileDropHandler;
+}
+
+export interface DragAndDropComponents {
+  DragSource: ComponentType<DragSourceProps>;
+  DropTarget: ComponentType<DropTargetProps>;
+  WindowDropTarget: ComponentType<WindowDropTargetProps>;
+}
+
+/** For a platform without drag and drop. */
+export const inertDragAndDropComponents: DragAndDropComponents = {
+  DragSource: ({ children }) => children,
+  DropTarget: ({ children }) => children,
+  WindowDropTarget: () => null,
+};
