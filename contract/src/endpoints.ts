@@ -5,6 +5,7 @@ import { bulkEndpoints } from './bulk';
 import { cabinetEndpoints } from './cabinet';
 import { dateEndpoints } from './dates';
 import { documentEndpoints } from './documents';
+import { duplicateEndpoints } from './duplicates';
 import { exportEndpoints } from './exports';
 import { inviteEndpoints } from './invites';
 import { lockEndpoints } from './locks';
@@ -35,6 +36,7 @@ export const endpoints = {
   ...exportEndpoints,
   ...readingEndpoints,
   ...dateEndpoints,
+  ...duplicateEndpoints,
   ...lockEndpoints,
   ...assigneeEndpoints,
   ...auditEndpoints,

@@ -7,6 +7,7 @@ export * from './common';
 export * from './dates';
 export * from './documentDefaults';
 export * from './documents';
+export * from './duplicates';
 export * from './endpoint';
 export * from './endpoints';
 export * from './errors';

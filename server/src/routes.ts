@@ -5,6 +5,7 @@ import { bulkRoutes } from './bulk/routes';
 import { cabinetRoutes } from './cabinet/routes';
 import { dateRoutes } from './dates/routes';
 import { documentRoutes } from './documents/routes';
+import { duplicateRoutes } from './duplicates/routes';
 import { exportRoutes } from './exports/routes';
 import type { Route } from './http/route';
 import { inviteRoutes } from './invites/routes';
@@ -37,6 +38,7 @@ export const routes: Route[] = [
   ...exportRoutes,
   ...readingRoutes,
   ...dateRoutes,
+  ...duplicateRoutes,
   ...lockRoutes,
   ...assigneeRoutes,
   ...reviewRoutes,

@@ -1,6 +1,7 @@
 import type { endpoints } from '@drawerful/contract';
 import { createEmailAddress } from '../helpers/apiClient';
-import { buildDocumentBody, createDocument } from '../helpers/cabinet';
+import { buildDocumentBody, createDocument, uploadDocument } from '../helpers/cabinet';
+import { computeSha256 } from '../helpers/files';
 import { createInvite } from '../helpers/invites';
 import { BULK_LEAK_CASES } from './bulkLeakCases';
 import { HIDDEN_WORD } from './hidingScenarios';
@@ -49,6 +50,16 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
   getDocumentMetadata: [targetItem('document')],
   listRecentDocuments: [{}],
   listFoundDates: [targetItem('document')],
+  lookUpHashes: [
+    {
+      target: 'folder',
+      buildInput: ({ files }, folderId) => ({
+        body: { folderId, hashes: [computeSha256(files.hidden)] },
+      }),
+      hiddenStatus: 200,
+    },
+    sendBody(({ files }) => ({ folderId: null, hashes: [computeSha256(files.hidden)] })),
+  ],
   getReadingStatus: [targetItem('document')],
   getDocumentPdf: [targetItem('document')],
   getPageImage: [
@@ -79,6 +90,15 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
       target: 'folder',
       buildInput: (_, id) => ({ body: buildDocumentBody({ name: 'New', suggestedFolderId: id }) }),
       hiddenStatus: 200,
+    },
+  ],
+  getDuplicate: [
+    targetItem('document'),
+    {
+      async buildInput({ viewer, files }) {
+        const { id } = await uploadDocument(viewer, { name: 'Copy', files: [files.hidden] });
+        return { params: { id } };
+      },
     },
   ],
   uploadPage: [

@@ -88,6 +88,11 @@ export const documentRoutes = [
     return document;
   }),
 
+  defineFakeRoute(endpoints.getDuplicate, ({ store, member, params }) => {
+    requireItem(listVisibleDocuments(store, member), params.id);
+    return { duplicate: null };
+  }),
+
   defineFakeRoute(endpoints.listFoundDates, ({ store, member, params }) => {
     requireItem(listVisibleDocuments(store, member), params.id);
     return { items: [], nextCursor: null };

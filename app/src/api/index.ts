@@ -4,6 +4,7 @@ import { createAuthApi, type AuthApi } from './services/authApi';
 import { createBulkApi, type BulkApi } from './services/bulkApi';
 import { createCabinetApi, type CabinetApi } from './services/cabinetApi';
 import { createDocumentsApi, type DocumentsApi } from './services/documentsApi';
+import { createDuplicatesApi, type DuplicatesApi } from './services/duplicatesApi';
 import { createExportsApi, type ExportsApi } from './services/exportsApi';
 import { createHistoryApi, type HistoryApi } from './services/historyApi';
 import { createInvitesApi, type InvitesApi } from './services/invitesApi';
@@ -23,6 +24,7 @@ export interface Api {
   bulk: BulkApi;
   cabinet: CabinetApi;
   documents: DocumentsApi;
+  duplicates: DuplicatesApi;
   exports: ExportsApi;
   history: HistoryApi;
   invites: InvitesApi;
@@ -45,6 +47,7 @@ export function createApi(serverUrl: string): Api {
     bulk: createBulkApi(client),
     cabinet: createCabinetApi(client),
     documents: createDocumentsApi(client),
+    duplicates: createDuplicatesApi(client),
     exports: createExportsApi(client),
     history: createHistoryApi(client),
     invites: createInvitesApi(client),

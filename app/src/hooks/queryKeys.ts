@@ -15,6 +15,7 @@ export const queryKeys = {
   reviewLists: ['lists', 'review', 'paged'],
   reviewBasket: ['lists', 'review', 'paged', 'basket'],
   trash: ['lists', 'trash'],
+  duplicate: (documentId: string) => ['lists', 'duplicate', documentId] as const,
   activity: (filter: object) => ['lists', 'activity', filter] as const,
   documents: ['document'],
   exportPreview: (filter?: object) => ['lists', 'exportPreview', filter] as const,

@@ -18,20 +18,24 @@ import { documents } from '../documents/tables';
 import type { PageContent } from '../reading/types';
 
 /** An uploaded original. It is immutable; its object key derives from `id`. */
-export const files = pgTable('files', {
-  id: uuid().primaryKey(),
-  businessId: uuid()
-    .notNull()
-    .references(() => businesses.id),
-  mediaType: text().$type<MediaType>().notNull(),
-  byteCount: integer().notNull(),
-  /** Of the plaintext, in lower-case hex. */
-  sha256: text().notNull(),
-  pageCount: integer().notNull(),
-  needsPassword: boolean().notNull().default(false),
-  keyVersion: smallint().notNull(),
-  createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
-});
+export const files = pgTable(
+  'files',
+  {
+    id: uuid().primaryKey(),
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id),
+    mediaType: text().$type<MediaType>().notNull(),
+    byteCount: integer().notNull(),
+    /** Of the plaintext, in lower-case hex. */
+    sha256: text().notNull(),
+    pageCount: integer().notNull(),
+    needsPassword: boolean().notNull().default(false),
+    keyVersion: smallint().notNull(),
+    createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+  },
+  (table) => [index('files_hash_index').on(table.businessId, table.sha256, table.createdAt)],
+);
 
 /** One page of a file. The object keys of its previews derive from the primary key. */
 export const filePages = pgTable(
