@@ -341,6 +341,7 @@ CREATE INDEX "documents_expiry_index" ON "documents" USING btree ("business_id",
 CREATE INDEX "documents_locked_index" ON "documents" USING btree ("business_id") WHERE "documents"."locked_to" is not null;--> statement-breakpoint
 CREATE INDEX "documents_trash_index" ON "documents" USING btree ("business_id","deleted_at","arrival_number") WHERE "documents"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "invites_business_index" ON "invites" USING btree ("business_id","email");--> statement-breakpoint
+CREATE INDEX "files_hash_index" ON "files" USING btree ("business_id","sha256","created_at");--> statement-breakpoint
 CREATE INDEX "pages_file_index" ON "pages" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_member_index" ON "push_tokens" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "reminders_pending_index" ON "reminders" USING btree ("next_attempt_at") WHERE "reminders"."next_attempt_at" is not null;--> statement-breakpoint
