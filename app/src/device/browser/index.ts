@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import type { Device } from '..';
 import { createTabCoordinator } from './coordinator';
+import { dragAndDropComponents } from './dragAndDrop';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { IconGlyph } from './IconGlyph';
@@ -17,6 +18,7 @@ import { share } from './share';
 import { sharedInbox } from './sharedInbox';
 import { cookieTokenStore, settingsStore } from './stores';
 import { ThumbnailImage } from './ThumbnailImage';
+import { UnloadGuard } from './UnloadGuard';
 import { ZoomablePage } from './ZoomablePage';
 
 export function createBrowserDevice({ basePath }: { basePath: string }): Device {
@@ -32,6 +34,7 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
     clearPageCache: async () => removePrintFrame(),
     hasNativeAnimationDriver: false,
     components: {
+      ...dragAndDropComponents,
       Root,
       IconGlyph,
       // The browser itself scrolls a focused field clear of the keyboard.
@@ -42,6 +45,7 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
       ZoomablePage,
       ProtectedPdfView: null,
       DateInput: LazyDateInput,
+      UnloadGuard,
     },
     coordinator: createTabCoordinator(),
     files: fileStorage,
