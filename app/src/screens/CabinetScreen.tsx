@@ -3,7 +3,7 @@ import { CabinetScrollView } from '../components/cabinet/CabinetScrollView';
 import { DrawerList } from '../components/cabinet/DrawerList';
 import { RecentDocuments } from '../components/cabinet/RecentDocuments';
 import { SendInOnlyHome } from '../components/cabinet/SendInOnlyHome';
-import { Header, Screen, SearchButton, SummaryCard } from '../components/common';
+import { Header, IconButton, Screen, SearchButton, SummaryCard } from '../components/common';
 import { FirstRunGuide } from '../components/firstRun/FirstRunGuide';
 import { ScanButton } from '../components/layout/ScanButton';
 import { useMember } from '../context/AuthContext';
@@ -14,7 +14,21 @@ export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>): ReactE
   const { businessName } = useMember();
   const canFile = useCanFile();
   return (
-    <Screen header={<Header title={businessName ?? 'Cabinet'} />}>
+    <Screen
+      header={
+        <Header
+          title={businessName ?? 'Cabinet'}
+          actions={
+            <IconButton
+              icon="upload"
+              label="Import files"
+              color="primary"
+              onPress={() => navigation.navigate('Import')}
+            />
+          }
+        />
+      }
+    >
       <CabinetScrollView>
         {(cabinet) =>
           canFile ? (
