@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName, TextVariant } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 
@@ -20,7 +20,17 @@ export function AppText({
   return (
     <Text
       {...textProps}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        textProps.numberOfLines !== undefined && styles.truncated,
+        style,
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Yoga's default. In CSS, the minimum width of a flex item is that of its longest word.
+  truncated: { minWidth: 0 },
+});

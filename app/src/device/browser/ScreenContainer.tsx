@@ -1,9 +1,10 @@
 import { useEffect, useRef } from 'react';
 import type { CSSProperties, PropsWithChildren, ReactElement } from 'react';
 
-function isKeyboardFocusLost(): boolean {
+/** True if the keyboard focus is on no element, on an inactive screen or in the sidebar. */
+function shouldTakeFocus(): boolean {
   const { activeElement, body } = document;
-  return !activeElement || activeElement === body || activeElement.closest('[inert]') !== null;
+  return !activeElement || activeElement === body || activeElement.closest('[inert], nav') !== null;
 }
 
 /** Removes an inactive screen from the tab order, and restores keyboard focus on return to it. */
@@ -18,7 +19,7 @@ export function ScreenContainer({
     if (!isFocused) return;
     // The navigator can take another render to make the screen visible, and so focusable.
     const frame = requestAnimationFrame(() => {
-      if (!isKeyboardFocusLost()) return;
+      if (!shouldTakeFocus()) return;
       const lastFocused = lastFocusedRef.current;
       const target = lastFocused?.isConnected ? lastFocused : containerRef.current;
       target?.focus({ preventScroll: true });

@@ -3,12 +3,12 @@ import { useEffect } from 'react';
 function clickFocusedOption(event: KeyboardEvent): void {
   const { key, repeat, target } = event;
   if (key !== ' ' || !(target instanceof HTMLElement)) return;
-  if (!target.matches('[role="radio"], [role="checkbox"]')) return;
+  if (!target.matches('[role="radio"], [role="checkbox"], [role="tab"]')) return;
   event.preventDefault();
   if (!repeat) target.click();
 }
 
-/** Makes Space activate radio buttons and checkboxes. react-native-web does so only for buttons. */
+/** Makes Space activate radios, checkboxes and tabs. react-native-web does so only for buttons. */
 export function useSpaceKeyActivation(): void {
   useEffect(() => {
     document.addEventListener('keydown', clickFocusedOption);
