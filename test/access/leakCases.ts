@@ -4,6 +4,11 @@ import { buildDocumentBody, createDocument, uploadDocument } from '../helpers/ca
 import { computeSha256 } from '../helpers/files';
 import { createInvite } from '../helpers/invites';
 import { BULK_LEAK_CASES } from './bulkLeakCases';
+import {
+  EXPORT_CONTAINER_CASES,
+  EXPORT_DOWNLOAD_CASES,
+  EXPORT_SELECTION_CASE,
+} from './exportLeakCases';
 import { HIDDEN_WORD } from './hidingScenarios';
 import {
   buildLockBody,
@@ -62,6 +67,10 @@ export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
   ],
   getReadingStatus: [targetItem('document')],
   getDocumentPdf: [targetItem('document')],
+  exportFolder: [targetItem('folder')],
+  previewExport: [{}, ...EXPORT_CONTAINER_CASES, { ...EXPORT_SELECTION_CASE, hiddenStatus: 200 }],
+  createExport: [{}, ...EXPORT_CONTAINER_CASES, EXPORT_SELECTION_CASE],
+  downloadExport: EXPORT_DOWNLOAD_CASES,
   getPageImage: [
     ...['thumb', 'full'].map((size): LeakCase => ({
       target: 'document',

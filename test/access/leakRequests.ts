@@ -1,5 +1,6 @@
 import type { Endpoint } from '@drawerful/contract';
 import type { ApiClient, ApiResponse } from '../helpers/apiClient';
+import { readZip } from '../helpers/exports';
 import { computeSha256 } from '../helpers/files';
 
 export interface RequestInput {
@@ -13,8 +14,16 @@ export interface RequestInput {
 export type RecordedResponse = Pick<ApiResponse, 'status' | 'body'>;
 
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
-const TIMESTAMP_PATTERN = /\d{4}-\d\d-\d\dT[\d:.]+Z/g;
+const TIMESTAMP_PATTERN = /\d{4}-\d\d-\d\d[T ]\d\d:[\d:.]+Z?/g;
 const RANDOM_FIELD_NAMES = ['email', 'token', 'code', 'link', 'nextCursor'];
+
+/** Returns each CSV's text and each PDF's hash by path, so that a ZIP can be searched and compared. */
+function describeZip(zip: Buffer) {
+  return Object.entries(readZip(zip)).map(([path, content]) => ({
+    path,
+    content: path.endsWith('.csv') ? content.toString() : computeSha256(content),
+  }));
+}
 
 /** Sends one request to `endpoint`. A binary body is sent with its hash. */
 export async function callEndpoint(
@@ -26,7 +35,8 @@ export async function callEndpoint(
   const url = `${path}?${new URLSearchParams(query)}`;
   const headers = body instanceof Uint8Array ? { 'x-sha256': computeSha256(body) } : undefined;
   const response = await client.sendRequest(endpoint.method, url, body, headers);
-  return { status: response.status, body: response.body };
+  const isZip = response.headers.get('content-type') === 'application/zip';
+  return { status: response.status, body: isZip ? describeZip(response.body) : response.body };
 }
 
 /** Calls `endpoint` and follows each `nextCursor`. Returns one response per page. */
