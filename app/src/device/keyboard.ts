@@ -9,6 +9,7 @@ export interface KeyPress {
 export type KeyListener = (keyPress: KeyPress) => boolean;
 
 export interface HardwareKeyboard {
+  isLikelyAttached(): boolean;
   /** The newest listener runs first. No listener runs while a modal is open. */
   subscribe(listener: KeyListener): () => void;
 }

@@ -1,8 +1,9 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { getFolderAppearance } from '../../constants/folderAppearance';
 import { sizes } from '../../constants/theme';
 import { useCabinet } from '../../hooks/useCabinet';
+import { useShortcut } from '../../hooks/useShortcut';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { AppText, Badge, Icon, IconTile, Touchable } from '../common';
 import { findLockedContainer } from '../locks/lockableItem';
@@ -13,13 +14,22 @@ import type { FolderTypeAhead } from './useFolderTypeAhead';
 const LIST_HEIGHT = 5.5 * sizes.touchTarget;
 
 export function FolderMatchList({ typeAhead }: { typeAhead: FolderTypeAhead }): ReactElement {
-  const { matches, query, selectedFolder, selectFolder } = typeAhead;
+  const { matches, query, selectedFolder, selectFolder, moveSelection } = typeAhead;
   const styles = useStyles(createStyles);
   const { data: cabinet } = useCabinet();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const selectedRowRef = useRef<View>(null);
   const tabStopFolder = selectedFolder ?? matches[0];
+  const [hasFocus, setHasFocus] = useState(false);
+  useShortcut('ArrowDown', () => moveSelection(1), { isEnabled: hasFocus, firesOnRepeat: true });
+  useShortcut('ArrowUp', () => moveSelection(-1), { isEnabled: hasFocus, firesOnRepeat: true });
+
+  const focusSelectedRow = useEffectEvent(() => {
+    if (hasFocus) selectedRowRef.current?.focus();
+  });
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
+  useEffect(() => focusSelectedRow(), [selectedFolder?.id]);
 
   useEffect(() => {
     if (!contentRef.current) return;
@@ -52,6 +62,8 @@ export function FolderMatchList({ typeAhead }: { typeAhead: FolderTypeAhead }): 
               aria-checked={isSelected}
               tabIndex={folder === tabStopFolder ? 0 : -1}
               style={[styles.row, isSelected && styles.selectedRow]}
+              onFocus={() => setHasFocus(true)}
+              onBlur={() => setHasFocus(false)}
               onPress={() => selectFolder(folder.id)}
             >
               <IconTile {...getFolderAppearance(folder)} size={28} />
@@ -97,5 +109,5 @@ const createStyles = defineStyles(({ colors, radii, spacing, tints }) => ({
     outlineOffset: -spacing.xxs,
   },
   selectedRow: { backgroundColor: tints.primary },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDevice } from '../../context/DeviceContext';
+import { useHasKeyboard } from '../../hooks/useHasKeyboard';
 import { useLayout } from '../../hooks/useLayout';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { AppText, Button } from '../common';
@@ -14,7 +14,7 @@ interface SortActionsProps {
 
 export function SortActions({ folderName, onFile, onSkip }: SortActionsProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { keyboard } = useDevice();
+  const hasKeyboard = useHasKeyboard();
   const { isWide } = useLayout();
 
   return (
@@ -26,7 +26,7 @@ export function SortActions({ folderName, onFile, onSkip }: SortActionsProps): R
           <Button label={folderName ? `File in ${folderName}` : 'File'} onPress={onFile} />
         </View>
       </View>
-      {keyboard && isWide && (
+      {hasKeyboard && isWide && (
         <View style={styles.hints}>
           <KeyCap label="Shift + Enter" />
           <AppText variant="caption" color="textSecondary" style={styles.skipHint}>

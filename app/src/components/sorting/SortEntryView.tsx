@@ -14,13 +14,14 @@ import { SortActions } from './SortActions';
 import { SortFields } from './SortFields';
 import { SortLayout } from './SortLayout';
 import { SortPages } from './SortPages';
+import { usePrefetchedDetail } from './usePrefetchedDetail';
 import { useSortForm } from './useSortForm';
 import type { SortEntry } from './useSortQueue';
 
 interface SortEntryViewProps {
   entry: SortEntry;
   isRemoved: boolean;
-  /** Shown above the buttons unless the entry has a failure. */
+  /** Shown unless the entry has a failure. */
   status: ReactNode;
   onFile(document: DocumentSummary, values: FilingValues): void;
   onSkip(): void;
@@ -35,8 +36,10 @@ export function SortEntryView({
   onSkip,
 }: SortEntryViewProps): ReactElement {
   const documentQuery = useDocument(summary.id);
-  const detail = documentQuery.data;
-  const document = detail ?? summary;
+  const prefetchedDetail = usePrefetchedDetail(summary.id);
+  const detail = documentQuery.data ?? prefetchedDetail;
+  // The list is polled, so its summary is fresher than the prefetched detail.
+  const document = documentQuery.data ?? summary;
   const hasSensitiveAccess = useHasSensitiveAccess();
   const sortForm = useSortForm(document, failure?.values, (values) => onFile(document, values));
   const isUnavailable =
@@ -57,16 +60,20 @@ export function SortEntryView({
   return (
     <SortLayout
       notices={detail && <DocumentNotices document={detail} />}
-      pages={<SortPages query={documentQuery} />}
+      pages={
+        <SortPages
+          document={detail}
+          error={documentQuery.error}
+          onRetry={() => void documentQuery.refetch()}
+        />
+      }
+      status={failure ? <Notice tone="error" message={failure.message} /> : status}
       actions={
-        <>
-          {failure ? <Notice tone="error" message={failure.message} /> : status}
-          <SortActions
-            folderName={sortForm.typeAhead.selectedFolder?.name}
-            onFile={sortForm.submitForm}
-            onSkip={onSkip}
-          />
-        </>
+        <SortActions
+          folderName={sortForm.typeAhead.selectedFolder?.name}
+          onFile={sortForm.submitForm}
+          onSkip={onSkip}
+        />
       }
     >
       <SortFields

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
+import { useHasKeyboard } from '../../hooks/useHasKeyboard';
 import { SwitchRow } from '../common';
 import { SuggestionButton } from '../suggestions/SuggestionButton';
 import { SuggestionMark } from '../suggestions/SuggestionMark';
@@ -19,7 +19,7 @@ export function SortFields({ sortForm, isSensitiveLocked }: SortFieldsProps): Re
   const { form, suggestion, typeAhead, submitForm } = sortForm;
   const { control } = form;
   const { selectedFolder } = typeAhead;
-  const { isWide } = useLayout();
+  const hasKeyboard = useHasKeyboard();
   const { field: nameField, fieldState: nameState } = useController({ control, name: 'name' });
   const { field: folderField, fieldState: folderState } = useController({
     control,
@@ -28,7 +28,7 @@ export function SortFields({ sortForm, isSensitiveLocked }: SortFieldsProps): Re
   const { field: sensitiveField } = useController({ control, name: 'sensitive' });
   const folderInputRef = useRef<TextInput>(null);
   // The whole name stays selected until the first input, so typing also replaces a late suggestion.
-  const [isNameSelected, setIsNameSelected] = useState(isWide);
+  const [isNameSelected, setIsNameSelected] = useState(hasKeyboard);
   const isFolderSensitive = selectedFolder?.sensitive ?? false;
   const isNameSuggested = nameField.value === suggestion.name;
 
@@ -40,8 +40,8 @@ export function SortFields({ sortForm, isSensitiveLocked }: SortFieldsProps): Re
         labelAccessory={
           <SuggestionMark isLoading={suggestion.isLoading} isApplied={isNameSuggested} />
         }
-        // On a phone, the on-screen keyboard would cover the page.
-        autoFocus={isWide}
+        // An on-screen keyboard would cover the page.
+        autoFocus={hasKeyboard}
         selection={isNameSelected ? { start: 0, end: nameField.value.length } : undefined}
         enterKeyHint={selectedFolder ? 'done' : 'next'}
         value={nameField.value}

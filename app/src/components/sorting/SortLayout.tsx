@@ -11,11 +11,18 @@ const STACKED_PAGE_HEIGHT_RATIO = 0.42;
 interface SortLayoutProps extends PropsWithChildren {
   notices: ReactNode;
   pages: ReactNode;
+  status: ReactNode;
   actions: ReactNode;
 }
 
 /** Wide: the pages beside the form (`children`). Narrow: the pages above it. */
-export function SortLayout({ notices, pages, actions, children }: SortLayoutProps): ReactElement {
+export function SortLayout({
+  notices,
+  pages,
+  status,
+  actions,
+  children,
+}: SortLayoutProps): ReactElement {
   const styles = useStyles(createStyles);
   const { KeyboardAwareScrollView } = useDevice().components;
   const { isWide } = useLayout();
@@ -30,12 +37,20 @@ export function SortLayout({ notices, pages, actions, children }: SortLayoutProp
         </View>
       )}
       <View style={[styles.panel, isWide ? styles.sidePanel : styles.fill]}>
-        {!isWide && notices}
         <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" style={styles.fill}>
-          {!isWide && <View style={{ height: height * STACKED_PAGE_HEIGHT_RATIO }}>{pages}</View>}
+          {!isWide && (
+            <View>
+              {status && <View style={styles.stackedStatus}>{status}</View>}
+              {notices}
+              <View style={{ height: height * STACKED_PAGE_HEIGHT_RATIO }}>{pages}</View>
+            </View>
+          )}
           <View style={styles.form}>{children}</View>
         </KeyboardAwareScrollView>
-        <ActionBar>{actions}</ActionBar>
+        <ActionBar>
+          {isWide && status}
+          {actions}
+        </ActionBar>
       </View>
     </View>
   );
@@ -51,5 +66,6 @@ const createStyles = defineStyles(({ colors, spacing }) => ({
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
   },
+  stackedStatus: { padding: spacing.sm },
   form: { gap: spacing.ms, padding: spacing.md },
 }));

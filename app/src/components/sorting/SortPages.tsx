@@ -1,5 +1,4 @@
 import type { DocumentDetail } from '@drawerful/contract';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
@@ -11,8 +10,13 @@ import { ProtectedDocument } from '../viewer/ProtectedDocument';
 
 const PAGE_KEY_OPTIONS = { firesInTextFields: true, firesOnRepeat: true };
 
-export function SortPages({ query }: { query: UseQueryResult<DocumentDetail> }): ReactElement {
-  const { data: document, error, refetch } = query;
+interface SortPagesProps {
+  document: DocumentDetail | undefined;
+  error: Error | null;
+  onRetry(): void;
+}
+
+export function SortPages({ document, error, onRetry }: SortPagesProps): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const [position, setPosition] = useState(0);
@@ -25,7 +29,7 @@ export function SortPages({ query }: { query: UseQueryResult<DocumentDetail> }):
 
   if (!document) {
     return error ? (
-      <ErrorState error={error} onRetry={() => void refetch()} />
+      <ErrorState error={error} onRetry={onRetry} />
     ) : (
       <ActivityIndicator aria-label="Loading page" color={colors.onViewer} style={styles.loading} />
     );
@@ -34,7 +38,7 @@ export function SortPages({ query }: { query: UseQueryResult<DocumentDetail> }):
   return (
     <PagePager
       document={document}
-      position={position}
+      position={Math.min(position, document.pages.length - 1)}
       isExpanded={false}
       onPositionChange={setPosition}
     />

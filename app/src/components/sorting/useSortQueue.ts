@@ -1,11 +1,14 @@
 import type { DocumentDetail, DocumentSummary } from '@drawerful/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { getErrorMessage } from '../../api/errors';
+import { queryKeys } from '../../hooks/queryKeys';
 import { useDocumentList } from '../../hooks/useDocumentList';
 import { useUpdateDocument } from '../../hooks/useUpdateDocument';
 import { pickChangedFields } from '../../utils/changedFields';
 import { showErrorToast } from '../../utils/toast';
 import type { FilingValues } from '../filing/filingForm';
+import { usePrefetchedDetail } from './usePrefetchedDetail';
 
 export interface FilingFailure {
   message: string;
@@ -37,6 +40,7 @@ export interface SortQueue {
 
 /** Steps through the Filing Basket in list order. */
 export function useSortQueue(): SortQueue {
+  const queryClient = useQueryClient();
   const listQuery = useDocumentList(null);
   const { data: documents = [], error, hasNextPage, isFetching, fetchNextPage } = listQuery;
   const { mutateAsync: updateDocument } = useUpdateDocument();
@@ -49,10 +53,11 @@ export function useSortQueue(): SortQueue {
   const nextEntry = failedEntries[0] ?? (nextDocument && { document: nextDocument });
   if (!entry && nextEntry && listQuery.isFetchedAfterMount) setEntry(nextEntry);
 
-  const hasWaitingDocument = documents.some(
+  const upcomingDocument = documents.find(
     ({ id }) => statuses[id] === undefined && id !== entry?.document.id,
   );
-  const needsNextPage = hasNextPage && !hasWaitingDocument && !isFetching && !error;
+  usePrefetchedDetail(upcomingDocument?.id);
+  const needsNextPage = hasNextPage && !upcomingDocument && !isFetching && !error;
   useEffect(() => {
     if (needsNextPage) void fetchNextPage();
   }, [needsNextPage, fetchNextPage]);
@@ -72,6 +77,8 @@ export function useSortQueue(): SortQueue {
     try {
       const changes = pickChangedFields(values, document);
       const filedDocument = await updateDocument({ documentId: document.id, changes });
+      // The sensitive mark can hide the document from the member who set it.
+      queryClient.removeQueries({ queryKey: queryKeys.document(document.id), type: 'inactive' });
       setStatus(document.id, 'filed');
       setFiledDocuments((previous) => [...previous, filedDocument]);
     } catch (saveError) {

@@ -28,6 +28,8 @@ function dispatchKeyPress(event: KeyboardEvent): void {
 }
 
 export const keyboard: HardwareKeyboard = {
+  // Browsers do not report keyboards; a mouse or trackpad usually comes with one.
+  isLikelyAttached: () => matchMedia('(pointer: fine)').matches,
   subscribe(listener) {
     listeners = [listener, ...listeners];
     // The capture phase, because react-native-web's TextInput stops key events from bubbling.
