@@ -39,5 +39,5 @@ const createStyles = defineStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.primary,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 }));

@@ -116,6 +116,6 @@ const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: spacing.xxs },
   destination: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.xs },
 }));

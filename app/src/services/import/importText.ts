@@ -16,7 +16,10 @@ export const SKIP_REASON_TEXT: Record<SkipReason, { title: string; message: stri
   },
   unreadable: { title: "Couldn't be opened", message: "This file couldn't be opened." },
   empty_file: { title: 'Empty', message: ERROR_DEFINITIONS.empty_file.message },
-  duplicate: { title: 'Already there', message: 'This file is already there.' },
+  duplicate: {
+    title: 'Already there or waiting to send',
+    message: 'This file is already there or waiting to send.',
+  },
   excluded: { title: 'Left out by you', message: 'You left this file out.' },
   system_file: { title: 'Hidden and system files', message: 'This is a hidden or system file.' },
 };
