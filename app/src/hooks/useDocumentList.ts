@@ -29,10 +29,12 @@ export function useDocumentList(
       previousQuery && matchQuery({ queryKey: listKey }, previousQuery) ? previousData : undefined,
     select: flattenPages<DocumentSummary>,
     refetchInterval: ({ state }) => {
-      const hasUnreadEntry = state.data?.pages.some(({ items }) =>
-        items.some((document) => document.holdReason === 'unread'),
+      // A refetch reloads every page, so a longer list is left to `useLiveChanges`.
+      if (state.status !== 'success' || state.data?.pages.length !== 1) return false;
+      const hasUnreadEntry = flattenPages(state.data).some(
+        ({ holdReason }) => holdReason === 'unread',
       );
-      return hasUnreadEntry && state.status === 'success' ? READING_POLL_INTERVAL_MS : false;
+      return hasUnreadEntry ? READING_POLL_INTERVAL_MS : false;
     },
   });
 }

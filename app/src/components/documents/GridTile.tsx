@@ -73,7 +73,7 @@ const createStyles = defineStyles(({ colors, radii, spacing, tints, typography }
   badges: { position: 'absolute', right: spacing.xs, bottom: spacing.xs, left: spacing.xs },
   caption: { gap: spacing.xxs, padding: spacing.sm },
   nameRow: { flexDirection: 'row', gap: spacing.xs, minHeight: 2 * typography.label.lineHeight },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   checkbox: {
     position: 'absolute',
     top: 0,
