@@ -88,6 +88,11 @@ export const documentRoutes = [
     return document;
   }),
 
+  defineFakeRoute(endpoints.lookUpHashes, ({ store, member, body }) => {
+    const pages = listFolderDocuments(store, member, body.folderId).flatMap(({ pages }) => pages);
+    return { hashes: body.hashes.filter((hash) => pages.some(({ sha256 }) => sha256 === hash)) };
+  }),
+
   defineFakeRoute(endpoints.getDuplicate, ({ store, member, params }) => {
     requireItem(listVisibleDocuments(store, member), params.id);
     return { duplicate: null };

@@ -8,7 +8,12 @@ import {
 } from './destinations';
 import type { DropLocation, ImportFile, ImportGroup, ImportPlan, RootLevel } from './importPlan';
 import type { Inspection } from './inspectEntries';
-import { findByName, isSensitiveName } from './pathRules';
+import { findByName, isSensitiveName, joinLevels } from './pathRules';
+
+function sortByPath<Item extends { path: string }>(items: Item[]): Item[] {
+  const collator = new Intl.Collator('en-US', { numeric: true });
+  return [...items].sort((left, right) => collator.compare(left.path, right.path));
+}
 
 function listNamesAtDepth(files: ImportFile[], depth: number): string[] {
   return [...new Set(files.flatMap(({ directoryNames }) => directoryNames[depth] ?? []))];
@@ -23,7 +28,8 @@ function detectRootLevel(
   const childNames = listNamesAtDepth(files, 1);
   if (rootNames.some((name) => findByName(drawers, name))) return 'drawer';
   if (location.drawerId !== undefined || childNames.length === 0) return 'folder';
-  if (rootNames.some((name) => findByName(folders, name))) return 'folder';
+  const joinedNames = new Set(files.map(({ directoryNames }) => joinLevels(directoryNames)));
+  if ([...rootNames, ...joinedNames].some((name) => findByName(folders, name))) return 'folder';
   return childNames.some((name) => findByName(drawers, name)) ? 'cabinet' : 'drawer';
 }
 
@@ -58,7 +64,7 @@ function groupFiles(files: ImportFile[], mapping: Mapping, context: PlanContext)
     group.files.push(file);
     groupsByPath.set(path, group);
   }
-  return [...groupsByPath.values()];
+  return sortByPath([...groupsByPath.values()]);
 }
 
 export function buildPlan(
@@ -66,10 +72,7 @@ export function buildPlan(
   location: DropLocation,
   context: PlanContext,
 ): ImportPlan {
-  const collator = new Intl.Collator('en-US', { numeric: true });
-  const files = [...inspection.acceptedFiles].sort((left, right) =>
-    collator.compare(left.path, right.path),
-  );
+  const files = sortByPath(inspection.acceptedFiles);
   const mapping = { location, rootLevel: detectRootLevel(files, location, context.cabinet) };
   return {
     ...mapping,

@@ -85,7 +85,12 @@ export function proposeDestination(
   if (nearestFolder?.lockedTo) return { type: 'existing', folderId: nearestFolder.id };
 
   const { drawerName, folderLevels } = splitPath(directoryNames, mapping, cabinet);
-  const folderName = joinLevels(folderLevels);
+  // The Filing Basket would not have the drawer's lock, so its own files get a folder in it.
+  const isLockedDrawerDirectory =
+    directoryNames.length > 0 &&
+    folderLevels.length === 0 &&
+    Boolean(findByName(cabinet.drawers, drawerName)?.lockedTo);
+  const folderName = isLockedDrawerDirectory ? drawerName : joinLevels(folderLevels);
   if (drawerName === '' || folderName === '') return BASKET_DESTINATION;
   return resolveNames(cabinet, drawerName, folderName);
 }

@@ -1,0 +1,94 @@
+import {
+  buildPlan,
+  createFolders,
+  inspectEntries,
+  runImport,
+} from '@drawerful/app/src/services/import/index';
+import { IMPORT_COLLECTION } from '@drawerful/app/src/services/import/importRecord';
+import { createRecordScope } from '@drawerful/app/src/services/records/recordScope';
+import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
+import { createOwner, type MemberClient } from '../helpers/cabinet';
+import { createPdf } from '../helpers/files';
+import { createIncomingFile } from '../helpers/memoryDevice';
+import { startTestServer, type TestServer } from '../helpers/server';
+import { createSignedInDevice } from './serverDevice';
+
+let server: TestServer;
+let owner: MemberClient;
+let client: Awaited<ReturnType<typeof createSignedInDevice>>;
+let pdf: Buffer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  pdf = await createPdf();
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  owner = await createOwner(server);
+  client = await createSignedInDevice(owner);
+});
+
+async function importPaths(paths: string[], content = pdf) {
+  const { api, device, scope } = client;
+  const entries = paths.map((path) => {
+    const directoryNames = path.split('/');
+    const name = directoryNames.pop() ?? '';
+    return { directoryNames, name, file: createIncomingFile(content, name) };
+  });
+  const context = { cabinet: await api.cabinet.getCabinet(), canCreateFolders: true };
+  const plan = buildPlan(await inspectEntries(device.files, entries), {}, context);
+  const dependencies = { ...client, records: createRecordScope(device, scope), timeZone: 'UTC' };
+  return runImport(dependencies, plan, await createFolders(api.cabinet, plan.groups));
+}
+
+function runQueue() {
+  return client.queue.runDueJobs(new AbortController().signal);
+}
+
+function listImportRecords() {
+  return client.device.recordStore.listRecords(client.scope, IMPORT_COLLECTION);
+}
+
+it('skips a file that is queued for the same folder', async () => {
+  await importPaths(['AP/a.pdf']);
+  const { skippedFiles } = await importPaths(['AP/b.pdf']);
+  expect(skippedFiles).toEqual([{ path: 'AP/b.pdf', reason: 'duplicate' }]);
+});
+
+it('skips a file that the folder already shows', async () => {
+  await importPaths(['AP/a.pdf']);
+  await runQueue();
+  const { skippedFiles } = await importPaths(['AP/a.pdf']);
+  expect(skippedFiles).toEqual([{ path: 'AP/a.pdf', reason: 'duplicate' }]);
+});
+
+it('stores one copy of a file that a directory holds twice', async () => {
+  await importPaths(['AP/a.pdf', 'AP/b.pdf']);
+  expect(client.device.countStoredFiles()).toBe(1);
+});
+
+it('queues the same file for two folders', async () => {
+  expect(await importPaths(['AP/a.pdf', 'AR/a.pdf'])).toMatchObject({ queuedCount: 2 });
+});
+
+it('marks a file sensitive by its own name', async () => {
+  await importPaths(['AP/Payroll March.pdf']);
+  await runQueue();
+  const { body } = await owner.get(`/folders/${owner.folderIds.AP}/documents`);
+  expect(body.items).toMatchObject([{ name: 'Payroll March', sensitive: true }]);
+});
+
+it('records how many files were left when storage fails', async () => {
+  vi.spyOn(client.device.files, 'storeFile').mockRejectedValue(new Error('Quota exceeded'));
+  await expect(importPaths(['AP/a.pdf'])).rejects.toThrow('Quota exceeded');
+  expect(await listImportRecords()).toMatchObject([{ remainingCount: 1, queuedCount: 0 }]);
+});
+
+it('counts a discarded job as skipped', async () => {
+  await importPaths(['AP/corrupt.pdf'], Buffer.from('%PDF-corrupt'));
+  await runQueue();
+  for (const job of client.queue.getSnapshot() ?? []) await client.queue.discardJob(job.localId);
+  expect(await listImportRecords()).toMatchObject([
+    { queuedCount: 0, skippedFiles: [{ path: 'corrupt.pdf' }] },
+  ]);
+});
