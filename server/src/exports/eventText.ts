@@ -9,7 +9,11 @@ const ACTION_LABELS: Partial<Record<AuditAction, string>> = {
 const FIELD_LABELS: Record<string, string> = {
   assigneeId: 'Assigned to',
   folderId: 'Folder',
+  isReordered: 'Reordered',
   passToId: 'Passed to',
+  removedIndexes: 'Pages removed',
+  restoredIndexes: 'Pages brought back',
+  rotatedIndexes: 'Pages rotated',
 };
 
 /** The fields that hold people's own text, which is never resolved as an id. */
@@ -35,6 +39,8 @@ function formatValue(value: unknown, namesById: AuditEvent['namesById']): string
 function formatField(name: string, value: unknown, namesById: AuditEvent['namesById']): string {
   const label = FIELD_LABELS[name] ?? convertToLabel(name);
   if (name === 'folderId' && value === null) return `${label}: Filing Basket`;
+  // A page index is not a page number, so only the count has meaning for a reader.
+  if (name.endsWith('Indexes') && Array.isArray(value)) return `${label}: ${value.length}`;
   if (TEXT_FIELD_NAMES.includes(name) && value !== null) return `${label}: ${value}`;
   return `${label}: ${formatValue(value, namesById)}`;
 }
