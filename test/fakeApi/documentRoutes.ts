@@ -1,7 +1,13 @@
 import { createHash } from 'node:crypto';
 import { endpoints, formatDefaultName, formatDefaultPaperDate } from '@drawerful/contract';
 import type { CreateDocumentBody } from '@drawerful/contract';
-import { listVisibleDocuments, listVisibleFolders, paginateItems, requireItem } from './queries';
+import {
+  listFolderDocuments,
+  listVisibleDocuments,
+  listVisibleFolders,
+  paginateItems,
+  requireItem,
+} from './queries';
 import { insertDeadlineItems } from './reviewRoutes';
 import { defineFakeRoute, FakeApiError } from './route';
 import { insertDocumentEvent, type Store, type StoredDocument, type StoredMember } from './store';

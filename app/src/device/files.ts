@@ -2,7 +2,7 @@ import type { MediaType, PageImageSize, Rotation } from '@drawerful/contract';
 
 /** A file outside lasting storage, from the scanner, a picker or another app. */
 export interface IncomingFile {
-  /** A `file:` URI on the phone; an object URL in the browser. */
+  /** A `file:` URI on the phone; an opaque key in the browser. */
   uri: string;
   /** The original file name; null for a camera capture. */
   name: string | null;

@@ -1,13 +1,20 @@
 import type { IncomingFile } from '../files';
 
-/** Avoids fetching an object URL, which copies the Blob and needs `connect-src blob:`. */
+/** The keys are not object URLs, because creating thousands of those blocks the page. */
 const blobsByUri = new Map<string, Blob>();
 
 /** Wraps `blob` for `FileStorage`. `name` is null for a camera capture. */
 export function createIncomingFile(blob: Blob, name: string | null): IncomingFile {
-  const uri = URL.createObjectURL(blob);
+  const uri = `urn:uuid:${crypto.randomUUID()}`;
   blobsByUri.set(uri, blob);
-  return { uri, name, modifiedAt: blob instanceof File ? blob.lastModified : null };
+  return {
+    uri,
+    name,
+    // A getter, because Chromium blocks on the disk for each first `lastModified`.
+    get modifiedAt() {
+      return blob instanceof File ? blob.lastModified : null;
+    },
+  };
 }
 
 export function getIncomingBlob({ uri }: IncomingFile): Blob {
@@ -18,5 +25,4 @@ export function getIncomingBlob({ uri }: IncomingFile): Blob {
 
 export function releaseIncomingFile({ uri }: IncomingFile): void {
   blobsByUri.delete(uri);
-  URL.revokeObjectURL(uri);
 }
