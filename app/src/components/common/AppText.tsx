@@ -17,13 +17,16 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, typography } = useTheme();
+  const { flex, flexShrink } = StyleSheet.flatten(style) ?? {};
+  const canShrink = Boolean(flex || flexShrink);
+
   return (
     <Text
       {...textProps}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },
-        textProps.numberOfLines !== undefined && styles.truncated,
+        canShrink && styles.shrinkable,
         style,
       ]}
     />
@@ -32,5 +35,5 @@ export function AppText({
 
 const styles = StyleSheet.create({
   // Yoga's default. In CSS, the minimum width of a flex item is that of its longest word.
-  truncated: { minWidth: 0 },
+  shrinkable: { minWidth: 0 },
 });
