@@ -27,6 +27,8 @@ export function useDocumentList(
     // Keeps the rows and their headings on screen while the same list loads in another order.
     placeholderData: (previousData, previousQuery) =>
       previousQuery && matchQuery({ queryKey: listKey }, previousQuery) ? previousData : undefined,
+    // The lazy list may first read `data` after it has arrived, which property tracking would miss.
+    notifyOnChangeProps: 'all',
     select: flattenPages<DocumentSummary>,
     refetchInterval: ({ state }) => {
       // A refetch reloads every page, so a longer list is left to `useLiveChanges`.

@@ -58,7 +58,7 @@ export function TypeFilterChips({ value, onChange }: TypeFilterChipsProps): Reac
   );
 }
 
-const createStyles = defineStyles(({ spacing }) => ({
+const createStyles = defineStyles(({ sizes, spacing }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   chips: {
     flexDirection: 'row',
@@ -68,5 +68,5 @@ const createStyles = defineStyles(({ spacing }) => ({
     paddingHorizontal: spacing.md,
   },
   unpaidSwitch: { paddingHorizontal: spacing.md },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', maxWidth: sizes.sheetWidth },
 }));
