@@ -134,7 +134,7 @@ export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactEle
       )}
       {canMerge && (
         <MergeSheet
-          visible={openSheet === 'merge'}
+          isVisible={openSheet === 'merge'}
           documents={documents}
           onClose={closeSheet}
           onMerged={onDone}

@@ -1,6 +1,6 @@
 import type { Cabinet } from '@drawerful/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useRecentDocuments } from '../../hooks/useRecentDocuments';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { DocumentRow } from '../documents/DocumentRow';
@@ -13,10 +13,6 @@ export function RecentDocuments({ cabinet }: { cabinet: Cabinet }): ReactElement
   const navigation = useNavigation();
   const { data: documents = [], refetch } = useRecentDocuments();
   useRefetchOnFocus(refetch);
-  const openDocument = useCallback(
-    (documentId: string) => navigation.navigate('DocumentViewer', { documentId }),
-    [navigation],
-  );
 
   if (documents.length === 0) return null;
   return (
@@ -28,7 +24,7 @@ export function RecentDocuments({ cabinet }: { cabinet: Cabinet }): ReactElement
           document={document}
           location={getLocationName(cabinet, document.folderId)}
           lockedContainer={findLockedContainer(cabinet, document.folderId)}
-          onPress={openDocument}
+          onPress={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
         />
       )}
     />
