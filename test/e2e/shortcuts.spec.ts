@@ -3,7 +3,7 @@ import { expect, signIn, test } from './fixtures';
 test.describe('shortcuts', { tag: '@desktop' }, () => {
   test.beforeEach(async ({ page, owner }) => {
     await signIn(page, owner, '/app/basket');
-    await expect(page.getByText('Nothing to file')).toBeVisible();
+    await expect(page.getByRole('navigation').getByText('Insurance')).toBeVisible();
   });
 
   test('"/" opens Search with the field focused', async ({ page }) => {
@@ -39,10 +39,10 @@ test.describe('shortcuts', { tag: '@desktop' }, () => {
     await page.keyboard.press('?');
     await page.getByRole('switch', { name: 'Single-key shortcuts' }).uncheck();
     await page.reload();
-    await expect(page.getByText('Nothing to file')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Filing Basket' })).toBeVisible();
     await page.keyboard.press('/');
 
-    await expect(page.getByText('Nothing to file')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Filing Basket' })).toBeVisible();
     await expect(page).toHaveURL(/\/app\/basket$/);
   });
 });
