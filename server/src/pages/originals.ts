@@ -5,6 +5,8 @@ import type { SourceFile } from './decoder';
 import type { FileRow } from './tables';
 
 const CACHE_TTL_MS = 15_000;
+/** From this size, copying a file to a worker takes longer than rendering one of its thumbnails. */
+const MIN_WORKER_CACHE_BYTES = 16 * 1024 * 1024;
 
 /** Scrolling through a long PDF renders many pages of one file; this decrypts it once. */
 const recentOriginals = new LRUCache<string, Buffer>({
@@ -28,6 +30,7 @@ export function createSourceFile(fileStore: FileStore, file: FileRow): SourceFil
   return {
     mediaType: file.mediaType,
     byteCount: file.byteCount,
+    cacheKey: file.pageCount > 1 && file.byteCount >= MIN_WORKER_CACHE_BYTES ? file.id : undefined,
     async loadBytes() {
       const bytes =
         recentOriginals.get(file.id) ?? (await fileStore.readFile(getOriginalLocation(file)));

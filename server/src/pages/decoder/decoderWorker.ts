@@ -3,6 +3,9 @@ import type { EncodedFile, InspectionResult, PdfSection, RenderOptions } from '.
 // The entry point of a worker process. Each decoder library loads on first use, so that a worker
 // started for one JPEG does not wait for PDFium.
 
+/** The last file that `renderAndCacheFile` received. It is freed when the idle worker exits. */
+let cacheEntry: { cacheKey: string; file: EncodedFile } | undefined;
+
 export async function inspectFile(file: EncodedFile): Promise<InspectionResult> {
   if (file.mediaType === 'application/pdf') {
     const { inspectPdf } = await import('./pdfInspection');
@@ -22,6 +25,24 @@ export async function renderPage(input: {
   }
   const { renderImage } = await import('./images');
   return renderImage(input.file, input.options);
+}
+
+export function renderAndCacheFile(input: {
+  cacheKey: string;
+  file: EncodedFile;
+  options: RenderOptions;
+}): Promise<Uint8Array> {
+  cacheEntry = { cacheKey: input.cacheKey, file: input.file };
+  return renderPage(input);
+}
+
+/** Returns null if this worker does not hold the file with `cacheKey`. */
+export async function renderCachedFile(input: {
+  cacheKey: string;
+  options: RenderOptions;
+}): Promise<Uint8Array | null> {
+  if (cacheEntry?.cacheKey !== input.cacheKey) return null;
+  return renderPage({ file: cacheEntry.file, options: input.options });
 }
 
 export async function assemblePdf(input: {

@@ -10,11 +10,13 @@ const DEFAULT_TIMEOUT_MS = 60_000;
 const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
 /** Assembly can decode every file of a document, so its timeout grows with their number. */
 const ASSEMBLY_TIMEOUT_MS_PER_FILE = 5_000;
-const PRIORITY = { inspect: 2, render: 1, assemble: 0 };
+const PRIORITY = { inspect: 3, render: 2, renderThumbnail: 1, assemble: 0 };
 
 export interface SourceFile {
   mediaType: MediaType;
   byteCount: number;
+  /** Identifies the bytes. If set, a worker keeps them, and later pages skip the transfer. */
+  cacheKey?: string;
   /** Called when a worker is free, so that a queued file takes no memory. */
   loadBytes(): Promise<Uint8Array>;
 }
@@ -58,6 +60,36 @@ export function createDecoder({
     idleTimeoutMs,
   });
   const backgroundQueue = new PQueue({ concurrency: 1 });
+  // The pool picks its first idle worker, so consecutive renderings reach the one with the file.
+  const cachedRenderQueue = new PQueue({ concurrency: 1 });
+
+  async function renderPage(file: SourceFile, options: RenderOptions): Promise<Uint8Array> {
+    const { cacheKey, byteCount } = file;
+    const priority = options.size === 'thumb' ? PRIORITY.renderThumbnail : PRIORITY.render;
+    const operationOptions = { priority, timeoutMs, byteCount };
+    if (cacheKey === undefined) {
+      return pool.runOperation(
+        'renderPage',
+        async () => ({ file: await loadFile(file), options }),
+        operationOptions,
+      );
+    }
+
+    const renderFromCache = (): Promise<Uint8Array | null> =>
+      pool.runOperation('renderCachedFile', async () => ({ cacheKey, options }), {
+        ...operationOptions,
+        byteCount: 0,
+      });
+    const transferAndRender = (): Promise<Uint8Array> =>
+      pool.runOperation(
+        'renderAndCacheFile',
+        async () => ({ cacheKey, file: await loadFile(file), options }),
+        operationOptions,
+      );
+    return cachedRenderQueue.add(async () => (await renderFromCache()) ?? transferAndRender(), {
+      priority,
+    });
+  }
 
   return {
     async inspectFile(file) {
@@ -69,12 +101,7 @@ export function createDecoder({
       if ('errorCode' in result) throw new ApiError(result.errorCode);
       return result;
     },
-    renderPage: (file, options) =>
-      pool.runOperation('renderPage', async () => ({ file: await loadFile(file), options }), {
-        priority: PRIORITY.render,
-        timeoutMs,
-        byteCount: file.byteCount,
-      }),
+    renderPage,
     assemblePdf: (title, sections) =>
       pool.runOperation(
         'assemblePdf',
