@@ -58,22 +58,19 @@ export function DocumentContent({
 
   function renderBody(size: Size): ReactElement {
     if (hasSideToolbar) return pages;
-    if (layout === 'sidePanel') {
-      return (
-        <View style={styles.columns}>
-          <View style={styles.fill}>{pages}</View>
-          <View style={[styles.sidePanel, isExpanded && styles.hidden]}>
-            <KeyboardAwareScrollView>{details}</KeyboardAwareScrollView>
-          </View>
-        </View>
-      );
-    }
+    const isStacked = layout === 'stacked';
     const height = isExpanded ? size.height : getStackedPagerHeight(document, size);
+    // `details` has one position in both layouts, so that a resize keeps its form and sheets.
     return (
-      <KeyboardAwareScrollView showsVerticalScrollIndicator={false}>
-        <View style={{ height }}>{pages}</View>
-        {details}
-      </KeyboardAwareScrollView>
+      <View style={styles.columns}>
+        {!isStacked && <View style={styles.fill}>{pages}</View>}
+        <View style={isStacked ? styles.fill : [styles.sidePanel, isExpanded && styles.hidden]}>
+          <KeyboardAwareScrollView showsVerticalScrollIndicator={!isStacked}>
+            {isStacked && <View style={{ height }}>{pages}</View>}
+            {details}
+          </KeyboardAwareScrollView>
+        </View>
+      </View>
     );
   }
 

@@ -1,13 +1,12 @@
 import type { DocumentDetail, Folder, Member } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ApiError, getErrorMessage } from '../../api/errors';
 import { useItemMenu } from '../../hooks/useItemMenu';
-import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useUpdateDocument } from '../../hooks/useUpdateDocument';
 import { showErrorToast, showSuccessToast } from '../../utils/toast';
-import { AppText, Avatar, Dialog } from '../common';
+import { Dialog } from '../common';
 import { FolderPickerSheet } from '../filing/FolderPickerSheet';
+import { GainingMemberList } from '../locks/GainingMemberList';
 
 interface Move {
   folder: Folder;
@@ -23,7 +22,6 @@ interface MoveSheetProps {
 
 /** The folder picker, followed by a confirmation if the server requires one. */
 export function MoveSheet({ document, isVisible, onClose }: MoveSheetProps): ReactElement {
-  const styles = useStyles(createStyles);
   const { mutateAsync: updateDocument, isPending } = useUpdateDocument();
   const { item: pendingMove, ...confirmation } = useItemMenu<Move>();
   // iOS cannot present the dialog until the picker is dismissed.
@@ -73,30 +71,9 @@ export function MoveSheet({ document, isVisible, onClose }: MoveSheetProps): Rea
           onConfirm={() => void moveDocument(pendingMove)}
           onCancel={confirmation.close}
         >
-          <View role="list" style={styles.memberList}>
-            {pendingMove.gainingMembers.map(({ id, displayName }) => (
-              <View key={id} role="listitem" style={styles.member}>
-                <Avatar name={displayName} size={32} />
-                <AppText variant="bodyStrong" style={styles.memberName}>
-                  {displayName}
-                </AppText>
-              </View>
-            ))}
-          </View>
+          <GainingMemberList members={pendingMove.gainingMembers} />
         </Dialog>
       )}
     </>
   );
 }
-
-const createStyles = defineStyles(({ colors, radii, spacing }) => ({
-  memberList: {
-    gap: spacing.ms,
-    padding: spacing.ms,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.lg,
-  },
-  member: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-  memberName: { flex: 1 },
-}));
