@@ -1,0 +1,29 @@
+import { signUp } from '../helpers/apiClient';
+import { auditView } from './accessibility/audit';
+import { setSessionCookie, test } from './accessibility/fixtures';
+import { expectAccessibleModal, expectAccessibleState } from './accessibility/keyboard';
+import { AUDITED_SCREENS } from './accessibility/screens';
+import { expect } from './fixtures';
+
+for (const screen of AUDITED_SCREENS) {
+  test(
+    `${screen.name} is accessible`,
+    { tag: '@both' },
+    async ({ page, server, business }, { project }) => {
+      const { account = 'owner', modals = [], phoneModals = [], desktopModals = [] } = screen;
+      if (account === 'withoutBusiness') await setSessionCookie(page, server, await signUp(server));
+      else if (account !== 'signedOut') await setSessionCookie(page, server, business[account]);
+      await page.goto(`/app/${screen.getPath(business)}`);
+      await page.getByText(screen.loadedText).filter({ visible: true }).first().waitFor();
+
+      expect.soft(await auditView(page), screen.name).toEqual([]);
+      const layoutModals = project.name === 'desktop' ? desktopModals : phoneModals;
+      for (const controlNames of [...modals, ...layoutModals]) {
+        await expectAccessibleModal(page, controlNames);
+      }
+      for (const controlNames of screen.states ?? []) {
+        await expectAccessibleState(page, controlNames);
+      }
+    },
+  );
+}
