@@ -127,7 +127,7 @@ test('a 500-page document fetches only the pages near the displayed one', async 
 }) => {
   const pageUrls = new Set();
   page.on('request', (request) => {
-    if (request.url().includes('/pages/')) pageUrls.add(request.url());
+    if (request.url().includes('size=full')) pageUrls.add(request.url());
   });
   const pageTexts = Array.from({ length: 500 }, (_, index) => `Page ${index + 1}`);
   await openDocument(page, owner, { files: [await createPdf({ pageTexts })] });

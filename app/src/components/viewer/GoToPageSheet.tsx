@@ -33,7 +33,7 @@ export function GoToPageSheet({
 }: GoToPageSheetProps): ReactElement {
   const { isWide } = useLayout();
   const pageCount = document.pages.length;
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(z.object({ pageNumber: createPageNumberSchema(pageCount) })),
     defaultValues: { pageNumber: '' },
   });
@@ -50,6 +50,7 @@ export function GoToPageSheet({
       visible={isVisible}
       title="Go to page"
       onClose={onClose}
+      onOpened={isWide ? () => setFocus('pageNumber') : undefined}
       onClosed={() => reset()}
       footer={<Button label="Go" onPress={() => void submitForm()} />}
     >
@@ -65,7 +66,6 @@ export function GoToPageSheet({
         label="Page number"
         hint={`1 to ${formatNumber(pageCount)}`}
         inputMode="numeric"
-        autoFocus={isWide}
         onSubmitEditing={() => void submitForm()}
       />
     </Sheet>
