@@ -23,7 +23,8 @@ export function HistoryRow({ entry, timeZone, showsDocumentName }: HistoryRowPro
   const sentence = `${getActorName(event)} ${phrase}`;
 
   return (
-    <View style={styles.entry}>
+    // A list without focusable content cannot be scrolled by keyboard.
+    <View tabIndex={0} style={styles.entry}>
       {isFirstOfDay && <SectionHeading title={formatDayHeading(calendarDate, timeZone)} />}
       <ListRow
         icon={icon}

@@ -37,7 +37,8 @@ export function VisibilitySheet({ item, isVisible, onClose }: VisibilitySheetPro
     const members = access?.members.filter((member) => canSeeItem(member) === canSee) ?? [];
     if (members.length === 0) return null;
     return (
-      <View key={title} role="group" aria-label={title} style={styles.group}>
+      // A sheet without focusable content cannot be scrolled by keyboard.
+      <View key={title} tabIndex={0} role="group" aria-label={title} style={styles.group}>
         <View style={styles.heading}>
           <Icon name={icon} size={18} color={color} />
           <AppText role="heading" aria-level={3} variant="label" color={color}>
