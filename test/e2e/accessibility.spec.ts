@@ -27,3 +27,11 @@ for (const screen of AUDITED_SCREENS) {
     },
   );
 }
+
+test('the audit reports text that is unreadable only in the dark theme', async ({ page }) => {
+  await page.goto('/app/sign-in');
+  await page.getByText('Forgot password?').waitFor();
+  await page.addStyleTag({ content: 'h1 { color: black !important }' });
+
+  expect(await auditView(page)).toEqual([expect.stringContaining('color-contrast (dark)')]);
+});

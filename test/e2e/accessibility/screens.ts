@@ -134,6 +134,7 @@ const DOCUMENT_SCREENS: AuditedScreen[] = [
 const REVIEW_SCREENS: AuditedScreen[] = [
   {
     name: 'Review Basket',
+    account: 'member',
     getPath: () => 'review',
     loadedText: /^Invoice/,
     modals: [[/^Pass to/], [/^Snooze/], [/^Add a note/]],
