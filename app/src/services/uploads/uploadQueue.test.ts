@@ -1,6 +1,8 @@
 import { buildApiError, setUpUploadQueue } from '@drawerful/test/helpers/uploadQueue';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { NetworkError } from '../../api/errors';
+import { createRecordScope } from '../records/recordScope';
+import { buildCreateJob, buildPutJobChange } from './uploadJob';
 
 const EXISTING_DOCUMENT = {
   id: 'existing',
@@ -61,6 +63,20 @@ describe('sending', () => {
     await queue.enqueuePages(EXISTING_DOCUMENT, await storeFiles(['b']));
     await vi.runAllTimersAsync();
     expect(listUploads()).toEqual(['a@4', 'a@4', 'b@4']);
+  });
+
+  it('sends a new scan before the remaining jobs of an import', async () => {
+    const { device, transport, storeFiles, enqueueFiles, listUploads } = setUpUploadQueue();
+    const importJobs = (await storeFiles(['import1', 'import2', 'import3'])).map((file) => ({
+      ...buildCreateJob(device.createId(), { folderId: 'folder', source: 'web' }, [file]),
+      importId: 'import',
+    }));
+    transport.createDocument.mockImplementationOnce(async () => {
+      await enqueueFiles('scan');
+    });
+    await createRecordScope(device, 'account').commit(importJobs.map(buildPutJobChange));
+    await runDueTimers();
+    expect(listUploads()).toEqual(['import1@0', 'scan@0', 'import2@0', 'import3@0']);
   });
 });
 

@@ -31,10 +31,13 @@ export function createUploadWorker(options: WorkerOptions): UploadWorker {
   let activeRun: AbortController | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  /** Returns the oldest due job. A job without an `importId`, such as a scan, has priority. */
   function findDueJob(): UploadJob | undefined {
-    return listRunnableJobs(jobCache.getSnapshot() ?? []).find(
-      (job) => job.nextAttemptAt <= Date.now(),
+    const now = Date.now();
+    const dueJobs = listRunnableJobs(jobCache.getSnapshot() ?? []).filter(
+      (job) => job.nextAttemptAt <= now,
     );
+    return dueJobs.find((job) => job.importId === undefined) ?? dueJobs[0];
   }
 
   async function runDueJobs(signal: AbortSignal): Promise<void> {
