@@ -36,16 +36,20 @@ export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactEle
   const canFile = useCanFile();
   const runBulkAction = useBulkAction();
   const { startExport, isExporting } = useExport();
-  const { selectedDocumentId: openDocumentId, closeDocument } = useDocumentSelection();
+  const {
+    selectedDocumentId: openDocumentId,
+    openDocument,
+    closeDocument,
+  } = useDocumentSelection();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [runningType, setRunningType] = useState<BulkAction['type'] | null>(null);
   const queuedActionRef = useRef<{ action: BulkAction; outcomeText: string }>(null);
   usePreload(PRELOADED_COMPONENTS);
   const canMerge = documents.length > 1;
+  const includesOpenDocument = documents.some(({ id }) => id === openDocumentId);
   const countText = formatCount(documents.length, 'paper');
 
   async function runAction(action: BulkAction, outcomeText: string): Promise<void> {
-    const includesOpenDocument = documents.some(({ id }) => id === openDocumentId);
     if (action.type === 'delete' && includesOpenDocument) closeDocument();
     setRunningType(action.type);
     const { failures } = await runBulkAction({ action, documents, outcomeText });
@@ -67,6 +71,11 @@ export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactEle
 
   function closeSheet(): void {
     setOpenSheet(null);
+  }
+
+  function finishMerge(mergedDocumentId: string): void {
+    if (includesOpenDocument) openDocument(mergedDocumentId);
+    onDone();
   }
 
   function requestDeletion(): void {
@@ -137,7 +146,7 @@ export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactEle
           isVisible={openSheet === 'merge'}
           documents={documents}
           onClose={closeSheet}
-          onMerged={onDone}
+          onMerged={finishMerge}
         />
       )}
       <Dialog

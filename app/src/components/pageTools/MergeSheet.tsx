@@ -12,7 +12,7 @@ interface MergeSheetProps {
   documents: DocumentSummary[];
   isVisible: boolean;
   onClose(): void;
-  onMerged(): void;
+  onMerged(mergedDocumentId: string): void;
 }
 
 function countDistinctDates(documents: DocumentSummary[], field: 'dueDate' | 'expiryDate'): number {
@@ -50,9 +50,10 @@ export function MergeSheet({
     values: { name: documents[0]?.name ?? '' },
   });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async ({ name }) => {
-    await merge.mutateAsync({ name, documentIds: orderedDocuments.map(({ id }) => id) });
+    const documentIds = orderedDocuments.map(({ id }) => id);
+    const mergedDocument = await merge.mutateAsync({ name, documentIds });
     onClose();
-    onMerged();
+    onMerged(mergedDocument.id);
   });
   const mergeError = findMergeError(documents);
   const pageCount = documents.reduce((sum, document) => sum + document.pageCount, 0);
