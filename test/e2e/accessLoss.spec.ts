@@ -59,7 +59,7 @@ test('a 403 on a page image removes the open document', async ({ page, server, o
 test("a displayed page is not in the browser's HTTP cache", async ({ page, owner }) => {
   const { id } = await uploadDocument(owner);
   await signIn(page, owner, `/app/documents/${id}`);
-  const pageImage = page.locator(`img[src*="${id}"]`);
+  const pageImage = page.getByRole('img', { name: /^Page 1 of/ });
   await expect(pageImage).toHaveJSProperty('complete', true);
 
   const isCached = await pageImage.evaluate((image: HTMLImageElement) =>

@@ -69,8 +69,13 @@ test('a 401 leads to Sign in, and signing in returns to the same screen', async 
 }) => {
   await signIn(page, owner, `/app/drawers/${owner.drawerId}`);
   const folderCard = page.getByRole('button', { name: /^Bank/ });
-  await expect(folderCard).toBeVisible();
-  await page.context().clearCookies();
+  // Only the folder's list is refused, so that no background request gets the 401 first.
+  await page.route(
+    '**/folders/*/documents*',
+    (route) =>
+      route.fulfill({ status: 401, json: { code: 'unauthenticated', message: 'Please sign in.' } }),
+    { times: 1 },
+  );
 
   await folderCard.click();
   await submitCredentials(page, owner);

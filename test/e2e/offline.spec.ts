@@ -7,6 +7,10 @@ const DOCUMENT_NAME = 'Fuel invoice';
 /** Appears in the persisted cache once it has been rewritten after a failed refetch. */
 const FAILED_REFETCH_MARKER = 'errorUpdateCount\\":1';
 
+function getDocumentName(page: Page) {
+  return page.getByText(DOCUMENT_NAME).filter({ visible: true });
+}
+
 async function restartOffline(page: Page) {
   await waitForServiceWorker(page);
   await page.context().setOffline(true);
@@ -24,7 +28,7 @@ test.describe('with the service worker', () => {
   test('a cached list survives two offline restarts', async ({ page, owner }) => {
     await uploadDocument(owner, { name: DOCUMENT_NAME, folderId: owner.folderIds.AP });
     await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
-    await expect(page.getByText(DOCUMENT_NAME)).toBeVisible();
+    await expect(getDocumentName(page)).toBeVisible();
     await waitForCachedText(page, DOCUMENT_NAME);
     await restartOffline(page);
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
@@ -32,7 +36,7 @@ test.describe('with the service worker', () => {
 
     await restartOffline(page);
 
-    await expect(page.getByText(DOCUMENT_NAME)).toBeVisible();
+    await expect(getDocumentName(page)).toBeVisible();
   });
 
   test('recent searches survive an offline restart', async ({ page, owner }) => {
@@ -77,7 +81,7 @@ test.describe('with the service worker', () => {
 test('a restored list is refreshed from the server', async ({ page, owner }) => {
   await uploadDocument(owner, { name: DOCUMENT_NAME });
   await signIn(page, owner, '/app/basket');
-  await expect(page.getByText(DOCUMENT_NAME)).toBeVisible();
+  await expect(getDocumentName(page)).toBeVisible();
   await waitForCachedText(page, DOCUMENT_NAME);
   await uploadDocument(owner, { name: 'Toll receipt' });
 
@@ -96,7 +100,7 @@ test('a 403 deletes the document from the persisted lists', async ({ page, serve
   await page.route('**/folders/*/documents?*', (route) => route.abort());
   await setLock(server, 'document', id, [owner]);
 
-  await page.getByText(DOCUMENT_NAME).click();
+  await getDocumentName(page).click();
 
   await expect.poll(() => readStoredRecords(page)).not.toContain(DOCUMENT_NAME);
 });

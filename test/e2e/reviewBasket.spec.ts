@@ -54,11 +54,13 @@ test('Unpaid only omits a paid bill', async ({ page, owner }) => {
   await signIn(page, owner, '/app/review');
   await markBillDone(page);
   await page.goto(`/app/folders/${owner.folderIds.AP}?type=bills`);
-  await expect(page.getByText('Fuel bill')).toBeVisible();
+  await expect(page.getByText('Fuel bill').filter({ visible: true })).toBeVisible();
 
   await page.getByRole('switch', { name: 'Unpaid only' }).click();
 
-  await expect(page.getByText(/^(Fuel|Water) bill$/)).toHaveText(['Water bill']);
+  await expect(page.getByText(/^(Fuel|Water) bill$/).filter({ visible: true })).toHaveText([
+    'Water bill',
+  ]);
 });
 
 test('Mark unpaid returns a paid bill to the basket', async ({ page, owner }) => {
@@ -69,7 +71,7 @@ test('Mark unpaid returns a paid bill to the basket', async ({ page, owner }) =>
 
   await page.getByRole('button', { name: 'Mark unpaid' }).click();
 
-  await expect(page.getByText('Paid', { exact: true })).toBeHidden();
+  await expect(page.getByText('Paid', { exact: true }).filter({ visible: true })).toBeHidden();
   await page.goto('/app/review');
   await expect(getItemCard(page)).toBeVisible();
 });
