@@ -270,6 +270,17 @@ CREATE TABLE "business_keys" (
 	"wrapped_key" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "key_checks" (
+	"id" smallint PRIMARY KEY DEFAULT 1 NOT NULL,
+	"fingerprint" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_files" (
+	"object_key" text PRIMARY KEY NOT NULL,
+	"database_epoch" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
