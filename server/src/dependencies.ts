@@ -9,9 +9,10 @@ import { createPageReader, type PageReader } from './reading/pageReader';
 import type { PushSender } from './reminders/pushSender';
 import { createSmtpPushSender } from './reminders/smtpPushSender';
 import type { Settings } from './settings';
-import { createDiskStore } from './storage/diskStore';
+import { createObjectStore } from './storage/createObjectStore';
 import { createFileStore, type FileStore } from './storage/fileStore';
 import { createKeyStore, type KeyStore } from './storage/keyStore';
+import type { ObjectStore } from './storage/objectStore';
 
 export interface Dependencies {
   settings: Settings;
@@ -21,6 +22,8 @@ export interface Dependencies {
   mailer: Mailer;
   pushSender: PushSender;
   keyStore: KeyStore;
+  /** Holds the ciphertext of `fileStore`. */
+  objectStore: ObjectStore;
   fileStore: FileStore;
   decoder: Decoder;
   pageReader: PageReader;
@@ -32,6 +35,7 @@ export function createDependencies(settings: Settings): Dependencies {
   const logger = createLogger(settings.logLevel);
   const database = createDatabase(settings.databaseUrl, logger);
   const keyStore = createKeyStore(database, settings.encryptionKey);
+  const objectStore = createObjectStore(settings);
   const mailer = createSmtpMailer(settings);
   return {
     settings,
@@ -41,7 +45,8 @@ export function createDependencies(settings: Settings): Dependencies {
     mailer,
     pushSender: createSmtpPushSender({ settings, database, clock: systemClock, mailer }),
     keyStore,
-    fileStore: createFileStore(createDiskStore(settings.dataDirectory), keyStore),
+    objectStore,
+    fileStore: createFileStore(objectStore, keyStore),
     decoder: createDecoder(),
     pageReader: createPageReader(settings.ocrLanguages),
     cursorCodec: createCursorCodec(settings.encryptionKey),

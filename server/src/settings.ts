@@ -1,6 +1,7 @@
 import path from 'node:path';
 import * as z from 'zod';
 import { isLanguageInstalled } from './reading/ocr/languageData';
+import type { S3Settings } from './storage/s3Client';
 
 const ENCRYPTION_KEY_BYTES = 32;
 const SHA256_FINGERPRINT_PATTERN = /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/;
@@ -57,7 +58,20 @@ export const environmentSchema = z.object({
     .max(65_535)
     .default(3000)
     .describe('an unused port, 0 to 65535'),
+  PROCESS_ROLE: z
+    .enum(['all', 'api', 'worker'])
+    .default('all')
+    .describe('all, api (requests only) or worker (background jobs only)'),
   DATA_DIR: z.string().default('data').describe('a writable directory for encrypted files'),
+  S3_BUCKET_URL: z
+    .url({ protocol: /^https?$/ })
+    .regex(/^[^?#@]+$/)
+    .transform((url) => url.replace(/\/+$/, ''))
+    .optional()
+    .describe('the URL of an existing bucket, such as https://s3.example.com/drawerful'),
+  S3_ACCESS_KEY_ID: z.string().optional().describe('the id of an access key for S3_BUCKET_URL'),
+  S3_SECRET_ACCESS_KEY: z.string().optional().describe('the secret of S3_ACCESS_KEY_ID'),
+  S3_REGION: z.string().default('us-east-1').describe('the region of S3_BUCKET_URL'),
   BACKUP_DIR: z.string().default('backups').describe('a writable directory for backups'),
   TRUST_PROXY: trustProxySchema
     .default(0)
@@ -119,7 +133,10 @@ export interface Settings {
   mailFrom: string;
   host: string;
   port: number;
+  processRole: 'all' | 'api' | 'worker';
   dataDirectory: string;
+  /** Null stores files in `dataDirectory`. */
+  s3: S3Settings | null;
   backupDirectory: string;
   /** The value of Express's `trust proxy`. */
   trustProxy: number | string[];
@@ -150,6 +167,19 @@ function buildAiServiceSettings({
   return { baseUrl: AI_BASE_URL, apiKey: AI_API_KEY ?? null, model: AI_MODEL };
 }
 
+function buildS3Settings({
+  S3_BUCKET_URL: bucketUrl,
+  S3_ACCESS_KEY_ID: accessKeyId,
+  S3_SECRET_ACCESS_KEY: secretAccessKey,
+  S3_REGION: region,
+}: z.output<typeof environmentSchema>): S3Settings | null {
+  if (!bucketUrl && !accessKeyId && !secretAccessKey) return null;
+  if (!bucketUrl) throw new SettingError('S3_BUCKET_URL', 'is not set');
+  if (!accessKeyId) throw new SettingError('S3_ACCESS_KEY_ID', 'is not set');
+  if (!secretAccessKey) throw new SettingError('S3_SECRET_ACCESS_KEY', 'is not set');
+  return { bucketUrl, region, accessKeyId, secretAccessKey };
+}
+
 /** Validates `environment`, treating a blank variable as unset. Throws `SettingError`. */
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   const variables = Object.fromEntries(
@@ -168,7 +198,9 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     mailFrom: data.MAIL_FROM,
     host: data.HOST,
     port: data.PORT,
+    processRole: data.PROCESS_ROLE,
     dataDirectory: path.resolve(data.DATA_DIR),
+    s3: buildS3Settings(data),
     backupDirectory: path.resolve(data.BACKUP_DIR),
     trustProxy: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,

@@ -1,0 +1,65 @@
+import { Readable } from 'node:stream';
+import * as z from 'zod';
+import { isValidObjectKey, validateObjectKey, type ObjectStore } from './objectStore';
+import { openS3Response, sendS3Request, throwConnectionError, type S3Settings } from './s3Client';
+import { abortStaleUploads, uploadObject } from './s3Upload';
+
+const objectListSchema = z.object({
+  ListBucketResult: z.object({
+    Contents: z.array(z.object({ Key: z.string(), LastModified: z.coerce.date() })).default([]),
+    NextContinuationToken: z.string().optional(),
+  }),
+});
+
+/** Reports a lost connection as `StoreUnavailableError`, which tells it from a damaged object. */
+async function* readBody(response: Response): AsyncGenerator<Buffer> {
+  try {
+    for await (const chunk of response.body ?? []) {
+      yield Buffer.from(chunk.buffer, chunk.byteOffset, chunk.length);
+    }
+  } catch (error) {
+    throwConnectionError(error);
+  }
+}
+
+/** Stores objects in an existing bucket of an S3-compatible service. */
+export function createS3Store(settings: S3Settings): ObjectStore {
+  return {
+    async putObject(key, content) {
+      validateObjectKey(key);
+      await uploadObject(settings, key, content);
+    },
+
+    async getObject(key) {
+      validateObjectKey(key);
+      const response = await openS3Response(settings, { method: 'GET', key });
+      return Readable.from(readBody(response), { objectMode: false });
+    },
+
+    async deleteObject(key) {
+      validateObjectKey(key);
+      await sendS3Request(settings, { method: 'DELETE', key });
+    },
+
+    async *listObjects(prefix) {
+      let continuationToken: string | undefined;
+      do {
+        const { document } = await sendS3Request(settings, {
+          method: 'GET',
+          query: {
+            'list-type': '2',
+            prefix: `${prefix}/`,
+            'continuation-token': continuationToken,
+          },
+        });
+        const page = objectListSchema.parse(document).ListBucketResult;
+        for (const { Key: key, LastModified: modifiedAt } of page.Contents) {
+          if (isValidObjectKey(key)) yield { key, modifiedAt };
+        }
+        continuationToken = page.NextContinuationToken;
+      } while (continuationToken);
+    },
+
+    deleteInterruptedWrites: (minAgeMs) => abortStaleUploads(settings, minAgeMs),
+  };
+}
