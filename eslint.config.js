@@ -37,7 +37,13 @@ const reactBoundary = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/test-results/', 'app/ios/', 'app/android/']),
+  globalIgnores([
+    '**/dist/',
+    'server/dist-test-*/',
+    '**/test-results/',
+    'app/ios/',
+    'app/android/',
+  ]),
   js.configs.recommended,
   typescript.configs.strict,
   {

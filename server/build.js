@@ -3,7 +3,7 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import packageManifest from './package.json' with { type: 'json' };
 
-const outputDirectory = path.join(import.meta.dirname, 'dist');
+const outputDirectory = path.resolve(import.meta.dirname, process.argv[2] ?? 'dist');
 
 await rm(outputDirectory, { recursive: true, force: true });
 await build({

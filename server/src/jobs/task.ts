@@ -9,8 +9,13 @@ export interface Task<Payload = unknown> {
   cron?: string;
   /** Gives the task this many job slots of its own, so it neither delays nor waits for others. */
   dedicatedConcurrency?: number;
-  /** `attemptNumber` starts at 1. */
-  run(dependencies: Dependencies, payload: Payload, attemptNumber: number): Promise<void>;
+  /** `attemptNumber` starts at 1. A long job should throw once `shutdownSignal` aborts. */
+  run(
+    dependencies: Dependencies,
+    payload: Payload,
+    attemptNumber: number,
+    shutdownSignal: AbortSignal,
+  ): Promise<void>;
 }
 
 export interface JobOptions {
