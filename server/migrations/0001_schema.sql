@@ -150,6 +150,11 @@ CREATE TABLE "invites" (
 	CONSTRAINT "invites_code_hash_unique" UNIQUE("code_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "job_heartbeats" (
+	"pool_id" text PRIMARY KEY NOT NULL,
+	"recorded_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "file_pages" (
 	"file_id" uuid NOT NULL,
 	"index" integer NOT NULL,
