@@ -76,6 +76,7 @@ export const environmentSchema = z.object({
   TRUST_PROXY: trustProxySchema
     .default(0)
     .describe('the number of reverse proxies, or their comma-separated addresses or subnets'),
+  SIGN_UP: z.enum(['open', 'invited']).default('open').describe('open or invited'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info')
@@ -140,6 +141,7 @@ export interface Settings {
   backupDirectory: string;
   /** The value of Express's `trust proxy`. */
   trustProxy: number | string[];
+  signUpPolicy: 'open' | 'invited';
   logLevel: string;
   /** Tesseract language codes. */
   ocrLanguages: string[];
@@ -203,6 +205,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     s3: buildS3Settings(data),
     backupDirectory: path.resolve(data.BACKUP_DIR),
     trustProxy: data.TRUST_PROXY,
+    signUpPolicy: data.SIGN_UP,
     logLevel: data.LOG_LEVEL,
     ocrLanguages: data.OCR_LANGUAGES,
     aiService: buildAiServiceSettings(data),

@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { createSession } from './sessions';
 import { redeemSignInCode } from './signInCodes';
+import { assertAccountAllowed } from './signUpPolicy';
 import { accounts, sessions } from './tables';
 
 interface CodeCredentials {
@@ -23,6 +24,7 @@ export async function signInWithCode(
   if (!(await redeemSignInCode(dependencies, email, code))) {
     throw new ApiError('invalid_code');
   }
+  await assertAccountAllowed(dependencies, email);
   const now = dependencies.clock.now();
   const displayName = truncateName(email.slice(0, email.indexOf('@')));
   return dependencies.database.transaction(async (transaction) => {

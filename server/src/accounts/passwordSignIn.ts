@@ -5,14 +5,17 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { hashPassword, verifyPassword } from './passwordHash';
 import { createSession } from './sessions';
+import { assertAccountAllowed } from './signUpPolicy';
 import { accounts } from './tables';
 
 /** Creates an account and returns a session token. */
 export async function createAccount(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   { password, ...profile }: z.output<typeof signUpBodySchema>,
   userAgent?: string,
 ): Promise<string> {
+  const { database, clock } = dependencies;
+  await assertAccountAllowed(dependencies, profile.email);
   const passwordHash = await hashPassword(password);
   const createdAt = clock.now();
   return database.transaction(async (transaction) => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Business } from '@drawerful/contract';
 import { acquireAccountLock } from '../accounts/accountLock';
+import { assertBusinessAllowed } from '../accounts/signUpPolicy';
 import { recordAuditEvent } from '../audit/recordEvent';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
@@ -12,7 +13,7 @@ const FIRST_DRAWER_NAME = 'Main';
 
 /** Creates a business with its encryption key and first drawer, and makes `accountId` its owner. */
 export function createBusiness(
-  { database, clock, keyStore }: Dependencies,
+  { database, clock, keyStore, settings }: Dependencies,
   accountId: string,
   name: string,
 ): Promise<Business> {
@@ -22,6 +23,7 @@ export function createBusiness(
 
   return database.transaction(async (transaction) => {
     await acquireAccountLock(transaction, accountId);
+    await assertBusinessAllowed(transaction, settings);
     await transaction.insert(businesses).values({ id: businessId, name, createdAt: now });
     const [member] = await transaction
       .insert(members)

@@ -39,6 +39,16 @@ export function buildCreatorIsOwnerCondition(): SQL {
       and ${members.role} = 'owner')`;
 }
 
+/** Matches the invites that can be accepted at `now`. */
+export function buildPendingCondition(now: Date): SQL | undefined {
+  return and(
+    isNull(invites.usedBy),
+    isNull(invites.revokedAt),
+    gt(invites.expiresAt, now),
+    buildCreatorIsOwnerCondition(),
+  );
+}
+
 export async function listPendingInvites(
   { database, clock, keyStore }: Dependencies,
   actor: Actor,
@@ -48,15 +58,7 @@ export async function listPendingInvites(
   const rows = await database
     .select()
     .from(invites)
-    .where(
-      and(
-        eq(invites.businessId, actor.businessId),
-        isNull(invites.usedBy),
-        isNull(invites.revokedAt),
-        gt(invites.expiresAt, clock.now()),
-        buildCreatorIsOwnerCondition(),
-      ),
-    )
+    .where(and(eq(invites.businessId, actor.businessId), buildPendingCondition(clock.now())))
     .orderBy(desc(invites.createdAt), invites.id);
   return rows.map((row) => ({
     ...omitHiddenIds(serializeInvite(row), visibleIds),
