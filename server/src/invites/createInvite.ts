@@ -7,6 +7,7 @@ import { recordAuditEvent } from '../audit/recordEvent';
 import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
+import { requireCurrentKey } from '../storage/keyCheck';
 import { encryptText } from '../storage/textCipher';
 import { acquireOwnerLock } from '../team/accessLock';
 import { loadVisibleIds } from '../team/allowedIds';
@@ -46,6 +47,7 @@ async function insertInvite(
   const now = clock.now();
 
   return database.transaction(async (transaction) => {
+    await requireCurrentKey(transaction, settings.encryptionKey);
     await acquireOwnerLock(transaction, actor);
     await validateInvite(transaction, actor, body);
     // An earlier code for this address may grant more access than the new one.

@@ -1,8 +1,9 @@
 import { hkdfSync, randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import type { Database, Transaction } from '../db/types';
+import type { QueryExecutor, Transaction } from '../db/types';
 import { decryptBytes, encryptBytes } from './aesGcm';
+import { requireCurrentKey } from './keyCheck';
 import { businessKeys } from './tables';
 
 const KEY_BYTES = 32;
@@ -38,9 +39,24 @@ function unwrapRootKey(encryptionKey: Uint8Array, wrappedKey: Buffer, businessId
   }
 }
 
-export function createKeyStore(database: Database, encryptionKey: Uint8Array): KeyStore {
+/** Wraps every business's root key with `newKey`. The derived keys do not change. */
+export async function rewrapBusinessKeys(
+  transaction: Transaction,
+  oldKey: Uint8Array,
+  newKey: Uint8Array,
+): Promise<void> {
+  for (const { businessId, wrappedKey } of await transaction.select().from(businessKeys)) {
+    const rootKey = unwrapRootKey(oldKey, wrappedKey, businessId);
+    await transaction
+      .update(businessKeys)
+      .set({ wrappedKey: encryptBytes(newKey, rootKey, businessId) })
+      .where(eq(businessKeys.businessId, businessId));
+  }
+}
+
+export function createKeyStore(executor: QueryExecutor, encryptionKey: Uint8Array): KeyStore {
   async function loadBusinessKeys(businessId: string): Promise<BusinessKeys> {
-    const [row] = await database
+    const [row] = await executor
       .select()
       .from(businessKeys)
       .where(eq(businessKeys.businessId, businessId));
@@ -62,6 +78,8 @@ export function createKeyStore(database: Database, encryptionKey: Uint8Array): K
 
   return {
     async createBusinessKey(transaction, businessId) {
+      // A server left running through a rotation must not wrap a key with the retired one.
+      await requireCurrentKey(transaction, encryptionKey);
       await transaction.insert(businessKeys).values({
         businessId,
         version: INITIAL_KEY_VERSION,
