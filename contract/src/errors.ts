@@ -77,6 +77,11 @@ export const ERROR_DEFINITIONS = {
   },
   rate_limited: { status: 429, message: 'Too many tries. Wait a few minutes and try again.' },
   internal_error: { status: 500, message: 'Something went wrong on our side. Try again.' },
+  stored_file_damaged: {
+    status: 500,
+    message:
+      "This paper's stored file is damaged. Ask whoever runs your Drawerful server to mend it from a backup.",
+  },
   service_unavailable: { status: 503, message: "The server can't do this right now. Try again." },
 } as const satisfies Record<string, { status: number; message: string }>;
 
