@@ -1,4 +1,5 @@
 import { signUp } from '@drawerful/test/helpers/apiClient';
+import { createOwner, uploadDocument } from '@drawerful/test/helpers/cabinet';
 import { startTestServer } from '@drawerful/test/helpers/server';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
@@ -33,6 +34,31 @@ test('a request is logged without its token', async () => {
 test('a request is logged without its query string', async () => {
   await fetch(`${server.url}/search?q=payroll`);
   await expect.poll(() => logOutput).toContain('"route":"/search"');
+  expect(logOutput).not.toContain('payroll');
+});
+
+test('a request is logged with the id in its response', async () => {
+  const { headers } = await fetch(`${server.url}/health`);
+  await expect.poll(() => logOutput).toContain(`"requestId":"${headers.get('x-request-id')}"`);
+});
+
+test('a sign-up is logged without its password', async () => {
+  const { password } = await signUp(server);
+  await expect.poll(() => logOutput).toContain('"route":"/auth/signup"');
+  expect(logOutput).not.toContain(password);
+});
+
+test("an upload and a download are logged without the document's name", async () => {
+  const owner = await createOwner(server);
+  const { id } = await uploadDocument(owner, { name: DOCUMENT_NAME });
+  await owner.get(`/documents/${id}/pdf`);
+  await expect.poll(() => logOutput).toContain('"route":"/documents/:id/pdf"');
+  expect(logOutput).not.toContain(DOCUMENT_NAME);
+});
+
+test('a JSON syntax error is logged without the parsed text', async () => {
+  await new Response('payroll').json().catch((err) => logger.error({ err }, 'Parsing failed'));
+  expect(logOutput).toContain('"type":"SyntaxError"');
   expect(logOutput).not.toContain('payroll');
 });
 

@@ -18,6 +18,10 @@ function getLoggableFields(error: Error): object {
     const message = code?.startsWith(DATA_EXCEPTION_CLASS) ? undefined : error.message;
     return { message, code, table, column, constraint, routine };
   }
+  if (error instanceof SyntaxError) {
+    // The `message` of `JSON.parse` quotes its input, which can be page text.
+    return {};
+  }
   return { message: error.message, code: 'code' in error ? error.code : undefined };
 }
 

@@ -1,5 +1,6 @@
 import type { Request, RequestHandler } from 'express';
 import type { Logger } from '../logger';
+import { getRequestId } from './requestId';
 
 /** Returns the matched pattern, such as `/documents/:id`, or undefined if no route matched. */
 export function getRoutePattern(request: Request): string | undefined {
@@ -13,6 +14,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     response.once('close', () => {
       logger.info(
         {
+          requestId: getRequestId(response),
           method: request.method,
           route: getRoutePattern(request),
           status: response.statusCode,

@@ -2,6 +2,7 @@ import { Router, type RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies';
 import { authorizeRequest } from './authorization';
 import { readJsonBody } from './jsonBody';
+import { getRequestId } from './requestId';
 import type { Route } from './route';
 import { parseInput, parsePathParams } from './validation';
 
@@ -10,8 +11,9 @@ function createRequestHandler(dependencies: Dependencies, route: Route): Request
   return async (request, response) => {
     response.set('Cache-Control', 'no-store');
     const caller = await authorizeRequest(dependencies, endpoint.access, request, response);
+    const logger = dependencies.logger.child({ requestId: getRequestId(response) });
     const context = {
-      dependencies,
+      dependencies: { ...dependencies, logger },
       session: caller.session,
       actor: caller.actor,
       params: endpoint.params && parsePathParams(endpoint.params, request.params),

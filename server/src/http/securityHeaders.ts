@@ -2,12 +2,18 @@ import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Settings } from '../settings';
 
-export function createSecurityHeaders({ publicUrl }: Settings): RequestHandler {
+const setPermissionsPolicy: RequestHandler = (_request, response, next) => {
+  response.set('Permissions-Policy', 'camera=(self), microphone=(), geolocation=()');
+  next();
+};
+
+export function createSecurityHeaders({ publicUrl }: Settings): RequestHandler[] {
   const usesHttps = publicUrl.startsWith('https:');
-  return helmet({
+  const setHelmetHeaders = helmet({
     strictTransportSecurity: usesHttps && { includeSubDomains: false },
     contentSecurityPolicy: {
       directives: {
+        baseUri: ["'none'"],
         // The scanner's edge detection is WebAssembly. This does not allow JavaScript's `eval`.
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         // Pages that are not uploaded yet are read and displayed from object URLs.
@@ -22,4 +28,5 @@ export function createSecurityHeaders({ publicUrl }: Settings): RequestHandler {
       },
     },
   });
+  return [setHelmetHeaders, setPermissionsPolicy];
 }
