@@ -15,6 +15,10 @@ export const ERROR_DEFINITIONS = {
   },
   consent_required: { status: 403, message: 'Turn on AI Suggestions in Account first.' },
   business_required: { status: 403, message: 'Create or join a business first.' },
+  invite_required: {
+    status: 403,
+    message: 'You need an invite to sign up here. Ask an owner to invite this e-mail address.',
+  },
   invalid_origin: { status: 403, message: "This request didn't come from Drawerful." },
   route_not_found: { status: 404, message: "There's nothing at this address." },
   page_not_found: { status: 404, message: 'This paper has no such page.' },
