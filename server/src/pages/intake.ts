@@ -3,6 +3,7 @@ import type { Actor } from '../access/actor';
 import { findVisibleDocument, loadVisibleDocument } from '../access/loaders';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
+import { confirmPendingFile } from '../storage/pendingFiles';
 import { attachFile } from './attachFile';
 import { getOriginalLocation } from './originals';
 import { findUpload } from './queries';
@@ -28,6 +29,7 @@ async function commitUpload(
     const earlierUpload = await findUpload(transaction, documentId, received.file.sha256);
     if (earlierUpload) return { nextIndex: earlierUpload.nextIndex, isRepeat: true };
 
+    await confirmPendingFile(transaction, getOriginalLocation(received.file).key);
     const attachment = { ...received, document, index, rotation };
     return { nextIndex: await attachFile(transaction, actor, attachment), isRepeat: false };
   });

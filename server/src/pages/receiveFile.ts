@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import type { Dependencies } from '../dependencies';
 import type { FileLocation } from '../storage/fileStore';
+import { recordPendingFile } from '../storage/pendingFiles';
 import type { FileInspection, Size } from './decoder/types';
 import { getOriginalLocation } from './originals';
 import type { FileRow } from './tables';
@@ -60,6 +61,7 @@ export async function receiveFile(
   const location = getOriginalLocation({ id, businessId });
   const isSmall = (body.declaredByteCount ?? Infinity) <= MAX_BUFFERED_BYTES;
 
+  await recordPendingFile(dependencies, location.key);
   try {
     const { keyVersion, needsPassword, pageSizes } = isSmall
       ? await storeBuffered(dependencies, location, stream)

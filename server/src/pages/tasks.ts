@@ -3,6 +3,7 @@ import { and, eq, lte } from 'drizzle-orm';
 import type { Transaction } from '../db/types';
 import { documents } from '../documents/tables';
 import { defineTask, enqueueJob } from '../jobs/task';
+import { deleteOrphanedFiles } from '../storage/pendingFiles';
 import { loadPreview } from './previews';
 import { loadFileRow } from './queries';
 
@@ -63,4 +64,15 @@ const deleteInterruptedWritesTask = defineTask({
   run: ({ fileStore }) => fileStore.deleteInterruptedWrites(STALLED_UPLOAD_AGE_MS),
 });
 
-export const pageTasks = [renderPreviewsTask, markStalledUploadsTask, deleteInterruptedWritesTask];
+const deleteOrphanedFilesTask = defineTask({
+  name: 'delete_orphaned_files',
+  cron: '47 * * * *',
+  run: deleteOrphanedFiles,
+});
+
+export const pageTasks = [
+  renderPreviewsTask,
+  markStalledUploadsTask,
+  deleteInterruptedWritesTask,
+  deleteOrphanedFilesTask,
+];

@@ -14,10 +14,10 @@ export type FileContent = Uint8Array | AsyncIterable<Uint8Array>;
 export interface FileStore {
   /** Resolves once the file is durable. If `content` fails, nothing is stored. */
   writeFile(location: FileLocation, content: FileContent): Promise<{ keyVersion: number }>;
-  /** The stream fails if the stored bytes were altered. */
+  /** The stream fails with `DamagedFileError` if the stored bytes were altered. */
   openFile(location: FileLocation): Promise<Readable>;
   readFile(location: FileLocation): Promise<Buffer>;
-  deleteFile(location: FileLocation): Promise<void>;
+  deleteFile(location: Pick<FileLocation, 'key'>): Promise<void>;
   deleteInterruptedWrites(minAgeMs: number): Promise<void>;
 }
 

@@ -1,0 +1,59 @@
+import { eq, lte, sql } from 'drizzle-orm';
+import type { Transaction } from '../db/types';
+import type { Dependencies } from '../dependencies';
+import { pendingFiles } from './tables';
+
+const MIN_ORPHAN_AGE_MS = 24 * 60 * 60_000;
+
+/** Restoring a dump changes the table's OID; restoring PostgreSQL's files changes its start time. */
+const DATABASE_EPOCH = sql<string>`concat(
+  'pending_files'::regclass::oid, ':', extract(epoch from pg_postmaster_start_time()))`;
+
+/** Marks `objectKey` for deletion unless `confirmPendingFile` follows. */
+export async function recordPendingFile(
+  { database, clock }: Dependencies,
+  objectKey: string,
+): Promise<void> {
+  await database
+    .insert(pendingFiles)
+    .values({ objectKey, databaseEpoch: DATABASE_EPOCH, createdAt: clock.now() })
+    // Saves each upload a WAL flush. Losing this row loses no data.
+    .returning({ commitMode: sql`set_config('synchronous_commit', 'off', true)` });
+}
+
+/** Call in the transaction that references the object. Throws if the sweep has claimed it. */
+export async function confirmPendingFile(
+  transaction: Transaction,
+  objectKey: string,
+): Promise<void> {
+  const { rowCount } = await transaction
+    .delete(pendingFiles)
+    .where(eq(pendingFiles.objectKey, objectKey));
+  if (rowCount === 0) throw new Error(`No pending file exists with objectKey=${objectKey}`);
+}
+
+/**
+ * Deletes the originals of uploads that never committed. It never infers an orphan from a missing
+ * `files` row, and keeps the objects of another epoch: in a restored database, both can be
+ * uploads that were acknowledged after the backup.
+ */
+export async function deleteOrphanedFiles({
+  database,
+  clock,
+  fileStore,
+}: Dependencies): Promise<void> {
+  const cutoff = new Date(clock.now().getTime() - MIN_ORPHAN_AGE_MS);
+  const expiredRows = await database
+    .select()
+    .from(pendingFiles)
+    .where(lte(pendingFiles.createdAt, cutoff));
+
+  for (const { objectKey } of expiredRows) {
+    // The row is deleted first, so that a suspended upload can no longer commit.
+    const [deletedRow] = await database
+      .delete(pendingFiles)
+      .where(eq(pendingFiles.objectKey, objectKey))
+      .returning({ isCurrentEpoch: eq(pendingFiles.databaseEpoch, DATABASE_EPOCH) });
+    if (deletedRow?.isCurrentEpoch) await fileStore.deleteFile({ key: objectKey });
+  }
+}
