@@ -67,7 +67,7 @@ test('a document that cannot be assembled is reported', async () => {
 });
 
 test('a PDF that fails while it is streamed is reported', async () => {
-  const files = [padFile(await createPdf(), 500_000)];
+  const files = [padFile(await createPdf(), 5_000_000)];
   await truncateOriginals((await uploadDocument(owner, { name: 'Damaged', files })).id);
 
   expect(await listProblems()).toMatchObject([

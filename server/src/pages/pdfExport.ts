@@ -7,11 +7,15 @@ import type { Dependencies } from '../dependencies';
 import type { DocumentRow } from '../documents/tables';
 import { ApiError } from '../http/apiError';
 import { decryptWordLayout } from '../reading/pageCipher';
+import type { FileStore } from '../storage/fileStore';
 import type { BusinessKeys } from '../storage/keyStore';
 import type { PdfSection } from './decoder/types';
 import { createSourceFile, getOriginalLocation } from './originals';
 import { listExportSources, type ExportSource } from './queries';
 import type { FileRow } from './tables';
+
+/** An original up to this size is decrypted whole, so damage fails before the response starts. */
+const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
 
 export interface DocumentPdf {
   content: Readable;
@@ -42,6 +46,12 @@ function isUneditedPdf({ file, pages }: PdfSection<FileRow>): boolean {
   );
 }
 
+async function openOriginal(fileStore: FileStore, file: FileRow): Promise<Readable> {
+  const location = getOriginalLocation(file);
+  if (file.byteCount > MAX_BUFFERED_BYTES) return fileStore.openFile(location);
+  return Readable.from([await fileStore.readFile(location)]);
+}
+
 /** Returns the PDF of a document's current pages. The caller authorizes and audits. */
 export async function buildDocumentPdf(
   { database, keyStore, fileStore, decoder }: Dependencies,
@@ -56,7 +66,7 @@ export async function buildDocumentPdf(
 
   // The original bytes keep signatures and fillable forms valid.
   if (sections.length === 1 && (firstSection.file.needsPassword || isUneditedPdf(firstSection))) {
-    const content = await fileStore.openFile(getOriginalLocation(firstSection.file));
+    const content = await openOriginal(fileStore, firstSection.file);
     return { content, byteCount: firstSection.file.byteCount };
   }
 

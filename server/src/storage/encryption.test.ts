@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { copyFile, readFile, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { Writable } from 'node:stream';
+import { Readable, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createOwner, uploadDocument, type MemberClient } from '@drawerful/test/helpers/cabinet';
 import { createJpeg } from '@drawerful/test/helpers/files';
@@ -9,6 +9,7 @@ import { listFilePaths } from '@drawerful/test/helpers/pages';
 import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { createDiskStore } from './diskStore';
+import { DamagedFileError } from './fileCipher';
 import { createFileStore } from './fileStore';
 import { createKeyStore } from './keyStore';
 import { decryptText, encryptText } from './textCipher';
@@ -95,6 +96,18 @@ describe('files', () => {
     await expect(fileStore.writeFile(location, randomBytes(1_000_000))).rejects.toBe(error);
   });
 
+  test("a driver's failure during a read rejects with its error", async () => {
+    const error = new Error('Connection reset');
+    const failingStore = {
+      ...createDiskStore(server.dependencies.settings.dataDirectory),
+      getObject: async () => Readable.from([Promise.reject(error)]),
+    };
+    const fileStore = createFileStore(failingStore, server.dependencies.keyStore);
+    const location = { businessId: owner.businessId, key: randomUUID() };
+
+    await expect(fileStore.readFile(location)).rejects.toBe(error);
+  });
+
   test('a read can be abandoned after its first chunk', async () => {
     const content = randomBytes(1_000_000);
     const stream = await server.dependencies.fileStore.openFile(
@@ -111,14 +124,18 @@ describe('files', () => {
     const { location, filePath } = await storeFile(randomBytes(300_000));
     await writeFile(filePath, (await readFile(filePath)).fill(0, 150_000, 150_016));
 
-    await expect(server.dependencies.fileStore.readFile(location)).rejects.toThrow();
+    await expect(server.dependencies.fileStore.readFile(location)).rejects.toThrow(
+      DamagedFileError,
+    );
   });
 
   test.each([0, 20, 150_000])('a file truncated to %i bytes fails to read', async (byteCount) => {
     const { location, filePath } = await storeFile(randomBytes(300_000));
     await truncate(filePath, byteCount);
 
-    await expect(server.dependencies.fileStore.readFile(location)).rejects.toThrow();
+    await expect(server.dependencies.fileStore.readFile(location)).rejects.toThrow(
+      DamagedFileError,
+    );
   });
 
   test('a file copied to another object key fails to read', async () => {

@@ -11,6 +11,13 @@ const FRAME_BYTES = 64 * 1024;
 const { encryptStream } = buildEncrypt();
 const { decryptUnsignedMessageStream } = buildDecrypt();
 
+/** The stored bytes were altered or truncated. */
+export class DamagedFileError extends Error {
+  constructor(objectKey: string, cause: unknown) {
+    super(`Decryption failed for the object with key=${objectKey}`, { cause });
+  }
+}
+
 /** The key name is authenticated in the header, so a file decrypts only under its `objectKey`. */
 function createKeyring(keys: BusinessKeys, objectKey: string): RawAesKeyringNode {
   return new RawAesKeyringNode({
@@ -48,7 +55,12 @@ export async function* encryptFile(
   }
 }
 
+/** The stream fails with `DamagedFileError`, or with the error of `encrypted` if that fails. */
 export function decryptFile(keys: BusinessKeys, objectKey: string, encrypted: Readable): Readable {
   const decipher = decryptUnsignedMessageStream(createKeyring(keys, objectKey));
-  return pipeline(encrypted, decipher, new PassThrough(), ignorePipelineResult);
+  const output = new PassThrough();
+  // Registered before `pipeline`, which would pass on the first error without its origin.
+  encrypted.once('error', (error) => output.destroy(error));
+  decipher.once('error', (cause) => output.destroy(new DamagedFileError(objectKey, cause)));
+  return pipeline(encrypted, decipher, output, ignorePipelineResult);
 }
