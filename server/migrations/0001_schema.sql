@@ -51,6 +51,14 @@ CREATE TABLE "audit_events" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "backup_state" (
+	"id" smallint PRIMARY KEY DEFAULT 1 NOT NULL,
+	"last_success_at" timestamp (3) with time zone,
+	"last_failure_at" timestamp (3) with time zone,
+	"last_notified_at" timestamp (3) with time zone,
+	"attempt_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "businesses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
