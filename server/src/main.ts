@@ -1,6 +1,6 @@
-import { createDependencies } from './dependencies';
+import { createDependencies, type Dependencies } from './dependencies';
 import { WEB_BUILD_DIRECTORY } from './paths';
-import { startServer } from './server';
+import { startServer, startWorker, type RunningProcess } from './server';
 import { parseSettings, SettingError } from './settings';
 
 /** The listeners stay registered, because npm forwards a second SIGINT after Ctrl+C. */
@@ -11,14 +11,25 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
   });
 }
 
+async function startProcess(dependencies: Dependencies): Promise<RunningProcess> {
+  const { settings, logger } = dependencies;
+  if (settings.processRole === 'worker') {
+    const worker = await startWorker(dependencies);
+    logger.info('Drawerful is running jobs');
+    return worker;
+  }
+  const server = await startServer(dependencies, { webRoot: WEB_BUILD_DIRECTORY });
+  logger.info({ url: server.url }, 'Drawerful is listening');
+  return server;
+}
+
 async function runServer(): Promise<void> {
   const dependencies = createDependencies(parseSettings(process.env));
-  const server = await startServer(dependencies, { webRoot: WEB_BUILD_DIRECTORY });
-  dependencies.logger.info({ url: server.url }, 'Drawerful is listening');
+  const runningProcess = await startProcess(dependencies);
 
   const signal = await waitForShutdownSignal();
   dependencies.logger.info({ signal }, 'Shutting down');
-  await server.close();
+  await runningProcess.close();
 }
 
 try {

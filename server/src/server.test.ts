@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { getDatabaseUrl } from '@drawerful/dev/src/postgresServer';
 import { ApiClient } from '@drawerful/test/helpers/apiClient';
 import { createTestDatabase } from '@drawerful/test/helpers/database';
@@ -18,7 +19,7 @@ async function getHealthStatus(server) {
 test('two servers start concurrently on one empty database', async () => {
   const database = await createTestDatabase();
   onTestFinished(() => database.drop());
-  const env = { DATABASE_URL: database.url };
+  const env = { DATABASE_URL: database.url, ENCRYPTION_KEY: randomBytes(32).toString('base64') };
   const servers = await Promise.all([startServerForTest(env), startServerForTest(env)]);
   expect(await Promise.all(servers.map(getHealthStatus))).toEqual([200, 200]);
 });

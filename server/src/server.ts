@@ -6,8 +6,8 @@ import { migrateDatabase } from './db/migrate';
 import { closeDependencies, type Dependencies } from './dependencies';
 import { startJobRunner, type JobRunner } from './jobs/runner';
 import type { Task } from './jobs/task';
-import { unlockReadingJobs } from './reading/tasks';
 import { SettingError, type Settings } from './settings';
+import { checkEncryptionKey } from './storage/keyCheck';
 import { checkDataDirectory, checkDatabaseConnection } from './system/startupChecks';
 import { tasks } from './tasks';
 
@@ -23,10 +23,21 @@ export interface ServerOptions extends AppOptions {
   tasks?: Task[];
 }
 
-export interface RunningServer {
-  url: string;
+export interface RunningProcess {
   /** Waits for active requests and jobs, then closes the dependencies. */
   close(): Promise<void>;
+}
+
+export interface RunningServer extends RunningProcess {
+  url: string;
+}
+
+/** Checks the data directory, the database and the key, and applies pending migrations. */
+async function prepareStorage({ settings, database, logger }: Dependencies): Promise<void> {
+  await checkDataDirectory(settings.dataDirectory);
+  await checkDatabaseConnection(database);
+  await migrateDatabase(database, logger);
+  await checkEncryptionKey(database, settings.encryptionKey);
 }
 
 /** Starts listening and returns the URL. */
@@ -56,7 +67,7 @@ export async function startServer(
   dependencies: Dependencies,
   options: ServerOptions = {},
 ): Promise<RunningServer> {
-  const { settings, database, logger } = dependencies;
+  const { settings } = dependencies;
   const httpServer = createServer(
     { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     createApp(dependencies, options),
@@ -69,14 +80,30 @@ export async function startServer(
   }
 
   try {
-    await checkDataDirectory(settings.dataDirectory);
-    await checkDatabaseConnection(database);
-    await migrateDatabase(database, logger);
-    await unlockReadingJobs(database);
-    jobRunner = await startJobRunner(dependencies, options.tasks ?? tasks);
+    await prepareStorage(dependencies);
+    if (settings.processRole !== 'api') {
+      jobRunner = startJobRunner(dependencies, options.tasks ?? tasks);
+    }
     return { url: await bindHttpServer(httpServer, settings), close: closeServer };
   } catch (error) {
     await closeServer();
     throw error;
   }
+}
+
+/** Migrates and runs the jobs, without listening. On failure it closes `dependencies` and throws. */
+export async function startWorker(dependencies: Dependencies): Promise<RunningProcess> {
+  try {
+    await prepareStorage(dependencies);
+  } catch (error) {
+    await closeDependencies(dependencies);
+    throw error;
+  }
+  const jobRunner = startJobRunner(dependencies, tasks);
+  return {
+    async close() {
+      await jobRunner.stop();
+      await closeDependencies(dependencies);
+    },
+  };
 }

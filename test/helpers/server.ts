@@ -13,6 +13,7 @@ import { tasks as allTasks } from '@drawerful/server/src/tasks';
 import { TestClock } from './clock';
 import { createTestDatabase } from './database';
 import { Mailbox } from './mailbox';
+import { startServerPair } from './serverPair';
 
 const DEFAULT_TASKS = allTasks.filter((task) => task !== checkRemindersTask);
 
@@ -63,9 +64,12 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
       ...env,
     });
-    const dependencies = { ...createDependencies(settings), clock, ...overrides };
+    const createTestDependencies = () => ({ ...createDependencies(settings), clock, ...overrides });
+    const dependencies = createTestDependencies();
     const tasks = selectedTasks.filter((task) => readsPages || !readingTasks.includes(task));
-    const server = await startServer(dependencies, { webRoot, tasks });
+    const server = process.env.TEST_TWO_SERVERS
+      ? await startServerPair(dependencies, createTestDependencies(), { webRoot, tasks })
+      : await startServer(dependencies, { webRoot, tasks });
     // The port is known only once the server listens.
     settings.publicUrl = env?.PUBLIC_URL ?? server.url;
     const close = () => server.close().finally(releaseResources);

@@ -1,11 +1,38 @@
 import { userInfo } from 'node:os';
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from '../logger';
 import type { Database } from './types';
 
 const MAX_CONNECTIONS = 16;
 const CONNECTION_TIMEOUT_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const CASING = 'snake_case';
+
+const SESSION_OPTIONS = [
+  // Visibility subqueries inflate cost estimates, and JIT then takes longer than the query.
+  '-c jit=off',
+  // PostgreSQL releases the locks of a machine that lost power after a minute, not two hours.
+  '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3',
+];
+
+/** Checks out the client itself, because Drizzle never releases one whose BEGIN fails. */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (operation, config) => {
+    const client = await pool.connect().catch((cause: Error) => {
+      throw new DrizzleQueryError('begin', [], cause);
+    });
+    try {
+      const database = databasesByClient.get(client) ?? drizzle({ client, casing: CASING });
+      databasesByClient.set(client, database);
+      return await database.transaction(operation, config);
+    } finally {
+      client.release();
+    }
+  };
+}
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   if (!databaseUrl.includes('@')) {
@@ -15,8 +42,9 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'drawerful',
-    // Visibility subqueries inflate cost estimates, and JIT then takes longer than the query.
-    options: '-c jit=off',
+    options: SESSION_OPTIONS.join(' '),
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
@@ -25,5 +53,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const logConnectionError = (err: Error): void => logger.warn({ err }, 'Database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle({ client: pool, casing: CASING });
+  database.transaction = createTransactionRunner(pool);
+  return database;
 }

@@ -1,7 +1,11 @@
 import type { ErrorRequestHandler } from 'express';
 import { getSqlState } from '../db/errors';
 import type { Logger } from '../logger';
+import { DamagedFileError } from '../storage/fileCipher';
+import { ObjectNotFoundError } from '../storage/objectStore';
 import { ApiError } from './apiError';
+import { convertOutageError } from './outageErrors';
+import { getRequestId } from './requestId';
 import { getRoutePattern } from './requestLogger';
 
 /** The SQLSTATEs with which PostgreSQL rejects U+0000 in `text` and in `jsonb`. */
@@ -9,6 +13,8 @@ const INVALID_CHARACTER_STATES = new Set<string | undefined>(['22021', '22P05'])
 
 /** Headers that a handler may have set for the response that it then failed to send. */
 const CONTENT_HEADERS = ['Content-Type', 'Content-Disposition', 'Content-Encoding', 'ETag'];
+
+const RETRY_AFTER_SECONDS = 5;
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
@@ -27,7 +33,10 @@ function convertToApiError(error: unknown): ApiError {
       message: "This text has a character that can't be saved.",
     });
   }
-  return new ApiError('internal_error');
+  if (error instanceof DamagedFileError || error instanceof ObjectNotFoundError) {
+    return new ApiError('stored_file_damaged');
+  }
+  return convertOutageError(error) ?? new ApiError('internal_error');
 }
 
 export function rejectUnknownRoute(): never {
@@ -39,9 +48,11 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     const apiError = convertToApiError(error);
     const isClientDisconnect =
       response.destroyed && ['ECONNRESET', 'ERR_STREAM_PREMATURE_CLOSE'].includes(error?.code);
-    if (apiError.code === 'internal_error' && !isClientDisconnect) {
+    const isServerFailure = apiError.status >= 500 && !(error instanceof ApiError);
+    if (isServerFailure && !isClientDisconnect) {
+      const requestId = getRequestId(response);
       const route = getRoutePattern(request);
-      logger.error({ err: error, method: request.method, route }, 'Request failed');
+      logger.error({ err: error, requestId, method: request.method, route }, 'Request failed');
     }
     if (response.headersSent) {
       // Closing the socket tells the client that the body is incomplete.
@@ -49,6 +60,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       return;
     }
     CONTENT_HEADERS.forEach((headerName) => response.removeHeader(headerName));
+    if (apiError.status === 503) response.set('Retry-After', String(RETRY_AFTER_SECONDS));
     response.status(apiError.status).set('Cache-Control', 'no-store').json(apiError.body);
   };
 }

@@ -1,75 +1,78 @@
-import { Logger as WorkerLogger, parseCronItems, run, runMigrations } from 'graphile-worker';
-import type { Runner, Task as WorkerTask } from 'graphile-worker';
+import { setMaxListeners } from 'node:events';
+import { parseCronItems, runMigrations, type Task as WorkerTask } from 'graphile-worker';
 import type { Database } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import type { Logger } from '../logger';
+import { runHeartbeatLoop } from './heartbeat';
+import { createWorkerLogger, superviseJobPool } from './jobPool';
+import { runJob } from './runJob';
 import type { Task } from './task';
 
 const SHARED_CONCURRENCY = 4;
 
-/** graphile-worker's "info" has a line for every completed job. */
-const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
-
 export interface JobRunner {
-  /** Waits for the running jobs. */
+  /** Aborts the running jobs' `shutdownSignal` and waits for them. */
   stop(): Promise<void>;
 }
 
-function createWorkerLogger(logger: Logger): WorkerLogger {
-  return new WorkerLogger(() => (level, message) => logger[LOG_LEVELS[level]](message));
-}
-
-function bindTask(dependencies: Dependencies, task: Task): WorkerTask {
-  return async (payload, { job }) => {
-    try {
-      await task.run(dependencies, payload, job.attempts);
-    } catch (err) {
-      dependencies.logger.error({ err, task: task.name, jobId: job.id }, 'Job failed');
-      // graphile-worker logs and stores the message, which in `err` can hold SQL parameters.
-      throw new Error(`See the "Job failed" log entry with jobId=${job.id}`);
-    }
-  };
+interface TaskGroup {
+  tasks: Task[];
+  concurrency: number;
 }
 
 export function migrateJobSchema(database: Database, logger: Logger): Promise<void> {
   return runMigrations({ pgPool: database.$client, logger: createWorkerLogger(logger) });
 }
 
-function startRunner(
-  dependencies: Dependencies,
-  tasks: Task[],
-  concurrency: number,
-): Promise<Runner> {
-  const cronItems = tasks.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : []));
-  return run({
-    pgPool: dependencies.database.$client,
-    logger: createWorkerLogger(dependencies.logger),
-    concurrency,
-    noHandleSignals: true,
-    taskList: Object.fromEntries(tasks.map((task) => [task.name, bindTask(dependencies, task)])),
-    parsedCronItems: parseCronItems(cronItems),
-  });
+function groupTasksByPool(tasks: Task[]): TaskGroup[] {
+  const groups = tasks.flatMap((task) =>
+    task.dedicatedConcurrency ? [{ tasks: [task], concurrency: task.dedicatedConcurrency }] : [],
+  );
+  const sharedTasks = tasks.filter((task) => !task.dedicatedConcurrency);
+  if (sharedTasks.length > 0) groups.push({ tasks: sharedTasks, concurrency: SHARED_CONCURRENCY });
+  return groups;
 }
 
-export async function startJobRunner(
-  dependencies: Dependencies,
-  tasks: Task[],
-): Promise<JobRunner> {
-  const runners: Runner[] = [];
-  async function stopRunners(): Promise<void> {
-    await Promise.all(runners.map((runner) => runner.stop()));
+export function startJobRunner(dependencies: Dependencies, tasks: Task[]): JobRunner {
+  const shutdownController = new AbortController();
+  const heartbeatController = new AbortController();
+  const poolIdsByRunningJob = new Map<Promise<void>, string>();
+  // Every pool and running job listens, which can exceed Node's warning threshold.
+  setMaxListeners(Infinity, shutdownController.signal);
+
+  function bindTask(task: Task): WorkerTask {
+    return (_payload, { job }) => {
+      const runningJob = runJob(dependencies, task, job, shutdownController.signal);
+      poolIdsByRunningJob.set(runningJob, job.locked_by as string);
+      return runningJob.finally(() => poolIdsByRunningJob.delete(runningJob));
+    };
   }
 
-  try {
-    const sharedTasks = tasks.filter((task) => !task.dedicatedConcurrency);
-    runners.push(await startRunner(dependencies, sharedTasks, SHARED_CONCURRENCY));
-    for (const task of tasks) {
-      if (!task.dedicatedConcurrency) continue;
-      runners.push(await startRunner(dependencies, [task], task.dedicatedConcurrency));
-    }
-  } catch (error) {
-    await stopRunners();
-    throw error;
+  function runTaskGroup(group: TaskGroup): Promise<void> {
+    const options = {
+      concurrency: group.concurrency,
+      taskList: Object.fromEntries(group.tasks.map((task) => [task.name, bindTask(task)])),
+      parsedCronItems: parseCronItems(
+        group.tasks.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : [])),
+      ),
+    };
+    return superviseJobPool(dependencies, options, shutdownController.signal);
   }
-  return { stop: stopRunners };
+
+  const poolLoops = groupTasksByPool(tasks).map(runTaskGroup);
+  const heartbeatLoop = runHeartbeatLoop(
+    dependencies,
+    () => [...poolIdsByRunningJob.values()],
+    heartbeatController.signal,
+  );
+  return {
+    async stop() {
+      shutdownController.abort();
+      await Promise.all(poolLoops);
+      // A replaced pool's jobs can still be running.
+      await Promise.allSettled(poolIdsByRunningJob.keys());
+      heartbeatController.abort();
+      await heartbeatLoop;
+    },
+  };
 }
