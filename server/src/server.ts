@@ -7,6 +7,7 @@ import { closeDependencies, type Dependencies } from './dependencies';
 import { startJobRunner, type JobRunner } from './jobs/runner';
 import type { Task } from './jobs/task';
 import { SettingError, type Settings } from './settings';
+import { checkS3Bucket } from './storage/createObjectStore';
 import { checkEncryptionKey } from './storage/keyCheck';
 import { checkDataDirectory, checkDatabaseConnection } from './system/startupChecks';
 import { tasks } from './tasks';
@@ -32,9 +33,10 @@ export interface RunningServer extends RunningProcess {
   url: string;
 }
 
-/** Checks the data directory, the database and the key, and applies pending migrations. */
+/** Checks the file store, the database and the key, and applies pending migrations. */
 async function prepareStorage({ settings, database, logger }: Dependencies): Promise<void> {
   await checkDataDirectory(settings.dataDirectory);
+  await checkS3Bucket(settings);
   await checkDatabaseConnection(database);
   await migrateDatabase(database, logger);
   await checkEncryptionKey(database, settings.encryptionKey);
