@@ -8,7 +8,12 @@ const outputDirectory = path.resolve(import.meta.dirname, process.argv[2] ?? 'di
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts', 'src/pages/decoder/decoderWorker.ts', 'src/reading/readerWorker.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/cli.ts',
+    'src/pages/decoder/decoderWorker.ts',
+    'src/reading/readerWorker.ts',
+  ],
   outdir: outputDirectory,
   // Flat output, so that a path relative to `import.meta.url` resolves the same in every chunk.
   entryNames: '[name]',

@@ -1,6 +1,7 @@
 import { accountEndpoints } from './accounts';
 import { assigneeEndpoints } from './assignees';
 import { auditEndpoints } from './audit';
+import { backupEndpoints } from './backup';
 import { bulkEndpoints } from './bulk';
 import { cabinetEndpoints } from './cabinet';
 import { dateEndpoints } from './dates';
@@ -40,6 +41,7 @@ export const endpoints = {
   ...lockEndpoints,
   ...assigneeEndpoints,
   ...auditEndpoints,
+  ...backupEndpoints,
   ...trashEndpoints,
   ...reviewEndpoints,
   ...searchEndpoints,

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './assignees';
 export * from './audit';
+export * from './backup';
 export * from './bulk';
 export * from './cabinet';
 export * from './common';

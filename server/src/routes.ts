@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts/routes';
 import { assigneeRoutes } from './assignees/routes';
 import { auditRoutes } from './audit/routes';
+import { backupRoutes } from './backup/routes';
 import { bulkRoutes } from './bulk/routes';
 import { cabinetRoutes } from './cabinet/routes';
 import { dateRoutes } from './dates/routes';
@@ -32,6 +33,7 @@ export const routes: Route[] = [
   ...bulkRoutes,
   ...recentRoutes,
   ...auditRoutes,
+  ...backupRoutes,
   ...trashRoutes,
   ...pageRoutes,
   ...pageToolRoutes,

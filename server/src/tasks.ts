@@ -1,4 +1,5 @@
 import { accountTasks } from './accounts/tasks';
+import { backupTasks } from './backup/tasks';
 import type { Task } from './jobs/task';
 import { pageTasks } from './pages/tasks';
 import { readingTasks } from './reading/tasks';
@@ -7,6 +8,7 @@ import { screeningTasks } from './screening/tasks';
 
 export const tasks: Task[] = [
   ...accountTasks,
+  ...backupTasks,
   ...pageTasks,
   ...readingTasks,
   ...reminderTasks,

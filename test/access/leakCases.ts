@@ -29,6 +29,7 @@ import { PAGE_TOOL_CASES } from './pageToolCases';
  * visible items, so deletions and the viewer's departure come last.
  */
 export const LEAK_CASES: Record<keyof typeof endpoints, LeakCase[]> = {
+  getBackupStatus: [{}],
   getHealth: [{}],
   getSession: [{}],
   getCurrentMember: [{}],

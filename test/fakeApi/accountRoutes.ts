@@ -6,6 +6,11 @@ import { insertSession } from './store';
 export const accountRoutes = [
   defineFakeRoute(endpoints.getHealth, () => ({ status: 'ok' as const })),
 
+  defineFakeRoute(endpoints.getBackupStatus, () => ({
+    health: 'pending' as const,
+    lastSuccessAt: null,
+  })),
+
   defineFakeRoute(endpoints.logIn, ({ store, body }) => {
     const member = store.members.find(({ email }) => email === body.email);
     if (!member || member.password !== body.password) throw new FakeApiError('invalid_credentials');

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startSmtpServer } from '@drawerful/dev/src/smtpServer';
+import { checkBackupScheduleTask } from '@drawerful/server/src/backup/tasks';
 import { createDependencies, type Dependencies } from '@drawerful/server/src/dependencies';
 import type { Task } from '@drawerful/server/src/jobs/task';
 import { readingTasks } from '@drawerful/server/src/reading/tasks';
@@ -15,13 +16,15 @@ import { createTestDatabase } from './database';
 import { Mailbox } from './mailbox';
 import { startServerPair } from './serverPair';
 
-const DEFAULT_TASKS = allTasks.filter((task) => task !== checkRemindersTask);
+const DEFAULT_TASKS = allTasks.filter(
+  (task) => task !== checkRemindersTask && task !== checkBackupScheduleTask,
+);
 
 export interface TestServerOptions extends Partial<Dependencies> {
   webRoot?: string;
   /** Runs the reading jobs. By default they stay queued, and every document stays "pending". */
   readsPages?: boolean;
-  /** Defaults to every task but the reminder check, which tests run with `runReminderCheck`. */
+  /** Defaults to every task but the reminder and backup checks, which tests run directly. */
   tasks?: Task[];
   env?: Record<string, string>;
 }

@@ -2,6 +2,7 @@ import { createApiClient, type ApiClient } from './client';
 import { createAccountApi, type AccountApi } from './services/accountApi';
 import { createAuthApi, type AuthApi } from './services/authApi';
 import { createBulkApi, type BulkApi } from './services/bulkApi';
+import { createBackupApi, type BackupApi } from './services/backupApi';
 import { createCabinetApi, type CabinetApi } from './services/cabinetApi';
 import { createDocumentsApi, type DocumentsApi } from './services/documentsApi';
 import { createDuplicatesApi, type DuplicatesApi } from './services/duplicatesApi';
@@ -35,6 +36,7 @@ export interface Api {
   search: SearchApi;
   suggestions: SuggestionsApi;
   team: TeamApi;
+  backup: BackupApi;
   trash: TrashApi;
 }
 
@@ -58,6 +60,7 @@ export function createApi(serverUrl: string): Api {
     search: createSearchApi(client),
     suggestions: createSuggestionsApi(client),
     team: createTeamApi(client),
+    backup: createBackupApi(client),
     trash: createTrashApi(client),
   };
 }

@@ -32,6 +32,7 @@ export const queryKeys = {
   pageSuggestion: (documentId: string, pageIndex?: number) =>
     ['pageSuggestion', documentId, pageIndex] as const,
   members: ['members'],
+  backupStatus: ['backupStatus'],
   devices: ['devices'],
   notificationPermission: ['notificationPermission'],
   invites: ['invites'],

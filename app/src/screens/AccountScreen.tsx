@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { BackupStatusRow } from '../components/account/BackupStatusRow';
 import { LeavingSettings } from '../components/account/LeavingSettings';
 import { NameSetting } from '../components/account/NameSetting';
 import { PasswordSetting } from '../components/account/PasswordSetting';
@@ -68,6 +69,7 @@ export function AccountScreen(): ReactElement {
                 onPress={() => navigation.navigate(name)}
               />
             ))}
+          {member.role === 'owner' && <BackupStatusRow />}
         </SettingsGroup>
       )}
       <ShortcutsSetting />

@@ -8,6 +8,8 @@ import type { BusinessKeys } from './keyStore';
 const SUITE_ID = 0x0478;
 const FRAME_BYTES = 64 * 1024;
 
+type FileKeys = Pick<BusinessKeys, 'version' | 'fileKey'>;
+
 const { encryptStream } = buildEncrypt();
 const { decryptUnsignedMessageStream } = buildDecrypt();
 
@@ -19,7 +21,7 @@ export class DamagedFileError extends Error {
 }
 
 /** The key name is authenticated in the header, so a file decrypts only under its `objectKey`. */
-function createKeyring(keys: BusinessKeys, objectKey: string): RawAesKeyringNode {
+function createKeyring(keys: FileKeys, objectKey: string): RawAesKeyringNode {
   return new RawAesKeyringNode({
     keyNamespace: 'drawerful',
     keyName: `${objectKey}:v${keys.version}:`,
@@ -34,7 +36,7 @@ function ignorePipelineResult(): void {}
 
 /** Yields `plaintext` in the AWS Encryption SDK message format. Reads nothing until iterated. */
 export async function* encryptFile(
-  keys: BusinessKeys,
+  keys: FileKeys,
   objectKey: string,
   plaintext: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
 ): AsyncGenerator<Uint8Array> {
@@ -56,7 +58,7 @@ export async function* encryptFile(
 }
 
 /** The stream fails with `DamagedFileError`, or with the error of `encrypted` if that fails. */
-export function decryptFile(keys: BusinessKeys, objectKey: string, encrypted: Readable): Readable {
+export function decryptFile(keys: FileKeys, objectKey: string, encrypted: Readable): Readable {
   const decipher = decryptUnsignedMessageStream(createKeyring(keys, objectKey));
   const output = new PassThrough();
   // Registered before `pipeline`, which would pass on the first error without its origin.
