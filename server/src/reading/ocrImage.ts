@@ -1,6 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 import { openImage } from '../pages/decoder/images';
 import type { EncodedFile } from '../pages/decoder/types';
+import { MAX_SIDE_PIXELS } from './ocr/decodePage';
 
 // Pages are read in parallel by processes, so more threads would only add CPU time.
 sharp.concurrency(1);
@@ -15,9 +16,10 @@ export async function createOcrImage(file: EncodedFile, pageIndex: number): Prom
     const { rasterizePage } = await import('./pdf/rasterizePage');
     return encodeLosslessly(await rasterizePage(file.bytes, pageIndex));
   }
-  if (file.mediaType === 'image/heic') {
-    const { pipeline } = await openImage(file);
-    return encodeLosslessly(pipeline);
-  }
-  return file.bytes;
+  // A JPEG or PNG is opened too, because that checks it against the worker's memory budget.
+  const { pipeline } = await openImage(file);
+  if (file.mediaType !== 'image/heic') return file.bytes;
+  return encodeLosslessly(
+    pipeline.resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true }),
+  );
 }

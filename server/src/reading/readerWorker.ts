@@ -1,13 +1,13 @@
 import { constants, getPriority, setPriority } from 'node:os';
 import type { EncodedFile } from '../pages/decoder/types';
+import { bindWorkerToParent } from '../pages/decoder/workerLifecycle';
 import type { PageContent, TextLayer } from './types';
 
 // The entry point of a reader process. Each library loads on first use.
 
 // Requests and previews get the CPU first. An unprivileged process may only lower its priority.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
-// The OCR engine's thread would keep this process alive after the server is killed.
-process.on('disconnect', () => process.exit());
+bindWorkerToParent();
 
 export async function readTextLayers(input: {
   bytes: Uint8Array;

@@ -1,7 +1,10 @@
 import type { EncodedFile, InspectionResult, PdfSection, RenderOptions } from './types';
+import { bindWorkerToParent } from './workerLifecycle';
 
 // The entry point of a worker process. Each decoder library loads on first use, so that a worker
 // started for one JPEG does not wait for PDFium.
+
+bindWorkerToParent();
 
 /** The last file that `renderAndCacheFile` received. It is freed when the idle worker exits. */
 let cacheEntry: { cacheKey: string; file: EncodedFile } | undefined;

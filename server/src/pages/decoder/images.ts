@@ -1,12 +1,15 @@
-import { MAX_IMAGE_PIXELS, type Rotation } from '@drawerful/contract';
-import sharp, { type Sharp, type SharpOptions } from 'sharp';
-import { isHeifTruncated } from './heifContainer';
+import type { Rotation } from '@drawerful/contract';
+import sharp, { type Metadata, type Sharp, type SharpOptions } from 'sharp';
 import { hasSingleCompleteScan } from './jpegSegments';
+import { checkMemoryBudget, isMemoryBudgetError } from './memoryBudget';
+import { checkPixelLimit, PixelLimitError } from './pixelLimit';
 import { fitPreviewSize } from './sizes';
 import type { EncodedFile, InspectionResult, RenderOptions, Size } from './types';
 
 const PREVIEW_JPEG_QUALITY = 82;
 const VALIDATION_SIDE_PIXELS = 64;
+/** A JPEG coefficient, or a sample of a 16-bit PNG. */
+const MAX_BYTES_PER_SAMPLE = 2;
 const INPUT_OPTIONS: SharpOptions = {
   // The default also rejects harmless warnings, which some phone cameras' JPEGs cause.
   failOn: 'truncated',
@@ -17,44 +20,32 @@ const INPUT_OPTIONS: SharpOptions = {
 // No input is decoded twice by one pipeline, so libvips' cache would only retain memory.
 sharp.cache(false);
 
-class PixelLimitError extends Error {}
-
 interface OpenImage {
   /** Upright, with transparency on white. */
   pipeline: Sharp;
   size: Size;
 }
 
-function checkPixelLimit({ width, height }: Size): void {
-  if (width * height > MAX_IMAGE_PIXELS) {
-    throw new PixelLimitError(`Image of ${width}x${height} exceeds ${MAX_IMAGE_PIXELS} pixels`);
-  }
+/** sharp's prebuilt binaries have no HEVC decoder. */
+async function openHeic(bytes: Uint8Array): Promise<OpenImage> {
+  const { decodeHeic } = await import('./heic');
+  const { pixels, width, height, channels } = decodeHeic(bytes);
+  return { pipeline: sharp(pixels, { raw: { width, height, channels } }), size: { width, height } };
 }
 
-/** sharp's prebuilt binaries have no HEVC decoder. libheif applies the orientation itself. */
-async function openHeic(bytes: Uint8Array): Promise<OpenImage> {
-  if (isHeifTruncated(bytes)) throw new Error('The HEIF container is truncated');
-  const { default: decodeHeic } = await import('heic-decode');
-  const images = await decodeHeic.all({ buffer: bytes });
-  try {
-    const [image] = images;
-    if (!image) throw new Error('The HEIC container holds no image');
-    checkPixelLimit(image);
-    const { width, height, data } = await image.decode();
-    return {
-      pipeline: sharp(data, { raw: { width, height, channels: 4 } }),
-      size: { width, height },
-    };
-  } finally {
-    images.dispose();
-  }
+/** libvips streams an image's rows, unless it is progressive, interlaced or a PNG to be rotated. */
+function estimateBufferedBytes(metadata: Metadata): number {
+  const { width, height, channels, format, isProgressive, orientation = 1 } = metadata;
+  const isBuffered = isProgressive || (format === 'png' && orientation !== 1);
+  return isBuffered ? width * height * channels * MAX_BYTES_PER_SAMPLE : 0;
 }
 
 async function openJpegOrPng(bytes: Uint8Array): Promise<OpenImage> {
   const pipeline = sharp(bytes, INPUT_OPTIONS).autoOrient();
-  const { autoOrient: size } = await pipeline.metadata();
-  checkPixelLimit(size);
-  return { pipeline, size };
+  const metadata = await pipeline.metadata();
+  checkPixelLimit(metadata);
+  checkMemoryBudget(estimateBufferedBytes(metadata));
+  return { pipeline, size: metadata.autoOrient };
 }
 
 export async function openImage({ mediaType, bytes }: EncodedFile): Promise<OpenImage> {
@@ -75,6 +66,7 @@ export async function inspectImage(file: EncodedFile): Promise<InspectionResult>
     await sample.raw().toBuffer();
     return { needsPassword: false, pageSizes: [size] };
   } catch (error) {
+    if (isMemoryBudgetError(error)) throw error;
     return { errorCode: error instanceof PixelLimitError ? 'image_too_large' : 'unreadable_file' };
   }
 }

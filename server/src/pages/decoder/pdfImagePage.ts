@@ -15,6 +15,8 @@ type Matrix = [number, number, number, number, number, number];
 
 const EXPORT_JPEG_OPTIONS = { quality: 92, chromaSubsampling: '4:4:4' };
 const MAX_JPEG_SIDE_PIXELS = 65_500;
+/** Optimizing Huffman tables buffers the whole image, at six bytes a pixel. */
+const MAX_OPTIMIZED_PIXELS = 16_000_000;
 const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
 
 /** For each EXIF orientation but 1, the transform of the unit square that sets the image upright. */
@@ -47,7 +49,10 @@ async function prepareJpeg(file: EncodedFile): Promise<EmbeddableJpeg> {
   }
   const jpeg = await pipeline
     .resize(MAX_JPEG_SIDE_PIXELS, MAX_JPEG_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .jpeg(EXPORT_JPEG_OPTIONS)
+    .jpeg({
+      ...EXPORT_JPEG_OPTIONS,
+      optimizeCoding: size.width * size.height <= MAX_OPTIMIZED_PIXELS,
+    })
     .toBuffer();
   return { jpeg, orientationMatrix: IDENTITY_MATRIX, uprightSize: size };
 }

@@ -2,7 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 import { type GrayImage, renderGrayImage } from './grayImage';
 
 /** A4 at 300 dpi. */
-const MAX_SIDE_PIXELS = 3500;
+export const MAX_SIDE_PIXELS = 3500;
 
 /** Opens a JPEG or PNG with its EXIF orientation applied and transparency on white. */
 function openPage(encodedImage: Uint8Array): Sharp {
