@@ -37,7 +37,8 @@ export async function startServerPair(
 ) {
   const servers = await Promise.all([
     startServer(firstDependencies, options),
-    startServer(secondDependencies, options),
+    // The mailer has no state. Sharing it lets a test's spy apply to both servers.
+    startServer({ ...secondDependencies, mailer: firstDependencies.mailer }, options),
   ]);
   const loadBalancer = await startLoadBalancer(servers.map((server) => server.url));
   return {
