@@ -1,0 +1,40 @@
+import { eq } from 'drizzle-orm';
+import { signInCodes } from '../accounts/tables';
+import type { Database, Transaction } from '../db/types';
+import { hashInviteCode } from '../invites/inviteCodes';
+import { invites } from '../invites/tables';
+import { computeKeyFingerprint, requireCurrentKey } from '../storage/keyCheck';
+import { createKeyStore, rewrapBusinessKeys } from '../storage/keyStore';
+import { keyChecks } from '../storage/tables';
+import { decryptText } from '../storage/textCipher';
+
+async function rehashInviteCodes(transaction: Transaction, newKey: Buffer): Promise<void> {
+  const keyStore = createKeyStore(transaction, newKey);
+  for (const { id, businessId, encryptedCode } of await transaction.select().from(invites)) {
+    const code = decryptText(await keyStore.getBusinessKeys(businessId), encryptedCode, id);
+    await transaction
+      .update(invites)
+      .set({ codeHash: hashInviteCode(newKey, code) })
+      .where(eq(invites.id, id));
+  }
+}
+
+/** Replaces every stored value that depends on `oldKey`, in one transaction. Idempotent. */
+export function rotateEncryptionKey(
+  database: Database,
+  oldKey: Buffer,
+  newKey: Buffer,
+): Promise<void> {
+  const fingerprint = computeKeyFingerprint(newKey);
+  return database.transaction(async (transaction) => {
+    const [keyCheck] = await transaction.select().from(keyChecks).for('update');
+    if (keyCheck?.fingerprint.equals(fingerprint)) return;
+    await requireCurrentKey(transaction, oldKey);
+
+    await rewrapBusinessKeys(transaction, oldKey, newKey);
+    await rehashInviteCodes(transaction, newKey);
+    // Only their keyed hashes are stored, so they cannot be rehashed.
+    await transaction.delete(signInCodes);
+    await transaction.update(keyChecks).set({ fingerprint });
+  });
+}
