@@ -1,23 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import {
-  isValidObjectKey,
-  ObjectNotFoundError,
-  validateObjectKey,
-  type ObjectStore,
-  type StoredObject,
-} from './objectStore';
+import { ObjectNotFoundError, validateObjectKey, type ObjectStore } from './objectStore';
 
 const DIRECTORY_MODE = 0o700;
 const FILE_MODE = 0o600;
 const STREAM_BUFFER_BYTES = 1024 * 1024;
-
-function ignoreMissingPath(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== 'ENOENT') throw error;
-}
 
 async function syncDirectory(directory: string): Promise<void> {
   const handle = await open(directory, 'r');
@@ -58,22 +48,7 @@ export function createDiskStore(directory: string): ObjectStore {
     return path.resolve(directory, key);
   }
 
-  async function* listObjects(prefix: string): AsyncGenerator<StoredObject> {
-    const prefixPath = path.resolve(directory, prefix);
-    const entryNames = await readdir(prefixPath).catch(ignoreMissingPath);
-    for (const entryName of entryNames ?? []) {
-      const key = `${prefix}/${entryName}`;
-      // Skips the files of other programs, such as .DS_Store.
-      if (!isValidObjectKey(key)) continue;
-      const stats = await stat(getObjectPath(key)).catch(ignoreMissingPath);
-      if (stats?.isDirectory()) yield* listObjects(key);
-      else if (stats) yield { key, modifiedAt: stats.mtime };
-    }
-  }
-
   return {
-    listObjects,
-
     async putObject(key, content) {
       const objectPath = getObjectPath(key);
       const temporaryPath = path.join(temporaryDirectory, `${Date.now()}-${randomUUID()}`);

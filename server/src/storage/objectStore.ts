@@ -2,11 +2,6 @@ import type { Readable } from 'node:stream';
 
 const KEY_PATTERN = /^[\w-]+(\/[\w-]+)*$/;
 
-export interface StoredObject {
-  key: string;
-  modifiedAt: Date;
-}
-
 /** Stores opaque bytes under slash-separated keys that the server generates. */
 export interface ObjectStore {
   /** Resolves once the whole object is durable. If `content` fails, nothing is stored. */
@@ -15,8 +10,6 @@ export interface ObjectStore {
   getObject(key: string): Promise<Readable>;
   /** Succeeds if `key` does not exist. */
   deleteObject(key: string): Promise<void>;
-  /** Yields the objects whose keys start with `prefix` and a slash, in no particular order. */
-  listObjects(prefix: string): AsyncIterable<StoredObject>;
   /** Deletes the partial data of writes that a crash interrupted more than `minAgeMs` ago. */
   deleteInterruptedWrites(minAgeMs: number): Promise<void>;
 }

@@ -1,15 +1,7 @@
 import { Readable } from 'node:stream';
-import * as z from 'zod';
-import { isValidObjectKey, validateObjectKey, type ObjectStore } from './objectStore';
+import { validateObjectKey, type ObjectStore } from './objectStore';
 import { openS3Response, sendS3Request, throwConnectionError, type S3Settings } from './s3Client';
 import { abortStaleUploads, uploadObject } from './s3Upload';
-
-const objectListSchema = z.object({
-  ListBucketResult: z.object({
-    Contents: z.array(z.object({ Key: z.string(), LastModified: z.coerce.date() })).default([]),
-    NextContinuationToken: z.string().optional(),
-  }),
-});
 
 /** Reports a lost connection as `StoreUnavailableError`, which tells it from a damaged object. */
 async function* readBody(response: Response): AsyncGenerator<Buffer> {
@@ -39,25 +31,6 @@ export function createS3Store(settings: S3Settings): ObjectStore {
     async deleteObject(key) {
       validateObjectKey(key);
       await sendS3Request(settings, { method: 'DELETE', key });
-    },
-
-    async *listObjects(prefix) {
-      let continuationToken: string | undefined;
-      do {
-        const { document } = await sendS3Request(settings, {
-          method: 'GET',
-          query: {
-            'list-type': '2',
-            prefix: `${prefix}/`,
-            'continuation-token': continuationToken,
-          },
-        });
-        const page = objectListSchema.parse(document).ListBucketResult;
-        for (const { Key: key, LastModified: modifiedAt } of page.Contents) {
-          if (isValidObjectKey(key)) yield { key, modifiedAt };
-        }
-        continuationToken = page.NextContinuationToken;
-      } while (continuationToken);
     },
 
     deleteInterruptedWrites: (minAgeMs) => abortStaleUploads(settings, minAgeMs),
