@@ -223,7 +223,9 @@ describe('a failure', () => {
     await runFailingBackup();
     await expect
       .poll(() => server.mailbox.listMessages(newOwner.email), { timeout: 15_000 })
-      .toMatchObject([{ subject: 'Your Drawerful backup failed' }]);
+      .toMatchObject([
+        { subject: 'Your Drawerful backup failed', text: expect.stringContaining('/app/account') },
+      ]);
     expect(server.mailbox.listMessages(member.email)).toEqual([]);
   });
 

@@ -32,7 +32,7 @@ export const sendBackupFailureMailTask = defineTask<{ memberId: string }>({
         describeLastSuccess(lastSuccessAt, owner.timeZone),
         "Please tell whoever looks after your Drawerful server. The server's log has the reason.",
       ],
-      action: { label: 'See backup status', url: `${settings.publicUrl}/account` },
+      action: { label: 'See backup status', url: `${settings.publicUrl}/app/account` },
       footnote: 'Drawerful tries again every hour, and writes to owners once a day until it works.',
     });
   },
