@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import type { SourceFile } from '../pages/decoder';
-import { createWorkerPool, type WorkerPool } from '../pages/decoder/workerPool';
+import { createWorkerPool, LARGE_INPUT_BYTES, type WorkerPool } from '../pages/decoder/workerPool';
 import type * as readerWorker from './readerWorker';
 import type { PageContent, TextLayer } from './types';
 
@@ -9,6 +9,7 @@ export const TEXT_LAYER_WORKER_COUNT = 2;
 export const OCR_WORKER_COUNT = Math.min(4, Math.ceil(availableParallelism() / 2));
 export const READING_TIMEOUT_MS = 120_000;
 const IDLE_TIMEOUT_MS = 30_000;
+const PRIORITY = { textLayer: 1, ocr: 0 };
 
 /** Reads pages in low-priority processes, which start on demand and exit when idle. */
 export interface PageReader {
@@ -28,17 +29,20 @@ export function createPageReader(languages: string[], timeoutMs = READING_TIMEOU
   const ocrPool = createReaderPool(OCR_WORKER_COUNT);
 
   return {
-    readTextLayers: ({ loadBytes, byteCount }, pageIndexes) =>
-      textLayerPool.runOperation(
+    readTextLayers({ loadBytes, byteCount }, pageIndexes) {
+      // A worker retains several copies of its input, so only one pool takes large files.
+      const pool = byteCount > LARGE_INPUT_BYTES ? ocrPool : textLayerPool;
+      return pool.runOperation(
         'readTextLayers',
         async () => ({ bytes: await loadBytes(), pageIndexes }),
-        { priority: 0, timeoutMs, byteCount },
-      ),
+        { priority: PRIORITY.textLayer, timeoutMs, byteCount },
+      );
+    },
     recognizePage: ({ mediaType, loadBytes, byteCount }, pageIndex) =>
       ocrPool.runOperation(
         'recognizeFilePage',
         async () => ({ file: { mediaType, bytes: await loadBytes() }, pageIndex, languages }),
-        { priority: 0, timeoutMs, byteCount },
+        { priority: PRIORITY.ocr, timeoutMs, byteCount },
       ),
     async close() {
       await Promise.all([textLayerPool.close(), ocrPool.close()]);

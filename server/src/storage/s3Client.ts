@@ -6,12 +6,11 @@ import { ObjectNotFoundError, StoreUnavailableError } from './objectStore';
 
 /** Until the response headers. `fetch` has its own timeout for a stalled response body. */
 const REQUEST_TIMEOUT_MS = 60_000;
-const REPEATED_ELEMENT_NAMES = ['Contents', 'Upload'];
 
 const errorDocumentSchema = z.object({ Error: z.object({ Code: z.string() }) });
 const xmlParser = new XMLParser({
   parseTagValue: false,
-  isArray: (elementName) => REPEATED_ELEMENT_NAMES.includes(elementName),
+  isArray: (elementName) => elementName === 'Upload',
 });
 
 export interface S3Settings {

@@ -14,7 +14,7 @@ export { WorkerOperationError };
 type WorkerModule = Record<string, (input: never) => Promise<unknown>>;
 
 /** An input is copied several times on its way to a worker, so larger ones run one at a time. */
-const LARGE_INPUT_BYTES = 16 * 1024 * 1024;
+export const LARGE_INPUT_BYTES = 16 * 1024 * 1024;
 
 /** Shared by all pools, so that a server decodes one image over the memory budget at a time. */
 const exclusiveQueue = new PQueue({ concurrency: 1 });
