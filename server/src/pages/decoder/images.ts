@@ -10,6 +10,8 @@ const PREVIEW_JPEG_QUALITY = 82;
 const VALIDATION_SIDE_PIXELS = 64;
 /** A JPEG coefficient, or a sample of a 16-bit PNG. */
 const MAX_BYTES_PER_SAMPLE = 2;
+/** An estimate of libvips' row caches. */
+const STREAMED_BYTES_PER_PIXEL = 1;
 const INPUT_OPTIONS: SharpOptions = {
   // The default also rejects harmless warnings, which some phone cameras' JPEGs cause.
   failOn: 'truncated',
@@ -34,17 +36,18 @@ async function openHeic(bytes: Uint8Array): Promise<OpenImage> {
 }
 
 /** libvips streams an image's rows, unless it is progressive, interlaced or a PNG to be rotated. */
-function estimateBufferedBytes(metadata: Metadata): number {
+function estimateDecodingBytes(metadata: Metadata): number {
   const { width, height, channels, format, isProgressive, orientation = 1 } = metadata;
   const isBuffered = isProgressive || (format === 'png' && orientation !== 1);
-  return isBuffered ? width * height * channels * MAX_BYTES_PER_SAMPLE : 0;
+  const bytesPerPixel = isBuffered ? channels * MAX_BYTES_PER_SAMPLE : STREAMED_BYTES_PER_PIXEL;
+  return width * height * bytesPerPixel;
 }
 
 async function openJpegOrPng(bytes: Uint8Array): Promise<OpenImage> {
   const pipeline = sharp(bytes, INPUT_OPTIONS).autoOrient();
   const metadata = await pipeline.metadata();
   checkPixelLimit(metadata);
-  checkMemoryBudget(estimateBufferedBytes(metadata));
+  checkMemoryBudget(estimateDecodingBytes(metadata));
   return { pipeline, size: metadata.autoOrient };
 }
 
