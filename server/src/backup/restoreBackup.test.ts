@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -40,6 +41,17 @@ test('an older backup can be named', async () => {
   expect(await target.database.$count(documents)).toBe(1);
 });
 
+test('a backup can be named by its path with a trailing slash', async () => {
+  const target = await createRestoreTarget(server);
+  const { snapshotId } = await restoreBackup(target, `${backupDirectory}/snapshots/${olderId}/`);
+  expect(snapshotId).toBe(olderId);
+});
+
+test('a path outside BACKUP_DIR is refused', async () => {
+  const otherPath = `${backupDirectory}-offsite/snapshots/${olderId}`;
+  await expect(restoreBackup(server.dependencies, otherPath)).rejects.toThrow('No backup in');
+});
+
 test('an unknown name lists the available backups', async () => {
   await expect(restoreBackup(server.dependencies, 'yesterday')).rejects.toThrow(olderId);
 });
@@ -48,6 +60,16 @@ test('a wrong key is refused before anything is written', async () => {
   const target = await createRestoreTarget(server, { encryptionKey: randomBytes(32) });
   await expect(restoreBackup(target)).rejects.toThrow('ENCRYPTION_KEY is not the key');
   expect(await listFilePaths(target.settings.dataDirectory)).toEqual([]);
+});
+
+test('a key mismatch names the newest backup that the key opens', async () => {
+  const target = await createRestoreTarget(server, { encryptionKey: randomBytes(32) });
+  const snapshot = openSnapshot(target.settings, '2001-01-01T00-00-00-000Z');
+  await snapshot.writeManifest({ sequenceNumber: 0, oldestFileId: null });
+  onTestFinished(() =>
+    rm(path.join(backupDirectory, 'snapshots', snapshot.id), { recursive: true }),
+  );
+  await expect(restoreBackup(target)).rejects.toThrow(`this key opens is ${snapshot.id}`);
 });
 
 test('a database in use is refused', async () => {

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { sql } from 'drizzle-orm';
 import { migrateDatabase } from '../db/migrate';
 import type { Database } from '../db/types';
@@ -7,7 +8,7 @@ import { checkDatabaseConnection } from '../system/startupChecks';
 import { runWithLock } from './advisoryLock';
 import { BackupError } from './backupError';
 import { restoreMissingOriginals, verifyRestoredOriginals } from './copyOriginals';
-import { listSnapshotIds, parseSnapshotTime } from './layout';
+import { getSnapshotsDirectory, listSnapshotIds, parseSnapshotTime } from './layout';
 import { loadDatabaseDump } from './postgresTools';
 import { openSnapshot, type Snapshot } from './snapshot';
 import { recordBackupSuccess } from './state';
@@ -16,25 +17,44 @@ import type { SnapshotResult } from './writeSnapshot';
 /** The lock of `migrateDatabase`. A server that starts during a restore waits for it. */
 const MIGRATION_LOCK_NAME = 'drawerful.migrations';
 
-async function selectSnapshot(settings: Settings, requestedId?: string): Promise<Snapshot> {
+/** `idOrPath` is a snapshot's id or the absolute path of its directory in `BACKUP_DIR`. */
+async function selectSnapshot(settings: Settings, idOrPath?: string): Promise<Snapshot> {
   const ids = await listSnapshotIds(settings.backupDirectory);
   const [newestId] = ids;
   if (!newestId) {
     throw new BackupError(`BACKUP_DIR (${settings.backupDirectory}) holds no complete backup.`);
   }
-  if (requestedId !== undefined && !ids.includes(requestedId)) {
-    throw new BackupError(`No backup is named "${requestedId}". Available:\n${ids.join('\n')}`);
-  }
-  return openSnapshot(settings, requestedId ?? newestId);
-}
-
-async function assertKeyMatches(snapshot: Snapshot): Promise<void> {
-  const { keyFingerprint } = await snapshot.readManifest();
-  if (keyFingerprint !== snapshot.keyFingerprint) {
+  const directory = getSnapshotsDirectory(settings.backupDirectory);
+  const id = path.relative(directory, path.resolve(directory, idOrPath ?? newestId));
+  if (!ids.includes(id)) {
     throw new BackupError(
-      `ENCRYPTION_KEY is not the key that backup ${snapshot.id} was made with. Nothing was changed.`,
+      `No backup in BACKUP_DIR is named "${idOrPath}". Available:\n${ids.join('\n')}`,
     );
   }
+  return openSnapshot(settings, id);
+}
+
+/** Skips snapshots whose manifest is damaged, since they cannot be restored. */
+async function findNewestSnapshotIdForKey(settings: Settings): Promise<string | undefined> {
+  for (const id of await listSnapshotIds(settings.backupDirectory)) {
+    const snapshot = openSnapshot(settings, id);
+    const manifest = await snapshot.readManifest().catch(() => undefined);
+    if (manifest?.keyFingerprint === snapshot.keyFingerprint) return id;
+  }
+  return undefined;
+}
+
+async function assertKeyMatches(settings: Settings, snapshot: Snapshot): Promise<void> {
+  const { keyFingerprint } = await snapshot.readManifest();
+  if (keyFingerprint === snapshot.keyFingerprint) return;
+  const matchingId = await findNewestSnapshotIdForKey(settings);
+  const alternative = matchingId
+    ? `The newest backup that this key opens is ${matchingId}.`
+    : 'This key opens no backup in BACKUP_DIR.';
+  throw new BackupError(
+    `ENCRYPTION_KEY is not the key that backup ${snapshot.id} was made with. Nothing was changed.\n` +
+      `Set the key that was in use at that time. ${alternative}`,
+  );
 }
 
 async function assertDatabaseIsEmpty(database: Database): Promise<void> {
@@ -56,7 +76,7 @@ export async function restoreBackup(
 ): Promise<SnapshotResult> {
   const { settings, database, logger } = dependencies;
   const snapshot = await selectSnapshot(settings, snapshotId);
-  await assertKeyMatches(snapshot);
+  await assertKeyMatches(settings, snapshot);
   await checkDatabaseConnection(database);
   await runWithLock(database, MIGRATION_LOCK_NAME, async () => {
     await assertDatabaseIsEmpty(database);
