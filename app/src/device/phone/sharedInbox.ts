@@ -15,7 +15,7 @@ import * as z from 'zod';
 import type { SharedEntry, SharedInbox } from '../sharedInbox';
 import { convertPathToUri, deletePath } from './paths';
 
-// The Swift and Kotlin receivers use the same names. docs/sharing.md describes the format.
+// The Swift and Kotlin receivers use the same names. docs/pipeline.md describes the format.
 const APP_GROUP = 'group.com.drawerful.app';
 const INBOX_DIRECTORY_NAME = 'shared-inbox';
 const SCOPE_FILE_NAME = 'scope.txt';
