@@ -7,6 +7,8 @@ import { downloadFile } from './transfers';
 
 /** react-native-pdf reports a wrong password only through this message, on both platforms. */
 const WRONG_PASSWORD_MESSAGE = 'Password required or incorrect password';
+/** On iOS, react-native-pdf percent-decodes the path twice and crashes on a name that has "%". */
+const LOCAL_FILE_NAME = 'document.pdf';
 
 /** Downloads `file` once and decrypts it on the device, so `password` never leaves the phone. */
 export function ProtectedPdfView({
@@ -18,7 +20,8 @@ export function ProtectedPdfView({
   const needsDownload = password !== null && path === null;
 
   const startDownload = useEffectEvent(() => {
-    downloadFile(file).then(setPath, () => onError('load_failed'));
+    const localFile = { ...file, fileName: LOCAL_FILE_NAME };
+    downloadFile(localFile).then(setPath, () => onError('load_failed'));
   });
 
   useEffect(() => {
