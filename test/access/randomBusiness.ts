@@ -85,7 +85,7 @@ function createIds(recordType: RecordType): string[] {
   return listIndexes(recordType).map(() => randomUUID());
 }
 
-export function resolveId(ids: string[], index: number): string {
+function resolveId(ids: string[], index: number): string {
   const id = ids[index];
   if (id === undefined) throw new Error(`No id at index=${index}`);
   return id;

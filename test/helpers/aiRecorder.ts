@@ -9,7 +9,7 @@ import type { Response } from 'express';
 
 export const DEFAULT_AI_ANSWER = { name: 'Acme Supply invoice 1042', folderName: 'AP' };
 
-export interface RecordedAiRequest {
+interface RecordedAiRequest {
   headers: IncomingHttpHeaders;
   body: ChatRequestBody;
   images: Buffer[];

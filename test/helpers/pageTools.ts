@@ -14,7 +14,7 @@ export async function uploadPdf(
   return uploadDocument(client, { files: [await createPdf({ pageTexts })], ...fields });
 }
 
-export function buildPlacements(indexes: number[]) {
+function buildPlacements(indexes: number[]) {
   return indexes.map((index) => ({ index, rotation: 0 as const }));
 }
 

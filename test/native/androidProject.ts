@@ -24,7 +24,7 @@ export function readSourceFile(filePath: string) {
   return readFileSync(path.join(SOURCE_DIRECTORY, filePath), 'utf8');
 }
 
-export function parseKotlin(source: string) {
+function parseKotlin(source: string) {
   return parse('kotlin', source).root();
 }
 

@@ -1,6 +1,6 @@
 import type { RecordChange } from './stores';
 
-export type ChangeListener = (scope: string, changes: RecordChange[]) => void;
+type ChangeListener = (scope: string, changes: RecordChange[]) => void;
 
 /** Coordinates the writers of one record store: browser tabs, or the app and its headless task. */
 export interface Coordinator {

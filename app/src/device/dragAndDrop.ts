@@ -12,7 +12,7 @@ export interface TreeEntry {
 }
 
 /** Receives a promise, because listing a large tree takes time. */
-export type FileDropHandler = (entries: Promise<TreeEntry[]>) => void;
+type FileDropHandler = (entries: Promise<TreeEntry[]>) => void;
 
 export interface DragSourceProps extends PropsWithChildren {
   /** Called when a drag starts. */

@@ -8,7 +8,7 @@ const TEXT_COLOR = '#1f2933';
 const LABEL_COLOR = '#52606d';
 const LINE_PATTERN = /\S.{0,88}(?=\s|$)/g;
 
-export interface TextElement {
+interface TextElement {
   text: string;
   x: number;
   /** The baseline's distance from the top edge. */

@@ -3,7 +3,7 @@ import { auditView, waitForStableView } from './audit';
 import type { ControlNames } from './screens';
 
 /** Returns the first control named `name` in the open modal, or else on the screen. */
-export async function findControl(page: Page, name: string | RegExp) {
+async function findControl(page: Page, name: string | RegExp) {
   const dialog = page.getByRole('dialog');
   const scope = (await dialog.isVisible()) ? dialog : page;
   const options = { name, exact: true };

@@ -3,7 +3,7 @@ import type { AuditBusiness } from './business';
 /** The accessible names of the controls to activate, in order. */
 export type ControlNames = [string | RegExp, ...(string | RegExp)[]];
 
-export interface AuditedScreen {
+interface AuditedScreen {
   name: string;
   /** Defaults to the owner. */
   account?: 'signedOut' | 'withoutBusiness' | 'member' | 'sendInOnlyMember';

@@ -7,8 +7,8 @@ import {
 import type { ApiClient, RequestBody } from '../client';
 
 export type UpdateMemberBody = RequestBody<typeof endpoints.updateCurrentMember>;
-export type SetPasswordBody = RequestBody<typeof endpoints.setPassword>;
-export type DeleteAccountBody = RequestBody<typeof endpoints.deleteAccount>;
+type SetPasswordBody = RequestBody<typeof endpoints.setPassword>;
+type DeleteAccountBody = RequestBody<typeof endpoints.deleteAccount>;
 
 export interface AccountApi {
   updateCurrentMember(body: UpdateMemberBody): Promise<CurrentMember>;

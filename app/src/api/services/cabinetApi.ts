@@ -2,8 +2,8 @@ import { endpoints } from '@drawerful/contract';
 import type { Business, Cabinet, Drawer, Folder } from '@drawerful/contract';
 import type { ApiClient, RequestBody } from '../client';
 
-export type CreateFolderBody = RequestBody<typeof endpoints.createFolder>;
-export type UpdateFolderBody = RequestBody<typeof endpoints.updateFolder>;
+type CreateFolderBody = RequestBody<typeof endpoints.createFolder>;
+type UpdateFolderBody = RequestBody<typeof endpoints.updateFolder>;
 
 export interface CabinetApi {
   createBusiness(name: string): Promise<Business>;

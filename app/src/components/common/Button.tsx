@@ -17,7 +17,7 @@ const LABEL_COLORS = {
   dangerText: 'error',
 } as const satisfies Record<string, ColorName>;
 
-export type ButtonVariant = keyof typeof LABEL_COLORS;
+type ButtonVariant = keyof typeof LABEL_COLORS;
 
 export interface ButtonProps extends Action, Omit<TouchableProps, 'children' | 'onPress'> {
   variant?: ButtonVariant;

@@ -11,7 +11,7 @@ import { SelectionCheckbox } from './SelectionCheckbox';
 import { TableRow } from './TableRow';
 
 /** The input that selects an item. With "press", the item cannot be opened. */
-export type SelectionTrigger = 'checkbox' | 'longPress' | 'press';
+type SelectionTrigger = 'checkbox' | 'longPress' | 'press';
 
 interface DocumentItemProps extends Pick<
   ItemViewProps,

@@ -16,7 +16,7 @@ export interface TableLayout {
   columns: TableColumn[];
 }
 
-export interface GridLayout {
+interface GridLayout {
   view: 'grid';
   columnCount: number;
   tileHeight: number;

@@ -4,7 +4,7 @@ import { useMember } from '../../context/AuthContext';
 import { useDevice } from '../../context/DeviceContext';
 import { showErrorToast } from '../../utils/toast';
 
-export type GuideProgress = 'notStarted' | 'started' | 'remindersSet' | 'dismissed';
+type GuideProgress = 'notStarted' | 'started' | 'remindersSet' | 'dismissed';
 
 interface StoredGuideProgress {
   /** Undefined until it has been read. */

@@ -10,7 +10,7 @@ import { showErrorToast } from '../../utils/toast';
 import type { FilingValues } from '../filing/filingForm';
 import { usePrefetchedDetail } from './usePrefetchedDetail';
 
-export interface FilingFailure {
+interface FilingFailure {
   message: string;
   values: FilingValues;
 }
