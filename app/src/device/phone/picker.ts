@@ -6,6 +6,7 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import { lightFormat } from 'date-fns';
 import { randomUUID } from 'expo-crypto';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { IncomingFile } from '../files';
@@ -31,9 +32,9 @@ export const picker: FilePicker = {
       assetRepresentationMode: 'current',
     });
     if (errorCode) throw new Error(`launchImageLibrary failed with errorCode "${errorCode}".`);
-    return assets.flatMap(({ uri, fileName }) =>
-      uri ? [{ uri, name: fileName ?? null, modifiedAt: null }] : [],
-    );
+    // An asset's `fileName` is a random UUID on iOS and a media id in Android's photo picker.
+    const name = `Photo ${lightFormat(new Date(), 'yyyy-MM-dd HH:mm')}`;
+    return assets.flatMap(({ uri }) => (uri ? [{ uri, name, modifiedAt: null }] : []));
   },
 
   async pickFiles() {
