@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { AppText } from './AppText';
 
@@ -21,6 +21,14 @@ export function FieldLayout({
   children,
 }: PropsWithChildren<FieldLayoutProps>): ReactElement {
   const styles = useStyles(createStyles);
+
+  useEffect(() => {
+    // React Native ignores `aria-live` on iOS.
+    if (Platform.OS === 'ios' && error) {
+      AccessibilityInfo.announceForAccessibilityWithOptions(error, { queue: true });
+    }
+  }, [error]);
+
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
