@@ -45,6 +45,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     options: SESSION_OPTIONS.join(' '),
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    // `rotate-key` detects an idle server by its open connection.
+    min: 1,
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
