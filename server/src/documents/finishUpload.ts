@@ -1,6 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
-import { loadVisibleDocument } from '../access/loaders';
+import { findUploadTarget } from '../access/uploadTarget';
 import { recordAuditEvent } from '../audit/recordEvent';
 import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
@@ -36,7 +36,8 @@ export function finishUpload(
     // Finishing can hide a document from its creator, whose repeat must still succeed.
     if (await isOwnFinishedDocument(transaction, actor, id)) return;
 
-    const document = await loadVisibleDocument(transaction, actor, id, { forUpdate: true });
+    const document = await findUploadTarget(transaction, actor, id, { forUpdate: true });
+    if (!document) throw new ApiError('forbidden');
     if (FINISHED_STATUSES.includes(document.status)) return;
     if (document.pageCount === 0) throw new ApiError('no_pages');
 

@@ -1,6 +1,6 @@
 import type { Rotation } from '@drawerful/contract';
 import type { Actor } from '../access/actor';
-import { findVisibleDocument, loadVisibleDocument } from '../access/loaders';
+import { findUploadTarget } from '../access/uploadTarget';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { confirmPendingFile } from '../storage/pendingFiles';
@@ -25,7 +25,8 @@ async function commitUpload(
   received: ReceivedFile,
 ): Promise<{ nextIndex: number; isRepeat: boolean }> {
   return database.transaction(async (transaction) => {
-    const document = await loadVisibleDocument(transaction, actor, documentId, { forUpdate: true });
+    const document = await findUploadTarget(transaction, actor, documentId, { forUpdate: true });
+    if (!document) throw new ApiError('forbidden');
     const earlierUpload = await findUpload(transaction, documentId, received.file.sha256);
     if (earlierUpload) return { nextIndex: earlierUpload.nextIndex, isRepeat: true };
 
@@ -67,7 +68,7 @@ export async function uploadFile(
 ): Promise<{ nextIndex: number }> {
   const { database } = dependencies;
   // In this order, so that a document hidden by a concurrent repeat has its upload row.
-  const document = await findVisibleDocument(database, actor, input.documentId);
+  const document = await findUploadTarget(database, actor, input.documentId);
   const earlierUpload = await findUpload(database, input.documentId, input.body.sha256);
   if (!document && earlierUpload?.uploadedBy !== actor.id) throw new ApiError('forbidden');
   if (!earlierUpload) return { nextIndex: await acceptNewFile(dependencies, actor, input) };

@@ -33,6 +33,17 @@ async function createPartialUpload(ageHours: number) {
   return id;
 }
 
+/** Returns a "failed" sensitive document's id and its creator, who has no sensitive access. */
+async function createFailedSensitiveUpload() {
+  const creator = await addMember(server, owner);
+  const fields = { folderId: owner.folderIds.AP, fileCount: 2, sensitive: true };
+  const { id } = await createDocument(creator, fields);
+  await putFile(creator, id, 0, await createJpeg());
+  server.clock.advanceTime(24 * 3_600_000);
+  await markStalledUploadsTask.run(server.dependencies);
+  return { id, creator };
+}
+
 async function getStatus(documentId: string) {
   return (await owner.get(`/documents/${documentId}`)).body.status;
 }
@@ -78,4 +89,33 @@ test('a page added by a colleague does not finish a "failed" document', async ()
 
   expect(response.status).toBe(200);
   expect(await getStatus(id)).toBe('failed');
+});
+
+test('a creator without sensitive access can send the rest of a "failed" sensitive document', async () => {
+  const { id, creator } = await createFailedSensitiveUpload();
+
+  await putFile(creator, id, 1, await createJpeg());
+
+  expect(await getStatus(id)).toBe('filed');
+});
+
+test('a creator without sensitive access can finish a "failed" sensitive document as it is', async () => {
+  const { id, creator } = await createFailedSensitiveUpload();
+
+  await creator.post(`/documents/${id}/finish`);
+
+  expect(await getStatus(id)).toBe('filed');
+});
+
+test('a creator without sensitive access cannot read a "failed" sensitive document', async () => {
+  const { id, creator } = await createFailedSensitiveUpload();
+
+  expect((await creator.get(`/documents/${id}`)).status).toBe(403);
+});
+
+test('a colleague without sensitive access cannot add to a "failed" sensitive document', async () => {
+  const { id } = await createFailedSensitiveUpload();
+  const colleague = await addMember(server, owner);
+
+  expect((await putFile(colleague, id, 1, await createJpeg())).status).toBe(403);
 });
