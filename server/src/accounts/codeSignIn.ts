@@ -3,6 +3,7 @@ import { truncateName } from '@drawerful/contract';
 import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
+import { deletePushTokens } from '../reminders/pushTokens';
 import { createSession } from './sessions';
 import { redeemSignInCode } from './signInCodes';
 import { assertAccountAllowed } from './signUpPolicy';
@@ -43,6 +44,7 @@ export async function signInWithCode(
         .set({ emailVerifiedAt: now, passwordHash: null })
         .where(eq(accounts.id, account.id));
       await transaction.delete(sessions).where(eq(sessions.accountId, account.id));
+      await deletePushTokens(transaction, account.id);
     }
     return createSession(transaction, {
       accountId: account.id,

@@ -3,6 +3,7 @@ import Bowser from 'bowser';
 import { and, desc, eq, gt } from 'drizzle-orm';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
+import { deletePushTokens } from '../reminders/pushTokens';
 import { getIdleCutoff, type Session } from './sessions';
 import { sessions } from './tables';
 
@@ -59,4 +60,5 @@ export async function signOutDevice(
     .delete(sessions)
     .where(and(eq(sessions.id, sessionId), eq(sessions.accountId, accountId)));
   if (rowCount === 0) throw new ApiError('forbidden');
+  await deletePushTokens(database, accountId);
 }

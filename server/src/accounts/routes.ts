@@ -3,6 +3,7 @@ import { authenticateRequest } from '../http/authorization';
 import { paginateArray } from '../http/pagination';
 import { defineRoute, type Route } from '../http/route';
 import { clearSessionCookie, setSessionCookie } from '../http/sessionCookie';
+import { deletePushTokens } from '../reminders/pushTokens';
 import { signInWithCode } from './codeSignIn';
 import { serializeCurrentMember, updateProfile } from './currentMember';
 import { assertCurrentPassword } from './currentPassword';
@@ -53,6 +54,7 @@ export const accountRoutes: Route[] = [
   }),
 
   defineRoute(endpoints.logOut, async ({ dependencies, session, response }) => {
+    await deletePushTokens(dependencies.database, session.accountId);
     await deleteSession(dependencies, session.id);
     clearSessionCookie(response, dependencies.settings);
   }),

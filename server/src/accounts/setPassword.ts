@@ -3,6 +3,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
+import { deletePushTokens } from '../reminders/pushTokens';
 import { assertCurrentPassword } from './currentPassword';
 import { hashPassword } from './passwordHash';
 import type { Session } from './sessions';
@@ -26,5 +27,6 @@ export async function setPassword(
     await transaction
       .delete(sessions)
       .where(and(eq(sessions.accountId, accountId), ne(sessions.id, session.id)));
+    await deletePushTokens(transaction, accountId);
   });
 }

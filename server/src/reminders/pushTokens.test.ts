@@ -1,4 +1,4 @@
-import { createOwner, requireSuccess } from '@drawerful/test/helpers/cabinet';
+import { addMember, createOwner, requireSuccess } from '@drawerful/test/helpers/cabinet';
 import { startTestServer } from '@drawerful/test/helpers/server';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -42,4 +42,19 @@ test('a token beyond the limit replaces the oldest', async () => {
   );
   for (const token of tokens) await registerToken(owner, token);
   expect(await listTokens(owner)).toEqual(tokens.slice(1));
+});
+
+test("signing out deletes the member's tokens", async () => {
+  const owner = await createOwner(server);
+  await registerToken(owner, 'signed-out-phone');
+  await requireSuccess(owner.post('/auth/logout'));
+  expect(await listTokens(owner)).toEqual([]);
+});
+
+test('removing a member deletes their tokens', async () => {
+  const owner = await createOwner(server);
+  const member = await addMember(server, owner);
+  await registerToken(member, 'removed-phone');
+  await requireSuccess(owner.delete(`/members/${member.memberId}`));
+  expect(await listTokens(member)).toEqual([]);
 });

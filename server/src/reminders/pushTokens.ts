@@ -1,5 +1,5 @@
 import { and, desc, eq, notInArray } from 'drizzle-orm';
-import type { Database } from '../db/types';
+import type { Database, QueryExecutor } from '../db/types';
 import { pushTokens } from './tables';
 
 export const MAX_PUSH_TOKENS_PER_MEMBER = 20;
@@ -24,4 +24,12 @@ export async function storePushToken(
   await database
     .delete(pushTokens)
     .where(and(belongsToMember, notInArray(pushTokens.token, newestTokens)));
+}
+
+/**
+ * Called when a session is revoked. A token does not record its session, so all of the member's
+ * tokens are deleted, and a device that is still signed in must register again.
+ */
+export async function deletePushTokens(executor: QueryExecutor, memberId: string): Promise<void> {
+  await executor.delete(pushTokens).where(eq(pushTokens.memberId, memberId));
 }
