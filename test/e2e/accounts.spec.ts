@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
 import { ApiClient, createEmailAddress, signUp } from '../helpers/apiClient';
 import { createJpeg } from '../helpers/files';
+import { getButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
 
 const NEW_PASSWORD = 'a brand new password';
 
 function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 function getHeading(page: Page, name: string) {

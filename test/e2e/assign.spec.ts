@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 import { addMember, uploadDocument, type MemberClient } from '../helpers/cabinet';
 import { createJpeg } from '../helpers/files';
+import { clickButton } from './buttons';
 import { closeScanner, test } from './camera';
 import { expect, signIn } from './fixtures';
-
-async function clickButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function choosePerson(page: Page, fieldName: RegExp, personName: string) {
   await clickButton(page, fieldName);

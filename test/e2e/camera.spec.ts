@@ -3,14 +3,11 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { ApiClient } from '../helpers/apiClient';
 import { getPixel } from '../helpers/pages';
+import { getButton } from './buttons';
 import { closeScanner, getScanner, getScannerButton, scanPages, test } from './camera';
 import { FRAME_SIZE, PAGE_MARKERS, PAGE_SIZE } from './cameraVideo';
 import { expect, signIn } from './fixtures';
 import { waitForServiceWorker } from './serviceWorker';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function keepPageAndClose(page: Page) {
   await getScannerButton(page, 'Keep page').click();

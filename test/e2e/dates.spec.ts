@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 import { uploadDocument, type MemberClient } from '../helpers/cabinet';
 import { createJpeg } from '../helpers/files';
+import { clickButton } from './buttons';
 import { closeScanner, test } from './camera';
 import { expect, signIn } from './fixtures';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function getDueDateInput(page: Page) {
   return page.getByRole('textbox', { name: 'Due date' });

@@ -5,11 +5,8 @@ import { createEmailAddress, signUp } from '../helpers/apiClient';
 import { addMember, createOwner } from '../helpers/cabinet';
 import { createJpeg } from '../helpers/files';
 import { createInvite } from '../helpers/invites';
+import { getButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function fillField(page: Page, label: string, value: string) {
   await page.getByRole('textbox', { name: label, exact: true }).fill(value);

@@ -1,11 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
 import { addMember, listNames, uploadDocument } from '../helpers/cabinet';
 import { putLock } from '../helpers/locks';
+import { getButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
-
-function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 test(
   'acceptance 7: a member without sensitive access finds neither HR nor its papers',

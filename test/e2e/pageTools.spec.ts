@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 import { type MemberClient, requireSuccess } from '../helpers/cabinet';
 import { downloadPageTexts, putPageLayout, uploadPdf } from '../helpers/pageTools';
+import { clickButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function selectPage(page: Page, pageNumber: number) {
   return page.getByRole('checkbox', { name: `Page ${pageNumber}`, exact: true }).click();
@@ -29,10 +26,10 @@ test('a stack PDF splits into three documents with only their own pages', async 
 
   await selectPage(page, 3);
   await selectPage(page, 4);
-  await pressButton(page, 'Split here');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Split here');
+  await clickButton(page, 'Save');
   await page.getByRole('textbox', { name: 'Paper 3' }).fill('Lease');
-  await pressButton(page, 'Split into 3 papers');
+  await clickButton(page, 'Split into 3 papers');
   await expect(page).not.toHaveURL(/pages$/);
 
   expect(await downloadFolderTexts(owner)).toEqual({
@@ -46,10 +43,10 @@ test('the viewer shows a rotation without a reload', async ({ page, owner }) => 
   const { id } = await uploadPdf(owner, ['Invoice'], { folderId: owner.folderIds.AP });
   await signIn(page, owner, `/app/documents/${id}`);
 
-  await pressButton(page, 'Edit pages');
+  await clickButton(page, 'Edit pages');
   await selectPage(page, 1);
-  await pressButton(page, 'Rotate');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Rotate');
+  await clickButton(page, 'Save');
 
   const image = page.getByRole('img', { name: /^Page 1/ });
   await expect
@@ -64,8 +61,8 @@ test('Bring back restores a removed page to its position', async ({ page, owner 
   await requireSuccess(putPageLayout(owner, document, [0, 2]));
   await signIn(page, owner, `/app/documents/${document.id}/pages`);
 
-  await pressButton(page, 'Bring back');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Bring back');
+  await clickButton(page, 'Save');
   await expect(page).not.toHaveURL(/pages$/);
 
   expect(await downloadPageTexts(owner, document.id)).toEqual(['a', 'b', 'c']);
@@ -82,10 +79,10 @@ test(
 
     await page.getByRole('checkbox', { name: 'Select Back' }).click();
     await page.getByRole('checkbox', { name: 'Select Front' }).click();
-    await pressButton(page, 'Merge');
-    await pressButton(page, 'Move Front earlier');
+    await clickButton(page, 'Merge');
+    await clickButton(page, 'Move Front earlier');
     await page.getByRole('textbox', { name: 'Name' }).fill('Lease');
-    await pressButton(page, 'Merge into one paper');
+    await clickButton(page, 'Merge into one paper');
     await expect(page.getByRole('checkbox', { name: 'Select Lease' })).toBeVisible();
 
     expect(await downloadFolderTexts(owner)).toEqual({ Lease: ['a', 'b'] });

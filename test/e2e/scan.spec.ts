@@ -2,12 +2,9 @@ import { createHash } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { MemberClient } from '../helpers/cabinet';
 import { createJpeg } from '../helpers/files';
+import { getButton } from './buttons';
 import { closeScanner, getScanner, getScannerButton, scanPages, test } from './camera';
 import { expect, signIn } from './fixtures';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function clickButtons(page: Page, ...names: string[]) {
   for (const name of names) await getButton(page, name).click();

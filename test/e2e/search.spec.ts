@@ -1,13 +1,9 @@
-import type { Page } from '@playwright/test';
 import { type MemberClient, uploadDocument } from '../helpers/cabinet';
+import { getButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
 
 function fileDocument(owner: MemberClient, name: string) {
   return uploadDocument(owner, { name, folderId: owner.folderIds.AP });
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('results follow the typed text and name their folder', async ({ page, owner }) => {

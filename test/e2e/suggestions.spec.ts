@@ -3,6 +3,7 @@ import { DEFAULT_AI_ANSWER, startAiRecorder, type AiRecorder } from '../helpers/
 import { listNames, uploadDocument } from '../helpers/cabinet';
 import { createJpeg } from '../helpers/files';
 import { startTestServer } from '../helpers/server';
+import { getButton } from './buttons';
 import { test as base, closeScanner, scanPages } from './camera';
 import { expect, signIn } from './fixtures';
 
@@ -26,10 +27,6 @@ const test = base.extend<object, { ai: AiRecorder }>({
 });
 
 test.beforeEach(({ ai }) => ai.reset());
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getNameField(page: Page) {
   return page.getByRole('textbox', { name: 'Name', exact: true });

@@ -3,12 +3,9 @@ import type { Page } from '@playwright/test';
 import { addMember, createDocument, requireSuccess, updateDocumentRow } from '../helpers/cabinet';
 import { createJpeg } from '../helpers/files';
 import { putFile } from '../helpers/pages';
+import { getButton } from './buttons';
 import { closeScanner, scanPages, test } from './camera';
 import { expect, signIn } from './fixtures';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getPendingList(page: Page) {
   return page.getByRole('list', { name: 'Papers not yet sent' });

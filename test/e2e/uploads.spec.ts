@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createPdf } from '../helpers/files';
+import { getButton } from './buttons';
 import { closeScanner, scanPages, test } from './camera';
 import { expect, signIn } from './fixtures';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Presses a button and answers the file chooser that it opens. */
 async function chooseFiles(page: Page, buttonName: string, contentsByName: Record<string, Buffer>) {

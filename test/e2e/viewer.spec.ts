@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { createOwner, listNames, updateDocumentRow, uploadDocument } from '../helpers/cabinet';
 import { createJpeg, createPdf } from '../helpers/files';
+import { clickButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
 
 /** Uploads "Invoice" to AP, unless `fields` overrides that, and opens it. */
@@ -13,10 +14,6 @@ async function openDocument(page: Page, owner, fields = {}) {
   });
   await signIn(page, owner, `/app/documents/${document.id}`);
   return document;
-}
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 function getPageImage(page: Page, pageNumber: number) {

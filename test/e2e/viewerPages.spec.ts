@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { uploadDocument } from '../helpers/cabinet';
 import { createPdf } from '../helpers/files';
+import { getButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
 
 async function openPdf(page: Page, owner, { pageCount = 3, pageNumber = 1 } = {}) {
@@ -11,10 +12,6 @@ async function openPdf(page: Page, owner, { pageCount = 3, pageNumber = 1 } = {}
     files: [await createPdf({ pageTexts })],
   });
   await signIn(page, owner, `/app/documents/${document.id}?page=${pageNumber}`);
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 function getPageImage(page: Page, pageNumber: number) {
