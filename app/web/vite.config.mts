@@ -30,6 +30,25 @@ export default defineConfig(({ mode }) =>
       emptyOutDir: true,
       sourcemap: 'hidden',
       chunkSizeWarningLimit: 1_000,
+      rolldownOptions: {
+        treeshake: {
+          // The package declares no `sideEffects`. Its unused lists call `require('react-native')`,
+          // which would retain every export of react-native-web in the entry chunk.
+          moduleSideEffects: [{ test: /react-native-calendars/, sideEffects: false }],
+        },
+        output: {
+          // Cabinet would otherwise load dozens of small chunks, which compress poorly.
+          codeSplitting: {
+            groups: [
+              { name: 'icons', test: /iconPaths\.ts$/ },
+              { name: 'startup', tags: ['$initial'] },
+              // Sign in shows the brand mark too, and must not load the member chunk for it.
+              { name: 'brand', test: /BrandMark\.tsx$/ },
+              { name: 'member', test: /MemberNavigator\.tsx$/ },
+            ],
+          },
+        },
+      },
     },
   }),
 );

@@ -5,9 +5,13 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { PasswordSheet } from '../components/account/PasswordSheet';
+import { createLazySheet } from '../components/layout/lazySheet';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useAuth } from './AuthContext';
+
+const LazyPasswordSheet = createLazySheet(
+  async () => (await import('../components/account/PasswordSheet')).PasswordSheet,
+);
 
 const PasswordOfferContext = createContext<(() => void) | null>(null);
 
@@ -22,7 +26,7 @@ export function PasswordOfferProvider({ children }: PropsWithChildren): ReactEle
     <PasswordOfferContext value={offerPassword}>
       {children}
       {member && (
-        <PasswordSheet mode="offer" visible={isOffering} onClose={() => setIsOffering(false)} />
+        <LazyPasswordSheet mode="offer" visible={isOffering} onClose={() => setIsOffering(false)} />
       )}
     </PasswordOfferContext>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { LazyNameSheet } from '../components/cabinet/LazyNameSheet';
 import { LazyDocumentList } from '../components/documents/LazyDocumentList';
 import { LazyDocumentViewer } from '../components/layout/ListDetailLayout';
 import { LazyAccessSheets } from '../components/locks/LazyAccessSheets';
@@ -14,16 +15,17 @@ import { UploadQueueProvider } from '../context/UploadQueueContext';
 import { useLiveChanges } from '../hooks/useLiveChanges';
 import { usePreload } from '../hooks/usePreload';
 import { useResetOnAccessChange } from '../hooks/useResetOnAccessChange';
-import { DrawerScreen } from '../screens/DrawerScreen';
-import { FolderScreen } from '../screens/FolderScreen';
 import { AppNavigationContainer } from './AppNavigationContainer';
 import {
   AccountScreen,
   ActivityScreen,
   DevicesScreen,
   DocumentViewerScreen,
+  DrawerScreen,
   EditPagesScreen,
   ExportScreen,
+  FilingBasketScreen,
+  FolderScreen,
   HistoryScreen,
   ImportScreen,
   InviteScreen,
@@ -34,6 +36,7 @@ import {
   ScanScreen,
   SearchScreen,
   SentScreen,
+  SignInScreen,
   SortScreen,
   TeamScreen,
   TrashScreen,
@@ -45,6 +48,9 @@ import { Stack, stackScreenOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 const PRELOADED_COMPONENTS = [
+  DrawerScreen,
+  FolderScreen,
+  FilingBasketScreen,
   LazyDocumentList,
   ScanScreen,
   ReviewScanScreen,
@@ -56,6 +62,8 @@ const PRELOADED_COMPONENTS = [
   HistoryScreen,
   AccountScreen,
   SentScreen,
+  LazyNameSheet,
+  SignInScreen,
 ];
 
 export function MemberNavigator({ initialPath }: { initialPath?: string }): ReactElement {

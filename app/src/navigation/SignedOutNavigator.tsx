@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useDevice } from '../context/DeviceContext';
 import { usePreload } from '../hooks/usePreload';
-import { SignInScreen } from '../screens/SignInScreen';
 import { AppNavigationContainer } from './AppNavigationContainer';
 import {
   CreateBusinessScreen,
   EmailLinkScreen,
   SignedOutJoinScreen,
+  SignInScreen,
   SignUpScreen,
 } from './lazyScreens';
 import { signedOutLinkingConfig } from './linking';
 import { renderScreenLayout } from './ScreenLayout';
 import { Stack, stackScreenOptions } from './stack';
 
-const PRELOADED_SCREENS = [SignUpScreen, EmailLinkScreen, CreateBusinessScreen];
+const PRELOADED_SCREENS = [SignInScreen, SignUpScreen, EmailLinkScreen, CreateBusinessScreen];
 
 interface SignedOutNavigatorProps {
   /** After Sign out, the previous URL is discarded; after a 401 it is the return destination. */

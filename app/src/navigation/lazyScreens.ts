@@ -95,3 +95,19 @@ export const TeamScreen = createLazyComponent(
 export const ImportScreen = createLazyComponent(
   async () => (await import('../screens/ImportScreen')).ImportScreen,
 );
+
+export const SignInScreen = createLazyComponent(
+  async () => (await import('../screens/SignInScreen')).SignInScreen,
+);
+
+export const DrawerScreen = createLazyComponent(
+  async () => (await import('../screens/DrawerScreen')).DrawerScreen,
+);
+
+export const FolderScreen = createLazyComponent(
+  async () => (await import('../screens/FolderScreen')).FolderScreen,
+);
+
+export const FilingBasketScreen = createLazyComponent(
+  async () => (await import('../screens/FilingBasketScreen')).FilingBasketScreen,
+);

@@ -4,10 +4,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { showErrorToast, showSuccessToast } from '../../utils/toast';
-import { ActionSheet, Dialog, NameSheet } from '../common';
+import { ActionSheet, Dialog } from '../common';
 import type { SheetAction } from '../common/ActionSheet';
 import type { AccessSheetName } from '../locks/AccessSheets';
 import { LazyAccessSheets } from '../locks/LazyAccessSheets';
+import { LazyNameSheet } from './LazyNameSheet';
 
 const DELETE_MESSAGES = {
   drawer: 'The drawer and its empty folders will be removed for everyone.',
@@ -78,7 +79,7 @@ export function ContainerMenu({
           },
         ]}
       />
-      <NameSheet
+      <LazyNameSheet
         visible={action === 'rename'}
         title={`Rename ${kind}`}
         initialName={container.name}

@@ -6,10 +6,11 @@ import { useCabinetActions } from '../../hooks/useCabinetActions';
 import { useItemMenu } from '../../hooks/useItemMenu';
 import { formatCount, joinDetails } from '../../utils/format';
 import { showSuccessToast } from '../../utils/toast';
-import { ContainerCard, EmptyState, NameSheet } from '../common';
+import { ContainerCard, EmptyState } from '../common';
 import { NO_PAPERS_MESSAGE } from '../documents/typeFilters';
 import { CardGrid } from './CardGrid';
 import { ContainerMenu } from './ContainerMenu';
+import { LazyNameSheet } from './LazyNameSheet';
 
 function describeDrawer({ id, documentCount }: Drawer, { folders }: Cabinet): string {
   if (documentCount === 0) return NO_PAPERS_MESSAGE;
@@ -61,7 +62,7 @@ export function DrawerList({ cabinet }: { cabinet: Cabinet }): ReactElement {
           }
         />
       )}
-      <NameSheet
+      <LazyNameSheet
         visible={isAdding}
         title="New drawer"
         hint="It comes with ready-made folders, such as AP, AR and Taxes."

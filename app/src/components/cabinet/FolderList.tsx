@@ -5,12 +5,13 @@ import { useMember } from '../../context/AuthContext';
 import { useCabinetActions } from '../../hooks/useCabinetActions';
 import { useItemMenu } from '../../hooks/useItemMenu';
 import { showSuccessToast } from '../../utils/toast';
-import { EmptyState, NameSheet, Notice } from '../common';
+import { EmptyState, Notice } from '../common';
 import { NO_PAPERS_MESSAGE } from '../documents/typeFilters';
 import { FolderDropTarget } from '../import/FolderDropTarget';
 import { CardGrid } from './CardGrid';
 import { FolderCard } from './FolderCard';
 import { FolderMenu } from './FolderMenu';
+import { LazyNameSheet } from './LazyNameSheet';
 
 interface FolderListProps {
   drawer: Drawer;
@@ -64,7 +65,7 @@ export function FolderList({ drawer, folders }: FolderListProps): ReactElement {
           }
         />
       )}
-      <NameSheet
+      <LazyNameSheet
         visible={isAdding}
         title="New folder"
         submitLabel="Add"

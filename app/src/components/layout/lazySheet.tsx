@@ -1,0 +1,17 @@
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { createLazyComponent, type LazyComponent } from './lazyComponent';
+
+/** Imports a sheet when `visible` is first true. It then stays mounted, to animate its closing. */
+export function createLazySheet<Props extends { visible: boolean }>(
+  importSheet: () => Promise<ComponentType<Props>>,
+): LazyComponent<Props> {
+  const Sheet = createLazyComponent(importSheet, { showsSpinner: false });
+
+  function LazySheet(props: Props): ReactElement | null {
+    const [hasOpened, setHasOpened] = useState(props.visible);
+    if (props.visible && !hasOpened) setHasOpened(true);
+    return hasOpened ? <Sheet {...props} /> : null;
+  }
+
+  return Object.assign(LazySheet, { preload: () => Sheet.preload() });
+}
