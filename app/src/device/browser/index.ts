@@ -17,6 +17,7 @@ import { ScreenContainer } from './ScreenContainer';
 import { share } from './share';
 import { sharedInbox } from './sharedInbox';
 import { cookieTokenStore, settingsStore } from './stores';
+import { clearThumbnailCache } from './thumbnailCache';
 import { ThumbnailImage } from './ThumbnailImage';
 import { UnloadGuard } from './UnloadGuard';
 import { ZoomablePage } from './ZoomablePage';
@@ -30,8 +31,11 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
     links: { prefixes: [location.origin], basePath },
     reloadApp: () => location.reload(),
     // The server sends page images and PDFs with `Cache-Control: no-store`, so only the
-    // last printed PDF is retained.
-    clearPageCache: async () => removePrintFrame(),
+    // thumbnails in memory and the last printed PDF are retained.
+    async clearPageCache() {
+      clearThumbnailCache();
+      removePrintFrame();
+    },
     hasNativeAnimationDriver: false,
     components: {
       ...dragAndDropComponents,

@@ -1,0 +1,49 @@
+import type { Page } from '@playwright/test';
+import { addMember, setLock, uploadDocument } from '../helpers/cabinet';
+import { expect, signIn, test } from './fixtures';
+import { getThumbnails } from './thumbnails';
+
+function recordThumbnailRequests(page: Page, documentId: string) {
+  const urls: string[] = [];
+  page.on('request', (request) => {
+    const url = request.url();
+    if (url.includes(documentId) && url.includes('size=thumb')) urls.push(url);
+  });
+  return urls;
+}
+
+/** Unmounts the list's thumbnails, then mounts new ones. */
+async function switchToGrid(page: Page) {
+  const rowThumbnail = await getThumbnails(page).elementHandle();
+  await page.getByRole('radio', { name: 'Thumbnails' }).click();
+  await rowThumbnail?.waitForElementState('hidden');
+  await expect(getThumbnails(page)).toBeVisible();
+}
+
+test('a thumbnail that is displayed twice is downloaded once', async ({ page, server, owner }) => {
+  const folderId = owner.folderIds.AP;
+  const { id } = await uploadDocument(owner, { folderId });
+  const requestUrls = recordThumbnailRequests(page, id);
+  await signIn(page, await addMember(server, owner), `/app/folders/${folderId}`);
+
+  await switchToGrid(page);
+
+  expect(requestUrls).toHaveLength(1);
+});
+
+test('a 403 clears the cached thumbnails', async ({ page, server, owner }) => {
+  const folderId = owner.folderIds.AP;
+  const visibleDocument = await uploadDocument(owner, { name: 'Fuel invoice', folderId });
+  const lockedDocument = await uploadDocument(owner, { name: 'Bonus schedule', folderId });
+  const requestUrls = recordThumbnailRequests(page, visibleDocument.id);
+  await signIn(page, await addMember(server, owner), `/app/folders/${folderId}`);
+  await expect(getThumbnails(page)).toHaveCount(2);
+  await setLock(server, 'document', lockedDocument.id, [owner]);
+
+  await page.getByText('Bonus schedule').click();
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await expect(getThumbnails(page)).toHaveCount(1);
+  await switchToGrid(page);
+
+  expect(requestUrls).toHaveLength(2);
+});
