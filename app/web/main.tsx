@@ -9,4 +9,5 @@ const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no element with id "root"');
 
 createRoot(rootElement).render(<App device={createBrowserDevice({ basePath: BASE_PATH })} />);
-registerServiceWorker(BASE_PATH).catch(console.warn);
+// The development server builds no service worker.
+if (!__DEV__) registerServiceWorker(BASE_PATH).catch(console.warn);
