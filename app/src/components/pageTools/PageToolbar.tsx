@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { ActionBar, AppText, Icon, Touchable } from '../common';
+import { StyleSheet, View } from 'react-native';
+import { ActionBar } from '../common';
 import type { SheetAction } from '../common/ActionSheet';
+import { ToolbarButton } from '../common/ToolbarButton';
 import {
   movePagesEarlier,
   movePagesLater,
@@ -54,38 +54,26 @@ function listActions(editor: PageEditor): SheetAction[] {
 }
 
 export function PageToolbar({ editor }: { editor: PageEditor }): ReactElement {
-  const styles = useStyles(createStyles);
   return (
     <ActionBar>
       <View role="group" aria-label="Page actions" style={styles.actions}>
-        {listActions(editor).map(({ label, icon, disabled, destructive, onPress }) => {
-          const color = destructive ? 'error' : 'primary';
-          return (
-            <Touchable
-              key={label}
-              disabled={disabled || editor.selection.size === 0}
-              style={styles.action}
-              onPress={() => onPress()}
-            >
-              {icon && <Icon name={icon} color={color} />}
-              <AppText variant="captionStrong" color={color} align="center">
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {listActions(editor).map(({ label, icon, disabled, destructive, onPress }) => (
+          <ToolbarButton
+            key={label}
+            label={label}
+            icon={icon}
+            color={destructive ? 'error' : 'primary'}
+            disabled={disabled || editor.selection.size === 0}
+            style={styles.action}
+            onPress={() => onPress()}
+          />
+        ))}
       </View>
     </ActionBar>
   );
 }
 
-const createStyles = defineStyles(({ radii, spacing }) => ({
+const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
-  action: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxs,
-    borderRadius: radii.md,
-  },
-}));
+  action: { flexGrow: 1 },
+});

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { AppText, Button, ButtonRow, Icon, Touchable } from '../common';
+import { AppText, Button, ButtonRow } from '../common';
 import type { SheetAction } from '../common/ActionSheet';
+import { ToolbarButton } from '../common/ToolbarButton';
 
 interface PageActionsProps {
   isPdf: boolean;
@@ -62,36 +63,27 @@ export function PageActions({
 
   return (
     <View role="group" aria-label="Page actions" style={styles.grid}>
-      {actions.map(({ label, icon, disabled, destructive, onPress }) => {
-        const color = destructive ? 'error' : 'primary';
-        return (
-          <Touchable
-            key={label}
-            disabled={disabled}
-            style={styles.action}
-            onPress={() => onPress()}
-          >
-            {icon && <Icon name={icon} color={color} />}
-            <AppText variant="captionStrong" color={color} align="center">
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {actions.map(({ label, icon, disabled, destructive, onPress }) => (
+        <ToolbarButton
+          key={label}
+          label={label}
+          icon={icon}
+          color={destructive ? 'error' : 'primary'}
+          disabled={disabled}
+          style={styles.action}
+          onPress={() => onPress()}
+        />
+      ))}
     </View>
   );
 }
 
-const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
+const createStyles = defineStyles(({ sizes, spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   action: {
     flexGrow: 1,
     flexBasis: '30%',
     minHeight: sizes.tabBarHeight,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxs,
-    borderRadius: radii.md,
   },
   // As tall as the two rows of actions, so that the sheet keeps its size.
   confirmation: { minHeight: 2 * sizes.tabBarHeight, justifyContent: 'center', gap: spacing.ms },

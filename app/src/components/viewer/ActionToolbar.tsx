@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
-import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { AppText, Icon, Touchable } from '../common';
+import { ToolbarButton } from '../common/ToolbarButton';
 
-const ICON_SIZE = 24;
 const MAX_ACTION_WIDTH = 112;
 const SIDE_TOOLBAR_WIDTH = 84;
 
@@ -26,7 +24,6 @@ interface ActionToolbarProps {
 
 export function ActionToolbar({ actions, position }: ActionToolbarProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   const paddingBottom = useBottomInset();
   const isAtBottom = position === 'bottom';
 
@@ -37,12 +34,14 @@ export function ActionToolbar({ actions, position }: ActionToolbarProps): ReactE
     isDestructive,
     onPress,
   }: ToolbarAction): ReactElement {
-    const color = isDestructive ? 'error' : 'primary';
     return (
-      <Touchable
+      <ToolbarButton
         key={label}
+        label={label}
+        icon={icon}
+        color={isDestructive ? 'error' : 'primary'}
         aria-label={label}
-        aria-busy={isBusy}
+        isBusy={isBusy}
         disabled={isBusy}
         style={[
           styles.action,
@@ -50,16 +49,7 @@ export function ActionToolbar({ actions, position }: ActionToolbarProps): ReactE
           isDestructive && styles.destructiveAction,
         ]}
         onPress={onPress}
-      >
-        {isBusy ? (
-          <ActivityIndicator aria-hidden color={colors[color]} style={styles.spinner} />
-        ) : (
-          <Icon name={icon} size={ICON_SIZE} color={color} />
-        )}
-        <AppText variant="captionStrong" color={color} align="center">
-          {label}
-        </AppText>
-      </Touchable>
+      />
     );
   }
 
@@ -79,20 +69,15 @@ export function ActionToolbar({ actions, position }: ActionToolbarProps): ReactE
   );
 }
 
-const createStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
+const createStyles = defineStyles(({ colors, sizes, spacing }) => ({
   toolbar: { borderColor: colors.border, backgroundColor: colors.card },
   bottom: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: 1 },
   side: { width: SIDE_TOOLBAR_WIDTH, borderLeftWidth: 1 },
   sideContent: { flexGrow: 1, padding: spacing.xs },
   action: {
     minHeight: sizes.tabBarHeight,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxs,
-    borderRadius: radii.md,
   },
   bottomAction: { flex: 1, maxWidth: MAX_ACTION_WIDTH },
   sideAction: { paddingVertical: spacing.sm },
   destructiveAction: { marginTop: 'auto' },
-  spinner: { height: ICON_SIZE },
 }));
