@@ -1,5 +1,6 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { type DrawerRow, drawers, type FolderRow, folders } from '../cabinet/tables';
+import { memoizeQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { type DocumentRow, documents } from '../documents/tables';
 import { ApiError } from '../http/apiError';
@@ -22,6 +23,23 @@ interface LoadFolderOptions extends LoadOptions {
 
 /** Unlike FOR UPDATE, this lock strength does not block other transactions' foreign key checks. */
 const WRITE_LOCK = 'no key update';
+
+const getFolderQuery = memoizeQuery((executor, actor: Actor, options: LoadFolderOptions) => {
+  const query = executor
+    .select()
+    .from(folders)
+    .where(and(eq(folders.id, sql.placeholder('id')), buildFolderVisibility(actor)));
+  if (options.forUpdate) return query.for(WRITE_LOCK);
+  return options.forShare ? query.for('share') : query;
+});
+
+const getDocumentQuery = memoizeQuery((executor, actor: Actor, options: LoadOptions) => {
+  const query = executor
+    .select()
+    .from(documents)
+    .where(and(eq(documents.id, sql.placeholder('id')), buildDocumentVisibility(actor)));
+  return options.forUpdate ? query.for(WRITE_LOCK) : query;
+});
 
 /** Hidden, deleted, foreign and unknown ids all produce this one error. */
 function requireRow<Row>([row]: Row[]): Row {
@@ -46,28 +64,18 @@ export async function loadVisibleFolder(
   executor: QueryExecutor,
   actor: Actor,
   id: string,
-  { forUpdate = false, forShare = false }: LoadFolderOptions = {},
+  options: LoadFolderOptions = {},
 ): Promise<FolderRow> {
-  const query = executor
-    .select()
-    .from(folders)
-    .where(and(eq(folders.id, id), buildFolderVisibility(actor)));
-  if (forUpdate) return requireRow(await query.for(WRITE_LOCK));
-  if (forShare) return requireRow(await query.for('share'));
-  return requireRow(await query);
+  return requireRow(await getFolderQuery(executor, actor, options).execute({ id }));
 }
 
 export async function loadVisibleDocument(
   executor: QueryExecutor,
   actor: Actor,
   id: string,
-  { forUpdate = false }: LoadOptions = {},
+  options: LoadOptions = {},
 ): Promise<DocumentRow> {
-  const query = executor
-    .select()
-    .from(documents)
-    .where(and(eq(documents.id, id), buildDocumentVisibility(actor)));
-  return requireRow(await (forUpdate ? query.for(WRITE_LOCK) : query));
+  return requireRow(await getDocumentQuery(executor, actor, options).execute({ id }));
 }
 
 /** Returns the document, or undefined where `loadVisibleDocument` would throw. */
@@ -76,10 +84,7 @@ export async function findVisibleDocument(
   actor: Actor,
   id: string,
 ): Promise<DocumentRow | undefined> {
-  const [document] = await executor
-    .select()
-    .from(documents)
-    .where(and(eq(documents.id, id), buildDocumentVisibility(actor)));
+  const [document] = await getDocumentQuery(executor, actor, {}).execute({ id });
   return document;
 }
 

@@ -2,12 +2,29 @@ import { type Cabinet, DEFAULT_FOLDER_NAMES, type Drawer, type Folder } from '@d
 import { and, eq } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { buildDrawerVisibility, buildFolderVisibility } from '../access/visibility';
-import type { QueryExecutor } from '../db/types';
+import { memoizeQuery } from '../db/queryCache';
+import type { Database, QueryExecutor } from '../db/types';
 import { countVisibleDocuments } from '../documents/counts';
 import { countReviewItems } from '../review/queries';
 import { type DrawerRow, drawers, type FolderRow, folders } from './tables';
 
 const nameCollator = new Intl.Collator('en', { numeric: true });
+
+const getDrawersQuery = memoizeQuery((executor, actor: Actor) =>
+  executor
+    .select()
+    .from(drawers)
+    .where(buildDrawerVisibility(actor))
+    .orderBy(drawers.sortOrder, drawers.id),
+);
+
+const getFoldersQuery = memoizeQuery((executor, actor: Actor, drawerId: string | undefined) => {
+  const drawerFilter = drawerId === undefined ? undefined : eq(folders.drawerId, drawerId);
+  return executor
+    .select()
+    .from(folders)
+    .where(and(drawerFilter, buildFolderVisibility(actor)));
+});
 
 function getFolderRank({ defaultName }: FolderRow): number {
   return defaultName ? DEFAULT_FOLDER_NAMES.indexOf(defaultName) : DEFAULT_FOLDER_NAMES.length;
@@ -37,11 +54,7 @@ export function serializeDrawer(row: DrawerRow, visibleFolders: Folder[]): Drawe
 }
 
 export function listVisibleDrawerRows(executor: QueryExecutor, actor: Actor): Promise<DrawerRow[]> {
-  return executor
-    .select()
-    .from(drawers)
-    .where(buildDrawerVisibility(actor))
-    .orderBy(drawers.sortOrder, drawers.id);
+  return getDrawersQuery(executor, actor).execute();
 }
 
 /** Lists the visible folders of one drawer, or of all drawers, in display order. */
@@ -50,11 +63,7 @@ export async function listVisibleFolderRows(
   actor: Actor,
   drawerId?: string,
 ): Promise<FolderRow[]> {
-  const drawerFilter = drawerId === undefined ? undefined : eq(folders.drawerId, drawerId);
-  const rows = await executor
-    .select()
-    .from(folders)
-    .where(and(drawerFilter, buildFolderVisibility(actor)));
+  const rows = await getFoldersQuery(executor, actor, drawerId).execute();
   return rows.sort(compareFolders);
 }
 
@@ -69,19 +78,18 @@ export async function listVisibleFolders(
   return rows.map((row) => serializeFolder(row, counts.get(row.id)));
 }
 
-export async function getCabinet(
-  executor: QueryExecutor,
-  actor: Actor,
-  now: Date,
-): Promise<Cabinet> {
-  const drawerRows = await listVisibleDrawerRows(executor, actor);
-  const folderRows = await listVisibleFolderRows(executor, actor);
-  const counts = await countVisibleDocuments(executor, actor);
+export async function getCabinet(database: Database, actor: Actor, now: Date): Promise<Cabinet> {
+  const [drawerRows, folderRows, counts, reviewCount] = await Promise.all([
+    listVisibleDrawerRows(database, actor),
+    listVisibleFolderRows(database, actor),
+    countVisibleDocuments(database, actor),
+    countReviewItems(database, actor, now),
+  ]);
   const visibleFolders = folderRows.map((row) => serializeFolder(row, counts.get(row.id)));
   return {
     drawers: drawerRows.map((row) => serializeDrawer(row, visibleFolders)),
     folders: visibleFolders,
     basketCount: counts.get(null) ?? 0,
-    reviewCount: await countReviewItems(executor, actor, now),
+    reviewCount,
   };
 }

@@ -1,9 +1,10 @@
 import type { DocumentSummary, ListResponse, SortedDocumentListQuery } from '@drawerful/contract';
-import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Actor } from '../access/actor';
 import { loadVisibleFolder } from '../access/loaders';
 import { buildDocumentVisibility } from '../access/visibility';
+import { memoizeQuery } from '../db/queryCache';
 import type { Dependencies } from '../dependencies';
 import { buildKeysetPage } from '../http/pagination';
 import { serializeDocumentSummaries } from './serializers';
@@ -19,6 +20,39 @@ const ORDER_OPERATORS = {
   desc: { applyOrder: desc, isAfter: lt },
 };
 
+/** The part of a request that determines the SQL text. Ids, positions and limits are placeholders. */
+interface QueryShape extends Pick<SortedDocumentListQuery, 'type' | 'sort' | 'order'> {
+  isBasket: boolean;
+  hasCursor: boolean;
+}
+
+const getListQuery = memoizeQuery((executor, actor: Actor, shape: QueryShape) => {
+  const sortKey = buildSortKeys(documents, shape.order)[shape.sort];
+  const { applyOrder, isAfter } = ORDER_OPERATORS[shape.order];
+  const folderFilter = shape.isBasket
+    ? isNull(documents.folderId)
+    : eq(documents.folderId, sql.placeholder('folderId'));
+  const cursorFilter = isAfter(
+    sql`(${sortKey}, ${documents.arrivalNumber})`,
+    sql`(${sql.placeholder('sortValue')}, ${sql.placeholder('arrivalNumber')})`,
+  );
+  // `folderId` is constant, but the planner does not infer that from IS NULL and would add a sort.
+  const sortOrder = [documents.folderId, sortKey, documents.arrivalNumber].map(applyOrder);
+  return executor
+    .select({ ...getTableColumns(documents), sortValue: sql<string>`(${sortKey})::text` })
+    .from(documents)
+    .where(
+      and(
+        buildDocumentVisibility(actor),
+        folderFilter,
+        buildTypeFilters(documents)[shape.type],
+        shape.hasCursor ? cursorFilter : undefined,
+      ),
+    )
+    .orderBy(...sortOrder)
+    .limit(sql.placeholder('limit'));
+});
+
 /** Lists the visible documents in `folderId` (null: the Filing Basket) by `sort`, then by arrival. */
 export async function listDocuments(
   { database, cursorCodec }: Dependencies,
@@ -27,36 +61,12 @@ export async function listDocuments(
   { cursor, limit, type, sort, order }: SortedDocumentListQuery,
 ): Promise<ListResponse<DocumentSummary>> {
   if (folderId !== null) await loadVisibleFolder(database, actor, folderId);
-  const sortKey = buildSortKeys(documents, order)[sort];
-  const { applyOrder, isAfter } = ORDER_OPERATORS[order];
+  const positionSchema = z.tuple([z.string(), z.string(), z.literal(sort), z.literal(order)]);
+  const [sortValue, arrivalNumber] = cursor ? cursorCodec.decodeCursor(cursor, positionSchema) : [];
 
-  function buildCursorFilter(encodedPosition: string): SQL {
-    const positionSchema = z.tuple([z.string(), z.string(), z.literal(sort), z.literal(order)]);
-    const [sortValue, arrivalNumber] = cursorCodec.decodeCursor(encodedPosition, positionSchema);
-    return isAfter(
-      sql`(${sortKey}, ${documents.arrivalNumber})`,
-      sql`(${sortValue}, ${arrivalNumber})`,
-    );
-  }
-
-  const rows = await database
-    .select({ ...getTableColumns(documents), sortValue: sql<string>`(${sortKey})::text` })
-    .from(documents)
-    .where(
-      and(
-        buildDocumentVisibility(actor),
-        folderId === null ? isNull(documents.folderId) : eq(documents.folderId, folderId),
-        buildTypeFilters(documents)[type],
-        cursor ? buildCursorFilter(cursor) : undefined,
-      ),
-    )
-    // `folderId` is constant, but the planner does not infer that from IS NULL and would add a sort.
-    .orderBy(
-      applyOrder(documents.folderId),
-      applyOrder(sortKey),
-      applyOrder(documents.arrivalNumber),
-    )
-    .limit(limit + 1);
+  const shape = { type, sort, order, isBasket: folderId === null, hasCursor: Boolean(cursor) };
+  const query = getListQuery(database, actor, shape);
+  const rows = await query.execute({ folderId, sortValue, arrivalNumber, limit: limit + 1 });
 
   const { items, nextCursor } = buildKeysetPage(cursorCodec, rows, limit, (row) => [
     row.sortValue,

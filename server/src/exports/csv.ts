@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { type Options, stringify } from 'csv-stringify/sync';
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 
 export type CsvRow = (string | number | null | undefined)[];
 

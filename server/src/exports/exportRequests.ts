@@ -6,7 +6,8 @@ import {
   type ExportSummary,
   type PreparedExport,
 } from '@drawerful/contract';
-import { addHours, lightFormat } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { lightFormat } from 'date-fns/lightFormat';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { loadVisibleDrawer, loadVisibleFolder } from '../access/loaders';

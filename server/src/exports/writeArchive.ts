@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream';
 import { tzOffset } from '@date-fns/tz';
 import type { ExportFilter } from '@drawerful/contract';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Actor } from '../access/actor';
 import type { Dependencies } from '../dependencies';
 import {

@@ -1,5 +1,6 @@
 import type { Page, Rotation } from '@drawerful/contract';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { memoizeQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { filePages, files, pages, uploads, type FileRow, type UploadRow } from './tables';
 
@@ -87,14 +88,23 @@ export async function loadFileRow(executor: QueryExecutor, fileId: string): Prom
   return file;
 }
 
+const getUploadQuery = memoizeQuery((executor) =>
+  executor
+    .select()
+    .from(uploads)
+    .where(
+      and(
+        eq(uploads.documentId, sql.placeholder('documentId')),
+        eq(uploads.sha256, sql.placeholder('sha256')),
+      ),
+    ),
+);
+
 export async function findUpload(
   executor: QueryExecutor,
   documentId: string,
   sha256: string,
 ): Promise<UploadRow | undefined> {
-  const [upload] = await executor
-    .select()
-    .from(uploads)
-    .where(and(eq(uploads.documentId, documentId), eq(uploads.sha256, sha256)));
+  const [upload] = await getUploadQuery(executor).execute({ documentId, sha256 });
   return upload;
 }

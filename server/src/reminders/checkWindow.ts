@@ -1,5 +1,8 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
-import { addMinutes, endOfDay, lightFormat, startOfDay } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { endOfDay } from 'date-fns/endOfDay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { startOfDay } from 'date-fns/startOfDay';
 import { LRUCache } from 'lru-cache';
 
 const MAX_CACHED_TIME_ZONES = 1_000;

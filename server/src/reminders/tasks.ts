@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, gte, lt, lte, sql } from 'drizzle-orm';
 import type { Database } from '../db/types';
 import { defineTask, enqueueJob, type Task } from '../jobs/task';

@@ -2,6 +2,7 @@ import { REVIEW_FORECAST_DAY_COUNT, type ReviewForecast } from '@drawerful/contr
 import { count, eq, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { buildDocumentVisibility } from '../access/visibility';
+import { memoizeQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { documents } from '../documents/tables';
 import { ApiError } from '../http/apiError';
@@ -34,17 +35,22 @@ export async function loadItemRow(executor: QueryExecutor, id: string): Promise<
   return item;
 }
 
+const getItemCountQuery = memoizeQuery((executor, actor: Actor, date: string) =>
+  executor
+    .select({ itemCount: count() })
+    .from(reviewItems)
+    .innerJoin(documents, eq(documents.id, reviewItems.documentId))
+    .where(buildReviewBasketFilter(actor, date)),
+);
+
 /** Counts the items that the Review Basket of `actor` lists at `now`. */
 export async function countReviewItems(
   executor: QueryExecutor,
   actor: Actor,
   now: Date,
 ): Promise<number> {
-  const [row] = await executor
-    .select({ itemCount: count() })
-    .from(reviewItems)
-    .innerJoin(documents, eq(documents.id, reviewItems.documentId))
-    .where(buildReviewBasketFilter(actor, getLocalDate(now, actor.timeZone)));
+  const today = getLocalDate(now, actor.timeZone);
+  const [row] = await getItemCountQuery(executor, actor, today).execute();
   return row?.itemCount ?? 0;
 }
 

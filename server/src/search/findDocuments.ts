@@ -2,11 +2,12 @@ import type { SearchQuery } from '@drawerful/contract';
 import { and, count, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { buildDocumentVisibility } from '../access/visibility';
+import { memoizeQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { type DocumentRow, documents } from '../documents/tables';
 import { buildTypeFilters } from '../documents/typeFilters';
-import { buildIndexedTerms, searchDocuments } from './tables';
-import { buildTermFilter } from './termFilter';
+import { searchDocuments } from './tables';
+import { buildLookupFilter, buildTermFilter, getTermValues } from './termFilter';
 import type { TermQuery } from './termQuery';
 
 /*
@@ -33,6 +34,11 @@ export interface FindRequest extends Pick<SearchQuery, 'type' | 'from' | 'to'> {
   limit: number;
 }
 
+/** The part of a request that determines the SQL text. Terms and limits are placeholders. */
+interface QueryShape extends Omit<FindRequest, 'termQuery' | 'limit'> {
+  hasTextTerms: boolean;
+}
+
 function buildCursorFilter(after: SortKey | undefined): SQL | undefined {
   if (!after) return undefined;
   return sql`(${searchDocuments.paperDate}, ${searchDocuments.arrivalNumber})
@@ -48,7 +54,7 @@ function buildTypeFilter(actor: Actor, type: FindRequest['type']): SQL | undefin
       and ${buildTypeFilters(documents)[type]})`;
 }
 
-function buildRowFilter(actor: Actor, { after, type, from, to }: FindRequest): SQL | undefined {
+function buildRowFilter(actor: Actor, { after, type, from, to }: QueryShape): SQL | undefined {
   return and(
     buildTypeFilter(actor, type),
     buildCursorFilter(after),
@@ -57,42 +63,38 @@ function buildRowFilter(actor: Actor, { after, type, from, to }: FindRequest): S
   );
 }
 
-/** Selects the business's next `maxRowCount` index rows (null: all), each with an `is_match` flag. */
-function buildScan(actor: Actor, request: FindRequest, maxRowCount: number | null): SQL {
+/**
+ * Selects the business's next index rows, each with an `is_match` flag. The `maxRowCount`
+ * placeholder limits them (null: all).
+ */
+function buildScan(actor: Actor, shape: QueryShape): SQL {
   return sql`
     select document_id, paper_date, arrival_number,
-      ${buildTermFilter(request.termQuery)} as is_match
+      ${buildTermFilter(shape.hasTextTerms)} as is_match
     from ${searchDocuments}
-    where ${and(eq(searchDocuments.businessId, actor.businessId), buildRowFilter(actor, request))}
+    where ${and(eq(searchDocuments.businessId, actor.businessId), buildRowFilter(actor, shape))}
     order by ${sql.join(SORT_ORDER, sql`, `)}
-    limit ${maxRowCount}`;
+    limit ${sql.placeholder('maxRowCount')}`;
 }
 
 /** Selects all remaining matches, with the same columns and order as `buildScan`. */
-function buildLookup(actor: Actor, request: FindRequest): SQL {
-  const { termQuery } = request;
-  const indexedTerms = buildIndexedTerms(searchDocuments);
-  // The subquery hides the terms from the planner. Given them, it overestimates the matches of a
-  // long list of alternatives and chooses a sequential scan.
-  const lookupFilter = sql`${indexedTerms} @@ (select ${termQuery.lookup}::tsquery)`;
-  const termFilter = buildTermFilter(termQuery);
+function buildLookup(actor: Actor, shape: QueryShape): SQL {
+  const termFilter = buildTermFilter(shape.hasTextTerms);
   return sql`
     select document_id, paper_date, arrival_number, true as is_match
     from ${searchDocuments}
-    where ${and(lookupFilter, buildRowFilter(actor, request), termFilter)}
+    where ${and(buildLookupFilter(), buildRowFilter(actor, shape), termFilter)}
     order by ${sql.join(SORT_ORDER, sql`, `)}`;
 }
 
+const PLAN_BUILDERS = { scan: buildScan, lookup: buildLookup };
+type Plan = keyof typeof PLAN_BUILDERS;
+
 /** The lateral join checks visibility one candidate at a time, and only until `limit` is reached. */
-function selectVisibleDocuments(
-  executor: QueryExecutor,
-  actor: Actor,
-  candidates: SQL,
-  limit: number,
-): Promise<DocumentRow[]> {
+const getMatchesQuery = memoizeQuery((executor, actor: Actor, shape: QueryShape, plan: Plan) => {
   const visibleIds = sql`
     select candidates.document_id
-    from (${candidates}) as candidates
+    from (${PLAN_BUILDERS[plan](actor, shape)}) as candidates
     cross join lateral (
       select from ${documents}
       where ${documents.id} = candidates.document_id and ${buildDocumentVisibility(actor)}
@@ -100,45 +102,45 @@ function selectVisibleDocuments(
     ) as visible_document
     where candidates.is_match
     order by candidates.paper_date desc, candidates.arrival_number desc
-    limit ${limit}`;
+    limit ${sql.placeholder('limit')}`;
   return executor
     .select()
     .from(documents)
     .where(sql`${documents.id} = any(array(${visibleIds}))`)
     .orderBy(desc(documents.paperDate), desc(documents.arrivalNumber));
-}
+});
 
-async function countSample(
-  executor: QueryExecutor,
-  sample: SQL,
-): Promise<{ rowCount: number; matchCount: number }> {
-  const [counts = { rowCount: 0, matchCount: 0 }] = await executor
+const getSampleQuery = memoizeQuery((executor, actor: Actor, shape: QueryShape) =>
+  executor
     .select({
       rowCount: count(),
       matchCount: sql`count(*) filter (where is_match)`.mapWith(Number),
     })
-    .from(sql`(${sample}) as sample`);
-  return counts;
-}
+    .from(sql`(${buildScan(actor, shape)}) as sample`),
+);
 
 /** Returns the first `limit` matching documents that `actor` may see, newest first. */
 export async function findDocuments(
   executor: QueryExecutor,
   actor: Actor,
-  request: FindRequest,
+  { termQuery, limit, after, type, from, to }: FindRequest,
 ): Promise<DocumentRow[]> {
-  const { limit } = request;
-  const sample = buildScan(actor, request, SAMPLE_ROW_COUNT);
-  const { rowCount, matchCount } = await countSample(executor, sample);
+  const shape = { after, type, from, to, hasTextTerms: termQuery.textTerms.length > 0 };
+  const termValues = getTermValues(termQuery);
 
-  if (rowCount < SAMPLE_ROW_COUNT) {
-    return selectVisibleDocuments(executor, actor, buildScan(actor, request, null), limit);
+  function selectMatches(plan: Plan, maxRowCount: number | null = null): Promise<DocumentRow[]> {
+    const matchesQuery = getMatchesQuery(executor, actor, shape, plan);
+    return matchesQuery.execute({ ...termValues, limit, maxRowCount });
   }
-  if (matchCount >= MIN_SCAN_MATCH_COUNT) {
-    const maxRowCount = Math.ceil((SCAN_MARGIN * limit * rowCount) / matchCount);
-    const scan = buildScan(actor, request, maxRowCount);
-    const rows = await selectVisibleDocuments(executor, actor, scan, limit);
+
+  const sampleQuery = getSampleQuery(executor, actor, shape);
+  const [sample] = await sampleQuery.execute({ ...termValues, maxRowCount: SAMPLE_ROW_COUNT });
+
+  if (!sample || sample.rowCount < SAMPLE_ROW_COUNT) return selectMatches('scan');
+  if (sample.matchCount >= MIN_SCAN_MATCH_COUNT) {
+    const maxRowCount = Math.ceil((SCAN_MARGIN * limit * sample.rowCount) / sample.matchCount);
+    const rows = await selectMatches('scan', maxRowCount);
     if (rows.length === limit) return rows;
   }
-  return selectVisibleDocuments(executor, actor, buildLookup(actor, request), limit);
+  return selectMatches('lookup');
 }
