@@ -15,6 +15,7 @@ import {
   createPng,
   padFile,
 } from '@drawerful/test/helpers/files';
+import { createOversizedJpeg } from '@drawerful/test/helpers/largeFiles';
 import { listFilePaths, putFile } from '@drawerful/test/helpers/pages';
 import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
@@ -54,14 +55,6 @@ async function startRawUpload(sha256: string, headers = {}) {
 
 function truncateFile(file: Buffer) {
   return file.subarray(0, Math.floor(file.length * 0.9));
-}
-
-async function createOversizedJpeg() {
-  const jpeg = await createJpeg();
-  const frameHeaderOffset = jpeg.lastIndexOf(Buffer.of(0xff, 0xc0));
-  jpeg.writeUInt16BE(15_000, frameHeaderOffset + 5);
-  jpeg.writeUInt16BE(15_000, frameHeaderOffset + 7);
-  return jpeg;
 }
 
 function createLongPdf(pageCount: number) {

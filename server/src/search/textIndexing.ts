@@ -1,6 +1,6 @@
-import { and, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/types';
-import { FILE_PAGE_JOIN } from '../pages/queries';
+import { buildCurrentPageFilter, FILE_PAGE_JOIN } from '../pages/queries';
 import { filePages, pages } from '../pages/tables';
 import { decryptPageText, type FilePageId } from '../reading/pageCipher';
 import type { BusinessKeys } from '../storage/keyStore';
@@ -20,10 +20,6 @@ const SEARCH_PAGE_JOIN = and(
 interface UnindexedPage extends FilePageId {
   textSource: string | null;
   encryptedText: Buffer | null;
-}
-
-function buildCurrentPageFilter(documentId: string): SQL | undefined {
-  return and(eq(pages.documentId, documentId), isNull(pages.removedAt));
 }
 
 /** Returns the current pages that have text and a missing or outdated index row. */
