@@ -125,8 +125,15 @@ test('a folder loads its next page on scroll', async ({ page, owner }) => {
 
 test('a 403 removes the folder from view', async ({ page, owner, server }) => {
   await signIn(page, await addMember(server, owner), `/app/drawers/${owner.drawerId}`);
-  await expect(getCard(page, 'AP')).toBeVisible();
-  await setLock(server, 'folder', owner.folderIds.AP, [owner]);
+  // An earlier lock would let a background refresh remove the card before it is pressed.
+  await page.route(
+    '**/folders/*/documents*',
+    async (route) => {
+      await setLock(server, 'folder', owner.folderIds.AP, [owner]);
+      await route.continue();
+    },
+    { times: 1 },
+  );
 
   await getCard(page, 'AP').click();
   await expect(page.getByText("This folder isn't available")).toBeVisible();

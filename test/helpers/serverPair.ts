@@ -8,7 +8,7 @@ import { startServer, type ServerOptions } from '@drawerful/server/src/server';
 export async function startLoadBalancer(upstreamUrls: string[]) {
   let requestCount = 0;
   const proxy = createServer((request, response) => {
-    const upstreamUrl = upstreamUrls[requestCount % upstreamUrls.length];
+    const upstreamUrl = upstreamUrls[requestCount % upstreamUrls.length] as string;
     requestCount += 1;
     const { method, url: path, headers } = request;
     const upstreamRequest = sendRequest(upstreamUrl, { method, path, headers });
