@@ -42,7 +42,15 @@ test('the app follows a removal made elsewhere', async ({ page, server, owner })
   const member = await addMember(server, owner);
   await signIn(page, member);
   await expect(page.getByRole('button', { name: /^Main/ })).toBeVisible();
-  await owner.delete(`/members/${member.memberId}`);
+  // An earlier removal would let a background request close the tabs before one is pressed.
+  await page.route(
+    '**/basket*',
+    async (route) => {
+      await owner.delete(`/members/${member.memberId}`);
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await page.getByRole('tab', { name: /Filing Basket/ }).click();
   await expect(page.getByText('Create your business')).toBeVisible();
 });
