@@ -1,6 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { type DrawerRow, drawers, type FolderRow, folders } from '../cabinet/tables';
-import { memoizeQuery } from '../db/queryCache';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { type DocumentRow, documents } from '../documents/tables';
 import { ApiError } from '../http/apiError';
@@ -24,16 +24,18 @@ interface LoadFolderOptions extends LoadOptions {
 /** Unlike FOR UPDATE, this lock strength does not block other transactions' foreign key checks. */
 const WRITE_LOCK = 'no key update';
 
-const getFolderQuery = memoizeQuery((executor, actor: Actor, options: LoadFolderOptions) => {
-  const query = executor
-    .select()
-    .from(folders)
-    .where(and(eq(folders.id, sql.placeholder('id')), buildFolderVisibility(actor)));
-  if (options.forUpdate) return query.for(WRITE_LOCK);
-  return options.forShare ? query.for('share') : query;
-});
+const getFolderQuery = memoizePreparedQuery(
+  (executor, actor: Actor, options: LoadFolderOptions) => {
+    const query = executor
+      .select()
+      .from(folders)
+      .where(and(eq(folders.id, sql.placeholder('id')), buildFolderVisibility(actor)));
+    if (options.forUpdate) return query.for(WRITE_LOCK);
+    return options.forShare ? query.for('share') : query;
+  },
+);
 
-const getDocumentQuery = memoizeQuery((executor, actor: Actor, options: LoadOptions) => {
+const getDocumentQuery = memoizePreparedQuery((executor, actor: Actor, options: LoadOptions) => {
   const query = executor
     .select()
     .from(documents)

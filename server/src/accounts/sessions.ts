@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { CurrentMember } from '@drawerful/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { businesses } from '../cabinet/tables';
-import { cachePreparedQuery } from '../db/preparedQuery';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import { members } from '../team/tables';
@@ -38,7 +38,7 @@ export function getIdleCutoff(now: Date): Date {
   return new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS);
 }
 
-const getSessionQuery = cachePreparedQuery((database) =>
+const getSessionQuery = memoizePreparedQuery((database) =>
   database
     .select({
       id: sessions.id,
@@ -57,8 +57,7 @@ const getSessionQuery = cachePreparedQuery((database) =>
         eq(sessions.tokenHash, sql.placeholder('tokenHash')),
         gt(sessions.lastUsedAt, sql.placeholder('idleCutoff')),
       ),
-    )
-    .prepare('find_session'),
+    ),
 );
 
 /** Loads the unexpired session of `token`, with its member's current access, in one query. */

@@ -3,7 +3,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from '../logger';
-import type { Database } from './types';
+import type { Database, QueryExecutor } from './types';
 
 const MAX_CONNECTIONS = 16;
 const CONNECTION_TIMEOUT_MS = 30_000;
@@ -17,6 +17,13 @@ const SESSION_OPTIONS = [
   '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3',
 ];
 
+const clientsByTransaction = new WeakMap<QueryExecutor, pg.PoolClient>();
+
+/** Returns the connection that a transaction runs on, or undefined for any other `executor`. */
+export function findTransactionClient(executor: QueryExecutor): pg.PoolClient | undefined {
+  return clientsByTransaction.get(executor);
+}
+
 /** Checks out the client itself, because Drizzle never releases one whose BEGIN fails. */
 function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
   const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
@@ -27,7 +34,10 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
     try {
       const database = databasesByClient.get(client) ?? drizzle({ client, casing: CASING });
       databasesByClient.set(client, database);
-      return await database.transaction(operation, config);
+      return await database.transaction((transaction) => {
+        clientsByTransaction.set(transaction, client);
+        return operation(transaction);
+      }, config);
     } finally {
       client.release();
     }

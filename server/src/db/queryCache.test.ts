@@ -1,7 +1,7 @@
 import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { memoizeQuery } from './queryCache';
+import { memoizePreparedQuery, memoizeQuery } from './queryCache';
 
 const getSumQuery = memoizeQuery((executor, { addend }: { addend: number }) =>
   executor
@@ -56,4 +56,31 @@ test('a query that the database has cached still runs inside a transaction', asy
   );
 
   expect(rows).toEqual([{ level: 'serializable' }]);
+});
+
+test('concurrent transactions each run a cached query on their own connection', async () => {
+  const { database } = server.dependencies;
+  const getProcessIdQuery = memoizeQuery((executor) =>
+    executor.select({ id: sql<number>`id` }).from(sql`pg_backend_pid() as id`),
+  );
+
+  const [outerRows, innerRows] = await database.transaction(async (outer) => [
+    await getProcessIdQuery(outer).execute(),
+    await database.transaction((inner) => getProcessIdQuery(inner).execute()),
+  ]);
+
+  expect(innerRows).not.toEqual(outerRows);
+});
+
+test('prepared queries that share their SQL text keep their own arguments', async () => {
+  const getValueQuery = memoizePreparedQuery((executor, value: number) =>
+    executor.select({ value: sql<number>`value` }).from(sql`abs(${value}::integer) as value`),
+  );
+
+  const rows = await server.dependencies.database.transaction(async (transaction) => {
+    await getValueQuery(transaction, 1).execute();
+    return getValueQuery(transaction, 2).execute();
+  });
+
+  expect(rows).toEqual([{ value: 2 }]);
 });
