@@ -51,6 +51,8 @@ export const memberSchema = z.object({
   /** Whether the daily reminder is sent by mail. */
   reminderMail: z.boolean(),
   timeZone: z.string(),
+  /** The SHA-256, in hex, of each registered push token. The tokens are never returned. */
+  pushTokenIds: z.array(z.string()),
 });
 export type Member = z.infer<typeof memberSchema>;
 

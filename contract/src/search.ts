@@ -53,6 +53,7 @@ export type SearchResponse = z.infer<typeof searchResponseSchema>;
 
 export const searchEntrySchema = z.object({
   id: z.string(),
+  memberId: idSchema,
   query: z.string(),
   at: timestampSchema,
 });

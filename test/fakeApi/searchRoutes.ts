@@ -39,7 +39,7 @@ export const searchRoutes = [
 
   defineFakeRoute(endpoints.addRecentSearch, ({ member, body: { query } }) => {
     const otherEntries = member.recentSearches.filter((entry) => entry.query !== query);
-    const entry = { id: randomUUID(), query, at: new Date().toISOString() };
+    const entry = { id: randomUUID(), memberId: member.id, query, at: new Date().toISOString() };
     member.recentSearches = [entry, ...otherEntries];
   }),
 ];

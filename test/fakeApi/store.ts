@@ -63,6 +63,7 @@ export function insertMember(store: Store, fields: Partial<CurrentMember>): Stor
     suggestionsAvailable: false,
     reminderHour: 8,
     reminderMail: true,
+    pushTokenIds: [],
     timeZone: 'UTC',
     recentSearches: [],
     ...fields,

@@ -30,6 +30,7 @@ describe('sign-up', () => {
       businessId: null,
       aiConsent: 'unset',
       reminderHour: 8,
+      pushTokenIds: [],
     });
   });
 

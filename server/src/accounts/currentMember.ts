@@ -2,6 +2,7 @@ import type { CurrentMember, Role } from '@drawerful/contract';
 import { eq, sql } from 'drizzle-orm';
 import { businesses } from '../cabinet/tables';
 import type { Dependencies } from '../dependencies';
+import { pushTokenIdsColumn } from '../reminders/pushTokens';
 import { loadVisibleIds, omitHiddenIds } from '../team/allowedIds';
 import { members } from '../team/tables';
 import { accounts } from './tables';
@@ -26,6 +27,7 @@ export const currentMemberColumns = {
   sensitiveAccess: sql<boolean>`coalesce(${members.sensitiveAccess}, false)`,
   allowedDrawerIds: members.allowedDrawerIds,
   allowedFolderIds: members.allowedFolderIds,
+  pushTokenIds: pushTokenIdsColumn,
 };
 
 /** Returns `member` without the allowed ids that a lock or a sensitive mark hides from them. */

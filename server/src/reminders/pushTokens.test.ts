@@ -1,4 +1,5 @@
 import { addMember, createOwner, requireSuccess } from '@drawerful/test/helpers/cabinet';
+import { computeSha256 } from '@drawerful/test/helpers/files';
 import { startTestServer } from '@drawerful/test/helpers/server';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -24,6 +25,21 @@ async function listTokens({ memberId }) {
     .orderBy(pushTokens.registeredAt);
   return rows.map((row) => row.token);
 }
+
+test('pushTokenIds holds the hash of a registered token', async () => {
+  const owner = await createOwner(server);
+  await registerToken(owner, 'own-phone');
+  const { pushTokenIds } = await requireSuccess(owner.get('/me'));
+  expect(pushTokenIds).toEqual([computeSha256(Buffer.from('own-phone'))]);
+});
+
+test("the member list gives each member's own pushTokenIds", async () => {
+  const owner = await createOwner(server, { displayName: 'Ann' });
+  await addMember(server, owner, { displayName: 'Ben' });
+  await registerToken(owner, 'listed-phone');
+  const { items } = await requireSuccess(owner.get('/members'));
+  expect(items.map((member) => member.pushTokenIds.length)).toEqual([1, 0]);
+});
 
 test('a token belongs to the member who registered it last', async () => {
   const firstMember = await createOwner(server);

@@ -1,8 +1,16 @@
-import { and, desc, eq, notInArray } from 'drizzle-orm';
+import { and, desc, eq, notInArray, sql } from 'drizzle-orm';
+import { accounts } from '../accounts/tables';
 import type { Database, QueryExecutor } from '../db/types';
 import { pushTokens } from './tables';
 
 export const MAX_PUSH_TOKENS_PER_MEMBER = 20;
+
+/** Selects `Member.pushTokenIds` in a query that joins `accounts`. */
+export const pushTokenIdsColumn = sql<string[]>`array(
+  select encode(sha256(convert_to(${pushTokens.token}, 'UTF8')), 'hex')
+  from ${pushTokens}
+  where ${pushTokens.memberId} = ${accounts.id}
+)`;
 
 /** Upserts `row`, then deletes the member's oldest tokens beyond the limit. */
 export async function storePushToken(

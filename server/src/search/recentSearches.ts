@@ -27,6 +27,7 @@ export async function listRecentSearches(
     .orderBy(desc(searchEntries.sequenceNumber));
   const items = rows.map((row) => ({
     id: row.id,
+    memberId: row.memberId,
     query: decryptText(keys, row.encryptedQuery, actor.id),
     at: row.at.toISOString(),
   }));

@@ -2,6 +2,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { accounts } from '../accounts/tables';
 import type { QueryExecutor } from '../db/types';
+import { pushTokenIdsColumn } from '../reminders/pushTokens';
 import { members } from './tables';
 
 function selectActors(executor: QueryExecutor, condition: SQL | undefined): Promise<Actor[]> {
@@ -19,6 +20,7 @@ function selectActors(executor: QueryExecutor, condition: SQL | undefined): Prom
       reminderHour: accounts.reminderHour,
       reminderMail: accounts.reminderMail,
       timeZone: accounts.timeZone,
+      pushTokenIds: pushTokenIdsColumn,
     })
     .from(members)
     .innerJoin(accounts, eq(accounts.id, members.id))
