@@ -21,7 +21,7 @@ import { share } from './share';
 import { sharedInbox } from './sharedInbox';
 import { createSqliteRecordStore } from './sqliteRecordStore';
 import { ThumbnailImage } from './ThumbnailImage';
-import { tokenStore } from './tokenStore';
+import { createTokenStore } from './tokenStore';
 import { deleteDownloads } from './transfers';
 import { ZoomablePage } from './ZoomablePage';
 
@@ -63,6 +63,6 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
     settingsStore: AsyncStorage,
     share,
     sharedInbox,
-    tokenStore,
+    tokenStore: createTokenStore(),
   };
 }
