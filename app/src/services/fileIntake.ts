@@ -12,6 +12,9 @@ type FileCheck = { bytes: number; mediaType: MediaType } | { refusalCode: Refusa
 /** A file that cannot be filed. Its message is fit to show. */
 export class FileRefusedError extends Error {}
 
+/** A file that could not be read. Unlike a refusal, another attempt may succeed. */
+export class FileReadError extends Error {}
+
 function detectMediaType(header: Uint8Array): MediaType | null {
   const signature = String.fromCharCode(...header);
   if (signature.startsWith('\xFF\xD8\xFF')) return 'image/jpeg';
@@ -33,7 +36,9 @@ export async function checkFile(files: FileStorage, file: IncomingFile): Promise
 
 /** Stores `file`, or releases it and throws `FileRefusedError` if it fails `checkFile`. */
 export async function acceptFile(files: FileStorage, file: IncomingFile): Promise<StoredFile> {
-  const check = await checkFile(files, file);
+  const check = await checkFile(files, file).catch((cause: unknown) => {
+    throw new FileReadError(`inspectFile failed for uri "${file.uri}".`, { cause });
+  });
   if ('mediaType' in check) return files.storeFile(file, check.mediaType);
   await files.releaseFile(file);
   throw new FileRefusedError(ERROR_DEFINITIONS[check.refusalCode].message);

@@ -1,7 +1,7 @@
 import type { Device } from '../../device';
 import type { IncomingFile } from '../../device/files';
 import type { ScanOptions } from '../../device/scanner';
-import { FileRefusedError } from '../fileIntake';
+import { FileReadError, FileRefusedError } from '../fileIntake';
 
 export type CaptureSource = 'camera' | 'photos' | 'files';
 
@@ -11,6 +11,12 @@ const SOURCE_ERROR_MESSAGES: Record<CaptureSource, string> = {
   files: "Your files couldn't be opened. Try again.",
 };
 const SAVE_ERROR_MESSAGE = "This couldn't be saved. Check that the device has free space.";
+const READ_ERROR_MESSAGE = "This couldn't be read. If it's in cloud storage, download it first.";
+
+function getFileErrorMessage(error: unknown): string {
+  if (error instanceof FileRefusedError) return error.message;
+  return error instanceof FileReadError ? READ_ERROR_MESSAGE : SAVE_ERROR_MESSAGE;
+}
 
 /**
  * Opens `source` and passes each file to `saveFile`, in order. A file that fails does not stop the
@@ -29,7 +35,7 @@ export async function captureFiles(
       await saveFile(file);
       return true;
     } catch (error) {
-      const reason = error instanceof FileRefusedError ? error.message : SAVE_ERROR_MESSAGE;
+      const reason = getFileErrorMessage(error);
       errorMessages.push(file.name === null ? reason : `${file.name}: ${reason}`);
       return false;
     }
