@@ -1,14 +1,15 @@
-import { CachesDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, mkdir, stat } from '@dr.pogodin/react-native-fs';
 import { randomUUID } from 'expo-crypto';
-import BlobUtil from 'react-native-blob-util';
+import BlobUtil, { type FetchBlobResponse } from 'react-native-blob-util';
 import { createApiError, NetworkError } from '../../api/errors';
 import type { FileRequest } from '../files';
 import type { RemoteFile } from '../share';
 import { deletePath } from './paths';
 
 const DOWNLOAD_DIRECTORY = `${CachesDirectoryPath}/downloads`;
+const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000;
 
-/** Streams the file at `path` as the body of `request`. */
+/** Sends the file at `path` as the request body. Android streams it; iOS reads it into memory. */
 export async function uploadFile(
   path: string,
   { method, url, headers, signal, onProgress }: FileRequest,
@@ -35,18 +36,47 @@ export async function createDownloadDirectory(): Promise<string> {
   return directory;
 }
 
+/** react-native-blob-util disables the read timeout of a download on Android, hence the timer. */
+async function fetchToPath({ url, headers }: RemoteFile, path: string): Promise<FetchBlobResponse> {
+  const task = BlobUtil.config({ path }).fetch('GET', url, headers);
+  const cancelTask = (): unknown => task.cancel();
+  let idleTimer = setTimeout(cancelTask, DOWNLOAD_IDLE_TIMEOUT_MS);
+  task.progress(() => {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(cancelTask, DOWNLOAD_IDLE_TIMEOUT_MS);
+  });
+  try {
+    return await task;
+  } catch {
+    throw new NetworkError();
+  } finally {
+    clearTimeout(idleTimer);
+  }
+}
+
+/** On iOS, react-native-blob-util ignores write errors, so a full disk truncates the file. */
+async function verifyFileSize(path: string, response: FetchBlobResponse): Promise<void> {
+  const headers = new Headers(response.info().headers);
+  // With a Content-Encoding, Content-Length is the compressed size.
+  if (headers.has('Content-Encoding')) return;
+  const contentLength = Number(headers.get('Content-Length'));
+  const { size } = await stat(path);
+  if (size < contentLength) {
+    throw new Error(
+      `The downloaded file has ${size} bytes, but Content-Length is ${contentLength}.`,
+    );
+  }
+}
+
 /** Downloads `file` into the cache directory, under its `fileName`, and returns the path. */
 export async function downloadFile(file: RemoteFile): Promise<string> {
   const directory = await createDownloadDirectory();
   const path = `${directory}/${file.fileName}`;
   try {
-    const response = await BlobUtil.config({ path })
-      .fetch('GET', file.url, file.headers)
-      .catch(() => {
-        throw new NetworkError();
-      });
+    const response = await fetchToPath(file, path);
     const { status } = response.info();
     if (status !== 200) throw createApiError(status, await response.json().catch(() => null));
+    await verifyFileSize(path, response);
     return path;
   } catch (error) {
     await deletePath(directory);
