@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { formatISO, parseISO } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
@@ -9,27 +9,34 @@ import { formatCalendarDate } from '../../utils/dates';
 import type { DateInputProps } from '../components';
 
 /** iOS shows an inline calendar; Android shows a dialog that closes on selection. */
-const IS_PICKER_INLINE = Platform.OS === 'ios';
-
 export function DateInput({ label, value, onChange }: DateInputProps): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const [pickerDate, setPickerDate] = useState<Date | null>(null);
+  const [inlineDate, setInlineDate] = useState<Date | null>(null);
   const text = value === null ? 'Choose a date' : formatCalendarDate(value);
 
   // parseISO and formatISO both use local time, so the calendar date never shifts.
   function togglePicker(): void {
     const initialDate = value === null ? new Date() : parseISO(value);
-    setPickerDate(pickerDate ? null : initialDate);
+    if (Platform.OS === 'ios') {
+      setInlineDate(inlineDate ? null : initialDate);
+      return;
+    }
+    // On Android, the `DateTimePicker` component resets the dialog's selection on every render.
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: initialDate,
+      onValueChange: (_event, date) => selectDate(date, { keepOpen: false }),
+    });
   }
 
   function selectDate(date: Date, { keepOpen }: { keepOpen: boolean }): void {
-    setPickerDate(keepOpen ? date : null);
+    setInlineDate(keepOpen ? date : null);
     onChange(formatISO(date, { representation: 'date' }));
   }
 
   function clearDate(): void {
-    setPickerDate(null);
+    setInlineDate(null);
     onChange(null);
   }
 
@@ -44,22 +51,21 @@ export function DateInput({ label, value, onChange }: DateInputProps): ReactElem
           <IconButton icon="close-circle" label={`Clear ${label}`} onPress={clearDate} />
         )}
       </View>
-      {pickerDate && (
-        <DateTimePicker
-          mode="date"
-          display={IS_PICKER_INLINE ? 'inline' : 'default'}
-          accentColor={colors.primary}
-          value={pickerDate}
-          onValueChange={(_event, date) => selectDate(date, { keepOpen: IS_PICKER_INLINE })}
-          onDismiss={() => setPickerDate(null)}
-        />
-      )}
-      {pickerDate && IS_PICKER_INLINE && (
-        <Button
-          label="Use this date"
-          variant="text"
-          onPress={() => selectDate(pickerDate, { keepOpen: false })}
-        />
+      {inlineDate && (
+        <>
+          <DateTimePicker
+            mode="date"
+            display="inline"
+            accentColor={colors.primary}
+            value={inlineDate}
+            onValueChange={(_event, date) => selectDate(date, { keepOpen: true })}
+          />
+          <Button
+            label="Use this date"
+            variant="text"
+            onPress={() => selectDate(inlineDate, { keepOpen: false })}
+          />
+        </>
       )}
     </View>
   );
