@@ -13,7 +13,9 @@ import type {
   ScheduledNotification,
 } from '../notifications';
 
-const CHANNEL = { id: 'reminders', name: 'Reminders' };
+/** The system's notification sound. Without a `sound`, the library's notifications are silent. */
+const SOUND = 'default';
+const CHANNEL = { id: 'reminders', name: 'Reminders', sound: SOUND };
 const LOCK_NAME = 'notifications';
 
 const PERMISSIONS_BY_STATUS: Record<AuthorizationStatus, NotificationPermission> = {
@@ -35,7 +37,10 @@ async function replaceTriggers(schedule: ScheduledNotification[]): Promise<void>
           channelId: CHANNEL.id,
           smallIcon: 'ic_notification',
           pressAction: { id: 'default' },
+          // For Android 7, which has no channels.
+          sound: SOUND,
         },
+        ios: { sound: SOUND },
       },
       {
         type: TriggerType.TIMESTAMP,

@@ -18,9 +18,11 @@ export const scanner: Scanner = {
 
   openSettings: () => openSettings('application'),
 
-  async scanPages(onPage) {
+  async scanPages(onPage, { maxPageCount } = {}) {
     const { scannedImages = [] } = await DocumentScanner.scanDocument({
       croppedImageQuality: JPEG_QUALITY,
+      // Android only.
+      maxNumDocuments: maxPageCount,
     });
     for (const uri of scannedImages) {
       await onPage({ uri, name: null, modifiedAt: null });
