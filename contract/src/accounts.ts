@@ -9,6 +9,7 @@ import {
 } from './common';
 import type { Endpoint } from './endpoint';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
+import { normalizeText } from './text';
 
 /** A sign-in code is this many decimal digits. */
 export const SIGN_IN_CODE_LENGTH = 8;
@@ -23,12 +24,25 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+/** An RFC 5322 dot-atom at a dotted domain. zod's default refuses addresses such as r&d@a.com. */
+const EMAIL_PATTERN =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z0-9][a-z0-9-]*\.)+[a-z][a-z0-9-]+$/;
+
+/**
+ * Lower-cases `text` and removes invisible characters, outer spaces, and spaces beside the "@" and
+ * the domain's dots. Other spaces stay: joining "Ann ann@a.com" would name another mailbox.
+ */
+function normalizeEmail(text: string): string {
+  return normalizeText(text.replace(/\p{Cf}/gu, ''))
+    .replace(/\s?@.*/, (domain) => domain.replace(/\s?([@.])\s?/g, '$1'))
+    .toLowerCase();
+}
+
 export const emailSchema = z
   .string()
-  .trim()
-  .toLowerCase()
+  .overwrite(normalizeEmail)
   .max(254, 'Enter a valid e-mail address.')
-  .pipe(z.email('Enter a valid e-mail address.'));
+  .pipe(z.email({ pattern: EMAIL_PATTERN, error: 'Enter a valid e-mail address.' }));
 export const passwordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)

@@ -47,6 +47,11 @@ describe('a mail request', () => {
     );
   });
 
+  test('reaches an address that contains an ampersand', async () => {
+    const { email } = await requestCode('r&d@example.com');
+    expect(server.mailbox.getLatestLink(email).searchParams.get('email')).toBe(email);
+  });
+
   test('gets the same answer with and without an account', async () => {
     const account = await signUp(server);
     for (const email of [account.email, createEmailAddress()]) {
