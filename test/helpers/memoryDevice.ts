@@ -38,6 +38,15 @@ function createMemoryRecordStore(): RecordStore {
         else jsonById.delete(change.id);
       }
     },
+    async listScopes() {
+      const usedCollections = [...collections].filter(([, jsonById]) => jsonById.size > 0);
+      return [...new Set(usedCollections.map(([key]) => JSON.parse(key)[0]))];
+    },
+    async deleteScope(scope) {
+      for (const [key, jsonById] of collections) {
+        if (JSON.parse(key)[0] === scope) jsonById.clear();
+      }
+    },
   };
 }
 

@@ -25,6 +25,14 @@ it('keeps the same id separate in two scopes', async () => {
   expect(await store.listRecordsInAllScopes('jobs')).toEqual([1, 2]);
 });
 
+it('deletes one scope and keeps another', async () => {
+  const store = createStore();
+  await store.applyChanges('first', [buildPutChange('a', 1)]);
+  await store.applyChanges('second', [buildPutChange('a', 2), buildPutChange('b', 3)]);
+  await store.deleteScope('first');
+  expect(await store.listScopes()).toEqual(['second']);
+});
+
 it('rolls back a failed transaction without affecting a concurrent one', async () => {
   const store = createStore();
   const unserializableChange = buildPutChange('b', 1n);

@@ -28,4 +28,7 @@ export interface RecordStore {
   listRecordsInAllScopes<Value>(collection: string): Promise<Value[]>;
   /** Applies all of `changes` in one transaction. */
   applyChanges(scope: string, changes: RecordChange[]): Promise<void>;
+  /** Lists the scopes that have a record. */
+  listScopes(): Promise<string[]>;
+  deleteScope(scope: string): Promise<void>;
 }

@@ -34,6 +34,7 @@ export const queryKeys = {
   members: ['members'],
   backupStatus: ['backupStatus'],
   devices: ['devices'],
+  unsentDocumentCount: ['unsentDocumentCount'],
   notificationPermission: ['notificationPermission'],
   invites: ['invites'],
   recentSearches: ['recentSearches'],

@@ -1,15 +1,11 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { useUploadQueue } from '../context/UploadQueueContext';
-import type { UploadJob } from '../services/uploads/uploadJob';
+import { hasUnsentPages, type UploadJob } from '../services/uploads/uploadJob';
 
 export interface UploadFilter {
   /** Null is the Filing Basket. */
   folderId?: string | null;
   documentId?: string;
-}
-
-function hasUnsentPages(job: UploadJob): boolean {
-  return job.state !== 'done' && job.operation !== 'cancel';
 }
 
 function matchesFilter(job: UploadJob, { folderId, documentId }: UploadFilter): boolean {

@@ -44,6 +44,11 @@ export function buildScope(serverUrl: string, member: CurrentMember): string {
   return [serverUrl, member.id, member.businessId].join('|');
 }
 
+/** Returns whether `scope` belongs to `accountId` on `serverUrl`, in any business. */
+export function isAccountScope(scope: string, serverUrl: string, accountId: string): boolean {
+  return scope.startsWith(`${serverUrl}|${accountId}|`);
+}
+
 function ignoreRequestError(error: unknown): void {
   if (!(error instanceof NetworkError || error instanceof ApiError)) throw error;
 }

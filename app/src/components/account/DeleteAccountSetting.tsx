@@ -4,7 +4,6 @@ import { useOwnership } from '../../hooks/useOwnership';
 import { Notice, SettingsRow } from '../common';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { LastOwnerDialog } from './LastOwnerDialog';
-import { UnsentPapersNotice } from './UnsentPapersNotice';
 
 export function DeleteAccountSetting(): ReactElement {
   const { businessName } = useMember();
@@ -29,7 +28,6 @@ export function DeleteAccountSetting(): ReactElement {
             message={`You're the only person in ${businessName}, so nobody will be able to open its papers again. Download what you need first.`}
           />
         )}
-        <UnsentPapersNotice />
       </DeleteAccountSheet>
     </>
   );

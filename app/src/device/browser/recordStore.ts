@@ -31,4 +31,15 @@ export const recordStore: RecordStore = {
     );
     await Promise.all([...requests, transaction.done]);
   },
+
+  async listScopes() {
+    const database = await openDatabase();
+    const keys = await database.getAllKeys('records');
+    return [...new Set(keys.map(([scope]) => scope))];
+  },
+
+  async deleteScope(scope) {
+    const database = await openDatabase();
+    await database.delete('records', IDBKeyRange.bound([scope], [scope, []]));
+  },
 };

@@ -20,6 +20,8 @@ const SELECT_IN_ALL_SCOPES = 'SELECT value FROM records WHERE collection = ?';
 const SELECT_RECORD = `${SELECT_COLLECTION} AND id = ?`;
 const PUT_RECORD = 'REPLACE INTO records (scope, collection, id, value) VALUES (?, ?, ?, ?)';
 const DELETE_RECORD = 'DELETE FROM records WHERE scope = ? AND collection = ? AND id = ?';
+const SELECT_SCOPES = 'SELECT DISTINCT scope FROM records';
+const DELETE_SCOPE = 'DELETE FROM records WHERE scope = ?';
 
 export function createSqliteRecordStore(connection: SqliteConnection): RecordStore {
   let hasTable = false;
@@ -63,5 +65,14 @@ export function createSqliteRecordStore(connection: SqliteConnection): RecordSto
           for (const change of changes) await applyChange(scope, change);
         }),
       ),
+    async listScopes() {
+      const rows = await enqueueOperation(() =>
+        connection.getAllAsync<{ scope: string }>(SELECT_SCOPES, []),
+      );
+      return rows.map((row) => row.scope);
+    },
+    async deleteScope(scope) {
+      await enqueueOperation(() => connection.runAsync(DELETE_SCOPE, [scope]));
+    },
   };
 }

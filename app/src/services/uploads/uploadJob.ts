@@ -99,6 +99,10 @@ export function getDistinctFiles(job: UploadJob): StoredFile[] {
   return [...new Map(job.files.map((file) => [file.sha256, file])).values()];
 }
 
+export function hasUnsentPages(job: UploadJob): boolean {
+  return job.state !== 'done' && job.operation !== 'cancel';
+}
+
 /** Returns the refused file of `job`, if the job has other files to go on with. */
 export function findSkippableFile(job: UploadJob): StoredFile | undefined {
   const { failure } = job;

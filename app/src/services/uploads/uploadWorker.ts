@@ -6,7 +6,7 @@ import { runJob, type UploadDependencies } from './runJob';
 import { JOB_COLLECTION, type UploadJob } from './uploadJob';
 
 /** Only the holder of this lock uploads, so two tabs never send the same job. */
-const WORKER_LOCK = 'uploadWorker';
+export const WORKER_LOCK = 'uploadWorker';
 
 export interface UploadWorker {
   /** Runs jobs as they become due, until `stop` is called or the server answers 401. */
