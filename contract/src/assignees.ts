@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { idParamsSchema } from './common';
 import type { Endpoint } from './endpoint';
 import { memberVisibilitySchema } from './locks';
+import { routes } from './routes';
 
 export const assigneeListSchema = z.object({
   isInBasket: z.boolean(),
@@ -12,8 +13,7 @@ export type AssigneeList = z.infer<typeof assigneeListSchema>;
 
 export const assigneeEndpoints = {
   listAssignees: {
-    method: 'get',
-    path: '/documents/:id/assignees',
+    ...routes.listAssignees,
     summary: 'List who can be assigned a document, and why the others cannot',
     access: 'member',
     params: idParamsSchema,

@@ -8,6 +8,7 @@ import {
   timestampSchema,
 } from './common';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 
 export const auditActionSchema = z.enum([
   'create',
@@ -93,8 +94,7 @@ export type ActivityQuery = z.infer<typeof activityQuerySchema>;
 
 export const auditEndpoints = {
   listDocumentHistory: {
-    method: 'get',
-    path: '/documents/:id/history',
+    ...routes.listDocumentHistory,
     summary: "List a document's audit events, newest first",
     access: 'member',
     params: idParamsSchema,
@@ -102,8 +102,7 @@ export const auditEndpoints = {
     response: createListSchema(auditEventSchema),
   },
   listActivity: {
-    method: 'get',
-    path: '/activity',
+    ...routes.listActivity,
     summary: "List the business's audit events that the caller may see, newest first",
     access: 'owner',
     query: activityQuerySchema,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { timestampSchema } from './common';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 
 export const backupStatusSchema = z.object({
   /** "pending": no backup has run. "failed": the latest one failed. "overdue": none ran lately. */
@@ -11,8 +12,7 @@ export type BackupStatus = z.infer<typeof backupStatusSchema>;
 
 export const backupEndpoints = {
   getBackupStatus: {
-    method: 'get',
-    path: '/backup',
+    ...routes.getBackupStatus,
     summary: 'Get the time of the last good backup, and whether a later one failed',
     access: 'owner',
     response: backupStatusSchema,

@@ -2,9 +2,10 @@ import * as z from 'zod';
 import { idSchema } from './common';
 import { updateDocumentBodySchema } from './documents';
 import type { Endpoint } from './endpoint';
-import { errorResponseSchema } from './errors';
+import { errorResponseSchema } from './errorResponse';
 import { lockBodySchema } from './locks';
 import { createReviewItemBodySchema } from './review';
+import { routes } from './routes';
 
 export const MAX_BULK_DOCUMENT_COUNT = 100;
 
@@ -36,8 +37,7 @@ export type BulkActionResponse = z.infer<typeof bulkActionResponseSchema>;
 
 export const bulkEndpoints = {
   applyBulkAction: {
-    method: 'post',
-    path: '/bulk-actions',
+    ...routes.applyBulkAction,
     summary: 'Move, assign, lock, delete or restore many documents, each on its own',
     access: 'member',
     body: bulkActionBodySchema,

@@ -9,6 +9,7 @@ import {
   timestampSchema,
 } from './common';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 
 export const DEFAULT_FOLDER_NAMES = [
   'AP',
@@ -83,39 +84,34 @@ export type FolderBody = z.infer<typeof folderBodySchema>;
 
 export const cabinetEndpoints = {
   createBusiness: {
-    method: 'post',
-    path: '/businesses',
+    ...routes.createBusiness,
     summary: 'Create a business with its first drawer',
     access: 'account',
     body: nameBodySchema,
     response: businessSchema,
   },
   getCabinet: {
-    method: 'get',
-    path: '/cabinet',
+    ...routes.getCabinet,
     summary: 'Get all visible drawers and folders, with counts',
     access: 'member',
     response: cabinetSchema,
   },
   listDrawers: {
-    method: 'get',
-    path: '/drawers',
+    ...routes.listDrawers,
     summary: 'List visible drawers',
     access: 'member',
     query: listQuerySchema,
     response: createListSchema(drawerSchema),
   },
   createDrawer: {
-    method: 'post',
-    path: '/drawers',
+    ...routes.createDrawer,
     summary: 'Create a drawer with the default folders',
     access: 'owner',
     body: nameBodySchema,
     response: drawerSchema,
   },
   updateDrawer: {
-    method: 'patch',
-    path: '/drawers/:id',
+    ...routes.updateDrawer,
     summary: 'Rename a drawer',
     access: 'owner',
     params: idParamsSchema,
@@ -123,16 +119,14 @@ export const cabinetEndpoints = {
     response: drawerSchema,
   },
   deleteDrawer: {
-    method: 'delete',
-    path: '/drawers/:id',
+    ...routes.deleteDrawer,
     summary: 'Delete an empty drawer',
     access: 'owner',
     params: idParamsSchema,
     status: 204,
   },
   listFolders: {
-    method: 'get',
-    path: '/drawers/:id/folders',
+    ...routes.listFolders,
     summary: "List a drawer's visible folders",
     access: 'member',
     params: idParamsSchema,
@@ -140,8 +134,7 @@ export const cabinetEndpoints = {
     response: createListSchema(folderSchema),
   },
   createFolder: {
-    method: 'post',
-    path: '/drawers/:id/folders',
+    ...routes.createFolder,
     summary: 'Create a folder',
     access: 'owner',
     params: idParamsSchema,
@@ -149,8 +142,7 @@ export const cabinetEndpoints = {
     response: folderSchema,
   },
   updateFolder: {
-    method: 'patch',
-    path: '/folders/:id',
+    ...routes.updateFolder,
     summary: 'Rename a folder or change its sensitivity',
     access: 'owner',
     params: idParamsSchema,
@@ -158,8 +150,7 @@ export const cabinetEndpoints = {
     response: folderSchema,
   },
   deleteFolder: {
-    method: 'delete',
-    path: '/folders/:id',
+    ...routes.deleteFolder,
     summary: 'Delete an empty folder',
     access: 'owner',
     params: idParamsSchema,

@@ -10,6 +10,10 @@ export const calendarDateSchema = z.iso
   .date('Enter a real date.')
   .refine((date) => date >= '1000', 'Enter a four-digit year.');
 
+export function isCalendarDate(text: string): boolean {
+  return calendarDateSchema.safeParse(text).success;
+}
+
 /** A name that may be blank. */
 export const optionalNameSchema = z
   .string()

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { calendarDateSchema, createListSchema, idParamsSchema } from './common';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 
 export const dateFieldNameSchema = z.enum(['paperDate', 'dueDate', 'expiryDate']);
 export type DateFieldName = z.infer<typeof dateFieldNameSchema>;
@@ -15,8 +16,7 @@ export type FoundDate = z.infer<typeof foundDateSchema>;
 
 export const dateEndpoints = {
   listFoundDates: {
-    method: 'get',
-    path: '/documents/:id/dates',
+    ...routes.listFoundDates,
     summary: "List the dates printed on a document's first pages",
     access: 'member',
     params: idParamsSchema,

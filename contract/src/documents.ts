@@ -12,6 +12,7 @@ import {
 import type { Endpoint } from './endpoint';
 import { MAX_PAGES_PER_DOCUMENT } from './limits';
 import { pageSchema } from './pages';
+import { routes } from './routes';
 
 export const documentSourceSchema = z.enum(['scan', 'share', 'web']);
 export type DocumentSource = z.infer<typeof documentSourceSchema>;
@@ -127,48 +128,42 @@ export const documentListSchema = createListSchema(documentSummarySchema);
 
 export const documentEndpoints = {
   createDocument: {
-    method: 'post',
-    path: '/documents',
+    ...routes.createDocument,
     summary: 'Create a document; a repeat changes nothing',
     access: 'member',
     body: createDocumentBodySchema,
     response: documentDetailSchema,
   },
   cancelUpload: {
-    method: 'delete',
-    path: '/documents/:id/upload',
+    ...routes.cancelUpload,
     summary: "Delete the caller's own unfinished document; any other id changes nothing",
     access: 'member',
     params: idParamsSchema,
     status: 204,
   },
   finishUpload: {
-    method: 'post',
-    path: '/documents/:id/finish',
+    ...routes.finishUpload,
     summary: 'Complete an unfinished document with the pages that it has; a repeat changes nothing',
     access: 'member',
     params: idParamsSchema,
     response: z.object({ id: idSchema }),
   },
   getDocument: {
-    method: 'get',
-    path: '/documents/:id',
+    ...routes.getDocument,
     summary: 'Open a document; writes a "view" event',
     access: 'member',
     params: idParamsSchema,
     response: documentDetailSchema,
   },
   getDocumentMetadata: {
-    method: 'get',
-    path: '/documents/:id/metadata',
+    ...routes.getDocumentMetadata,
     summary: 'Get the current fields of a document; writes no "view" event',
     access: 'member',
     params: idParamsSchema,
     response: documentDetailSchema,
   },
   updateDocument: {
-    method: 'patch',
-    path: '/documents/:id',
+    ...routes.updateDocument,
     summary: 'Change the given fields of a document',
     access: 'member',
     params: idParamsSchema,
@@ -176,8 +171,7 @@ export const documentEndpoints = {
     response: documentDetailSchema,
   },
   listFolderDocuments: {
-    method: 'get',
-    path: '/folders/:id/documents',
+    ...routes.listFolderDocuments,
     summary: "List a folder's documents, by default newest first",
     access: 'member',
     params: idParamsSchema,
@@ -185,8 +179,7 @@ export const documentEndpoints = {
     response: documentListSchema,
   },
   listBasketDocuments: {
-    method: 'get',
-    path: '/basket',
+    ...routes.listBasketDocuments,
     summary: 'List the Filing Basket, by default newest first',
     access: 'member',
     query: sortedDocumentListQuerySchema,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { idParamsSchema, idSchema } from './common';
 import { documentSummarySchema } from './documents';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 
 export const MAX_LOOKUP_HASHES = 100;
 
@@ -19,16 +20,14 @@ export type Duplicate = z.infer<typeof duplicateSchema>;
 
 export const duplicateEndpoints = {
   getDuplicate: {
-    method: 'get',
-    path: '/documents/:id/duplicate',
+    ...routes.getDuplicate,
     summary: "Get another visible document that holds one of this document's files",
     access: 'member',
     params: idParamsSchema,
     response: z.object({ duplicate: duplicateSchema.nullable() }),
   },
   lookUpHashes: {
-    method: 'post',
-    path: '/files/lookup',
+    ...routes.lookUpHashes,
     summary: 'Get those of the given hashes whose file is in a visible document of a folder',
     access: 'member',
     body: hashLookupBodySchema,

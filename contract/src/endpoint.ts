@@ -3,11 +3,14 @@ import type * as z from 'zod';
 /** Who may call an endpoint: anyone, a signed-in account, a business's member, or its owner. */
 export type AccessLevel = 'public' | 'account' | 'member' | 'owner';
 
-/** One HTTP route. The server's router, the app's services and OpenAPI all read this. */
-export interface Endpoint {
+export interface Route {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   /** Express syntax, such as `/documents/:id`. */
   path: string;
+}
+
+/** One operation of the API. The server's router, the app's services and OpenAPI all use this. */
+export interface Endpoint extends Route {
   summary: string;
   access: AccessLevel;
   params?: z.ZodObject;

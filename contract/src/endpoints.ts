@@ -48,3 +48,6 @@ export const endpoints = {
   ...suggestionEndpoints,
   ...reminderEndpoints,
 };
+
+export type Endpoints = typeof endpoints;
+export type OperationId = keyof Endpoints;

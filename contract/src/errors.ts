@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 /** The HTTP status and the default user-facing message of each error code. */
 export const ERROR_DEFINITIONS = {
   invalid_request: { status: 400, message: "That request isn't valid." },
@@ -90,13 +88,3 @@ export const ERROR_DEFINITIONS = {
 } as const satisfies Record<string, { status: number; message: string }>;
 
 export type ErrorCode = keyof typeof ERROR_DEFINITIONS;
-
-export const errorResponseSchema = z.object({
-  code: z.enum(Object.keys(ERROR_DEFINITIONS) as ErrorCode[]),
-  message: z.string(),
-  /** Set with `page_index_conflict`: the first unused page index. */
-  nextIndex: z.int().optional(),
-  /** Set with `move_confirmation_required`: the members who would gain access. */
-  gainingMembers: z.array(z.object({ id: z.string(), displayName: z.string() })).optional(),
-});
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

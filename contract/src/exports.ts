@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { calendarDateSchema, idParamsSchema, idSchema } from './common';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 
 /** This many ids fit in the server's JSON body limit. */
 export const MAX_EXPORT_SELECTION_SIZE = 5_000;
@@ -39,32 +40,28 @@ export type PreparedExport = z.infer<typeof preparedExportSchema>;
 
 export const exportEndpoints = {
   previewExport: {
-    method: 'post',
-    path: '/exports/preview',
+    ...routes.previewExport,
     summary: 'Count the visible documents that an export would hold',
     access: 'member',
     body: exportFilterSchema,
     response: exportSummarySchema,
   },
   createExport: {
-    method: 'post',
-    path: '/exports',
+    ...routes.createExport,
     summary: "Store an export's filter, which the caller can download for an hour",
     access: 'member',
     body: exportFilterSchema,
     response: preparedExportSchema,
   },
   downloadExport: {
-    method: 'get',
-    path: '/exports/:id',
+    ...routes.downloadExport,
     summary: 'Stream an export as a ZIP; writes a "share" event for each document',
     access: 'member',
     params: idParamsSchema,
     responseMediaType: 'application/zip',
   },
   exportFolder: {
-    method: 'get',
-    path: '/folders/:id/export',
+    ...routes.exportFolder,
     summary: 'Stream a folder as a ZIP; writes a "share" event for each document',
     access: 'member',
     params: idParamsSchema,

@@ -8,6 +8,7 @@ import {
   timestampSchema,
 } from './common';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 import { memberAccessSchema } from './team';
 
 export const INVITE_CODE_LENGTH = 8;
@@ -59,32 +60,28 @@ export const acceptInviteBodySchema = z.object({
 
 export const inviteEndpoints = {
   createInvite: {
-    method: 'post',
-    path: '/invites',
+    ...routes.createInvite,
     summary: 'Create and mail an invite, replacing any earlier one for its address',
     access: 'owner',
     body: createInviteBodySchema,
     response: inviteSchema,
   },
   listInvites: {
-    method: 'get',
-    path: '/invites',
+    ...routes.listInvites,
     summary: 'List the invites that can still be accepted, newest first',
     access: 'owner',
     query: listQuerySchema,
     response: createListSchema(pendingInviteSchema),
   },
   revokeInvite: {
-    method: 'delete',
-    path: '/invites/:id',
+    ...routes.revokeInvite,
     summary: 'Revoke an unused invite',
     access: 'owner',
     params: idParamsSchema,
     status: 204,
   },
   acceptInvite: {
-    method: 'post',
-    path: '/invites/accept',
+    ...routes.acceptInvite,
     summary: 'Join a business with an invite code',
     access: 'account',
     body: acceptInviteBodySchema,

@@ -8,6 +8,8 @@ export const DEFAULT_LIST_LIMIT = 30;
 export const MAX_LIST_LIMIT = 100;
 export const MAX_RECENT_SEARCHES = 20;
 export const DELETE_UNDO_WINDOW_MS = 60_000;
+/** The app abandons a suggestion request after this time. The server answers within it. */
+export const SUGGESTION_TIMEOUT_MS = 10_000;
 
 export const ACCEPTED_MEDIA_TYPES = [
   'application/pdf',

@@ -4,6 +4,7 @@ import { drawerSchema, folderSchema } from './cabinet';
 import { idParamsSchema, lockedToSchema } from './common';
 import { documentDetailSchema } from './documents';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 
 export type LockableType = 'drawer' | 'folder' | 'document';
 
@@ -43,8 +44,7 @@ export type LockBody = z.infer<typeof lockBodySchema>;
 
 export const lockEndpoints = {
   setDrawerLock: {
-    method: 'put',
-    path: '/drawers/:id/lock',
+    ...routes.setDrawerLock,
     summary: 'Lock a drawer to the given members and the caller; null unlocks',
     access: 'owner',
     params: idParamsSchema,
@@ -52,8 +52,7 @@ export const lockEndpoints = {
     response: drawerSchema,
   },
   setFolderLock: {
-    method: 'put',
-    path: '/folders/:id/lock',
+    ...routes.setFolderLock,
     summary: 'Lock a folder to the given members and the caller; null unlocks',
     access: 'owner',
     params: idParamsSchema,
@@ -61,8 +60,7 @@ export const lockEndpoints = {
     response: folderSchema,
   },
   setDocumentLock: {
-    method: 'put',
-    path: '/documents/:id/lock',
+    ...routes.setDocumentLock,
     summary: 'Lock a document to the given members and the caller; null unlocks',
     access: 'owner',
     params: idParamsSchema,
@@ -70,32 +68,28 @@ export const lockEndpoints = {
     response: documentDetailSchema,
   },
   getDrawerAccess: {
-    method: 'get',
-    path: '/drawers/:id/access',
+    ...routes.getDrawerAccess,
     summary: 'List who can see a drawer, and why the others cannot',
     access: 'owner',
     params: idParamsSchema,
     response: itemAccessSchema,
   },
   getFolderAccess: {
-    method: 'get',
-    path: '/folders/:id/access',
+    ...routes.getFolderAccess,
     summary: 'List who can see a folder, and why the others cannot',
     access: 'owner',
     params: idParamsSchema,
     response: itemAccessSchema,
   },
   getDocumentAccess: {
-    method: 'get',
-    path: '/documents/:id/access',
+    ...routes.getDocumentAccess,
     summary: 'List who can see a document, and why the others cannot',
     access: 'owner',
     params: idParamsSchema,
     response: itemAccessSchema,
   },
   releaseHold: {
-    method: 'post',
-    path: '/documents/:id/release',
+    ...routes.releaseHold,
     summary: 'Release a held Filing Basket entry; a repeat changes nothing',
     access: 'member',
     params: idParamsSchema,

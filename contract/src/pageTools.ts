@@ -4,6 +4,7 @@ import { documentDetailSchema } from './documents';
 import type { Endpoint } from './endpoint';
 import { MAX_PAGES_PER_DOCUMENT } from './limits';
 import { pageEndpoints, pageSchema } from './pages';
+import { routes } from './routes';
 
 export const MAX_SPLIT_PART_COUNT = 100;
 export const MAX_MERGE_DOCUMENT_COUNT = 100;
@@ -93,24 +94,21 @@ export function findMergeError(documents: PageToolsDocument[]): string | null {
 
 export const pageToolEndpoints = {
   getPageLayout: {
-    method: 'get',
-    path: '/documents/:id/page-layout',
+    ...routes.getPageLayout,
     summary: "Get a document's current pages and the removed pages that the caller may restore",
     access: 'member',
     params: idParamsSchema,
     response: pageLayoutSchema,
   },
   getLayoutThumbnail: {
-    method: 'get',
-    path: '/documents/:id/page-layout/:index',
+    ...routes.getLayoutThumbnail,
     summary: 'Get the unrotated thumbnail of a current or restorable page',
     access: 'member',
     params: pageEndpoints.getPageImage.params,
     responseMediaType: 'image/jpeg',
   },
   updatePageLayout: {
-    method: 'put',
-    path: '/documents/:id/page-layout',
+    ...routes.updatePageLayout,
     summary: 'Rotate, reorder, remove, restore and split off pages in one transaction',
     access: 'member',
     params: idParamsSchema,
@@ -118,8 +116,7 @@ export const pageToolEndpoints = {
     response: documentDetailSchema,
   },
   mergeDocuments: {
-    method: 'post',
-    path: '/merges',
+    ...routes.mergeDocuments,
     summary: 'Append the pages of several documents to the first of them',
     access: 'member',
     body: mergeDocumentsBodySchema,

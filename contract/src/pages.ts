@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idParamsSchema } from './common';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 
 /** Clockwise degrees. */
 export const rotationSchema = z.literal([0, 90, 180, 270]);
@@ -30,8 +31,7 @@ const pageParamsSchema = idParamsSchema.extend({
 
 export const pageEndpoints = {
   uploadPage: {
-    method: 'put',
-    path: '/documents/:id/pages/:index',
+    ...routes.uploadPage,
     summary: 'Upload one file; a repeat changes nothing',
     access: 'member',
     params: pageParamsSchema,
@@ -41,8 +41,7 @@ export const pageEndpoints = {
     response: z.object({ nextIndex: z.int() }),
   },
   getPageImage: {
-    method: 'get',
-    path: '/documents/:id/pages/:index',
+    ...routes.getPageImage,
     summary: 'Get a page as an upright JPEG',
     access: 'member',
     params: pageParamsSchema,
@@ -54,8 +53,7 @@ export const pageEndpoints = {
     responseMediaType: 'image/jpeg',
   },
   getDocumentPdf: {
-    method: 'get',
-    path: '/documents/:id/pdf',
+    ...routes.getDocumentPdf,
     summary: 'Get the document as a PDF; writes a "share" event',
     access: 'member',
     params: idParamsSchema,

@@ -9,6 +9,7 @@ import {
 } from './common';
 import { documentSummarySchema } from './documents';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 import { countCharacters, normalizeText } from './text';
 
 export const MAX_REVIEW_NOTE_LENGTH = 500;
@@ -125,31 +126,27 @@ export type ReviewForecast = z.infer<typeof reviewForecastSchema>;
 
 export const reviewEndpoints = {
   listReviewItems: {
-    method: 'get',
-    path: '/review-items',
+    ...routes.listReviewItems,
     summary: "List the caller's open items, earliest date first",
     access: 'member',
     query: reviewItemQuerySchema,
     response: reviewItemListSchema,
   },
   listTeamReviewItems: {
-    method: 'get',
-    path: '/review-items/team',
+    ...routes.listTeamReviewItems,
     summary: "List every member's open items on visible documents, earliest date first",
     access: 'owner',
     query: teamReviewItemQuerySchema,
     response: reviewItemListSchema,
   },
   getReviewForecast: {
-    method: 'get',
-    path: '/review-items/forecast',
+    ...routes.getReviewForecast,
     summary: "Get the caller's item count for each of the next 30 days",
     access: 'member',
     response: reviewForecastSchema,
   },
   listDocumentReviewItems: {
-    method: 'get',
-    path: '/documents/:id/review-items',
+    ...routes.listDocumentReviewItems,
     summary: "List a document's open or done items, earliest date first",
     access: 'member',
     params: idParamsSchema,
@@ -157,8 +154,7 @@ export const reviewEndpoints = {
     response: reviewItemListSchema,
   },
   createReviewItem: {
-    method: 'post',
-    path: '/documents/:id/review-items',
+    ...routes.createReviewItem,
     summary: 'Assign a document for review; a repeat for one assignee updates their open item',
     access: 'member',
     params: idParamsSchema,
@@ -166,8 +162,7 @@ export const reviewEndpoints = {
     response: reviewItemSchema,
   },
   updateReviewItem: {
-    method: 'patch',
-    path: '/review-items/:id',
+    ...routes.updateReviewItem,
     summary: 'Complete, pass on, reopen, snooze or reassign an item, as its assignee or an owner',
     access: 'member',
     params: idParamsSchema,
@@ -175,8 +170,7 @@ export const reviewEndpoints = {
     response: reviewItemSchema,
   },
   listDeadlines: {
-    method: 'get',
-    path: '/deadlines',
+    ...routes.listDeadlines,
     summary: "List visible documents' due and expiry dates in a range, earliest first",
     access: 'member',
     query: deadlineQuerySchema,

@@ -3,6 +3,7 @@ import { folderSchema } from './cabinet';
 import { calendarDateSchema, createListSchema, idSchema, timestampSchema } from './common';
 import { documentListQuerySchema, documentSummarySchema } from './documents';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 import { normalizeText } from './text';
 
 /** Search text is never refused. Only this many code points of it are used. */
@@ -61,31 +62,27 @@ export type SearchEntry = z.infer<typeof searchEntrySchema>;
 
 export const searchEndpoints = {
   searchDocuments: {
-    method: 'get',
-    path: '/search',
+    ...routes.searchDocuments,
     summary: 'Search visible documents and folders',
     access: 'member',
     query: searchQuerySchema,
     response: searchResponseSchema,
   },
   listRecentSearches: {
-    method: 'get',
-    path: '/search/recent',
+    ...routes.listRecentSearches,
     summary: "List the caller's last 20 searches",
     access: 'member',
     response: createListSchema(searchEntrySchema),
   },
   addRecentSearch: {
-    method: 'post',
-    path: '/search/recent',
+    ...routes.addRecentSearch,
     summary: 'Record a submitted search',
     access: 'member',
     body: z.object({ query: searchTextSchema }),
     status: 204,
   },
   clearRecentSearches: {
-    method: 'delete',
-    path: '/search/recent',
+    ...routes.clearRecentSearches,
     summary: "Delete the caller's recent searches",
     access: 'member',
     status: 204,

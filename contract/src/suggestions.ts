@@ -2,9 +2,7 @@ import * as z from 'zod';
 import { idParamsSchema, idSchema } from './common';
 import type { Endpoint } from './endpoint';
 import { pageEndpoints } from './pages';
-
-/** The app abandons a request after this time. The server answers within it. */
-export const SUGGESTION_TIMEOUT_MS = 10_000;
+import { routes } from './routes';
 
 /** Each field is null when there is no usable value. The folder is one that the caller may see. */
 export const suggestionSchema = z.object({
@@ -16,8 +14,7 @@ export type Suggestion = z.infer<typeof suggestionSchema>;
 
 export const suggestionEndpoints = {
   suggestFiling: {
-    method: 'post',
-    path: '/documents/:id/suggest',
+    ...routes.suggestFiling,
     summary:
       "Suggest a name and folder from page 1: the body's file, or without a body the stored document",
     access: 'member',

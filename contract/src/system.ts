@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 
 export const systemEndpoints = {
   getHealth: {
-    method: 'get',
-    path: '/health',
+    ...routes.getHealth,
     summary: 'Answer 200 once the server is ready',
     access: 'public',
     response: z.object({ status: z.literal('ok') }),

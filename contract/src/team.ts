@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { memberSchema, roleSchema } from './accounts';
 import { createListSchema, idParamsSchema, idSchema, listQuerySchema } from './common';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 
 const MAX_ALLOWED_ID_COUNT = 1000;
 
@@ -22,16 +23,14 @@ export type MemberAccess = z.infer<typeof memberAccessSchema>;
 
 export const teamEndpoints = {
   listMembers: {
-    method: 'get',
-    path: '/members',
+    ...routes.listMembers,
     summary: "List the business's members by name",
     access: 'member',
     query: listQuerySchema,
     response: createListSchema(memberSchema),
   },
   updateMember: {
-    method: 'patch',
-    path: '/members/:id',
+    ...routes.updateMember,
     summary: "Change a member's role or access",
     access: 'owner',
     params: idParamsSchema,
@@ -39,8 +38,7 @@ export const teamEndpoints = {
     response: memberSchema,
   },
   removeMember: {
-    method: 'delete',
-    path: '/members/:id',
+    ...routes.removeMember,
     summary: 'Remove a member from the business',
     access: 'owner',
     params: idParamsSchema,
@@ -49,8 +47,7 @@ export const teamEndpoints = {
     status: 204,
   },
   leaveBusiness: {
-    method: 'delete',
-    path: '/me/membership',
+    ...routes.leaveBusiness,
     summary: 'Leave the business',
     access: 'member',
     status: 204,

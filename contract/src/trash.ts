@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { createListSchema, idParamsSchema, listQuerySchema } from './common';
 import { documentDetailSchema, documentSummarySchema } from './documents';
 import type { Endpoint } from './endpoint';
+import { routes } from './routes';
 
 export const trashItemSchema = documentSummarySchema.extend({
   deletedByName: z.string().nullable(),
@@ -13,24 +14,21 @@ export type TrashItem = z.infer<typeof trashItemSchema>;
 
 export const trashEndpoints = {
   deleteDocument: {
-    method: 'delete',
-    path: '/documents/:id',
+    ...routes.deleteDocument,
     summary: 'Move a document to the Trash; its pages and files are kept',
     access: 'member',
     params: idParamsSchema,
     status: 204,
   },
   restoreDocument: {
-    method: 'post',
-    path: '/documents/:id/restore',
+    ...routes.restoreDocument,
     summary: 'Restore a document: as an owner, or within a minute of deleting it',
     access: 'member',
     params: idParamsSchema,
     response: documentDetailSchema,
   },
   listTrash: {
-    method: 'get',
-    path: '/trash',
+    ...routes.listTrash,
     summary: 'List deleted documents, most recently deleted first',
     access: 'owner',
     query: listQuerySchema,

@@ -1,4 +1,4 @@
-import type { Endpoint } from '@drawerful/contract';
+import { routes, type Endpoints, type OperationId, type Route } from '@drawerful/contract';
 import axios from 'axios';
 import type * as z from 'zod';
 import { createEmitter } from '../services/emitter';
@@ -6,27 +6,27 @@ import { createApiError, NetworkError, type ApiError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
-type SchemaInput<Schema> = Schema extends z.ZodType ? z.input<Schema> : never;
+type SchemaInput<E, Part extends string> =
+  E extends Record<Part, z.ZodType<unknown, infer Input extends object>> ? Input : never;
+type ResponseOutput<E> = E extends { response: z.ZodType<infer Output> } ? Output : undefined;
 
-export type RequestBody<E extends Endpoint> = SchemaInput<E['body']>;
-export type RequestQuery<E extends Endpoint> = SchemaInput<E['query']>;
-export type ResponseBody<E extends Endpoint> = E['response'] extends z.ZodType
-  ? z.output<E['response']>
-  : undefined;
+export type RequestBody<Id extends OperationId> = SchemaInput<Endpoints[Id], 'body'>;
+export type RequestQuery<Id extends OperationId> = SchemaInput<Endpoints[Id], 'query'>;
+export type ResponseBody<Id extends OperationId> = ResponseOutput<Endpoints[Id]>;
 
-interface UrlInput<E extends Endpoint> {
-  params?: SchemaInput<E['params']>;
-  query?: RequestQuery<E>;
+interface UrlInput<Id extends OperationId> {
+  params?: SchemaInput<Endpoints[Id], 'params'>;
+  query?: RequestQuery<Id>;
 }
 
-interface RequestInput<E extends Endpoint> extends UrlInput<E> {
-  body?: RequestBody<E>;
+interface RequestInput<Id extends OperationId> extends UrlInput<Id> {
+  body?: RequestBody<Id>;
   signal?: AbortSignal;
 }
 
 /** A request that the server answered with 403. */
 export interface AccessDenial {
-  method: Endpoint['method'];
+  method: Route['method'];
   /** The `id` parameter of the request's path, if it has one. */
   itemId: string | undefined;
   error: ApiError;
@@ -35,9 +35,12 @@ export interface AccessDenial {
 export interface ApiClient {
   serverUrl: string;
   /** Rejects with `ApiError` on an error status and with `NetworkError` on no response. */
-  request<E extends Endpoint>(endpoint: E, input?: RequestInput<E>): Promise<ResponseBody<E>>;
+  request<Id extends OperationId>(
+    operationId: Id,
+    input?: RequestInput<Id>,
+  ): Promise<ResponseBody<Id>>;
   /** Returns an absolute URL, for images and file transfers that bypass `request`. */
-  buildUrl<E extends Endpoint>(endpoint: E, input?: UrlInput<E>): string;
+  buildUrl<Id extends OperationId>(operationId: Id, input?: UrlInput<Id>): string;
   /** Returns no headers when the token is in a cookie. */
   getAuthHeaders(): Record<string, string>;
   setToken(token: string | null): void;
@@ -70,15 +73,16 @@ export function createApiClient(serverUrl: string): ApiClient {
   const accessDeniedEmitter = createEmitter<[AccessDenial]>();
   let authHeaders: Record<string, string> = {};
 
-  async function request<E extends Endpoint>(
-    endpoint: E,
-    { params, query, body, signal }: RequestInput<E> = {},
-  ): Promise<ResponseBody<E>> {
+  async function request<Id extends OperationId>(
+    operationId: Id,
+    { params, query, body, signal }: RequestInput<Id> = {},
+  ): Promise<ResponseBody<Id>> {
+    const { method, path } = routes[operationId];
     const headers = authHeaders;
     try {
-      const response = await http.request<ResponseBody<E>>({
-        method: endpoint.method,
-        url: interpolatePath(endpoint.path, params),
+      const response = await http.request<ResponseBody<Id>>({
+        method,
+        url: interpolatePath(path, params),
         params: query,
         data: body,
         headers,
@@ -96,7 +100,7 @@ export function createApiClient(serverUrl: string): ApiClient {
       }
       if (apiError.status === 403 && isCurrentSession) {
         const itemId = getItemId(params);
-        accessDeniedEmitter.emit({ method: endpoint.method, itemId, error: apiError });
+        accessDeniedEmitter.emit({ method, itemId, error: apiError });
       }
       throw apiError;
     }
@@ -105,8 +109,8 @@ export function createApiClient(serverUrl: string): ApiClient {
   return {
     serverUrl,
     request,
-    buildUrl: (endpoint, { params, query } = {}) =>
-      http.getUri({ url: interpolatePath(endpoint.path, params), params: query }),
+    buildUrl: (operationId, { params, query } = {}) =>
+      http.getUri({ url: interpolatePath(routes[operationId].path, params), params: query }),
     getAuthHeaders: () => authHeaders,
     setToken(token) {
       authHeaders = token === null ? {} : { Authorization: `Bearer ${token}` };

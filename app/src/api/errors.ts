@@ -1,4 +1,4 @@
-import { ERROR_DEFINITIONS, errorResponseSchema } from '@drawerful/contract';
+import { ERROR_DEFINITIONS } from '@drawerful/contract';
 import type { ErrorCode, ErrorResponse } from '@drawerful/contract';
 
 /** The server answered with an error status. `message` is user-facing. */
@@ -32,10 +32,14 @@ const FALLBACK_CODES_BY_STATUS: Partial<Record<number, ErrorCode>> = {
   429: 'rate_limited',
 };
 
+function isErrorResponse(body: unknown): body is ErrorResponse {
+  const { code, message } = (body ?? {}) as Partial<ErrorResponse>;
+  return typeof message === 'string' && Object.keys(ERROR_DEFINITIONS).includes(String(code));
+}
+
 /** Builds an `ApiError` from a parsed `body`, or from `status` alone if a proxy wrote the body. */
 export function createApiError(status: number, body: unknown): ApiError {
-  const parsed = errorResponseSchema.safeParse(body);
-  if (parsed.success) return new ApiError(status, parsed.data);
+  if (isErrorResponse(body)) return new ApiError(status, body);
   const code = FALLBACK_CODES_BY_STATUS[status] ?? 'service_unavailable';
   return new ApiError(status, { code, message: ERROR_DEFINITIONS[code].message });
 }

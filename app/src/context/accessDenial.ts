@@ -1,9 +1,10 @@
-import { idSchema } from '@drawerful/contract';
 import type { Cabinet, DocumentSummary, Folder, ListResponse } from '@drawerful/contract';
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import type { AccessDenial } from '../api/client';
 import { filterPages } from '../hooks/pagination';
 import { queryKeys } from '../hooks/queryKeys';
+
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
 /** The pages of a document list, or of a search, which also has folders. */
 type DocumentPages = InfiniteData<ListResponse<DocumentSummary> & { folders?: Folder[] }>;
@@ -65,7 +66,7 @@ export function applyAccessDenial(
   { method, itemId, error }: AccessDenial,
 ): void {
   const isRead = method === 'get';
-  const hasValidId = itemId !== undefined && idSchema.safeParse(itemId).success;
+  const hasValidId = itemId !== undefined && UUID_PATTERN.test(itemId);
   if (isRead && !hasValidId) return;
 
   // The cause of the 403, such as a new lock, may hide other items too.

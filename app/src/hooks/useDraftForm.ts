@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useScanStack } from '../context/ScanStackContext';
-import { draftFieldsSchema, type Draft, type DraftFields } from '../services/scan/draft';
+import type { Draft, DraftFields } from '../services/scan/draft';
+import { draftFieldsSchema } from '../services/scan/draftFieldsSchema';
 import { showStorageError } from '../utils/storageError';
 
 /** Returns a form over the draft's fields that saves each edit to the scan stack. */

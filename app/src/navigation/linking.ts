@@ -1,19 +1,13 @@
-import { documentTypeFilterSchema, searchQuerySchema } from '@drawerful/contract';
 import type { LinkingOptions } from '@react-navigation/native';
-import * as z from 'zod';
 import type { RootStackParamList } from './types';
 
 /** Paths relative to the device's base path. */
 export type LinkingConfig = NonNullable<LinkingOptions<RootStackParamList>['config']>;
 
-/** Returns a parser for a URL parameter. A value that fails `schema` becomes undefined. */
-function createParameterParser<Value>(
-  schema: z.ZodType<Value>,
-): (value: string) => Value | undefined {
-  return (value) => schema.safeParse(value).data;
+function parsePageNumber(text: string): number | undefined {
+  const pageNumber = Number(text);
+  return Number.isSafeInteger(pageNumber) && pageNumber >= 1 ? pageNumber : undefined;
 }
-
-const parsePageNumber = createParameterParser(z.coerce.number().int().min(1));
 
 export const signedOutLinkingConfig: LinkingConfig = {
   initialRouteName: 'SignIn',
@@ -44,23 +38,11 @@ export const memberLinkingConfig: LinkingConfig = {
       },
     },
     Drawer: 'drawers/:drawerId',
-    Folder: {
-      path: 'folders/:folderId',
-      parse: { type: (value) => documentTypeFilterSchema.catch('all').parse(value) },
-    },
+    Folder: 'folders/:folderId',
     DocumentViewer: { path: 'documents/:documentId', parse: { page: parsePageNumber } },
     EditPages: 'documents/:documentId/pages',
     History: 'documents/:documentId/history',
-    Search: {
-      path: 'search',
-      parse: {
-        folderId: createParameterParser(searchQuerySchema.shape.folderId),
-        type: createParameterParser(documentTypeFilterSchema.exclude(['all'])),
-        from: createParameterParser(searchQuerySchema.shape.from),
-        to: createParameterParser(searchQuerySchema.shape.to),
-        page: parsePageNumber,
-      },
-    },
+    Search: { path: 'search', parse: { page: parsePageNumber } },
     Invite: 'invite',
     Join: 'join',
     Scan: 'scan',

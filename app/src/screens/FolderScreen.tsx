@@ -14,12 +14,14 @@ import { useDocumentSelection } from '../hooks/useDocumentSelection';
 import { useLayout } from '../hooks/useLayout';
 import { useListSort } from '../hooks/useListSort';
 import { useListView } from '../hooks/useListView';
+import { useRouteFilter } from '../hooks/useRouteFilter';
 import { useScreenTitle } from '../hooks/useScreenTitle';
 import type { RootScreenProps } from '../navigation/types';
 import { formatCount, joinDetails } from '../utils/format';
 
 export function FolderScreen({ navigation, route }: RootScreenProps<'Folder'>): ReactElement {
-  const { folderId, type = 'all' } = route.params;
+  const { folderId } = route.params;
+  const { type = 'all' } = useRouteFilter();
   const { isWide } = useLayout();
   const { selectedDocumentId, closeDocument } = useDocumentSelection();
   const { view } = useListView();

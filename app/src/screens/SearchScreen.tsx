@@ -8,20 +8,20 @@ import { SearchFilterBar } from '../components/search/SearchFilterBar';
 import { SearchResultList } from '../components/search/SearchResultList';
 import { useDocumentSelection } from '../hooks/useDocumentSelection';
 import { useLayout } from '../hooks/useLayout';
+import { useRouteFilter } from '../hooks/useRouteFilter';
 import { useSearchHistory } from '../hooks/useSearchHistory';
 import { useSearchText } from '../hooks/useSearchText';
 import { useShortcut } from '../hooks/useShortcut';
 import type { RootScreenProps } from '../navigation/types';
 
-export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>): ReactElement {
+export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactElement {
   const { isWide } = useLayout();
   const { text, query, setText } = useSearchText();
   const { entries, addSearch, clearSearches } = useSearchHistory();
   const { selectedDocumentId, selectedPageNumber, openDocument, closeDocument } =
     useDocumentSelection();
   const [wasOpenedEmpty] = useState(text === '');
-  const { folderId, type, from, to } = route.params ?? {};
-  const filter = { folderId, type, from, to };
+  const filter = useRouteFilter();
   const searchInputRef = useRef<TextInput>(null);
   useShortcut('/', () => searchInputRef.current?.focus());
 

@@ -1,4 +1,3 @@
-import { endpoints } from '@drawerful/contract';
 import { createApiClient } from '../api/client';
 import type { Device } from '../device';
 import { formatServerUrl } from './serverAddress';
@@ -12,8 +11,8 @@ export async function findServerError(
     return 'The address must start with https:// to keep your papers private.';
   }
   const body = await createApiClient(serverUrl)
-    .request(endpoints.getHealth)
+    .request('getHealth')
     .catch(() => null);
-  if (endpoints.getHealth.response.safeParse(body).success) return null;
+  if (body?.status === 'ok') return null;
   return `Can't reach Drawerful at ${formatServerUrl(serverUrl)}. Check the address and your connection.`;
 }

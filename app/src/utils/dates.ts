@@ -1,5 +1,3 @@
-import { calendarDateSchema, timeZoneSchema } from '@drawerful/contract';
-
 const DAY_MS = 86_400_000;
 
 const FORMAT_OPTIONS = {
@@ -28,11 +26,6 @@ function formatInstant(instant: Instant, formatName: FormatName, timeZone: strin
   return formatter.format(new Date(instant));
 }
 
-/** Returns the device's IANA time zone, or UTC when it reports an invalid one (`Etc/Unknown`). */
-export function getDeviceTimeZone(): string {
-  return timeZoneSchema.catch('UTC').parse(new Intl.DateTimeFormat().resolvedOptions().timeZone);
-}
-
 /** Formats YYYY-MM-DD as "Jan 8, 2027". The result does not depend on the device's time zone. */
 export function formatCalendarDate(calendarDate: string): string {
   return formatInstant(calendarDate, 'date', 'UTC');
@@ -51,10 +44,6 @@ export function formatMonth(calendarDate: string): string {
 /** Returns the first and last calendar date of `year`. */
 export function getYearRange(year: number): { from: string; to: string } {
   return { from: `${year}-01-01`, to: `${year}-12-31` };
-}
-
-export function isCalendarDate(text: string): boolean {
-  return calendarDateSchema.safeParse(text).success;
 }
 
 export function formatDate(instant: Instant, timeZone: string): string {

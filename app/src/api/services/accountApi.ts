@@ -1,14 +1,9 @@
-import {
-  endpoints,
-  type CurrentMember,
-  type ListResponse,
-  type SignedInDevice,
-} from '@drawerful/contract';
+import type { CurrentMember, ListResponse, SignedInDevice } from '@drawerful/contract';
 import type { ApiClient, RequestBody } from '../client';
 
-export type UpdateMemberBody = RequestBody<typeof endpoints.updateCurrentMember>;
-type SetPasswordBody = RequestBody<typeof endpoints.setPassword>;
-type DeleteAccountBody = RequestBody<typeof endpoints.deleteAccount>;
+export type UpdateMemberBody = RequestBody<'updateCurrentMember'>;
+type SetPasswordBody = RequestBody<'setPassword'>;
+type DeleteAccountBody = RequestBody<'deleteAccount'>;
 
 export interface AccountApi {
   updateCurrentMember(body: UpdateMemberBody): Promise<CurrentMember>;
@@ -20,11 +15,10 @@ export interface AccountApi {
 
 export function createAccountApi(client: ApiClient): AccountApi {
   return {
-    updateCurrentMember: (body) => client.request(endpoints.updateCurrentMember, { body }),
-    setPassword: (body) => client.request(endpoints.setPassword, { body }),
-    listDevices: (cursor, signal) =>
-      client.request(endpoints.listDevices, { query: { cursor }, signal }),
-    signOutDevice: (id) => client.request(endpoints.signOutDevice, { params: { id } }),
-    deleteAccount: (body) => client.request(endpoints.deleteAccount, { body }),
+    updateCurrentMember: (body) => client.request('updateCurrentMember', { body }),
+    setPassword: (body) => client.request('setPassword', { body }),
+    listDevices: (cursor, signal) => client.request('listDevices', { query: { cursor }, signal }),
+    signOutDevice: (id) => client.request('signOutDevice', { params: { id } }),
+    deleteAccount: (body) => client.request('deleteAccount', { body }),
   };
 }

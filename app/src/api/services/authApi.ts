@@ -1,9 +1,9 @@
-import { endpoints, type CurrentMember } from '@drawerful/contract';
+import type { CurrentMember } from '@drawerful/contract';
 import type { ApiClient, RequestBody } from '../client';
 
-export type SignUpBody = RequestBody<typeof endpoints.signUp>;
-export type LogInBody = RequestBody<typeof endpoints.logIn>;
-export type EmailCodeBody = RequestBody<typeof endpoints.submitEmailLink> & { code: string };
+export type SignUpBody = RequestBody<'signUp'>;
+export type LogInBody = RequestBody<'logIn'>;
+export type EmailCodeBody = RequestBody<'submitEmailLink'> & { code: string };
 
 export interface AuthApi {
   signUp(body: SignUpBody): Promise<{ token: string }>;
@@ -17,17 +17,17 @@ export interface AuthApi {
 
 export function createAuthApi(client: ApiClient): AuthApi {
   return {
-    signUp: (body) => client.request(endpoints.signUp, { body }),
-    logIn: (body) => client.request(endpoints.logIn, { body }),
+    signUp: (body) => client.request('signUp', { body }),
+    logIn: (body) => client.request('logIn', { body }),
     async requestEmailLink(email) {
-      await client.request(endpoints.submitEmailLink, { body: { email } });
+      await client.request('submitEmailLink', { body: { email } });
     },
     async logInWithCode(body) {
-      const response = await client.request(endpoints.submitEmailLink, { body });
+      const response = await client.request('submitEmailLink', { body });
       if (!response) throw new Error('submitEmailLink returned no token for a request with a code');
       return response;
     },
-    logOut: () => client.request(endpoints.logOut),
-    getSessionMember: async () => (await client.request(endpoints.getSession)).member,
+    logOut: () => client.request('logOut'),
+    getSessionMember: async () => (await client.request('getSession')).member,
   };
 }

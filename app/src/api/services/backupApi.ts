@@ -1,4 +1,4 @@
-import { endpoints, type BackupStatus } from '@drawerful/contract';
+import type { BackupStatus } from '@drawerful/contract';
 import type { ApiClient } from '../client';
 
 export interface BackupApi {
@@ -6,5 +6,5 @@ export interface BackupApi {
 }
 
 export function createBackupApi(client: ApiClient): BackupApi {
-  return { getBackupStatus: (signal) => client.request(endpoints.getBackupStatus, { signal }) };
+  return { getBackupStatus: (signal) => client.request('getBackupStatus', { signal }) };
 }

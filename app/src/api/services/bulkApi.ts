@@ -1,4 +1,4 @@
-import { endpoints, type BulkActionBody, type BulkActionResponse } from '@drawerful/contract';
+import type { BulkActionBody, BulkActionResponse } from '@drawerful/contract';
 import type { ApiClient } from '../client';
 
 export interface BulkApi {
@@ -7,6 +7,6 @@ export interface BulkApi {
 
 export function createBulkApi(client: ApiClient): BulkApi {
   return {
-    applyAction: (body) => client.request(endpoints.applyBulkAction, { body }),
+    applyAction: (body) => client.request('applyBulkAction', { body }),
   };
 }

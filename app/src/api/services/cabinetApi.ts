@@ -1,9 +1,8 @@
-import { endpoints } from '@drawerful/contract';
 import type { Business, Cabinet, Drawer, Folder } from '@drawerful/contract';
 import type { ApiClient, RequestBody } from '../client';
 
-type CreateFolderBody = RequestBody<typeof endpoints.createFolder>;
-type UpdateFolderBody = RequestBody<typeof endpoints.updateFolder>;
+type CreateFolderBody = RequestBody<'createFolder'>;
+type UpdateFolderBody = RequestBody<'updateFolder'>;
 
 export interface CabinetApi {
   createBusiness(name: string): Promise<Business>;
@@ -18,14 +17,13 @@ export interface CabinetApi {
 
 export function createCabinetApi(client: ApiClient): CabinetApi {
   return {
-    createBusiness: (name) => client.request(endpoints.createBusiness, { body: { name } }),
-    getCabinet: (signal) => client.request(endpoints.getCabinet, { signal }),
-    createDrawer: (name) => client.request(endpoints.createDrawer, { body: { name } }),
-    renameDrawer: (id, name) =>
-      client.request(endpoints.updateDrawer, { params: { id }, body: { name } }),
-    deleteDrawer: (id) => client.request(endpoints.deleteDrawer, { params: { id } }),
-    createFolder: (id, body) => client.request(endpoints.createFolder, { params: { id }, body }),
-    updateFolder: (id, body) => client.request(endpoints.updateFolder, { params: { id }, body }),
-    deleteFolder: (id) => client.request(endpoints.deleteFolder, { params: { id } }),
+    createBusiness: (name) => client.request('createBusiness', { body: { name } }),
+    getCabinet: (signal) => client.request('getCabinet', { signal }),
+    createDrawer: (name) => client.request('createDrawer', { body: { name } }),
+    renameDrawer: (id, name) => client.request('updateDrawer', { params: { id }, body: { name } }),
+    deleteDrawer: (id) => client.request('deleteDrawer', { params: { id } }),
+    createFolder: (id, body) => client.request('createFolder', { params: { id }, body }),
+    updateFolder: (id, body) => client.request('updateFolder', { params: { id }, body }),
+    deleteFolder: (id) => client.request('deleteFolder', { params: { id } }),
   };
 }

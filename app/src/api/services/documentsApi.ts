@@ -1,4 +1,3 @@
-import { endpoints } from '@drawerful/contract';
 import type {
   CreateDocumentBody,
   DocumentDetail,
@@ -10,7 +9,7 @@ import type {
 } from '@drawerful/contract';
 import type { ApiClient, RequestQuery } from '../client';
 
-type DocumentListQuery = RequestQuery<typeof endpoints.listFolderDocuments>;
+type DocumentListQuery = RequestQuery<'listFolderDocuments'>;
 type DocumentList = ListResponse<DocumentSummary>;
 
 export interface DocumentsApi {
@@ -33,20 +32,18 @@ export interface DocumentsApi {
 
 export function createDocumentsApi(client: ApiClient): DocumentsApi {
   return {
-    createDocument: (body) => client.request(endpoints.createDocument, { body }),
-    finishUpload: (id) => client.request(endpoints.finishUpload, { params: { id } }),
-    getDocument: (id, signal) => client.request(endpoints.getDocument, { params: { id }, signal }),
-    getDocumentMetadata: (id) => client.request(endpoints.getDocumentMetadata, { params: { id } }),
-    listRecentDocuments: (signal) => client.request(endpoints.listRecentDocuments, { signal }),
+    createDocument: (body) => client.request('createDocument', { body }),
+    finishUpload: (id) => client.request('finishUpload', { params: { id } }),
+    getDocument: (id, signal) => client.request('getDocument', { params: { id }, signal }),
+    getDocumentMetadata: (id) => client.request('getDocumentMetadata', { params: { id } }),
+    listRecentDocuments: (signal) => client.request('listRecentDocuments', { signal }),
     getReadingStatus: (id, signal) =>
-      client.request(endpoints.getReadingStatus, { params: { id }, signal }),
-    updateDocument: (id, body) =>
-      client.request(endpoints.updateDocument, { params: { id }, body }),
-    listFoundDates: (id, signal) =>
-      client.request(endpoints.listFoundDates, { params: { id }, signal }),
+      client.request('getReadingStatus', { params: { id }, signal }),
+    updateDocument: (id, body) => client.request('updateDocument', { params: { id }, body }),
+    listFoundDates: (id, signal) => client.request('listFoundDates', { params: { id }, signal }),
     listDocuments: (id, query, signal) =>
       id === null
-        ? client.request(endpoints.listBasketDocuments, { query, signal })
-        : client.request(endpoints.listFolderDocuments, { params: { id }, query, signal }),
+        ? client.request('listBasketDocuments', { query, signal })
+        : client.request('listFolderDocuments', { params: { id }, query, signal }),
   };
 }

@@ -1,4 +1,4 @@
-import { endpoints, type Duplicate, type HashLookupBody } from '@drawerful/contract';
+import type { Duplicate, HashLookupBody } from '@drawerful/contract';
 import type { ApiClient } from '../client';
 
 export interface DuplicatesApi {
@@ -8,8 +8,7 @@ export interface DuplicatesApi {
 
 export function createDuplicatesApi(client: ApiClient): DuplicatesApi {
   return {
-    getDuplicate: (id, signal) =>
-      client.request(endpoints.getDuplicate, { params: { id }, signal }),
-    lookUpHashes: (body) => client.request(endpoints.lookUpHashes, { body }),
+    getDuplicate: (id, signal) => client.request('getDuplicate', { params: { id }, signal }),
+    lookUpHashes: (body) => client.request('lookUpHashes', { body }),
   };
 }

@@ -1,9 +1,4 @@
-import {
-  endpoints,
-  type ExportFilter,
-  type ExportSummary,
-  type PreparedExport,
-} from '@drawerful/contract';
+import type { ExportFilter, ExportSummary, PreparedExport } from '@drawerful/contract';
 import type { RemoteFile } from '../../device/share';
 import type { ApiClient } from '../client';
 
@@ -15,13 +10,13 @@ export interface ExportsApi {
 
 export function createExportsApi(client: ApiClient): ExportsApi {
   return {
-    previewExport: (body, signal) => client.request(endpoints.previewExport, { body, signal }),
-    createExport: (body) => client.request(endpoints.createExport, { body }),
+    previewExport: (body, signal) => client.request('previewExport', { body, signal }),
+    createExport: (body) => client.request('createExport', { body }),
     getArchiveFile: ({ id, fileName }) => ({
-      url: client.buildUrl(endpoints.downloadExport, { params: { id } }),
+      url: client.buildUrl('downloadExport', { params: { id } }),
       headers: client.getAuthHeaders(),
       fileName,
-      mediaType: endpoints.downloadExport.responseMediaType,
+      mediaType: 'application/zip',
     }),
   };
 }

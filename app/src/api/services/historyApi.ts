@@ -1,14 +1,14 @@
-import { endpoints, type AuditEvent, type ListResponse } from '@drawerful/contract';
+import type { AuditEvent, ListResponse } from '@drawerful/contract';
 import type { ApiClient, RequestQuery } from '../client';
 
 export interface HistoryApi {
   listDocumentHistory(
     documentId: string,
-    query: RequestQuery<typeof endpoints.listDocumentHistory>,
+    query: RequestQuery<'listDocumentHistory'>,
     signal?: AbortSignal,
   ): Promise<ListResponse<AuditEvent>>;
   listActivity(
-    query: RequestQuery<typeof endpoints.listActivity>,
+    query: RequestQuery<'listActivity'>,
     signal?: AbortSignal,
   ): Promise<ListResponse<AuditEvent>>;
 }
@@ -16,7 +16,7 @@ export interface HistoryApi {
 export function createHistoryApi(client: ApiClient): HistoryApi {
   return {
     listDocumentHistory: (id, query, signal) =>
-      client.request(endpoints.listDocumentHistory, { params: { id }, query, signal }),
-    listActivity: (query, signal) => client.request(endpoints.listActivity, { query, signal }),
+      client.request('listDocumentHistory', { params: { id }, query, signal }),
+    listActivity: (query, signal) => client.request('listActivity', { query, signal }),
   };
 }

@@ -1,4 +1,4 @@
-import { endpoints, MAX_LIST_LIMIT } from '@drawerful/contract';
+import { MAX_LIST_LIMIT } from '@drawerful/contract';
 import type { CreateInviteBody, CurrentMember, Invite, PendingInvite } from '@drawerful/contract';
 import type { ApiClient } from '../client';
 
@@ -17,14 +17,14 @@ export function createInvitesApi(client: ApiClient): InvitesApi {
       let cursor: string | undefined;
       do {
         const query = { cursor, limit: MAX_LIST_LIMIT };
-        const page = await client.request(endpoints.listInvites, { query, signal });
+        const page = await client.request('listInvites', { query, signal });
         invites.push(...page.items);
         cursor = page.nextCursor ?? undefined;
       } while (cursor);
       return invites;
     },
-    createInvite: (body) => client.request(endpoints.createInvite, { body }),
-    revokeInvite: (id) => client.request(endpoints.revokeInvite, { params: { id } }),
-    acceptInvite: (code) => client.request(endpoints.acceptInvite, { body: { code } }),
+    createInvite: (body) => client.request('createInvite', { body }),
+    revokeInvite: (id) => client.request('revokeInvite', { params: { id } }),
+    acceptInvite: (code) => client.request('acceptInvite', { body: { code } }),
   };
 }

@@ -1,4 +1,3 @@
-import { endpoints } from '@drawerful/contract';
 import type {
   DocumentDetail,
   Drawer,
@@ -9,17 +8,17 @@ import type {
 } from '@drawerful/contract';
 import type { ApiClient } from '../client';
 
-const LOCK_ENDPOINTS = {
-  drawer: endpoints.setDrawerLock,
-  folder: endpoints.setFolderLock,
-  document: endpoints.setDocumentLock,
-};
+const LOCK_OPERATION_IDS = {
+  drawer: 'setDrawerLock',
+  folder: 'setFolderLock',
+  document: 'setDocumentLock',
+} as const;
 
-const ACCESS_ENDPOINTS = {
-  drawer: endpoints.getDrawerAccess,
-  folder: endpoints.getFolderAccess,
-  document: endpoints.getDocumentAccess,
-};
+const ACCESS_OPERATION_IDS = {
+  drawer: 'getDrawerAccess',
+  folder: 'getFolderAccess',
+  document: 'getDocumentAccess',
+} as const;
 
 export interface LocksApi {
   setLock(
@@ -33,9 +32,9 @@ export interface LocksApi {
 
 export function createLocksApi(client: ApiClient): LocksApi {
   return {
-    setLock: (type, id, body) => client.request(LOCK_ENDPOINTS[type], { params: { id }, body }),
+    setLock: (type, id, body) => client.request(LOCK_OPERATION_IDS[type], { params: { id }, body }),
     getItemAccess: (type, id, signal) =>
-      client.request(ACCESS_ENDPOINTS[type], { params: { id }, signal }),
-    releaseHold: (id) => client.request(endpoints.releaseHold, { params: { id } }),
+      client.request(ACCESS_OPERATION_IDS[type], { params: { id }, signal }),
+    releaseHold: (id) => client.request('releaseHold', { params: { id } }),
   };
 }

@@ -1,4 +1,3 @@
-import { endpoints } from '@drawerful/contract';
 import type {
   DocumentDetail,
   MergeDocumentsBody,
@@ -17,14 +16,12 @@ export interface PageToolsApi {
 
 export function createPageToolsApi(client: ApiClient): PageToolsApi {
   return {
-    getPageLayout: (id, signal) =>
-      client.request(endpoints.getPageLayout, { params: { id }, signal }),
+    getPageLayout: (id, signal) => client.request('getPageLayout', { params: { id }, signal }),
     getThumbnailSource: (id, index) => ({
-      uri: client.buildUrl(endpoints.getLayoutThumbnail, { params: { id, index } }),
+      uri: client.buildUrl('getLayoutThumbnail', { params: { id, index } }),
       headers: client.getAuthHeaders(),
     }),
-    updatePageLayout: (id, body) =>
-      client.request(endpoints.updatePageLayout, { params: { id }, body }),
-    mergeDocuments: (body) => client.request(endpoints.mergeDocuments, { body }),
+    updatePageLayout: (id, body) => client.request('updatePageLayout', { params: { id }, body }),
+    mergeDocuments: (body) => client.request('mergeDocuments', { body }),
   };
 }

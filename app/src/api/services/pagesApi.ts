@@ -1,4 +1,4 @@
-import { endpoints, type Page, type PageImageSize, type Rotation } from '@drawerful/contract';
+import type { Page, PageImageSize, Rotation } from '@drawerful/contract';
 import type { RemoteImageSource } from '../../device/components';
 import type { ApiClient } from '../client';
 
@@ -16,14 +16,14 @@ export interface PagesApi {
 export function createPagesApi(client: ApiClient): PagesApi {
   return {
     getImageSource: (id, { index, rotation }, size) => ({
-      uri: client.buildUrl(endpoints.getPageImage, {
+      uri: client.buildUrl('getPageImage', {
         params: { id, index },
         query: { size, rotation },
       }),
       headers: client.getAuthHeaders(),
     }),
-    getPdfUrl: (id) => client.buildUrl(endpoints.getDocumentPdf, { params: { id } }),
+    getPdfUrl: (id) => client.buildUrl('getDocumentPdf', { params: { id } }),
     getUploadUrl: (id, index, rotation) =>
-      client.buildUrl(endpoints.uploadPage, { params: { id, index }, query: { rotation } }),
+      client.buildUrl('uploadPage', { params: { id, index }, query: { rotation } }),
   };
 }

@@ -1,4 +1,3 @@
-import { endpoints } from '@drawerful/contract';
 import type {
   CreateReviewItemBody,
   Deadline,
@@ -11,20 +10,20 @@ import type { ApiClient, RequestQuery } from '../client';
 
 export interface ReviewApi {
   listReviewItems(
-    query: RequestQuery<typeof endpoints.listReviewItems>,
+    query: RequestQuery<'listReviewItems'>,
     signal?: AbortSignal,
   ): Promise<ListResponse<ReviewItem>>;
   listTeamReviewItems(
-    query: RequestQuery<typeof endpoints.listTeamReviewItems>,
+    query: RequestQuery<'listTeamReviewItems'>,
     signal?: AbortSignal,
   ): Promise<ListResponse<ReviewItem>>;
   listDocumentReviewItems(
     documentId: string,
-    query: RequestQuery<typeof endpoints.listDocumentReviewItems>,
+    query: RequestQuery<'listDocumentReviewItems'>,
     signal?: AbortSignal,
   ): Promise<ListResponse<ReviewItem>>;
   listDeadlines(
-    query: RequestQuery<typeof endpoints.listDeadlines>,
+    query: RequestQuery<'listDeadlines'>,
     signal?: AbortSignal,
   ): Promise<ListResponse<Deadline>>;
   getReviewForecast(signal?: AbortSignal): Promise<ReviewForecast>;
@@ -34,17 +33,14 @@ export interface ReviewApi {
 
 export function createReviewApi(client: ApiClient): ReviewApi {
   return {
-    listReviewItems: (query, signal) =>
-      client.request(endpoints.listReviewItems, { query, signal }),
+    listReviewItems: (query, signal) => client.request('listReviewItems', { query, signal }),
     listTeamReviewItems: (query, signal) =>
-      client.request(endpoints.listTeamReviewItems, { query, signal }),
+      client.request('listTeamReviewItems', { query, signal }),
     listDocumentReviewItems: (id, query, signal) =>
-      client.request(endpoints.listDocumentReviewItems, { params: { id }, query, signal }),
-    listDeadlines: (query, signal) => client.request(endpoints.listDeadlines, { query, signal }),
-    getReviewForecast: (signal) => client.request(endpoints.getReviewForecast, { signal }),
-    createReviewItem: (id, body) =>
-      client.request(endpoints.createReviewItem, { params: { id }, body }),
-    updateReviewItem: (id, body) =>
-      client.request(endpoints.updateReviewItem, { params: { id }, body }),
+      client.request('listDocumentReviewItems', { params: { id }, query, signal }),
+    listDeadlines: (query, signal) => client.request('listDeadlines', { query, signal }),
+    getReviewForecast: (signal) => client.request('getReviewForecast', { signal }),
+    createReviewItem: (id, body) => client.request('createReviewItem', { params: { id }, body }),
+    updateReviewItem: (id, body) => client.request('updateReviewItem', { params: { id }, body }),
   };
 }

@@ -1,8 +1,7 @@
-import { endpoints } from '@drawerful/contract';
 import type { ListResponse, SearchEntry, SearchResponse } from '@drawerful/contract';
 import type { ApiClient, RequestQuery } from '../client';
 
-type SearchQuery = RequestQuery<typeof endpoints.searchDocuments>;
+type SearchQuery = RequestQuery<'searchDocuments'>;
 
 export interface SearchApi {
   searchDocuments(query: SearchQuery, signal?: AbortSignal): Promise<SearchResponse>;
@@ -13,10 +12,9 @@ export interface SearchApi {
 
 export function createSearchApi(client: ApiClient): SearchApi {
   return {
-    searchDocuments: (query, signal) =>
-      client.request(endpoints.searchDocuments, { query, signal }),
-    listRecentSearches: (signal) => client.request(endpoints.listRecentSearches, { signal }),
-    addRecentSearch: (query) => client.request(endpoints.addRecentSearch, { body: { query } }),
-    clearRecentSearches: () => client.request(endpoints.clearRecentSearches),
+    searchDocuments: (query, signal) => client.request('searchDocuments', { query, signal }),
+    listRecentSearches: (signal) => client.request('listRecentSearches', { signal }),
+    addRecentSearch: (query) => client.request('addRecentSearch', { body: { query } }),
+    clearRecentSearches: () => client.request('clearRecentSearches'),
   };
 }

@@ -1,9 +1,4 @@
-import {
-  endpoints,
-  SUGGESTION_TIMEOUT_MS,
-  suggestionSchema,
-  type Suggestion,
-} from '@drawerful/contract';
+import { SUGGESTION_TIMEOUT_MS, type Suggestion } from '@drawerful/contract';
 import type { FileStorage, StoredFile } from '../../device/files';
 import type { ApiClient } from '../client';
 
@@ -17,12 +12,18 @@ export interface SuggestionsApi {
 }
 
 async function requestSuggestion(
-  sendRequest: (signal: AbortSignal) => Promise<unknown>,
+  sendRequest: (signal: AbortSignal) => Promise<Partial<Suggestion>>,
 ): Promise<Suggestion> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), SUGGESTION_TIMEOUT_MS);
   try {
-    return suggestionSchema.parse(await sendRequest(controller.signal));
+    // An error response has none of these fields.
+    const {
+      name = null,
+      folderName = null,
+      folderId = null,
+    } = await sendRequest(controller.signal);
+    return { name, folderName, folderId };
   } catch {
     return EMPTY_SUGGESTION;
   } finally {
@@ -36,15 +37,13 @@ export function createSuggestionsApi(client: ApiClient): SuggestionsApi {
       requestSuggestion(async (signal) => {
         const response = await files.sendFile(key, {
           method: 'POST',
-          url: client.buildUrl(endpoints.suggestFiling, { params: { id }, query: { rotation } }),
+          url: client.buildUrl('suggestFiling', { params: { id }, query: { rotation } }),
           headers: { ...client.getAuthHeaders(), 'Content-Type': 'application/octet-stream' },
           signal,
         });
-        return JSON.parse(response.body) as unknown;
+        return JSON.parse(response.body) as Partial<Suggestion>;
       }),
     suggestForDocument: (id) =>
-      requestSuggestion((signal) =>
-        client.request(endpoints.suggestFiling, { params: { id }, signal }),
-      ),
+      requestSuggestion((signal) => client.request('suggestFiling', { params: { id }, signal })),
   };
 }

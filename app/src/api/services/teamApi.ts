@@ -1,4 +1,4 @@
-import { endpoints, MAX_LIST_LIMIT } from '@drawerful/contract';
+import { MAX_LIST_LIMIT } from '@drawerful/contract';
 import type { AssigneeList, Member, MemberAccess } from '@drawerful/contract';
 import type { ApiClient } from '../client';
 
@@ -15,17 +15,16 @@ export interface TeamApi {
 export function createTeamApi(client: ApiClient): TeamApi {
   async function listMembers(signal?: AbortSignal, cursor?: string): Promise<Member[]> {
     const query = { cursor, limit: MAX_LIST_LIMIT };
-    const { items, nextCursor } = await client.request(endpoints.listMembers, { query, signal });
+    const { items, nextCursor } = await client.request('listMembers', { query, signal });
     return nextCursor === null ? items : [...items, ...(await listMembers(signal, nextCursor))];
   }
 
   return {
     listMembers,
-    listAssignees: (id, signal) =>
-      client.request(endpoints.listAssignees, { params: { id }, signal }),
-    updateMember: (id, body) => client.request(endpoints.updateMember, { params: { id }, body }),
+    listAssignees: (id, signal) => client.request('listAssignees', { params: { id }, signal }),
+    updateMember: (id, body) => client.request('updateMember', { params: { id }, body }),
     removeMember: (id, reassignTo) =>
-      client.request(endpoints.removeMember, { params: { id }, query: { reassignTo } }),
-    leaveBusiness: () => client.request(endpoints.leaveBusiness),
+      client.request('removeMember', { params: { id }, query: { reassignTo } }),
+    leaveBusiness: () => client.request('leaveBusiness'),
   };
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { getDeviceTimeZone } from '../../utils/dates';
+import { getDeviceTimeZone } from '../../utils/deviceTimeZone';
 import { findTimeZone, searchTimeZones } from '../../utils/timeZones';
 import { Badge, EmptyState, OptionRow, SearchBar } from '../common';
 

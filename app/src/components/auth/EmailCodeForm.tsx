@@ -7,7 +7,7 @@ import { useOfferPassword } from '../../context/PasswordOfferContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useResendCode } from '../../hooks/useResendCode';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { getDeviceTimeZone } from '../../utils/dates';
+import { getDeviceTimeZone } from '../../utils/deviceTimeZone';
 import { Button, FormTextField, Notice } from '../common';
 
 const codeFormSchema = emailLinkBodySchema.pick({ code: true }).required();

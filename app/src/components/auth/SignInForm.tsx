@@ -1,7 +1,6 @@
-import { logInBodySchema } from '@drawerful/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type Resolver } from 'react-hook-form';
+import type { LogInBody } from '../../api/services/authApi';
 import { useAuth } from '../../context/AuthContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
@@ -13,11 +12,19 @@ interface SignInFormProps {
   onEmailLinkPress(email: string): void;
 }
 
+/** Imports the schema on submit, which keeps zod out of the first screen's scripts. */
+const validateCredentials: Resolver<LogInBody> = (values, context, options) =>
+  import('./signInResolver').then(
+    ({ signInResolver }) => signInResolver(values, context, options),
+    // The server applies the same schema, and the request reports a lost connection.
+    () => ({ values, errors: {} }),
+  );
+
 export function SignInForm({ onEmailLinkPress }: SignInFormProps): ReactElement {
   const styles = useStyles(createStyles);
   const { signIn } = useAuth();
   const form = useForm({
-    resolver: zodResolver(logInBodySchema),
+    resolver: validateCredentials,
     defaultValues: { email: '', password: '' },
   });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, signIn);

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAuth } from '../../context/AuthContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { getDeviceTimeZone } from '../../utils/dates';
+import { getDeviceTimeZone } from '../../utils/deviceTimeZone';
 import { Button, FormTextField, Notice } from '../common';
 import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from './fieldProps';
 

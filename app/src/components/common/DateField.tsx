@@ -1,7 +1,7 @@
+import { isCalendarDate } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import type { DateInputProps } from '../../device/components';
-import { isCalendarDate } from '../../utils/dates';
 import { FieldLayout, type FieldLayoutProps } from './FieldLayout';
 
 /** Validate `value` with `calendarDateSchema`: it may hold typed text that is not a date. */

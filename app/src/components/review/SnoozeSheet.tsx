@@ -1,4 +1,4 @@
-import { calendarDateSchema, type ReviewItem } from '@drawerful/contract';
+import { isCalendarDate, calendarDateSchema, type ReviewItem } from '@drawerful/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addDays, formatISO, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
@@ -9,7 +9,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUndoableReviewUpdate } from '../../hooks/useReviewActions';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
-import { formatCalendarDate, isCalendarDate } from '../../utils/dates';
+import { formatCalendarDate } from '../../utils/dates';
 import { Button, Chip, DateField, Notice, Sheet } from '../common';
 import { ReviewItemSummary } from './ReviewItemSummary';
 

@@ -1,3 +1,4 @@
+import { isCalendarDate } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { AppText, Chip } from '../../components/common';
@@ -5,7 +6,7 @@ import { createInputStyles } from '../../components/common/inputStyles';
 import { useTheme } from '../../context/ThemeContext';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
-import { formatCalendarDate, formatWeekdayDate, isCalendarDate } from '../../utils/dates';
+import { formatCalendarDate, formatWeekdayDate } from '../../utils/dates';
 import { parseTypedDate } from '../../utils/typedDates';
 import type { DateDirection, DateInputProps } from '../components';
 import { DatePickerButton } from './DatePickerButton';

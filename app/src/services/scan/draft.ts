@@ -1,14 +1,11 @@
-import { updateDocumentBodySchema, type DocumentSource } from '@drawerful/contract';
+import type { DocumentSource } from '@drawerful/contract';
 import type * as z from 'zod';
 import type { StoredFile } from '../../device/files';
 import type { RecordChange } from '../../device/stores';
+import type { draftFieldsSchema } from './draftFieldsSchema';
 
 export const DRAFT_COLLECTION = 'scanDrafts';
 
-export const draftFieldsSchema = updateDocumentBodySchema
-  .pick({ name: true, folderId: true, sensitive: true, dueDate: true, expiryDate: true })
-  .required()
-  .extend({ assigneeId: updateDocumentBodySchema.shape.assigneeId });
 export type DraftFields = z.infer<typeof draftFieldsSchema>;
 
 /** The answer for one file. `name` and `folderId` are null if the request failed. */

@@ -1,5 +1,6 @@
-import { endpoints, type CreateDocumentBody } from '@drawerful/contract';
+import type { CreateDocumentBody } from '@drawerful/contract';
 import type { Api } from '../../api';
+import type { ResponseBody } from '../../api/client';
 import { createApiError, NetworkError } from '../../api/errors';
 import type { FileStorage, StoredFile } from '../../device/files';
 import { buildScope } from '../session';
@@ -84,7 +85,7 @@ export function createUploadTransport(
       if (document.id !== body.id.toLowerCase()) throw new NetworkError();
     },
 
-    cancelUpload: (id) => api.client.request(endpoints.cancelUpload, { params: { id } }),
+    cancelUpload: (id) => api.client.request('cancelUpload', { params: { id } }),
 
     async finishUpload(documentId) {
       const { id } = await api.documents.finishUpload(documentId);
@@ -95,9 +96,9 @@ export function createUploadTransport(
       const response = await sendFile(upload);
       const body = parseJsonOrNull(response.body);
       if (response.status >= 400) throw createApiError(response.status, body);
-      const confirmation = endpoints.uploadPage.response.safeParse(body);
-      if (!confirmation.success) throw new NetworkError();
-      return confirmation.data.nextIndex;
+      const { nextIndex } = (body ?? {}) as Partial<ResponseBody<'uploadPage'>>;
+      if (typeof nextIndex !== 'number') throw new NetworkError();
+      return nextIndex;
     },
   };
 }
