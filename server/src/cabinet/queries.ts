@@ -2,7 +2,7 @@ import { type Cabinet, DEFAULT_FOLDER_NAMES, type Drawer, type Folder } from '@d
 import { and, eq } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { buildDrawerVisibility, buildFolderVisibility } from '../access/visibility';
-import { memoizeQuery } from '../db/queryCache';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { Database, QueryExecutor } from '../db/types';
 import { countVisibleDocuments } from '../documents/counts';
 import { countReviewItems } from '../review/queries';
@@ -10,7 +10,7 @@ import { type DrawerRow, drawers, type FolderRow, folders } from './tables';
 
 const nameCollator = new Intl.Collator('en', { numeric: true });
 
-const getDrawersQuery = memoizeQuery((executor, actor: Actor) =>
+const getDrawersQuery = memoizePreparedQuery((executor, actor: Actor) =>
   executor
     .select()
     .from(drawers)
@@ -18,13 +18,15 @@ const getDrawersQuery = memoizeQuery((executor, actor: Actor) =>
     .orderBy(drawers.sortOrder, drawers.id),
 );
 
-const getFoldersQuery = memoizeQuery((executor, actor: Actor, drawerId: string | undefined) => {
-  const drawerFilter = drawerId === undefined ? undefined : eq(folders.drawerId, drawerId);
-  return executor
-    .select()
-    .from(folders)
-    .where(and(drawerFilter, buildFolderVisibility(actor)));
-});
+const getFoldersQuery = memoizePreparedQuery(
+  (executor, actor: Actor, drawerId: string | undefined) => {
+    const drawerFilter = drawerId === undefined ? undefined : eq(folders.drawerId, drawerId);
+    return executor
+      .select()
+      .from(folders)
+      .where(and(drawerFilter, buildFolderVisibility(actor)));
+  },
+);
 
 function getFolderRank({ defaultName }: FolderRow): number {
   return defaultName ? DEFAULT_FOLDER_NAMES.indexOf(defaultName) : DEFAULT_FOLDER_NAMES.length;
@@ -79,11 +81,12 @@ export async function listVisibleFolders(
 }
 
 export async function getCabinet(database: Database, actor: Actor, now: Date): Promise<Cabinet> {
-  const [drawerRows, folderRows, counts, reviewCount] = await Promise.all([
+  // The slowest query starts first.
+  const [reviewCount, drawerRows, folderRows, counts] = await Promise.all([
+    countReviewItems(database, actor, now),
     listVisibleDrawerRows(database, actor),
     listVisibleFolderRows(database, actor),
     countVisibleDocuments(database, actor),
-    countReviewItems(database, actor, now),
   ]);
   const visibleFolders = folderRows.map((row) => serializeFolder(row, counts.get(row.id)));
   return {

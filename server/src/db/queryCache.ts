@@ -10,7 +10,7 @@ interface CompiledQuery<Result> {
   execute(placeholderValues?: Record<string, unknown>): Promise<Result>;
 }
 
-interface QueryBuilder<Result> {
+export interface QueryBuilder<Result> {
   prepare(statementName: string): CompiledQuery<Result>;
   toSQL(): { sql: string };
 }

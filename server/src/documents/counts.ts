@@ -1,14 +1,14 @@
 import { getTableColumns, sql, sum } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { buildDocumentVisibility } from '../access/visibility';
-import { memoizeQuery } from '../db/queryCache';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { documentCounts } from './tables';
 
 /** Document counts by folder id. The key null is the Filing Basket; an empty folder has no entry. */
 export type CountsByFolderId = Map<string | null, number>;
 
-const getCountsQuery = memoizeQuery((executor, actor: Actor) => {
+const getCountsQuery = memoizePreparedQuery((executor, actor: Actor) => {
   // The roll-up counts undeleted documents only, so it has no `deletedAt` column.
   const columns = { ...getTableColumns(documentCounts), deletedAt: sql`null` };
   return executor

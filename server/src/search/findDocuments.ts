@@ -2,9 +2,9 @@ import type { SearchQuery } from '@drawerful/contract';
 import { and, count, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { buildDocumentVisibility } from '../access/visibility';
-import { memoizeQuery } from '../db/queryCache';
+import { memoizePreparedQuery, memoizeQuery, type QueryBuilder } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
-import { type DocumentRow, documents } from '../documents/tables';
+import { documentCounts, type DocumentRow, documents } from '../documents/tables';
 import { buildTypeFilters } from '../documents/typeFilters';
 import { searchDocuments } from './tables';
 import { buildLookupFilter, buildTermFilter, getTermValues } from './termFilter';
@@ -18,8 +18,8 @@ import type { TermQuery } from './termQuery';
  */
 
 export const SAMPLE_ROW_COUNT = 600;
-/** Below 1% of the sample, a scan would read more rows than a lookup among 100,000 documents. */
-const MIN_SCAN_MATCH_COUNT = 6;
+/** A lookup reads a table page for each match. A scan reads about this many rows from one. */
+const ROWS_PER_PAGE = 3;
 /** A scan stops after this multiple of the row count that the sample predicts it needs. */
 const SCAN_MARGIN = 3;
 
@@ -36,7 +36,7 @@ export interface FindRequest extends Pick<SearchQuery, 'type' | 'from' | 'to'> {
 
 /** The part of a request that determines the SQL text. Terms and limits are placeholders. */
 interface QueryShape extends Omit<FindRequest, 'termQuery' | 'limit'> {
-  hasTextTerms: boolean;
+  hasTextFilter: boolean;
 }
 
 function buildCursorFilter(after: SortKey | undefined): SQL | undefined {
@@ -70,7 +70,7 @@ function buildRowFilter(actor: Actor, { after, type, from, to }: QueryShape): SQ
 function buildScan(actor: Actor, shape: QueryShape): SQL {
   return sql`
     select document_id, paper_date, arrival_number,
-      ${buildTermFilter(shape.hasTextTerms)} as is_match
+      ${buildTermFilter(shape.hasTextFilter)} as is_match
     from ${searchDocuments}
     where ${and(eq(searchDocuments.businessId, actor.businessId), buildRowFilter(actor, shape))}
     order by ${sql.join(SORT_ORDER, sql`, `)}
@@ -79,7 +79,7 @@ function buildScan(actor: Actor, shape: QueryShape): SQL {
 
 /** Selects all remaining matches, with the same columns and order as `buildScan`. */
 function buildLookup(actor: Actor, shape: QueryShape): SQL {
-  const termFilter = buildTermFilter(shape.hasTextTerms);
+  const termFilter = buildTermFilter(shape.hasTextFilter);
   return sql`
     select document_id, paper_date, arrival_number, true as is_match
     from ${searchDocuments}
@@ -91,10 +91,10 @@ const PLAN_BUILDERS = { scan: buildScan, lookup: buildLookup };
 type Plan = keyof typeof PLAN_BUILDERS;
 
 /** The lateral join checks visibility one candidate at a time, and only until `limit` is reached. */
-const getMatchesQuery = memoizeQuery((executor, actor: Actor, shape: QueryShape, plan: Plan) => {
-  const visibleIds = sql`
+function buildMatchFilter(actor: Actor, candidates: SQL): SQL {
+  return sql`${documents.id} = any(array(
     select candidates.document_id
-    from (${PLAN_BUILDERS[plan](actor, shape)}) as candidates
+    from (${candidates}) as candidates
     cross join lateral (
       select from ${documents}
       where ${documents.id} = candidates.document_id and ${buildDocumentVisibility(actor)}
@@ -102,19 +102,32 @@ const getMatchesQuery = memoizeQuery((executor, actor: Actor, shape: QueryShape,
     ) as visible_document
     where candidates.is_match
     order by candidates.paper_date desc, candidates.arrival_number desc
-    limit ${sql.placeholder('limit')}`;
+    limit ${sql.placeholder('limit')}))`;
+}
+
+function buildMatchesQuery(
+  executor: QueryExecutor,
+  actor: Actor,
+  shape: QueryShape,
+  plan: Plan,
+): QueryBuilder<DocumentRow[]> {
   return executor
     .select()
     .from(documents)
-    .where(sql`${documents.id} = any(array(${visibleIds}))`)
+    .where(buildMatchFilter(actor, PLAN_BUILDERS[plan](actor, shape)))
     .orderBy(desc(documents.paperDate), desc(documents.arrivalNumber));
-});
+}
+
+const getMatchesQuery = memoizeQuery(buildMatchesQuery);
+const getPreparedMatchesQuery = memoizePreparedQuery(buildMatchesQuery);
 
 const getSampleQuery = memoizeQuery((executor, actor: Actor, shape: QueryShape) =>
   executor
     .select({
       rowCount: count(),
       matchCount: sql`count(*) filter (where is_match)`.mapWith(Number),
+      documentCount: sql`(select coalesce(sum(document_count), 0) from ${documentCounts}
+        where business_id = ${actor.businessId})`.mapWith(Number),
     })
     .from(sql`(${buildScan(actor, shape)}) as sample`),
 );
@@ -125,21 +138,26 @@ export async function findDocuments(
   actor: Actor,
   { termQuery, limit, after, type, from, to }: FindRequest,
 ): Promise<DocumentRow[]> {
-  const shape = { after, type, from, to, hasTextTerms: termQuery.textTerms.length > 0 };
+  const shape = { after, type, from, to, hasTextFilter: termQuery.textFilter !== undefined };
   const termValues = getTermValues(termQuery);
 
   function selectMatches(plan: Plan, maxRowCount: number | null = null): Promise<DocumentRow[]> {
-    const matchesQuery = getMatchesQuery(executor, actor, shape, plan);
-    return matchesQuery.execute({ ...termValues, limit, maxRowCount });
+    // The best way to run a scan or a type filter depends on the business's size.
+    const isPlanReusable = plan === 'lookup' && type === 'all';
+    const getQuery = isPlanReusable ? getPreparedMatchesQuery : getMatchesQuery;
+    return getQuery(executor, actor, shape, plan).execute({ ...termValues, limit, maxRowCount });
   }
 
   const sampleQuery = getSampleQuery(executor, actor, shape);
   const [sample] = await sampleQuery.execute({ ...termValues, maxRowCount: SAMPLE_ROW_COUNT });
+  const { rowCount = 0, matchCount = 0, documentCount = 0 } = sample ?? {};
+  if (rowCount < SAMPLE_ROW_COUNT) return matchCount > 0 ? selectMatches('scan') : [];
 
-  if (!sample || sample.rowCount < SAMPLE_ROW_COUNT) return selectMatches('scan');
-  if (sample.matchCount >= MIN_SCAN_MATCH_COUNT) {
-    const maxRowCount = Math.ceil((SCAN_MARGIN * limit * sample.rowCount) / sample.matchCount);
-    const rows = await selectMatches('scan', maxRowCount);
+  const matchRate = matchCount / rowCount;
+  const scanRowCount = limit / matchRate;
+  const lookupPageCount = documentCount * matchRate;
+  if (scanRowCount / ROWS_PER_PAGE < lookupPageCount) {
+    const rows = await selectMatches('scan', Math.ceil(SCAN_MARGIN * scanRowCount));
     if (rows.length === limit) return rows;
   }
   return selectMatches('lookup');

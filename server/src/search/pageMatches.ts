@@ -1,5 +1,6 @@
 import type { PageMatch } from '@drawerful/contract';
 import { sql } from 'drizzle-orm';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import type { DocumentRow } from '../documents/tables';
 import { decryptPageText } from '../reading/pageCipher';
@@ -22,15 +23,6 @@ interface PageRequest {
   /** In order of preference. */
   pageQueries: string[];
 }
-
-type MatchingPage = {
-  documentId: string;
-  pageIndex: number;
-  pageNumber: number;
-  fileId: string;
-  filePageIndex: number;
-  encryptedText: Buffer;
-};
 
 function buildMatcher(keys: BusinessKeys, word: Word): WordMatcher {
   const condition = buildTextCondition(word);
@@ -55,17 +47,18 @@ function listPageQueries(rankedMatchers: WordMatcher[]): string[] {
   return [...new Set([wordQueries.join(' & '), ...wordQueries])];
 }
 
-/** Returns each document's first page for its first query that matches. Later pages are not read. */
-async function selectMatchingPages(
-  executor: QueryExecutor,
-  requests: PageRequest[],
-): Promise<MatchingPage[]> {
-  const { rows } = await executor.execute<MatchingPage>(sql`
-    select request."documentId", page.index as "pageIndex", page.number as "pageNumber",
-      page.file_id as "fileId", page.file_page_index as "filePageIndex",
-      (select encrypted_text from file_pages
-        where file_id = page.file_id and index = page.file_page_index) as "encryptedText"
-    from json_to_recordset(${JSON.stringify(requests)})
+/** Selects each document's first page for its first query that matches. Later pages are not read. */
+const getMatchingPagesQuery = memoizePreparedQuery((executor) =>
+  executor.select({
+    documentId: sql<string>`request."documentId"`,
+    pageIndex: sql<number>`page.index`,
+    pageNumber: sql<number>`page.number`,
+    fileId: sql<string>`page.file_id`,
+    filePageIndex: sql<number>`page.file_page_index`,
+    encryptedText: sql<Buffer>`(select encrypted_text from file_pages
+      where file_id = page.file_id and index = page.file_page_index)`,
+  }).from(sql`
+    json_to_recordset(${sql.placeholder('requests')})
       as request("documentId" uuid, "pageQueries" tsquery[])
     cross join lateral (
       select first_page.*
@@ -86,9 +79,8 @@ async function selectMatchingPages(
       ) as first_page
       order by candidate.rank
       limit 1
-    ) as page`);
-  return rows;
-}
+    ) as page`),
+);
 
 /** Returns page matches by document id, decrypting one page per document. The caller authorizes. */
 export async function findPageMatches(
@@ -102,11 +94,14 @@ export async function findPageMatches(
 
   const matchers = words.map((word) => buildMatcher(keys, word));
   const matchersById = new Map(documents.map(({ id, name }) => [id, rankMatchers(matchers, name)]));
-  const requests = Array.from(matchersById, ([documentId, rankedMatchers]) => ({
+  const requests: PageRequest[] = Array.from(matchersById, ([documentId, rankedMatchers]) => ({
     documentId,
     pageQueries: listPageQueries(rankedMatchers),
   }));
-  for (const page of await selectMatchingPages(executor, requests)) {
+  const pages = await getMatchingPagesQuery(executor).execute({
+    requests: JSON.stringify(requests),
+  });
+  for (const page of pages) {
     const { documentId, pageIndex, pageNumber } = page;
     const tokensByWord = (matchersById.get(documentId) ?? []).map(({ textTokens }) => textTokens);
     const snippet = buildSnippet(decryptPageText(keys, page), tokensByWord);

@@ -1,11 +1,14 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { buildIndexedTerms, searchDocuments } from './tables';
-import { formatCondition, type TermQuery } from './termQuery';
+import type { TermQuery } from './termQuery';
 
 /** Returns the placeholder values of `buildTermFilter` and `buildLookupFilter`. */
-export function getTermValues({ filter, lookup, textTerms }: TermQuery): Record<string, unknown> {
-  const anyTextTerm = formatCondition(textTerms.map((term) => [term]));
-  return { filter, lookup, textTerms, anyTextTerm };
+export function getTermValues({
+  nameFilter,
+  textFilter,
+  lookup,
+}: TermQuery): Record<string, unknown> {
+  return { nameFilter, ...textFilter, lookup };
 }
 
 /** Returns the condition that the GIN index serves. It selects a superset of the matches. */
@@ -16,24 +19,33 @@ export function buildLookupFilter(): SQL {
   return sql`${buildIndexedTerms(searchDocuments)} @@ (select ${lookup})`;
 }
 
+/** Returns a row's page terms, with those of its overflow terms that the query names. */
+function buildTextVector(): SQL {
+  const { textTerms, overflowTerms } = searchDocuments;
+  return sql`case when ${overflowTerms} is null then ${textTerms}
+    else ${textTerms} || array_to_tsvector(array(
+      select term from unnest(${sql.placeholder('textTerms')}::text[]) as term
+      where term = any(${overflowTerms})))
+    end`;
+}
+
 /**
  * Returns the exact condition of a `TermQuery` on a row of `search_documents`. It calls the function
  * behind `@@`, which no index serves, so it cannot change the chosen plan.
  */
-export function buildTermFilter(hasTextTerms: boolean): SQL {
-  const { terms, textTerms, overflowTerms } = searchDocuments;
-  const filter = sql`${sql.placeholder('filter')}::tsquery`;
-  if (!hasTextTerms) return sql`ts_match_vq(${terms}, ${filter})`;
+export function buildTermFilter(hasTextFilter: boolean): SQL {
+  const { terms } = searchDocuments;
+  const nameFilter = sql`ts_match_vq(${terms}, ${sql.placeholder('nameFilter')}::tsquery)`;
+  if (!hasTextFilter) return nameFilter;
 
-  const indexedTerms = buildIndexedTerms(searchDocuments);
-  const matchingOverflowTerms = sql`array_to_tsvector(array(
-    select term from unnest(${sql.placeholder('textTerms')}::text[]) as term
-    where term = any(${overflowTerms})))`;
-  // Concatenating a row's vectors costs far more than a match, so rows without a page hit skip it.
-  return sql`case
-    when ${overflowTerms} is not null
-      then ts_match_vq(${indexedTerms} || ${matchingOverflowTerms}, ${filter})
-    when ts_match_vq(${textTerms}, ${sql.placeholder('anyTextTerm')}::tsquery)
-      then ts_match_vq(${indexedTerms}, ${filter})
+  // The two vectors are matched separately, because concatenating them costs ten times as much.
+  const textVector = buildTextVector();
+  const unmatchedWords = sql`
+    select from unnest(
+      ${sql.placeholder('nameClauses')}::tsquery[], ${sql.placeholder('textClauses')}::tsquery[]
+    ) as word(name_clause, text_clause)
+    where not (ts_match_vq(${terms}, name_clause) or ts_match_vq(${textVector}, text_clause))`;
+  return sql`case when ts_match_vq(${textVector}, ${sql.placeholder('anyTextClause')}::tsquery)
+    then ${nameFilter} and not exists (${unmatchedWords})
     else false end`;
 }

@@ -20,14 +20,24 @@ export interface SearchScope {
   folderId?: string;
 }
 
-/** A query in PostgreSQL's `tsquery` syntax, in two forms. */
-export interface TermQuery {
-  /** Selects exactly the matching rows, in any business. */
-  filter: string;
-  /** Selects a superset of one business's matching rows, for the GIN index. */
-  lookup: string;
-  /** The hashed terms in `filter`. If there are any, every matching row has one of them. */
+/** A condition on a row's page terms. Every clause is in PostgreSQL's `tsquery` syntax. */
+interface TextFilter {
+  /** Holds if the page text has at least one query word. */
+  anyTextClause: string;
+  /** For each query word, the name clause or the text clause at its index must hold. */
+  nameClauses: string[];
+  textClauses: string[];
+  /** The hashed terms in `textClauses`. */
   textTerms: string[];
+}
+
+/** A row matches if it satisfies `nameFilter` and, if there is one, `textFilter`. */
+export interface TermQuery {
+  /** A `tsquery` on the row's name and folder terms. */
+  nameFilter: string;
+  textFilter?: TextFilter;
+  /** A `tsquery` for the GIN index, which selects a superset of one business's matching rows. */
+  lookup: string;
 }
 
 /** Terms need no escaping: neither tokens nor hashes contain a quote or backslash. */
@@ -36,20 +46,18 @@ export function formatCondition(condition: TermCondition): string {
   return `(${alternatives.join(' | ')})`;
 }
 
+function buildNameOrFolderCondition({ nameCondition, folderIds }: WordCriterion): TermCondition {
+  return [...nameCondition, ...folderIds.map((folderId) => [getFolderTerm(folderId)])];
+}
+
 /**
  * Every word must match the document or its folder's name, and at least one must match the document.
  * "acme insurance" finds "Acme certificate" in Insurance; "insurance" does not.
  */
-function buildClauses(
-  criteria: WordCriterion[],
-  getCondition: (criterion: WordCriterion) => TermCondition,
-): string[] {
-  const conditions = criteria.map((criterion) => [
-    ...getCondition(criterion),
-    ...criterion.folderIds.map((folderId) => [getFolderTerm(folderId)]),
-  ]);
+function buildNameHitClauses(criteria: WordCriterion[]): string[] {
+  const conditions = criteria.map(buildNameOrFolderCondition);
   if (criteria.every(({ folderIds }) => folderIds.length > 0)) {
-    conditions.push(criteria.flatMap(getCondition));
+    conditions.push(criteria.flatMap(({ nameCondition }) => nameCondition));
   }
   return conditions.map(formatCondition);
 }
@@ -61,35 +69,34 @@ function formatLookup(clauses: string[]): string {
 function applyScope({ businessId, folderId }: SearchScope, query: TermQuery): TermQuery {
   const folderClauses = folderId ? [`'${getFolderTerm(folderId)}'`] : [];
   return {
-    filter: [...folderClauses, query.filter].join(' & '),
+    ...query,
+    nameFilter: [...folderClauses, query.nameFilter].join(' & '),
     lookup: [`'${getBusinessTerm(businessId)}'`, ...folderClauses, query.lookup].join(' & '),
-    textTerms: query.textTerms,
   };
 }
 
 /** Selects the documents that match without their page text. */
 export function buildNameQuery(scope: SearchScope, criteria: WordCriterion[]): TermQuery {
-  const clauses = buildClauses(criteria, ({ nameCondition }) => nameCondition);
-  return applyScope(scope, {
-    filter: clauses.join(' & '),
-    lookup: formatLookup(clauses),
-    textTerms: [],
-  });
+  const clauses = buildNameHitClauses(criteria);
+  return applyScope(scope, { nameFilter: clauses.join(' & '), lookup: formatLookup(clauses) });
 }
 
 /** Selects the documents that match with their page text and that `buildNameQuery` omits. */
 export function buildTextQuery(scope: SearchScope, criteria: WordCriterion[]): TermQuery {
-  const clauses = buildClauses(criteria, ({ nameCondition, textCondition }) => [
-    ...nameCondition,
-    ...textCondition,
-  ]);
-  const textConditions = criteria.flatMap(({ textCondition }) => textCondition);
-  // Without this clause the lookup would also fetch every name hit.
-  const anyTextClause = formatCondition(textConditions);
-  const lookup = formatLookup([...clauses, anyTextClause]);
+  const wordClauses = criteria.map((criterion) =>
+    formatCondition([...buildNameOrFolderCondition(criterion), ...criterion.textCondition]),
+  );
+  const textConditions = criteria.map(({ textCondition }) => textCondition);
+  const anyTextClause = formatCondition(textConditions.flat());
   return applyScope(scope, {
-    filter: `${clauses.join(' & ')} & !(${buildNameQuery(scope, criteria).filter})`,
-    lookup: `('${OVERFLOW_TERM}' | ${lookup})`,
-    textTerms: textConditions.flat(),
+    nameFilter: `!(${buildNameHitClauses(criteria).join(' & ')})`,
+    textFilter: {
+      anyTextClause,
+      nameClauses: criteria.map(buildNameOrFolderCondition).map(formatCondition),
+      textClauses: textConditions.map(formatCondition),
+      textTerms: textConditions.flat(2),
+    },
+    // Without `anyTextClause` the lookup would also fetch every name hit.
+    lookup: `('${OVERFLOW_TERM}' | ${formatLookup([...wordClauses, anyTextClause])})`,
   });
 }

@@ -28,6 +28,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'gu');
 
+const ASCII_PATTERN = /^\p{ASCII}*$/u;
 /** Symbols such as "™" decompose into letters, which would join the preceding word. */
 const SYMBOL_PATTERN = /(?!\p{Emoji_Presentation})\p{So}/gu;
 /** Marks are optional in these scripts. In others, such as Devanagari, they are vowels. */
@@ -46,6 +47,7 @@ const PART_PATTERN = /\p{L}[\p{L}\p{M}]*|\p{N}+/gu;
 
 /** Removes differences of case, accent and width, and invisible characters. */
 function foldText(text: string): string {
+  if (ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .replace(SYMBOL_PATTERN, ' ')
     .replaceAll('´', "'")
