@@ -17,7 +17,7 @@ export function PdfPasswordSheet({
   onSubmit,
   onClose,
 }: PdfPasswordSheetProps): ReactElement {
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(passwordFormSchema),
     defaultValues: { password: '' },
   });
@@ -32,6 +32,7 @@ export function PdfPasswordSheet({
       visible={isVisible}
       title="Open PDF"
       onClose={onClose}
+      onOpened={() => setFocus('password')}
       onClosed={() => reset()}
       footer={<Button label="Open" onPress={() => void submitForm()} />}
     >
@@ -42,7 +43,6 @@ export function PdfPasswordSheet({
         hint="It isn't saved or sent anywhere."
         secureTextEntry
         autoCapitalize="none"
-        autoFocus
         onSubmitEditing={() => void submitForm()}
       />
     </Sheet>
