@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { App } from '@drawerful/app/src/App';
 import { readServerUrl } from '@drawerful/app/src/services/serverAddress';
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
@@ -92,5 +93,35 @@ describe('an invite link', () => {
     expect(await screen.findByDisplayValue(/ABCD.?2345/)).toBeOnTheScreen();
     expect(await readServerUrl(device)).toBe(otherApi.url);
     expect(await device.tokenStore.readToken()).toBeNull();
+  });
+});
+
+describe('the link that launched the app', () => {
+  afterEach(() => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  });
+
+  test('opens even if the system is slow to report it', async () => {
+    const url = `${defaultApi.url}/app/join?code=ABCD2345`;
+    jest.mocked(Linking.getInitialURL).mockImplementation(() => setTimeout(300, url));
+
+    render(<App device={createFakeDevice(defaultApi.url)} />);
+
+    expect(await screen.findByDisplayValue(/ABCD.?2345/)).toBeOnTheScreen();
+  });
+
+  test('does not open again after the next sign-in', async () => {
+    const member = defaultApi.addMember();
+    const device = createFakeDevice(defaultApi.url);
+    await device.tokenStore.writeToken(member.token);
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(`${defaultApi.url}/app/account`);
+    render(<App device={device} />);
+    await pressButton('Sign out');
+
+    fireEvent.changeText(await screen.findByLabelText('E-mail address'), member.email);
+    fireEvent.changeText(screen.getByLabelText('Password'), member.password);
+    await pressButton('Sign in');
+
+    expect(await screen.findByText('Drawers')).toBeOnTheScreen();
   });
 });

@@ -1,9 +1,11 @@
 import { DefaultTheme, getStateFromPath, NavigationContainer } from '@react-navigation/native';
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Linking } from 'react-native';
 import type { Theme } from '../constants/theme';
 import { useApi } from '../context/ApiContext';
 import { useDevice } from '../context/DeviceContext';
+import { useIsLaunchLinkStale } from '../context/LaunchLinkContext';
 import { useTheme } from '../context/ThemeContext';
 import { parseAppLink } from '../services/appLinks';
 import type { LinkingConfig } from './linking';
@@ -34,6 +36,7 @@ export function AppNavigationContainer({
 }: AppNavigationContainerProps): ReactElement {
   const { links } = useDevice();
   const { serverUrl } = useApi().client;
+  const isLaunchLinkStale = useIsLaunchLinkStale();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const linking = useMemo(
@@ -41,9 +44,11 @@ export function AppNavigationContainer({
       prefixes: [...links.prefixes, serverUrl],
       // `ConflictingLinkDialog` handles a link for another server.
       filter: (url: string) => parseAppLink(url, serverUrl)?.serverUrl === serverUrl,
+      // The default drops a URL that takes over 150 ms to arrive, as it can in a cold start.
+      getInitialURL: () => (isLaunchLinkStale ? null : Linking.getInitialURL()),
       config: { ...linkingConfig, path: links.basePath },
     }),
-    [links, linkingConfig, serverUrl],
+    [isLaunchLinkStale, links, linkingConfig, serverUrl],
   );
   const [initialState] = useState(() =>
     initialPath ? getStateFromPath(initialPath, linking.config) : undefined,

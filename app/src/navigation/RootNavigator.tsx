@@ -4,6 +4,7 @@ import { LoadingState, Screen } from '../components/common';
 import { createLazyComponent } from '../components/layout/lazyComponent';
 import { useAuth } from '../context/AuthContext';
 import { useJoinFlow } from '../context/JoinFlowContext';
+import { LaunchLinkProvider } from '../context/LaunchLinkContext';
 import { usePreload } from '../hooks/usePreload';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -55,9 +56,9 @@ export function RootNavigator(): ReactElement {
   if (linkPath && member) setLinkPath(undefined);
 
   return (
-    <>
+    <LaunchLinkProvider>
       <SessionStageNavigator linkPath={linkPath} />
       <ConflictingLinkDialog onAccepted={setLinkPath} />
-    </>
+    </LaunchLinkProvider>
   );
 }
