@@ -1,6 +1,8 @@
+import { createDateFormatter } from './dateFormatter';
+
 /** Formats `instant` in `timeZone` as a YYYY-MM-DD date and an HH:mm time. */
 function formatLocalDateTime(instant: Date, timeZone: string): { date: string; time: string } {
-  const parts = new Intl.DateTimeFormat('en-US', {
+  const parts = createDateFormatter({
     timeZone,
     year: 'numeric',
     month: '2-digit',

@@ -5,6 +5,7 @@ export * from './backup';
 export * from './bulk';
 export * from './cabinet';
 export * from './common';
+export * from './dateFormatter';
 export * from './dates';
 export * from './documentDefaults';
 export * from './documents';

@@ -12,6 +12,11 @@ test.each([
   expect(toCalendarDate('2027-01-01T02:00:00Z', timeZone)).toBe(expectedDate);
 });
 
+test("a time zone that the device does not know falls back to the device's own", () => {
+  const localInstant = new Date(2027, 0, 8, 23, 30);
+  expect(formatDateTime(localInstant, 'Europe/Unknown')).toMatch(/^Jan 8, 2027 at 11:30\sPM$/);
+});
+
 test('a timestamp is formatted in the given time zone', () => {
   expect(formatDateTime('2027-01-01T02:05:00Z', 'America/Chicago')).toMatch(
     /^Dec 31, 2026 at 8:05\sPM$/,

@@ -1,3 +1,5 @@
+import { createDateFormatter } from '@drawerful/contract';
+
 const DAY_MS = 86_400_000;
 
 const FORMAT_OPTIONS = {
@@ -20,7 +22,7 @@ function formatInstant(instant: Instant, formatName: FormatName, timeZone: strin
   const cacheKey = `${formatName} ${timeZone}`;
   let formatter = formatterCache.get(cacheKey);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS[formatName], timeZone });
+    formatter = createDateFormatter({ ...FORMAT_OPTIONS[formatName], timeZone });
     formatterCache.set(cacheKey, formatter);
   }
   return formatter.format(new Date(instant));

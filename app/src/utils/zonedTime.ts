@@ -1,3 +1,5 @@
+import { createDateFormatter } from '@drawerful/contract';
+
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
@@ -13,7 +15,7 @@ function getWallTime(timestamp: number, formatter: Intl.DateTimeFormat): number 
  * first occurrence, and a skipped hour the end of the gap. @date-fns/tz needs polyfills on Hermes.
  */
 export function getZonedTimestamp(calendarDate: string, hour: number, timeZone: string): number {
-  const formatter = new Intl.DateTimeFormat('en-US', {
+  const formatter = createDateFormatter({
     timeZone,
     year: 'numeric',
     month: '2-digit',
