@@ -6,6 +6,7 @@ import { migrateDatabase } from './db/migrate';
 import { closeDependencies, type Dependencies } from './dependencies';
 import { startJobRunner, type JobRunner } from './jobs/runner';
 import type { Task } from './jobs/task';
+import { enqueueReindexing } from './search/reindexing';
 import { SettingError, type Settings } from './settings';
 import { checkS3Bucket } from './storage/createObjectStore';
 import { checkEncryptionKey } from './storage/keyCheck';
@@ -33,13 +34,14 @@ export interface RunningServer extends RunningProcess {
   url: string;
 }
 
-/** Checks the file store, the database and the key, and applies pending migrations. */
+/** Checks the file store, the database and the key, and upgrades the schema and the search index. */
 async function prepareStorage({ settings, database, logger }: Dependencies): Promise<void> {
   await checkDataDirectory(settings.dataDirectory);
   await checkS3Bucket(settings);
   await checkDatabaseConnection(database);
   await migrateDatabase(database, logger);
   await checkEncryptionKey(database, settings.encryptionKey);
+  await enqueueReindexing(database);
 }
 
 /** Starts listening and returns the URL. */

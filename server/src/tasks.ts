@@ -5,6 +5,7 @@ import { pageTasks } from './pages/tasks';
 import { readingTasks } from './reading/tasks';
 import { reminderTasks } from './reminders/tasks';
 import { screeningTasks } from './screening/tasks';
+import { reindexDocumentsTask } from './search/reindexing';
 
 export const tasks: Task[] = [
   ...accountTasks,
@@ -13,4 +14,5 @@ export const tasks: Task[] = [
   ...readingTasks,
   ...reminderTasks,
   ...screeningTasks,
+  reindexDocumentsTask,
 ];

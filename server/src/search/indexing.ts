@@ -50,7 +50,8 @@ export async function indexDocumentNames(
     .values(documents.map(buildIndexRow))
     .onConflictDoUpdate({
       target: searchDocuments.documentId,
-      set: { terms: sql`excluded.terms`, tokenizerVersion: TOKENIZER_VERSION },
+      // `tokenizerVersion` stays, because it also describes the row's page terms.
+      set: { terms: sql`excluded.terms` },
     });
 }
 

@@ -1,4 +1,12 @@
-import { joinParts, listTokens, MAX_TOKEN_LENGTH, tokenizeText, type Word } from './tokenizer';
+import {
+  compactToken,
+  isFraction,
+  joinParts,
+  listTokens,
+  MAX_TOKEN_LENGTH,
+  tokenizeText,
+  type Word,
+} from './tokenizer';
 
 /*
  * A name is indexed under three kinds of term:
@@ -55,7 +63,7 @@ export function buildPrefixCondition({ parts }: Word): TermCondition {
   if (parts.length === 1) return [[token]];
 
   const partTerms = parts.slice(0, MAX_TOKEN_LENGTH).map((part) => toWholeTerm(joinParts([part])));
-  return [
+  const condition = [
     // "O'Brien" matches "Obrien".
     [toWholeTerm(token)],
     // "INV-20" matches "INV-2024". The first part is required, or "AT&T" would match "Attorney".
@@ -63,6 +71,14 @@ export function buildPrefixCondition({ parts }: Word): TermCondition {
     // "acme_invoice" matches "Acme invoice".
     partTerms,
   ];
+  // While "1,284" is being typed, "1,2" looks like a decimal.
+  const leadingParts = parts.slice(0, -1);
+  const lastPart = parts.at(-1) ?? '';
+  if (isFraction(lastPart)) {
+    const groupedToken = joinParts([...leadingParts, compactToken(lastPart)]);
+    condition.push([groupedToken, toWholeTerm(joinParts(leadingParts))]);
+  }
+  return condition;
 }
 
 export function isTypoTolerant({ parts }: Word): boolean {

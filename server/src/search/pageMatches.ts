@@ -8,7 +8,7 @@ import type { BusinessKeys } from '../storage/keyStore';
 import { buildSnippet } from './snippet';
 import { formatCondition } from './termQuery';
 import { buildTextCondition, hashCondition } from './textTerms';
-import { compactText, joinParts, type Word } from './tokenizer';
+import { compactText, compactToken, joinParts, type Word } from './tokenizer';
 
 interface WordMatcher {
   token: string;
@@ -37,7 +37,7 @@ function buildMatcher(keys: BusinessKeys, word: Word): WordMatcher {
 function rankMatchers(matchers: WordMatcher[], name: string): WordMatcher[] {
   const compactName = compactText(name);
   const getScore = ({ token }: WordMatcher): number =>
-    compactName.includes(token) ? 0 : token.length;
+    compactName.includes(compactToken(token)) ? 0 : token.length;
   return matchers.toSorted((left, right) => getScore(right) - getScore(left));
 }
 

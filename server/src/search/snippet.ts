@@ -1,6 +1,6 @@
 import type { PageMatch } from '@drawerful/contract';
 import { buildTextTokens } from './textTerms';
-import { compactText, matchSegments } from './tokenizer';
+import { compactText, compactToken, matchSegments } from './tokenizer';
 
 /** Short enough that the first highlight fits on the first line of a phone's result row. */
 const LEADING_LENGTH = 30;
@@ -17,7 +17,7 @@ type Range = PageMatch['highlights'][number];
 function containsToken(segment: string, tokens: string[]): boolean {
   const compactSegment = compactText(segment);
   return tokens.some(
-    (token) => compactSegment.includes(token) && buildTextTokens(segment).has(token),
+    (token) => compactSegment.includes(compactToken(token)) && buildTextTokens(segment).has(token),
   );
 }
 
@@ -37,7 +37,7 @@ function findAnchor(text: string, tokensByWord: string[][]): Range | undefined {
   for (const tokens of tokensByWord) {
     for (const line of text.matchAll(/.+/g)) {
       const compactLine = compactText(line[0]);
-      if (!tokens.some((token) => compactLine.includes(token))) continue;
+      if (!tokens.some((token) => compactLine.includes(compactToken(token)))) continue;
       const [range] = findRanges(line[0], tokens);
       if (range) return { start: line.index + range.start, end: line.index + range.end };
     }

@@ -57,6 +57,7 @@ export const searchDocuments = pgTable(
     index('search_documents_terms_index')
       .using('gin', buildIndexedTerms(table))
       .with({ gin_pending_list_limit: PENDING_LIST_LIMIT_KB }),
+    index('search_documents_version_index').on(table.tokenizerVersion),
   ],
 );
 

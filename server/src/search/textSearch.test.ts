@@ -8,14 +8,16 @@ import {
 } from '@drawerful/test/helpers/cabinet';
 import { createPdf } from '@drawerful/test/helpers/files';
 import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { filePages, pages } from '../pages/tables';
 import { encryptPageContent } from '../reading/pageCipher';
 import type { PageContent } from '../reading/types';
-import { searchDocuments } from './tables';
+import { enqueueReindexing } from './reindexing';
+import { searchDocuments, searchPages } from './tables';
 import { indexDocumentText } from './textIndexing';
 import { MAX_VECTOR_TERM_COUNT } from './textTerms';
+import { TOKENIZER_VERSION } from './tokenizer';
 
 let server: TestServer;
 let owner: MemberClient;
@@ -213,5 +215,42 @@ describe('filters', () => {
     }
     const range = { from: '2024-05-02', to: '2024-05-03' };
     expect(await searchNames('gasket', range)).toEqual(['Day 3', 'Day 2']);
+  });
+});
+
+describe('a document that an earlier tokenizer indexed', () => {
+  const POLL_OPTIONS = { timeout: 10_000 };
+
+  /** The outdated rows have no terms, so only reindexing can make the document match. */
+  async function fileOutdatedDocument(name: string, text: string) {
+    const { database } = server.dependencies;
+    const id = await fileDocument(name, [text]);
+    const outdatedColumns = { tokenizerVersion: TOKENIZER_VERSION - 1, terms: '' };
+    const fileIds = database
+      .select({ id: pages.fileId })
+      .from(pages)
+      .where(eq(pages.documentId, id));
+    await database
+      .update(searchPages)
+      .set(outdatedColumns)
+      .where(inArray(searchPages.fileId, fileIds));
+    await database
+      .update(searchDocuments)
+      .set({ ...outdatedColumns, textTerms: '' })
+      .where(eq(searchDocuments.documentId, id));
+    return id;
+  }
+
+  test('is reindexed by its name and its text', async () => {
+    await fileOutdatedDocument('Refund 12.50', 'Total $1,284.50');
+    await enqueueReindexing(server.dependencies.database);
+    await expect.poll(() => searchNames('12.50 1284.50'), POLL_OPTIONS).toEqual(['Refund 12.50']);
+  });
+
+  test('is reindexed by its text even if it was renamed first', async () => {
+    const id = await fileOutdatedDocument('Draft', 'Total $1,284.50');
+    await owner.patch(`/documents/${id}`, { name: 'Refund' });
+    await enqueueReindexing(server.dependencies.database);
+    await expect.poll(() => searchNames('1284.50'), POLL_OPTIONS).toEqual(['Refund']);
   });
 });

@@ -11,14 +11,14 @@ export const OVERFLOW_TERM = '+';
 
 /** 48 bits: among ten million distinct tokens, one query word in 28 million has a collision. */
 const HASH_LENGTH = 8;
-const NUMBER_PREFIX_PATTERN = /\p{N}{4}$/u;
+const NUMBER_PREFIX_PATTERN = /\p{N}{4}(\.\p{N})?$/u;
 const DIGIT_PATTERN = /\p{N}/u;
 /** Shorter tokens are abbreviations: "IT" is not the singular of "its". */
 const INFLECTABLE_PATTERN = /^[a-z]{3,}$/;
 /** Shorter parts occur on most pages: "I-9" must not match "I" and "9" in different lines. */
 const MIN_SEPARATE_PART_LENGTH = 3;
 
-/** Returns the prefixes of `token` that end in at least four digits. */
+/** Returns the prefixes of `token` that end in at least four digits, or in those and one decimal. */
 function listNumberPrefixes(token: string): string[] {
   if (!DIGIT_PATTERN.test(token)) return [];
   const prefixes = Array.from({ length: token.length }, (_, length) => token.slice(0, length));
@@ -47,8 +47,9 @@ function listInflections(token: string): string[] {
 export function buildTextCondition({ parts }: Word): TermCondition {
   const condition = listInflections(joinParts(parts)).map((token) => [token]);
   // "555-867-5309" matches "(555) 867-5309".
-  if (parts.length > 1 && parts.every((part) => part.length >= MIN_SEPARATE_PART_LENGTH)) {
-    condition.push(parts.map((part) => joinParts([part])));
+  const partTokens = parts.map((part) => joinParts([part]));
+  if (parts.length > 1 && partTokens.every((token) => token.length >= MIN_SEPARATE_PART_LENGTH)) {
+    condition.push(partTokens);
   }
   return condition;
 }

@@ -1,5 +1,5 @@
 /** Stored with every index row. Increment it when the terms produced for a text change. */
-export const TOKENIZER_VERSION = 1;
+export const TOKENIZER_VERSION = 2;
 
 /** Longer tokens are truncated to this many code points, in text and in queries alike. */
 export const MAX_TOKEN_LENGTH = 40;
@@ -7,6 +7,7 @@ export const MAX_TOKEN_LENGTH = 40;
 /**
  * A run of text between spaces, split at punctuation and between letters and digits.
  * "INV-2024-0042" has the parts "inv", "2024" and "0042"; "I-9" and "i9" both have "i" and "9".
+ * A decimal fraction keeps its point: "1,284.50" and "1.284,50" have "1", "284" and ".50".
  */
 export interface Word {
   parts: string[];
@@ -43,7 +44,10 @@ const UNSPACED_CHARACTERS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ã
 const UNSPACED_RUN_PATTERN = new RegExp(`([${UNSPACED_CHARACTERS}]+)`, 'u');
 const SEGMENT_PATTERN = new RegExp(`[${UNSPACED_CHARACTERS}]|[^\\s${UNSPACED_CHARACTERS}]+`, 'gu');
 const SEPARATOR_PATTERN = new RegExp(String.raw`[^\p{L}\p{M}\p{N}${UNSPACED_CHARACTERS}]+`, 'gu');
-const PART_PATTERN = /\p{L}[\p{L}\p{M}]*|\p{N}+/gu;
+/** One or two digits that end a number, unless they follow another short group, as in "12.03.24". */
+const FRACTION = String.raw`(?<=\p{N})(?<!\p{N}[.,]\p{N}{1,2})[.,]\p{N}{1,2}(?![.,]?\p{N})`;
+const PART_PATTERN = new RegExp(String.raw`\p{L}[\p{L}\p{M}]*|\p{N}+|${FRACTION}`, 'gu');
+const DECIMAL_POINT = '.';
 
 /** Removes differences of case, accent and width, and invisible characters. */
 function foldText(text: string): string {
@@ -70,7 +74,7 @@ function splitUnspacedRun(run: string): Word[] {
 function splitSpacedRun(run: string): Word[] {
   return run.split(/\s+/).flatMap((chunk) => {
     const parts = chunk.match(PART_PATTERN);
-    return parts ? [{ parts: [...parts] }] : [];
+    return parts ? [{ parts: parts.map((part) => part.replace(',', DECIMAL_POINT)) }] : [];
   });
 }
 
@@ -83,9 +87,18 @@ export function tokenizeText(text: string): Word[] {
     );
 }
 
-/** Every token of `text` is a substring of the result, which is much cheaper than tokenizing. */
+export function isFraction(part: string): boolean {
+  return part.startsWith(DECIMAL_POINT);
+}
+
+/** Returns the folded letters and digits of `text`, which is much cheaper than tokenizing it. */
 export function compactText(text: string): string {
   return foldText(text).replace(SEPARATOR_PATTERN, '');
+}
+
+/** Returns the form of `token` that is a substring of `compactText` of any text that has it. */
+export function compactToken(token: string): string {
+  return token.replaceAll(DECIMAL_POINT, '');
 }
 
 /** Iterates over the unfolded source of each word, or of each character in an unspaced script. */
@@ -95,7 +108,8 @@ export function matchSegments(text: string): IterableIterator<RegExpExecArray> {
 
 /** Concatenates `parts` into one token of at most `MAX_TOKEN_LENGTH` code points. */
 export function joinParts(parts: string[]): string {
-  const token = parts.join('');
+  const joinedParts = parts.join('');
+  const token = isFraction(joinedParts) ? joinedParts.slice(1) : joinedParts;
   if (token.length <= MAX_TOKEN_LENGTH) return token;
   return Array.from(token).slice(0, MAX_TOKEN_LENGTH).join('');
 }

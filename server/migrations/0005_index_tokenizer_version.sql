@@ -1,0 +1,1 @@
+CREATE INDEX "search_documents_version_index" ON "search_documents" USING btree ("tokenizer_version");
