@@ -4,11 +4,13 @@ import {
   formatDefaultName,
   formatDefaultPaperDate,
 } from '@drawerful/contract';
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { findVisibleDocument, findVisibleFolders } from '../access/loaders';
 import { recordAuditEvent } from '../audit/recordEvent';
 import type { FolderRow } from '../cabinet/tables';
+import { buildColumnPlaceholders } from '../db/placeholders';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
@@ -22,6 +24,23 @@ import { type DocumentValues, serializeDocumentDetail } from './serializers';
 import { type DocumentRow, documents } from './tables';
 
 type DocumentOrigin = Pick<DocumentRow, 'businessId' | 'createdBy' | 'createdAt'>;
+
+const getOriginQuery = memoizePreparedQuery((executor) => {
+  const { businessId, createdBy, createdAt } = documents;
+  return executor
+    .select({ businessId, createdBy, createdAt })
+    .from(documents)
+    .where(eq(documents.id, sql.placeholder('id')));
+});
+
+const getInsertQuery = memoizePreparedQuery((executor) => {
+  const { arrivalNumber, ...columns } = getTableColumns(documents);
+  return executor
+    .insert(documents)
+    .values(buildColumnPlaceholders(columns))
+    .onConflictDoNothing({ target: documents.id })
+    .returning();
+});
 
 /** Returns the values of a new document that follow from the request alone. */
 function buildRequestedValues(
@@ -70,11 +89,7 @@ async function findOrigin(
   transaction: Transaction,
   id: string,
 ): Promise<DocumentOrigin | undefined> {
-  const { businessId, createdBy, createdAt } = documents;
-  const [origin] = await transaction
-    .select({ businessId, createdBy, createdAt })
-    .from(documents)
-    .where(eq(documents.id, id));
+  const [origin] = await getOriginQuery(transaction).execute({ id });
   return origin;
 }
 
@@ -117,17 +132,14 @@ async function insertDocument(
   const destination = await loadDestination(transaction, actor, body.folderId);
   const suggestedFolder = await findSuggestedFolder(transaction, actor, body);
   const isMarkedSensitive = body.sensitive ?? suggestedFolder?.sensitive ?? false;
-  const [document] = await transaction
-    .insert(documents)
-    .values({
-      ...buildRequestedValues(actor, body, now),
-      sensitive: destination.sensitive || isMarkedSensitive,
-      holdReason: destination.holdReason,
-      suggestedFolderId: suggestedFolder?.id ?? null,
-      assigneeId: await findAssigneeId(transaction, actor, body),
-    })
-    .onConflictDoNothing({ target: documents.id })
-    .returning();
+  const values: DocumentValues = {
+    ...buildRequestedValues(actor, body, now),
+    sensitive: destination.sensitive || isMarkedSensitive,
+    holdReason: destination.holdReason,
+    suggestedFolderId: suggestedFolder?.id ?? null,
+    assigneeId: await findAssigneeId(transaction, actor, body),
+  };
+  const [document] = await getInsertQuery(transaction).execute(values);
   if (!document) return undefined;
 
   const { name, folderId, source, sensitive, paperDate, dueDate, expiryDate } = document;

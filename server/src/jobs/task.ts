@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import type { Dependencies } from '../dependencies';
 
@@ -32,6 +33,17 @@ export function defineTask<Payload = void>(task: Task<Payload>): Task<Payload> {
   return task;
 }
 
+const getAddJobQuery = memoizePreparedQuery((executor) =>
+  executor.select({ id: sql`id` }).from(sql`graphile_worker.add_job(
+    identifier => ${sql.placeholder('taskName')},
+    payload => ${sql.placeholder('payloadJson')},
+    priority => ${sql.placeholder('priority')},
+    run_at => ${sql.placeholder('runAt')},
+    job_key => ${sql.placeholder('jobKey')},
+    max_attempts => ${sql.placeholder('maxAttempts')}
+  )`),
+);
+
 /** Adds a job. If `executor` is a transaction, the job exists only once that commits. */
 export async function enqueueJob<Payload>(
   executor: QueryExecutor,
@@ -39,14 +51,12 @@ export async function enqueueJob<Payload>(
   payload: Payload,
   { priority, runAt, jobKey, maxAttempts }: JobOptions = {},
 ): Promise<void> {
-  await executor.execute(sql`
-    select 1 from graphile_worker.add_job(
-      identifier => ${task.name},
-      payload => ${JSON.stringify(payload ?? {})},
-      priority => ${priority ?? null},
-      run_at => ${runAt?.toISOString() ?? null},
-      job_key => ${jobKey ?? null},
-      max_attempts => ${maxAttempts ?? null}
-    )
-  `);
+  await getAddJobQuery(executor).execute({
+    taskName: task.name,
+    payloadJson: JSON.stringify(payload ?? {}),
+    priority,
+    runAt,
+    jobKey,
+    maxAttempts,
+  });
 }

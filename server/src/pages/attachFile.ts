@@ -1,13 +1,17 @@
 import { MAX_PAGES_PER_DOCUMENT, type Rotation } from '@drawerful/contract';
-import { and, eq, gte, lt } from 'drizzle-orm';
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { recordAuditEvent } from '../audit/recordEvent';
+import { buildPlaceholders } from '../db/placeholders';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { Transaction } from '../db/types';
 import { documents, type DocumentRow } from '../documents/tables';
 import { ApiError } from '../http/apiError';
 import { enqueueReading } from '../reading/enqueueReading';
+import { insertFileRows } from './insertFileRows';
+import { countUploads } from './queries';
 import type { ReceivedFile } from './receiveFile';
-import { filePages, files, pages, uploads } from './tables';
+import { pages } from './tables';
 import { enqueuePreviews } from './tasks';
 
 export interface Attachment extends ReceivedFile {
@@ -50,44 +54,13 @@ async function validateAttachment(transaction: Transaction, attachment: Attachme
   }
 }
 
-/** Inserts the file and its pages in one statement, to save round trips on every upload. */
-async function insertPages(
-  transaction: Transaction,
-  { document, file, pageSizes, index, rotation }: Attachment,
-): Promise<void> {
-  const filePageRows = pageSizes.map((size, pageIndex) => ({
-    fileId: file.id,
-    index: pageIndex,
-    ...size,
-  }));
-  const pageRows = filePageRows.map((filePage) => ({
-    documentId: document.id,
-    index: index + filePage.index,
-    position: index + filePage.index,
-    rotation,
-    fileId: file.id,
-    filePageIndex: filePage.index,
-    createdAt: file.createdAt,
-  }));
-  await transaction
-    .with(
-      transaction.$with('new_file').as(transaction.insert(files).values(file)),
-      transaction.$with('new_file_pages').as(transaction.insert(filePages).values(filePageRows)),
-    )
-    .insert(pages)
-    .values(pageRows);
-}
-
 /** Only the creator's files complete a document; a colleague's added page replaces none of them. */
 async function resolveStatus(
   transaction: Transaction,
   document: DocumentRow,
 ): Promise<DocumentRow['status']> {
   if (document.status !== 'uploading' && document.status !== 'failed') return document.status;
-  const receivedFileCount = await transaction.$count(
-    uploads,
-    and(eq(uploads.documentId, document.id), eq(uploads.uploadedBy, document.createdBy)),
-  );
+  const receivedFileCount = await countUploads(transaction, document.id, document.createdBy);
   if (receivedFileCount < document.expectedFileCount) return document.status;
   return document.folderId === null ? 'basket' : 'filed';
 }
@@ -98,25 +71,44 @@ function resolveHoldReason(document: DocumentRow): DocumentRow['holdReason'] {
   return document.holdReason === 'personal' ? 'personal' : 'unread';
 }
 
+const UPDATED_COLUMNS = [
+  'status',
+  'pageCount',
+  'nextPageIndex',
+  'firstPageIndex',
+  'firstPageRotation',
+  'hasPdf',
+  'needsPassword',
+  'reading',
+  'holdReason',
+  'updatedAt',
+] as const;
+
+const getDocumentUpdateQuery = memoizePreparedQuery((executor) =>
+  executor
+    .update(documents)
+    .set(buildPlaceholders(UPDATED_COLUMNS))
+    .where(eq(documents.id, sql.placeholder('id'))),
+);
+
 async function updateDocument(
   transaction: Transaction,
   { document, file, index, rotation }: Attachment,
 ): Promise<void> {
   const isFirstPage = document.firstPageIndex === null || index < document.firstPageIndex;
-  await transaction
-    .update(documents)
-    .set({
-      status: await resolveStatus(transaction, document),
-      pageCount: document.pageCount + file.pageCount,
-      nextPageIndex: Math.max(document.nextPageIndex, index + file.pageCount),
-      ...(isFirstPage && { firstPageIndex: index, firstPageRotation: rotation }),
-      hasPdf: document.hasPdf || file.mediaType === 'application/pdf',
-      needsPassword: file.needsPassword,
-      reading: 'pending',
-      holdReason: resolveHoldReason(document),
-      updatedAt: file.createdAt,
-    })
-    .where(eq(documents.id, document.id));
+  const values: Pick<DocumentRow, (typeof UPDATED_COLUMNS)[number]> = {
+    status: await resolveStatus(transaction, document),
+    pageCount: document.pageCount + file.pageCount,
+    nextPageIndex: Math.max(document.nextPageIndex, index + file.pageCount),
+    firstPageIndex: isFirstPage ? index : document.firstPageIndex,
+    firstPageRotation: isFirstPage ? rotation : document.firstPageRotation,
+    hasPdf: document.hasPdf || file.mediaType === 'application/pdf',
+    needsPassword: file.needsPassword,
+    reading: 'pending',
+    holdReason: resolveHoldReason(document),
+    updatedAt: file.createdAt,
+  };
+  await getDocumentUpdateQuery(transaction).execute({ ...values, id: document.id });
 }
 
 /** Adds a received file's pages to a document. Returns the index after its last page. */
@@ -125,14 +117,12 @@ export async function attachFile(
   actor: Actor,
   attachment: Attachment,
 ): Promise<number> {
-  const { document, file, index, rotation } = attachment;
+  const { document, file, pageSizes, index, rotation } = attachment;
   const nextIndex = index + file.pageCount;
+  const upload = { documentId: document.id, sha256: file.sha256, nextIndex, uploadedBy: actor.id };
 
   await validateAttachment(transaction, attachment);
-  await insertPages(transaction, attachment);
-  await transaction
-    .insert(uploads)
-    .values({ documentId: document.id, sha256: file.sha256, nextIndex, uploadedBy: actor.id });
+  await insertFileRows(transaction, { file, pageSizes, upload, firstIndex: index, rotation });
   await enqueuePreviews(transaction, { fileId: file.id, rotation });
   await enqueueReading(transaction, document, file);
   // The "create" event covers the files that arrive before anyone else can see the document.

@@ -1,6 +1,6 @@
 import type { Page, Rotation } from '@drawerful/contract';
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
-import { memoizeQuery } from '../db/queryCache';
+import { and, count, eq, isNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { filePages, files, pages, uploads, type FileRow, type UploadRow } from './tables';
 
@@ -20,16 +20,12 @@ export const FILE_PAGE_JOIN = and(
   eq(filePages.index, pages.filePageIndex),
 );
 
-export function buildCurrentPageFilter(documentId: string): SQL | undefined {
+export function buildCurrentPageFilter(documentId: string | Placeholder): SQL | undefined {
   return and(eq(pages.documentId, documentId), isNull(pages.removedAt));
 }
 
-/** Returns the pages that have not been removed, in position order. */
-export async function listCurrentPages(
-  executor: QueryExecutor,
-  documentId: string,
-): Promise<Page[]> {
-  const rows = await executor
+const getCurrentPagesQuery = memoizePreparedQuery((executor) =>
+  executor
     .select({
       index: pages.index,
       rotation: pages.rotation,
@@ -41,8 +37,16 @@ export async function listCurrentPages(
     .from(pages)
     .innerJoin(files, eq(files.id, pages.fileId))
     .innerJoin(filePages, FILE_PAGE_JOIN)
-    .where(buildCurrentPageFilter(documentId))
-    .orderBy(pages.position);
+    .where(buildCurrentPageFilter(sql.placeholder('documentId')))
+    .orderBy(pages.position),
+);
+
+/** Returns the pages that have not been removed, in position order. */
+export async function listCurrentPages(
+  executor: QueryExecutor,
+  documentId: string,
+): Promise<Page[]> {
+  const rows = await getCurrentPagesQuery(executor).execute({ documentId });
 
   return rows.map((page) =>
     page.rotation % 180 === 0 ? page : { ...page, width: page.height, height: page.width },
@@ -82,13 +86,20 @@ export async function listExportSources(
     .orderBy(pages.position);
 }
 
+const getFileQuery = memoizePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(files)
+    .where(eq(files.id, sql.placeholder('fileId'))),
+);
+
 export async function loadFileRow(executor: QueryExecutor, fileId: string): Promise<FileRow> {
-  const [file] = await executor.select().from(files).where(eq(files.id, fileId));
+  const [file] = await getFileQuery(executor).execute({ fileId });
   if (!file) throw new Error(`No file exists with fileId=${fileId}`);
   return file;
 }
 
-const getUploadQuery = memoizeQuery((executor) =>
+const getUploadQuery = memoizePreparedQuery((executor) =>
   executor
     .select()
     .from(uploads)
@@ -107,4 +118,25 @@ export async function findUpload(
 ): Promise<UploadRow | undefined> {
   const [upload] = await getUploadQuery(executor).execute({ documentId, sha256 });
   return upload;
+}
+
+const getUploadCountQuery = memoizePreparedQuery((executor) =>
+  executor
+    .select({ uploadCount: count() })
+    .from(uploads)
+    .where(
+      and(
+        eq(uploads.documentId, sql.placeholder('documentId')),
+        eq(uploads.uploadedBy, sql.placeholder('uploadedBy')),
+      ),
+    ),
+);
+
+export async function countUploads(
+  executor: QueryExecutor,
+  documentId: string,
+  uploadedBy: string,
+): Promise<number> {
+  const [row] = await getUploadCountQuery(executor).execute({ documentId, uploadedBy });
+  return row?.uploadCount ?? 0;
 }

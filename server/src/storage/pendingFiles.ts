@@ -1,4 +1,6 @@
 import { eq, lte, sql } from 'drizzle-orm';
+import { buildPlaceholders } from '../db/placeholders';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import { pendingFiles } from './tables';
@@ -9,16 +11,24 @@ const MIN_ORPHAN_AGE_MS = 24 * 60 * 60_000;
 const DATABASE_EPOCH = sql<string>`concat(
   'pending_files'::regclass::oid, ':', extract(epoch from pg_postmaster_start_time()))`;
 
+const getInsertQuery = memoizePreparedQuery((executor) =>
+  executor
+    .insert(pendingFiles)
+    .values({ ...buildPlaceholders(['objectKey', 'createdAt']), databaseEpoch: DATABASE_EPOCH })
+    // Saves each upload a WAL flush. Losing this row loses no data.
+    .returning({ commitMode: sql`set_config('synchronous_commit', 'off', true)` }),
+);
+
+const getDeleteQuery = memoizePreparedQuery((executor) =>
+  executor.delete(pendingFiles).where(eq(pendingFiles.objectKey, sql.placeholder('objectKey'))),
+);
+
 /** Marks `objectKey` for deletion unless `confirmPendingFile` follows. */
 export async function recordPendingFile(
   { database, clock }: Dependencies,
   objectKey: string,
 ): Promise<void> {
-  await database
-    .insert(pendingFiles)
-    .values({ objectKey, databaseEpoch: DATABASE_EPOCH, createdAt: clock.now() })
-    // Saves each upload a WAL flush. Losing this row loses no data.
-    .returning({ commitMode: sql`set_config('synchronous_commit', 'off', true)` });
+  await getInsertQuery(database).execute({ objectKey, createdAt: clock.now() });
 }
 
 /** Call in the transaction that references the object. Throws if the sweep has claimed it. */
@@ -26,9 +36,7 @@ export async function confirmPendingFile(
   transaction: Transaction,
   objectKey: string,
 ): Promise<void> {
-  const { rowCount } = await transaction
-    .delete(pendingFiles)
-    .where(eq(pendingFiles.objectKey, objectKey));
+  const { rowCount } = await getDeleteQuery(transaction).execute({ objectKey });
   if (rowCount === 0) throw new Error(`No pending file exists with objectKey=${objectKey}`);
 }
 
