@@ -1,6 +1,6 @@
 import type { Actor } from '../access/actor';
 import type { Dependencies } from '../dependencies';
-import { shareDocumentPdf } from '../pages/pdfExport';
+import { type DocumentPdf, shareVisibleDocumentPdf } from '../pages/pdfExport';
 import type { PathAllocator } from './archivePaths';
 import type { ExportResult } from './indexCsv';
 import type { LocatedDocument } from './queries';
@@ -27,6 +27,7 @@ export async function* generateDocumentEntry(
   actor: Actor,
   locatedDocument: LocatedDocument,
   pathAllocator: PathAllocator,
+  prefetchedPdf: DocumentPdf | undefined,
 ): AsyncGenerator<ZipEntry, ExportResult> {
   const { document } = locatedDocument;
   if (document.pageCount === 0) return { problem: 'noPages' };
@@ -35,7 +36,9 @@ export async function* generateDocumentEntry(
     dependencies.logger.error({ err: error, documentId: document.id }, 'Document export failed');
   }
 
-  const pdf = await shareDocumentPdf(dependencies, actor, document.id).catch(logFailure);
+  const pdf = await shareVisibleDocumentPdf(dependencies, actor, document, prefetchedPdf).catch(
+    logFailure,
+  );
   if (!pdf) return { problem: 'assemblyFailed' };
 
   const path = pathAllocator.allocatePath(locatedDocument, document.name);

@@ -4,6 +4,7 @@ import type { Actor } from '../access/actor';
 import { buildDocumentVisibility } from '../access/visibility';
 import { accounts } from '../accounts/tables';
 import { drawers, folders } from '../cabinet/tables';
+import { memoizeQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { type DocumentRow, documents } from '../documents/tables';
 
@@ -65,13 +66,8 @@ export async function listMatchingDocumentIds(
   return rows.map(({ id }) => id);
 }
 
-/** Returns undefined if `actor` may not see the document. */
-export async function findLocatedDocument(
-  executor: QueryExecutor,
-  actor: Actor,
-  documentId: string,
-): Promise<LocatedDocument | undefined> {
-  const [row] = await executor
+const getLocatedDocumentQuery = memoizeQuery((executor, actor: Actor) =>
+  executor
     .select({
       document: documents,
       drawer: { id: drawers.id, name: drawers.name },
@@ -82,6 +78,15 @@ export async function findLocatedDocument(
     .innerJoin(accounts, eq(accounts.id, documents.createdBy))
     .leftJoin(folders, eq(folders.id, documents.folderId))
     .leftJoin(drawers, eq(drawers.id, folders.drawerId))
-    .where(and(eq(documents.id, documentId), buildDocumentVisibility(actor)));
+    .where(and(eq(documents.id, sql.placeholder('documentId')), buildDocumentVisibility(actor))),
+);
+
+/** Returns undefined if `actor` may not see the document. */
+export async function findLocatedDocument(
+  executor: QueryExecutor,
+  actor: Actor,
+  documentId: string,
+): Promise<LocatedDocument | undefined> {
+  const [row] = await getLocatedDocumentQuery(executor, actor).execute({ documentId });
   return row;
 }

@@ -13,6 +13,7 @@ import {
 import { generateDocumentEntry } from './documentEntry';
 import { generateHistoryCsv } from './historyCsv';
 import { formatIndexLine, generateIndexCsv } from './indexCsv';
+import { prefetchPdfs } from './prefetchPdfs';
 import { findLocatedDocument, listMatchingDocumentIds } from './queries';
 import { reloadActor } from './reloadActor';
 import { writeZip, type ZipEntry } from './zipWriter';
@@ -34,14 +35,15 @@ async function* generateEntries(
   const indexLines: string[] = [];
   const problemLines: string[] = [];
 
-  for (const documentId of documentIds) {
+  for (const { documentId, findPdf } of prefetchPdfs(dependencies, requester, documentIds)) {
     const actor = await reloadActor(database, requester);
-    const document = await findLocatedDocument(database, actor, documentId);
+    const located = await findLocatedDocument(database, actor, documentId);
     // The document was deleted or hidden after the export started.
-    if (!document) continue;
+    if (!located) continue;
 
-    const result = yield* generateDocumentEntry(dependencies, actor, document, pathAllocator);
-    const indexLine = formatIndexLine(document, result, timeZone);
+    const pdf = await findPdf(located.document);
+    const result = yield* generateDocumentEntry(dependencies, actor, located, pathAllocator, pdf);
+    const indexLine = formatIndexLine(located, result, timeZone);
     pathsByDocumentId.set(documentId, result.path);
     indexLines.push(indexLine);
     if (result.problem) problemLines.push(indexLine);

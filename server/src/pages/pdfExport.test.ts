@@ -5,7 +5,7 @@ import {
   uploadDocument,
   type MemberClient,
 } from '@drawerful/test/helpers/cabinet';
-import { createJpeg, createPdf, createPng } from '@drawerful/test/helpers/files';
+import { createJpeg, createPdf, createPng, padFile } from '@drawerful/test/helpers/files';
 import { listEvents, putFile } from '@drawerful/test/helpers/pages';
 import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
 import { and, eq } from 'drizzle-orm';
@@ -49,6 +49,13 @@ test('several files are assembled in page order', async () => {
   const pdfPages = await downloadPdfPages(id);
 
   expect(pdfPages.map((page) => page.getWidth())).toEqual([396, 612, 612, 792]);
+});
+
+test('scans that are too large to buffer are streamed whole', async () => {
+  const files = [padFile(await createJpeg(), 3_000_000), padFile(await createJpeg(), 3_000_000)];
+  const { id } = await uploadDocument(owner, { files });
+
+  expect(await downloadPdfPages(id)).toHaveLength(2);
 });
 
 test('a rotated PDF is exported with its rotation', async () => {

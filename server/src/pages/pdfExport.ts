@@ -9,17 +9,21 @@ import { ApiError } from '../http/apiError';
 import { decryptWordLayout } from '../reading/pageCipher';
 import type { FileStore } from '../storage/fileStore';
 import type { BusinessKeys } from '../storage/keyStore';
+import type { SourceFile } from './decoder';
 import type { PdfSection } from './decoder/types';
 import { createSourceFile, getOriginalLocation } from './originals';
 import { listExportSources, type ExportSource } from './queries';
 import type { FileRow } from './tables';
 
-/** An original up to this size is decrypted whole, so damage fails before the response starts. */
+/** Files up to this total size are decrypted whole, so damage fails before the response starts. */
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
+/** The markers of a larger JPEG are parsed in a worker, so that they cannot delay other requests. */
+const MAX_SCAN_BYTES = 8 * 1024 * 1024;
 
 export interface DocumentPdf {
   content: Readable;
-  byteCount: number;
+  /** Undefined if the PDF is generated while it is sent. */
+  byteCount?: number;
 }
 
 function groupIntoSections(keys: BusinessKeys, sources: ExportSource[]): PdfSection<FileRow>[] {
@@ -52,40 +56,93 @@ async function openOriginal(fileStore: FileStore, file: FileRow): Promise<Readab
   return Readable.from([await fileStore.readFile(location)]);
 }
 
-/** Returns the PDF of a document's current pages. The caller authorizes and audits. */
-export async function buildDocumentPdf(
-  { database, keyStore, fileStore, decoder }: Dependencies,
-  document: DocumentRow,
+function countSectionBytes(sections: PdfSection<{ byteCount: number }>[]): number {
+  return sections.reduce((total, { file }) => total + file.byteCount, 0);
+}
+
+function isScan({ file }: PdfSection<FileRow>): boolean {
+  return file.mediaType === 'image/jpeg' && file.byteCount <= MAX_SCAN_BYTES;
+}
+
+/** JPEGs are copied into a PDF without decoding, so they need no decoder process. */
+async function buildScanPdf(
+  title: string,
+  sections: PdfSection<SourceFile>[],
 ): Promise<DocumentPdf> {
-  const keys = await keyStore.getBusinessKeys(document.businessId);
-  const sections = groupIntoSections(keys, await listExportSources(database, document.id));
-  const [firstSection] = sections;
-  if (!firstSection) {
+  // Imported on first use, so that an idle server does not hold it.
+  const { generateScanPdf } = await import('./scanPdf/generateScanPdf');
+  const generator = generateScanPdf(title, sections);
+  if (countSectionBytes(sections) > MAX_BUFFERED_BYTES)
+    return { content: Readable.from(generator) };
+
+  const chunks: Uint8Array[] = [];
+  for await (const chunk of generator) chunks.push(chunk);
+  const byteCount = chunks.reduce((total, chunk) => total + chunk.length, 0);
+  return { content: Readable.from(chunks), byteCount };
+}
+
+/** Returns the file that is sent as it is, which keeps signatures and fillable forms valid. */
+function findWholeOriginal([section, ...otherSections]: PdfSection<FileRow>[]):
+  FileRow | undefined {
+  if (!section || otherSections.length > 0) return undefined;
+  return section.file.needsPassword || isUneditedPdf(section) ? section.file : undefined;
+}
+
+/** Returns the current pages of `document`, grouped by file. Throws if it has none. */
+export async function loadPdfSections(
+  { database, keyStore }: Dependencies,
+  document: DocumentRow,
+): Promise<PdfSection<FileRow>[]> {
+  const sources = await listExportSources(database, document.id);
+  if (sources.length === 0) {
     throw new ApiError('page_not_found', { message: 'This paper has no pages yet.' });
   }
+  return groupIntoSections(await keyStore.getBusinessKeys(document.businessId), sources);
+}
 
-  // The original bytes keep signatures and fillable forms valid.
-  if (sections.length === 1 && (firstSection.file.needsPassword || isUneditedPdf(firstSection))) {
-    const content = await openOriginal(fileStore, firstSection.file);
-    return { content, byteCount: firstSection.file.byteCount };
+/** True if `buildPdf` takes little memory, starts no process and leaves no file open. */
+export function isLightweightPdf(sections: PdfSection<FileRow>[]): boolean {
+  return (
+    countSectionBytes(sections) <= MAX_BUFFERED_BYTES &&
+    (findWholeOriginal(sections) !== undefined || sections.every(isScan))
+  );
+}
+
+/** The caller authorizes and audits. */
+export async function buildPdf(
+  { fileStore, decoder }: Dependencies,
+  title: string,
+  sections: PdfSection<FileRow>[],
+): Promise<DocumentPdf> {
+  const original = findWholeOriginal(sections);
+  if (original) {
+    return { content: await openOriginal(fileStore, original), byteCount: original.byteCount };
   }
 
-  const pdf = await decoder.assemblePdf(
-    document.name,
-    sections.map(({ file, pages }) => ({ file: createSourceFile(fileStore, file), pages })),
-  );
+  const sourceSections = sections.map(({ file, pages }) => ({
+    file: createSourceFile(fileStore, file),
+    pages,
+  }));
+  if (sections.every(isScan)) return buildScanPdf(title, sourceSections);
+
+  const pdf = await decoder.assemblePdf(title, sourceSections);
   return { content: Readable.from([pdf]), byteCount: pdf.length };
 }
 
-/** Returns a document's PDF and writes a "share" event. */
-export async function shareDocumentPdf(
+/**
+ * Returns the PDF of a `document` that `actor` may see, and writes a "share" event. The PDF is
+ * built unless `prebuiltPdf` is given.
+ */
+export async function shareVisibleDocumentPdf(
   dependencies: Dependencies,
   actor: Actor,
-  documentId: string,
-): Promise<DocumentPdf & { fileName: string }> {
+  document: DocumentRow,
+  prebuiltPdf?: DocumentPdf,
+): Promise<DocumentPdf> {
   const { database, clock } = dependencies;
-  const document = await loadVisibleDocument(database, actor, documentId);
-  const pdf = await buildDocumentPdf(dependencies, document);
+  const pdf =
+    prebuiltPdf ??
+    (await buildPdf(dependencies, document.name, await loadPdfSections(dependencies, document)));
   try {
     await recordAuditEvent(database, {
       actor,
@@ -98,5 +155,16 @@ export async function shareDocumentPdf(
     pdf.content.destroy();
     throw error;
   }
+  return pdf;
+}
+
+/** Returns a document's PDF and writes a "share" event. */
+export async function shareDocumentPdf(
+  dependencies: Dependencies,
+  actor: Actor,
+  documentId: string,
+): Promise<DocumentPdf & { fileName: string }> {
+  const document = await loadVisibleDocument(dependencies.database, actor, documentId);
+  const pdf = await shareVisibleDocumentPdf(dependencies, actor, document);
   return { ...pdf, fileName: buildFileName(document.name, 'pdf') };
 }

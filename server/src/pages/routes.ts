@@ -67,9 +67,9 @@ export const pageRoutes: Route[] = [
     const pdf = await shareDocumentPdf(dependencies, actor, params.id);
     response.type('application/pdf').set({
       'Content-Disposition': buildAttachmentHeader(pdf.fileName),
-      'Content-Length': String(pdf.byteCount),
       'Cache-Control': 'private, no-store',
     });
+    if (pdf.byteCount !== undefined) response.set('Content-Length', String(pdf.byteCount));
     await pipeline(pdf.content, response);
   }),
 ];

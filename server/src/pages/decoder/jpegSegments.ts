@@ -6,13 +6,32 @@ const START_OF_IMAGE = 0xd8;
 const END_OF_IMAGE = 0xd9;
 const START_OF_SCAN = 0xda;
 const FIRST_APPLICATION = 0xe0;
+const EXIF_APPLICATION = 0xe1;
 const LAST_APPLICATION = 0xef;
 const COMMENT = 0xfe;
+const START_OF_FRAME_CODES = [
+  0xc0, 0xc1, 0xc2, 0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf,
+];
 const MARKER_BYTES = 2;
 const SEGMENT_HEADER_BYTES = 4;
 
 /** The identifiers of the application segments that define the image's color space. */
 const COLOR_SEGMENT_IDENTIFIERS = ['JFIF\0', 'ICC_PROFILE\0', 'Adobe'];
+const EXIF_IDENTIFIER = 'Exif\0\0';
+
+export interface JpegImage {
+  width: number;
+  height: number;
+  /** Bits per sample. */
+  precision: number;
+  componentCount: number;
+  exifData: Buffer | undefined;
+  /**
+   * The file without EXIF, XMP, IPTC and comments. It also lacks everything after the image, where
+   * phones append depth maps and video clips that have metadata of their own.
+   */
+  chunks: Buffer[];
+}
 
 interface Segment {
   code: number;
@@ -68,14 +87,26 @@ export function hasSingleCompleteScan(jpeg: Uint8Array): boolean {
   return scanIndex !== -1 && codes[scanIndex + 1] === END_OF_IMAGE;
 }
 
-/**
- * Removes EXIF, XMP, IPTC and comments without re-encoding. It also removes everything after the
- * image, where phones append depth maps and video clips that have metadata of their own.
- */
-export function stripJpegMetadata(jpeg: Uint8Array): Buffer {
-  const keptSegments = listSegments(jpeg).filter((segment) => !isMetadataSegment(segment));
-  return Buffer.concat([
-    Buffer.of(MARKER_PREFIX, START_OF_IMAGE),
-    ...keptSegments.map((segment) => segment.bytes),
-  ]);
+function findExifData(segments: Segment[]): Buffer | undefined {
+  return segments
+    .filter(({ code }) => code === EXIF_APPLICATION)
+    .map(({ bytes }) => bytes.subarray(SEGMENT_HEADER_BYTES))
+    .find((payload) => payload.toString('latin1', 0, EXIF_IDENTIFIER.length) === EXIF_IDENTIFIER);
+}
+
+/** Reads the markers only. The result's buffers are views of `jpeg`. */
+export function parseJpeg(jpeg: Uint8Array): JpegImage {
+  const segments = listSegments(jpeg);
+  const frameSegment = segments.find(({ code }) => START_OF_FRAME_CODES.includes(code));
+  if (!frameSegment) throw new Error('The JPEG has no start-of-frame segment');
+  const frameHeader = frameSegment.bytes.subarray(SEGMENT_HEADER_BYTES);
+  const keptSegments = segments.filter((segment) => !isMetadataSegment(segment));
+  return {
+    precision: frameHeader.readUInt8(0),
+    height: frameHeader.readUInt16BE(1),
+    width: frameHeader.readUInt16BE(3),
+    componentCount: frameHeader.readUInt8(5),
+    exifData: findExifData(segments),
+    chunks: [Buffer.of(MARKER_PREFIX, START_OF_IMAGE), ...keptSegments.map(({ bytes }) => bytes)],
+  };
 }

@@ -1,7 +1,8 @@
-import { degrees, PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
+import { degrees, PDFDocument, PDFName, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
+import type { WordLayout } from '../../reading/types';
+import { buildUnicodeMap, FONT_ENTRIES, getFontName } from '../scanPdf/invisibleFonts';
+import { buildInvisibleText } from '../scanPdf/invisibleText';
 import { appendImagePage } from './pdfImagePage';
-import { InvisibleFonts } from './pdfInvisibleFonts';
-import { drawInvisibleText } from './pdfInvisibleText';
 import { flattenPages, saveDocument, withDocument, type PdfiumDocument } from './pdfium';
 import { isolatePage } from './pdfPageIsolation';
 import type { PdfSection } from './types';
@@ -41,19 +42,42 @@ function appendSection(pdf: PDFDocument, section: PdfSection): Promise<PDFPage[]
     : Promise.all(section.pages.map(() => appendImagePage(pdf, section.file)));
 }
 
+function registerFont({ context }: PDFDocument, blockIndex: number): PDFRef {
+  const unicodeMapRef = context.register(context.stream(buildUnicodeMap(blockIndex)));
+  return context.register(context.obj({ ...FONT_ENTRIES, ToUnicode: unicodeMapRef }));
+}
+
+/** `fontRefs` holds the document's fonts by block index, and receives any new ones. */
+function drawInvisibleText(
+  page: PDFPage,
+  wordLayout: WordLayout,
+  fontRefs: Map<number, PDFRef>,
+): void {
+  const { context } = page.doc;
+  const geometry = { rotation: page.getRotation().angle, cropBox: page.getCropBox() };
+  const { content, blockIndexes } = buildInvisibleText(wordLayout, geometry);
+  for (const blockIndex of blockIndexes) {
+    const fontRef = fontRefs.get(blockIndex) ?? registerFont(page.doc, blockIndex);
+    fontRefs.set(blockIndex, fontRef);
+    page.node.setFontDictionary(PDFName.of(getFontName(blockIndex)), fontRef);
+  }
+  page.node.addContentStream(context.register(context.flateStream(content)));
+}
+
 export async function assembleSections(title: string, sections: PdfSection[]): Promise<Uint8Array> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setTitle(title);
   pdf.setProducer('Drawerful');
-  const fonts = new InvisibleFonts(pdf);
+  const fontRefs = new Map<number, PDFRef>();
 
   for (const section of sections) {
     const appendedPages = await appendSection(pdf, section);
     appendedPages.forEach((page, index) => {
       const { rotation = 0, wordLayout } = section.pages[index] ?? {};
-      if (wordLayout) drawInvisibleText(page, wordLayout, fonts);
+      if (wordLayout) drawInvisibleText(page, wordLayout, fontRefs);
       page.setRotation(degrees((page.getRotation().angle + rotation) % 360));
     });
   }
-  return pdf.save();
+  // A worker has no other work to yield to.
+  return pdf.save({ objectsPerTick: Infinity });
 }
