@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import DocumentScanner from 'react-native-document-scanner-plugin';
 import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { Scanner } from '../scanner';
+import { convertUriToPath, deletePath } from './paths';
 
 const CAMERA_PERMISSION =
   Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
@@ -25,7 +26,9 @@ export const scanner: Scanner = {
       maxNumDocuments: maxPageCount,
     });
     for (const uri of scannedImages) {
-      await onPage({ uri, name: null, modifiedAt: null });
+      const isSaved = await onPage({ uri, name: null, modifiedAt: null });
+      // On iOS, the scanner writes to Documents/, which the system never purges.
+      if (!isSaved) await deletePath(convertUriToPath(uri)).catch(console.warn);
     }
   },
 };
