@@ -3,24 +3,25 @@ import { defaultExclude, defineConfig } from 'vitest/config';
 
 // These mock modules, or register an ast-grep language, which a process can do only once.
 const ISOLATED_FILES = ['test/app/phone*.test.ts', 'test/native/*.test.ts'];
+const TIMEOUTS = { testTimeout: 120_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
     maxWorkers: availableParallelism(),
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    // A project that extended this configuration would ignore `--maxWorkers`.
     projects: [
       {
-        extends: true,
         test: {
+          ...TIMEOUTS,
           name: 'shared',
+          globalSetup: 'test/helpers/templateDatabase.ts',
           include: ['{app,bench,contract,dev,server,test}/**/*.test.ts'],
           exclude: [...defaultExclude, ...ISOLATED_FILES],
           // The files of one worker share the loaded server code, so they cannot use `vi.mock`.
           isolate: false,
         },
       },
-      { extends: true, test: { name: 'isolated', include: ISOLATED_FILES } },
+      { test: { ...TIMEOUTS, name: 'isolated', include: ISOLATED_FILES } },
     ],
   },
 });

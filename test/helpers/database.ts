@@ -2,13 +2,14 @@ import { randomBytes } from 'node:crypto';
 import { executeAdminStatement, getDatabaseUrl } from '@drawerful/dev/src/postgresServer';
 import { sql } from 'drizzle-orm';
 
-/** Creates an empty database with a unique name. */
-export async function createTestDatabase() {
+/** Creates a database with a unique name, as a copy of `templateName`: by default empty. */
+export async function createTestDatabase(templateName = 'template0') {
   const name = `drawerful_test_${randomBytes(8).toString('hex')}`;
   await executeAdminStatement(
-    sql`create database ${sql.identifier(name)} template template0 encoding 'UTF8'`,
+    sql`create database ${sql.identifier(name)} template ${sql.identifier(templateName)} encoding 'UTF8'`,
   );
   return {
+    name,
     url: getDatabaseUrl(name),
     drop: () => executeAdminStatement(sql`drop database ${sql.identifier(name)} with (force)`),
   };

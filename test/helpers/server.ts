@@ -6,6 +6,8 @@ import { startSmtpServer } from '@drawerful/dev/src/smtpServer';
 import { checkBackupScheduleTask } from '@drawerful/server/src/backup/tasks';
 import { createDependencies, type Dependencies } from '@drawerful/server/src/dependencies';
 import type { Task } from '@drawerful/server/src/jobs/task';
+import { createDecoder } from '@drawerful/server/src/pages/decoder';
+import { renderPreviewsTask } from '@drawerful/server/src/pages/tasks';
 import { readingTasks } from '@drawerful/server/src/reading/tasks';
 import { checkRemindersTask } from '@drawerful/server/src/reminders/tasks';
 import { startServer } from '@drawerful/server/src/server';
@@ -20,10 +22,16 @@ const DEFAULT_TASKS = allTasks.filter(
   (task) => task !== checkRemindersTask && task !== checkBackupScheduleTask,
 );
 
+// Starting a decoder process takes longer than most test files, so the servers of one test process
+// share them. They exit with that process.
+const sharedDecoder = { ...createDecoder(), close: () => Promise.resolve() };
+
 export interface TestServerOptions extends Partial<Dependencies> {
   webRoot?: string;
   /** Runs the reading jobs. By default they stay queued, and every document stays "pending". */
   readsPages?: boolean;
+  /** Runs the preview jobs. By default a preview is rendered by the first request for it. */
+  prerendersPreviews?: boolean;
   /** Defaults to every task but the reminder and backup checks, which tests run directly. */
   tasks?: Task[];
   env?: Record<string, string>;
@@ -39,10 +47,18 @@ export interface TestServer {
 
 /** Starts the real server with its own database, data directory and SMTP server. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const { webRoot, env, readsPages, tasks: selectedTasks = DEFAULT_TASKS, ...overrides } = options;
+  const {
+    webRoot,
+    env,
+    readsPages,
+    prerendersPreviews,
+    tasks: selectedTasks = DEFAULT_TASKS,
+    decoder = sharedDecoder,
+    ...overrides
+  } = options;
   const clock = new TestClock();
   const mailbox = new Mailbox();
-  const database = await createTestDatabase();
+  const database = await createTestDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'drawerful-test-'));
   const smtpServer = await startSmtpServer({
     onMessage: (message) => mailbox.messages.push(message),
@@ -68,8 +84,10 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       ...env,
     });
     const createTestDependencies = () => ({ ...createDependencies(settings), clock, ...overrides });
-    const dependencies = createTestDependencies();
-    const tasks = selectedTasks.filter((task) => readsPages || !readingTasks.includes(task));
+    const dependencies = { ...createTestDependencies(), decoder };
+    const tasks = selectedTasks
+      .filter((task) => readsPages || !readingTasks.includes(task))
+      .filter((task) => prerendersPreviews || task !== renderPreviewsTask);
     const server = process.env.TEST_TWO_SERVERS
       ? await startServerPair(dependencies, createTestDependencies(), { webRoot, tasks })
       : await startServer(dependencies, { webRoot, tasks });

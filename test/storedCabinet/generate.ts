@@ -48,6 +48,7 @@ if (existsSync(directory)) throw new Error(`A fixture already exists in director
 
 const server = await startTestServer({
   readsPages: true,
+  prerendersPreviews: true,
   tasks: tasks.filter((task) => !task.cron),
 });
 try {

@@ -17,7 +17,7 @@ let server: TestServer;
 let owner: MemberClient;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ prerendersPreviews: true });
 });
 afterAll(() => server.close());
 beforeEach(async () => {

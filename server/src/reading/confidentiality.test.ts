@@ -26,7 +26,7 @@ let server;
 
 beforeAll(async () => {
   const logger = createLogger('debug', { write: (line) => logLines.push(line) });
-  server = await startTestServer({ readsPages: true, logger });
+  server = await startTestServer({ readsPages: true, prerendersPreviews: true, logger });
   const owner = await createOwner(server);
   const text = `Twelve jars of ${PRINTED_WORD} were delivered`;
   for (const file of [await createPdf({ pageTexts: [text] }), await createTextScan(text)]) {
