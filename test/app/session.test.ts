@@ -2,7 +2,8 @@ import { createApi } from '@drawerful/app/src/api';
 import { NetworkError } from '@drawerful/app/src/api/errors';
 import { createRecordCache } from '@drawerful/app/src/services/recordCache';
 import { buildScope, createSession } from '@drawerful/app/src/services/session';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { startFakeApi } from '../fakeApi';
 import { createFakeSettingsStore, createFakeTokenStore } from '../fakeDevice/stores';
 import { createOwner } from '../helpers/cabinet';
 import { createMemoryDevice } from '../helpers/memoryDevice';
@@ -15,12 +16,13 @@ function createDevice() {
   return {
     recordStore: createMemoryDevice().recordStore,
     settingsStore: createFakeSettingsStore(),
+    signedOutTokenStore: createFakeTokenStore(),
     tokenStore: createFakeTokenStore(),
   };
 }
 
-function launchApp(device = createDevice()) {
-  const api = createApi(server.url);
+function launchApp(device = createDevice(), serverUrl = server.url) {
+  const api = createApi(serverUrl);
   return { api, device, session: createSession({ api, device, onScopeEnd: vi.fn() }) };
 }
 
@@ -67,13 +69,42 @@ test('sign-out deletes cached values and keeps other records', async () => {
   expect(await device.recordStore.listRecords(scope, 'jobs')).toEqual(['unsent']);
 });
 
-test('a bearer session signs out without a connection', async () => {
-  const { api, device, session } = await launchSignedInApp();
-  vi.spyOn(api.auth, 'logOut').mockRejectedValue(new NetworkError());
+describe('a bearer session that signs out without a connection', () => {
+  /** Signs out while the server is unreachable, then restores the connection. */
+  async function signOutOffline() {
+    const fakeApi = await startFakeApi();
+    onTestFinished(fakeApi.close);
+    const member = fakeApi.addMember();
+    const app = launchApp(createDevice(), fakeApi.url);
+    await app.session.start(member.token);
+    fakeApi.switches.isOffline = true;
+    await app.session.signOut();
+    fakeApi.switches.isOffline = false;
+    return { ...app, member };
+  }
 
-  await session.signOut();
+  test('leaves no token for uploads', async () => {
+    const { device } = await signOutOffline();
 
-  expect(await device.tokenStore.readToken()).toBeNull();
+    expect(await device.tokenStore.readToken()).toBeNull();
+  });
+
+  test('is revoked at the next launch', async () => {
+    const { device, member } = await signOutOffline();
+
+    await launchApp(device, member.baseUrl).session.restore();
+
+    expect((await member.get('/cabinet')).status).toBe(401);
+  });
+
+  test('deletes a token that the server has already revoked', async () => {
+    const { device, member, session } = await signOutOffline();
+    await member.post('/auth/logout');
+
+    await session.sendPendingSignOut();
+
+    expect(await device.signedOutTokenStore.readToken()).toBeNull();
+  });
 });
 
 describe('a cookie session that signs out without a connection', () => {

@@ -26,6 +26,7 @@ export function createFakeDevice(serverUrl: string, incomingFiles: IncomingFile[
     scanner: createFakeScanner(incomingFiles),
     settingsStore: createFakeSettingsStore(),
     sharedInbox: createFakeSharedInbox(),
+    signedOutTokenStore: createFakeTokenStore(),
     tokenStore: createFakeTokenStore(),
   } satisfies Device;
 }

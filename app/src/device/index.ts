@@ -41,5 +41,7 @@ export interface Device {
   settingsStore: SettingsStore;
   share: Share;
   sharedInbox: SharedInbox;
+  /** Holds a signed-out session's token until the server has revoked it. */
+  signedOutTokenStore: TokenStore;
   tokenStore: TokenStore;
 }

@@ -1,12 +1,12 @@
 import type { CurrentMember } from '@drawerful/contract';
 import type { Api } from '../api';
-import { ApiError, hasErrorCode, NetworkError } from '../api/errors';
+import { ApiError, NetworkError } from '../api/errors';
 import type { Device } from '../device';
 import { createEmitter } from './emitter';
+import { createPendingSignOut, type SignOutDevice } from './pendingSignOut';
 import { createRecordCache } from './recordCache';
 
 const MEMBER_KEY = 'session.member';
-const PENDING_SIGN_OUT_KEY = 'session.isSignOutPending';
 
 export type SessionState =
   | { status: 'loading'; member: null }
@@ -34,7 +34,7 @@ export interface Session {
 
 interface SessionOptions {
   api: Pick<Api, 'auth' | 'client'>;
-  device: Pick<Device, 'recordStore' | 'settingsStore' | 'tokenStore'>;
+  device: SignOutDevice & Pick<Device, 'recordStore'>;
   /** Called before the state changes to another account or business, or to signed out. */
   onScopeEnd(): void;
 }
@@ -57,10 +57,10 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
   const { recordStore, settingsStore, tokenStore } = device;
   const { serverUrl } = api.client;
   const { emit, subscribe } = createEmitter();
+  const pendingSignOut = createPendingSignOut(api, device);
   let state: SessionState = { status: 'loading', member: null };
   // Incremented with each token change, to discard responses that belong to an earlier token.
   let tokenVersion = 0;
-  let logOutRequest: Promise<void> | null = null;
 
   function getScope({ member }: SessionState): string | null {
     return member && buildScope(serverUrl, member);
@@ -98,29 +98,11 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
     ]);
   }
 
-  async function isSignOutPending(): Promise<boolean> {
-    return (await settingsStore.getItem(PENDING_SIGN_OUT_KEY)) !== null;
-  }
-
-  async function sendPendingSignOut(): Promise<void> {
-    if (!(await isSignOutPending())) return;
-    try {
-      // Callers share one request, because a late response would delete the next session's cookie.
-      logOutRequest ??= api.auth.logOut();
-      await logOutRequest;
-    } catch (error) {
-      if (!hasErrorCode(error, 'unauthenticated')) throw error;
-    } finally {
-      logOutRequest = null;
-    }
-    await settingsStore.removeItem(PENDING_SIGN_OUT_KEY);
-  }
-
   async function refreshMember(): Promise<void> {
     const requestTokenVersion = tokenVersion;
-    if (await isSignOutPending()) {
+    if (await pendingSignOut.isPending()) {
       if (state.status !== 'signedOut') await clear();
-      return sendPendingSignOut();
+      return pendingSignOut.sendSignOut();
     }
     const member = await api.auth.getSessionMember();
     if (requestTokenVersion !== tokenVersion) return;
@@ -152,14 +134,8 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
   }
 
   async function signOut(): Promise<void> {
-    const isCookieSession = (await tokenStore.readToken(serverUrl)) === null;
-    if (isCookieSession) {
-      // Only the server can delete an HttpOnly cookie, so the request is repeated until it arrives.
-      await settingsStore.setItem(PENDING_SIGN_OUT_KEY, 'true');
-      await sendPendingSignOut().catch(ignoreRequestError);
-    } else {
-      await api.auth.logOut().catch(ignoreRequestError);
-    }
+    await pendingSignOut.recordSignOut();
+    await pendingSignOut.sendSignOut().catch(ignoreRequestError);
     await clear({ isUserInitiated: true });
   }
 
@@ -172,7 +148,7 @@ export function createSession({ api, device, onScopeEnd }: SessionOptions): Sess
     revalidate,
     setMember,
     signOut,
-    sendPendingSignOut,
+    sendPendingSignOut: pendingSignOut.sendSignOut,
     clear,
   };
 }

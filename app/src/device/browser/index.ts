@@ -62,6 +62,7 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
     settingsStore,
     share,
     sharedInbox,
+    signedOutTokenStore: cookieTokenStore,
     tokenStore: cookieTokenStore,
   };
 }

@@ -21,7 +21,7 @@ import { share } from './share';
 import { sharedInbox } from './sharedInbox';
 import { createSqliteRecordStore } from './sqliteRecordStore';
 import { ThumbnailImage } from './ThumbnailImage';
-import { createTokenStore } from './tokenStore';
+import { createTokenStore, signedOutTokenStore } from './tokenStore';
 import { deleteDownloads } from './transfers';
 import { ZoomablePage } from './ZoomablePage';
 
@@ -63,6 +63,7 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
     settingsStore: AsyncStorage,
     share,
     sharedInbox,
+    signedOutTokenStore,
     tokenStore: createTokenStore(),
   };
 }

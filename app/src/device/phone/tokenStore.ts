@@ -8,45 +8,62 @@ import {
 import type { TokenStore } from '../stores';
 
 const KEYCHAIN_SERVICE = 'com.drawerful.app.session';
+const SIGNED_OUT_KEYCHAIN_SERVICE = 'com.drawerful.app.signedOutSession';
 /** An iOS App Group is also a keychain access group, with no team prefix. Android ignores it. */
 const KEYCHAIN_ACCESS_GROUP = 'group.com.drawerful.app';
-const ITEM_OPTIONS = { service: KEYCHAIN_SERVICE, accessGroup: KEYCHAIN_ACCESS_GROUP };
+
+/** The item's account is the server's origin, which the iOS share extension also reads. */
+function createKeychainStore(service: string): TokenStore {
+  const itemOptions = { service, accessGroup: KEYCHAIN_ACCESS_GROUP };
+
+  return {
+    async readToken(serverUrl) {
+      const credentials = await getGenericPassword(itemOptions);
+      return credentials && credentials.username === serverUrl ? credentials.password : null;
+    },
+
+    async writeToken(token, serverUrl) {
+      const result = await setGenericPassword(serverUrl, token, {
+        ...itemOptions,
+        // Readable by uploads while the phone is locked, and never restored to another device.
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      });
+      if (!result) throw new Error(`setGenericPassword failed for service "${service}".`);
+    },
+
+    async clearToken() {
+      await resetGenericPassword(itemOptions);
+    },
+  };
+}
 
 /**
  * The iOS keychain survives an uninstall, and AsyncStorage does not. A signed-in installation
  * always has its member in AsyncStorage, so an empty one means that the token is not its own.
  */
-async function deletePreviousInstallationToken(): Promise<void> {
+async function deletePreviousInstallationToken(store: TokenStore): Promise<void> {
   const settingKeys = await AsyncStorage.getAllKeys();
-  if (settingKeys.length === 0) await resetGenericPassword(ITEM_OPTIONS);
+  if (settingKeys.length === 0) await store.clearToken();
 }
 
-/**
- * Call once, at launch. The item's account is the server's origin, which the iOS share extension
- * also reads.
- */
+/** Call once, at launch. */
 export function createTokenStore(): TokenStore {
-  const cleanup = deletePreviousInstallationToken().catch(console.warn);
+  const store = createKeychainStore(KEYCHAIN_SERVICE);
+  const cleanup = deletePreviousInstallationToken(store).catch(console.warn);
 
   return {
     async readToken(serverUrl) {
       await cleanup;
-      const credentials = await getGenericPassword(ITEM_OPTIONS);
-      return credentials && credentials.username === serverUrl ? credentials.password : null;
+      return store.readToken(serverUrl);
     },
 
     async writeToken(token, serverUrl) {
       await cleanup;
-      const result = await setGenericPassword(serverUrl, token, {
-        ...ITEM_OPTIONS,
-        // Readable by uploads while the phone is locked, and never restored to another device.
-        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      });
-      if (!result) throw new Error(`setGenericPassword failed for service "${KEYCHAIN_SERVICE}".`);
+      await store.writeToken(token, serverUrl);
     },
 
-    async clearToken() {
-      await resetGenericPassword(ITEM_OPTIONS);
-    },
+    clearToken: store.clearToken,
   };
 }
+
+export const signedOutTokenStore = createKeychainStore(SIGNED_OUT_KEYCHAIN_SERVICE);
