@@ -12,6 +12,10 @@ export interface CollectionCache<Value> {
   subscribe(listener: () => void): () => void;
 }
 
+function sortBySequence<Value extends { sequence: number }>(values: Iterable<Value>): Value[] {
+  return [...values].sort((left, right) => left.sequence - right.sequence);
+}
+
 export function createCollectionCache<Value extends { sequence: number }>(
   records: RecordScope,
   collection: string,
@@ -51,7 +55,8 @@ export function createCollectionCache<Value extends { sequence: number }>(
       (values) => {
         const missedChanges = bufferedChanges ?? [];
         bufferedChanges = null;
-        valuesById = new Map(values.map((value) => [getId(value), value]));
+        // With the map in order, each later snapshot sorts an array that is already sorted.
+        valuesById = new Map(sortBySequence(values).map((value) => [getId(value), value]));
         applyChanges(missedChanges);
       },
       (error: unknown) => {
@@ -68,7 +73,7 @@ export function createCollectionCache<Value extends { sequence: number }>(
     close,
     getSnapshot() {
       if (!valuesById) return null;
-      snapshot ??= [...valuesById.values()].sort((left, right) => left.sequence - right.sequence);
+      snapshot ??= sortBySequence(valuesById.values());
       return snapshot;
     },
     subscribe: changeEmitter.subscribe,

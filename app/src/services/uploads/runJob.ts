@@ -85,12 +85,9 @@ export async function runJob(
         onProgress: (sentBytes) =>
           onProgress((job.sentFileCount + sentBytes / file.bytes) / fileCount),
       });
-      await saveJob({
-        nextIndex,
-        sentFileCount: job.sentFileCount + 1,
-        attempts: 0,
-        failure: null,
-      });
+      job = { ...job, nextIndex, sentFileCount: job.sentFileCount + 1, attempts: 0, failure: null };
+      // The last file is saved with the "done" state. After a crash, sending it again is a no-op.
+      if (job.sentFileCount < fileCount) await saveJob({});
     }
     if (job.needsFinish) await transport.finishUpload(documentId);
     await saveJob({ state: 'done' }, [buildPutReceiptChange(job)]);

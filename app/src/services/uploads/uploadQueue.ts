@@ -32,10 +32,11 @@ export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
   const jobCache = createCollectionCache<UploadJob>(records, JOB_COLLECTION, (job) => job.localId);
   // Progress is kept out of the job records, so that its frequent events re-render a single row.
   const progressEmitter = createEmitter();
-  let progress: { localId: string; fraction: number } | null = null;
+  const progressByJobId = new Map<string, number>();
 
-  function setProgress(localId: string, fraction: number): void {
-    progress = { localId, fraction };
+  function setProgress(localId: string, fraction: number | null): void {
+    if (fraction === null) progressByJobId.delete(localId);
+    else progressByJobId.set(localId, fraction);
     progressEmitter.emit();
   }
 
@@ -69,7 +70,7 @@ export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
     enqueuePages: (document, storedFiles) =>
       saveJob(buildAppendJob(createId(), document, storedFiles)),
 
-    getProgress: (localId) => (progress?.localId === localId ? progress.fraction : null),
+    getProgress: (localId) => progressByJobId.get(localId) ?? null,
 
     subscribeToProgress: progressEmitter.subscribe,
 

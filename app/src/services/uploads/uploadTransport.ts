@@ -40,6 +40,17 @@ export function createUploadTransport(
   files: FileStorage,
   scope: string,
 ): UploadTransport {
+  let pendingSessionCheck: Promise<void> | null = null;
+
+  async function checkSession(): Promise<void> {
+    // Tabs share one cookie, so another tab may have signed in to a different account.
+    const member = await api.auth.getSessionMember();
+    if (member === undefined) throw new NetworkError();
+    if (!member || buildScope(api.client.serverUrl, member) !== scope) {
+      throw createApiError(401, null);
+    }
+  }
+
   async function sendFile(upload: FileUpload): Promise<{ status: number; body: string }> {
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
@@ -71,13 +82,10 @@ export function createUploadTransport(
 
   // A captive portal answers 200 too, so success is judged by the body and not by the status.
   return {
-    async verifySession() {
-      // Tabs share one cookie, so another tab may have signed in to a different account.
-      const member = await api.auth.getSessionMember();
-      if (member === undefined) throw new NetworkError();
-      if (!member || buildScope(api.client.serverUrl, member) !== scope) {
-        throw createApiError(401, null);
-      }
+    verifySession() {
+      // Concurrent jobs share one request.
+      pendingSessionCheck ??= checkSession().finally(() => (pendingSessionCheck = null));
+      return pendingSessionCheck;
     },
 
     async createDocument(body) {

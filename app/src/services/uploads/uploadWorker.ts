@@ -3,6 +3,7 @@ import type { CollectionCache } from '../records/collectionCache';
 import { resumeFailedJobs } from './resumeFailedJobs';
 import { listRunnableJobs, RETRY_DELAYS_MS } from './retryPolicy';
 import { runJob, type UploadDependencies } from './runJob';
+import { selectNextJobs } from './selectNextJobs';
 import { JOB_COLLECTION, type UploadJob } from './uploadJob';
 
 /** Only the holder of this lock uploads, so two tabs never send the same job. */
@@ -21,7 +22,8 @@ export interface UploadWorker {
 
 export interface WorkerOptions extends UploadDependencies {
   jobCache: CollectionCache<UploadJob>;
-  onProgress(localId: string, fraction: number): void;
+  /** `fraction` is null once the attempt has ended. */
+  onProgress(localId: string, fraction: number | null): void;
   onUnauthenticated?(): void;
 }
 
@@ -31,28 +33,38 @@ export function createUploadWorker(options: WorkerOptions): UploadWorker {
   let activeRun: AbortController | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  /** Returns the oldest due job. A job without an `importId`, such as a scan, has priority. */
-  function findDueJob(): UploadJob | undefined {
-    const now = Date.now();
-    const dueJobs = listRunnableJobs(jobCache.getSnapshot() ?? []).filter(
-      (job) => job.nextAttemptAt <= now,
+  async function loadNextJobs(): Promise<UploadJob[]> {
+    const cachedJobs = selectNextJobs(jobCache.getSnapshot() ?? [], Date.now());
+    // The cache can lag behind another tab's commits, so the stored records decide.
+    const storedJobs = await Promise.all(
+      cachedJobs.map(({ localId }) => records.getRecord<UploadJob>(JOB_COLLECTION, localId)),
     );
-    return dueJobs.find((job) => job.importId === undefined) ?? dueJobs[0];
+    return storedJobs
+      .filter((job) => job !== null)
+      .filter((job) => job.state !== 'failed' && job.nextAttemptAt <= Date.now());
+  }
+
+  /** Settles only after every job has, so that none is still running when the lock is released. */
+  async function runConcurrently(jobs: UploadJob[], signal: AbortSignal): Promise<void> {
+    const results = await Promise.allSettled(
+      jobs.map((job) =>
+        runJob(options, job, {
+          signal,
+          onProgress: (fraction) => options.onProgress(job.localId, fraction),
+        }).finally(() => options.onProgress(job.localId, null)),
+      ),
+    );
+    const rejection = results.find((result) => result.status === 'rejected');
+    if (rejection) throw rejection.reason;
   }
 
   async function runDueJobs(signal: AbortSignal): Promise<void> {
     await jobCache.open();
     await records.runExclusive(WORKER_LOCK, async () => {
       while (network.isOnline() && !signal.aborted) {
-        const cachedJob = findDueJob();
-        // The cache can lag behind another tab's commits, so the stored record decides.
-        const job =
-          cachedJob && (await records.getRecord<UploadJob>(JOB_COLLECTION, cachedJob.localId));
-        if (!job || job.state === 'failed' || job.nextAttemptAt > Date.now()) return;
-        await runJob(options, job, {
-          signal,
-          onProgress: (fraction) => options.onProgress(job.localId, fraction),
-        });
+        const jobs = await loadNextJobs();
+        if (jobs.length === 0) return;
+        await runConcurrently(jobs, signal);
       }
     });
   }
