@@ -13,7 +13,7 @@ export function findChromium(): string {
   return executablePath;
 }
 
-/** Prefers the headless shell, which opens pages faster than full Chromium but has no camera. */
+/** Prefers the headless shell, which opens a page with half of full Chromium's CPU time. */
 export function findHeadlessChromium(): string {
   return (
     process.env.CHROMIUM_PATH ??

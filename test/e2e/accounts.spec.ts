@@ -74,6 +74,15 @@ test.describe('sign-up', () => {
 });
 
 test.describe('sign-in', () => {
+  test('a link to a screen opens it after sign-in', async ({ page, owner }) => {
+    await page.goto('/app/search?q=insurance');
+    await getField(page, 'E-mail address').fill(owner.email);
+    await getField(page, 'Password').fill(owner.password);
+    await getButton(page, 'Sign in').click();
+
+    await expect(page.getByRole('searchbox')).toHaveValue('insurance');
+  });
+
   test('a wrong password shows an error', async ({ page, owner }) => {
     await page.goto('/app/');
     await getField(page, 'E-mail address').fill(owner.email);

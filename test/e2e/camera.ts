@@ -1,35 +1,8 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { findChromium } from '@drawerful/dev/src/chromium';
 import type { Page } from '@playwright/test';
-import { createTiltedPageVideo } from './cameraVideo';
 import { test as base, expect } from './fixtures';
 
-/** The `test` of fixtures.ts on a touch device whose camera is allowed and shows a tilted page. */
-export const test = base.extend({
-  hasTouch: true,
-  permissions: ['camera'],
-  launchOptions: [
-    async ({ launchOptions }, use) => {
-      const videoDirectory = await mkdtemp(path.join(tmpdir(), 'drawerful-camera-'));
-      const videoPath = path.join(videoDirectory, 'page.mjpeg');
-      await writeFile(videoPath, await createTiltedPageVideo());
-      await use({
-        ...launchOptions,
-        executablePath: findChromium(),
-        args: [
-          ...(launchOptions.args ?? []),
-          '--use-fake-device-for-media-stream',
-          `--use-file-for-fake-video-capture=${videoPath}`,
-          '--deny-permission-prompts',
-        ],
-      });
-      await rm(videoDirectory, { recursive: true });
-    },
-    { scope: 'worker' },
-  ],
-});
+/** The `test` of fixtures.ts on a touch device, where Scan opens the camera at once. */
+export const test = base.extend({ hasTouch: true, permissions: ['camera'] });
 
 export function getScanner(page: Page) {
   return page.getByRole('dialog', { name: 'Scanner' });

@@ -1,3 +1,6 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import sharp from 'sharp';
 
 const FRAME_COUNT = 120;
@@ -37,11 +40,19 @@ function drawFrame(frameIndex: number) {
 }
 
 /** Returns a Motion JPEG video of a rotated and skewed page on a dark desk. */
-export async function createTiltedPageVideo() {
+async function createTiltedPageVideo() {
   const frames = Array.from({ length: FRAME_COUNT }, (_, frameIndex) =>
     sharp(Buffer.from(drawFrame(frameIndex)))
       .jpeg()
       .toBuffer(),
   );
   return Buffer.concat(await Promise.all(frames));
+}
+
+/** Global setup: writes the video that Chromium's camera plays, and sets `CAMERA_VIDEO_PATH`. */
+export default async function writeCameraVideo() {
+  const videoDirectory = await mkdtemp(path.join(tmpdir(), 'drawerful-camera-'));
+  process.env.CAMERA_VIDEO_PATH = path.join(videoDirectory, 'page.mjpeg');
+  await writeFile(process.env.CAMERA_VIDEO_PATH, await createTiltedPageVideo());
+  return () => rm(videoDirectory, { recursive: true });
 }

@@ -10,7 +10,6 @@ test.beforeEach(async ({ server, page }) => {
   server.clock.setTime(NOW);
   await page.clock.install({ time: NOW });
 });
-test.afterEach(({ server }) => server.clock.resetTime());
 
 test.beforeEach(async ({ owner }) => {
   const folderId = owner.folderIds.AP;

@@ -1,6 +1,6 @@
-import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
 import { createOwner } from '../helpers/cabinet';
-import { startTestServer } from '../helpers/server';
+import { test as base } from './workerFixtures';
 
 export { expect };
 
@@ -16,33 +16,14 @@ interface TestFixtures {
   openSession(credentials: Credentials, path?: string): Promise<Page>;
 }
 
-interface WorkerFixtures {
-  /** Set it with `test.use` at the top of a file to run the reading jobs. */
-  readsPages: boolean;
-  server: Awaited<ReturnType<typeof startTestServer>>;
-}
-
-/** Opens `path`, signs in through the form and waits for the form to close. */
-export async function signIn(page: Page, credentials: Credentials, path = '/app/') {
+/** Signs in through the API, which sets the session cookie, and waits for the screen at `path`. */
+export async function signIn(page: Page, { email, password }: Credentials, path = '/app/') {
+  await page.request.post('/auth/login', { data: { email, password }, failOnStatusCode: true });
   await page.goto(path);
-  await page.getByLabel('E-mail address').fill(credentials.email);
-  await page.getByLabel('Password', { exact: true }).fill(credentials.password);
-  const submitButton = page.getByRole('button', { name: 'Sign in', exact: true });
-  await submitButton.click();
-  await expect(submitButton).toBeHidden();
+  await page.getByRole('heading').or(page.getByRole('searchbox')).first().waitFor();
 }
 
-export const test = base.extend<TestFixtures, WorkerFixtures>({
-  readsPages: [false, { scope: 'worker', option: true }],
-  server: [
-    async ({ readsPages }, use) => {
-      const server = await startTestServer({ webRoot: process.env.WEB_ROOT, readsPages });
-      await use(server);
-      await server.close();
-    },
-    { scope: 'worker' },
-  ],
-  baseURL: ({ server }, use) => use(server.url),
+export const test = base.extend<TestFixtures>({
   owner: async ({ server }, use) => use(await createOwner(server)),
   page: async ({ page }, use) => {
     const uncaughtErrors: Error[] = [];

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createOwner, uploadDocument } from '../helpers/cabinet';
 import { expect, signIn, test } from './fixtures';
+import { waitForCachedText } from './serviceWorker';
 
 /** Signs in without a page load, which would discard the in-memory state under test. */
 async function submitCredentials(
@@ -85,6 +86,7 @@ test('a 401 leads to Sign in, and signing in returns to the same screen', async 
 
 test('an unreachable server does not sign the member out', async ({ page, owner }) => {
   await signIn(page, owner);
+  await waitForCachedText(page, 'Fleet');
   await page.route(
     (url) => !url.pathname.startsWith('/app/'),
     (route) => route.abort(),
@@ -92,7 +94,7 @@ test('an unreachable server does not sign the member out', async ({ page, owner 
 
   await page.reload();
 
-  await expect(page.getByText('No connection')).toBeVisible();
+  await expect(page.getByText("Couldn't refresh.")).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Test Co' })).toBeVisible();
 });
 

@@ -19,7 +19,7 @@ const test = baseTest.extend<{ uploadInvoice(folderId: string | null): Promise<s
     });
   },
 });
-test.use({ readsPages: true });
+test.use({ server: ({ readingServer }, use) => use(readingServer) });
 
 test('a result shows the matching page with the word highlighted', async ({
   page,

@@ -1,13 +1,11 @@
-import { findChromium } from '@drawerful/dev/src/chromium';
 import { uploadDocument } from '../helpers/cabinet';
 import { createPdf } from '../helpers/files';
 import { listEvents } from '../helpers/pages';
-import { expect, signIn, test } from './fixtures';
+import { expect, signIn } from './fixtures';
+import { test } from './fullChromium';
 
-// The headless shell has no PDF viewer.
-test.use({
-  launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
-});
+// One worker, because starting another with full Chromium takes longer than a test.
+test.describe.configure({ mode: 'default' });
 
 // Headless Chromium has no print dialog, and terminates a renderer that prints a PDF.
 test.beforeEach(({ page }) =>

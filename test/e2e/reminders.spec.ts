@@ -4,8 +4,6 @@ import { expect, signIn, test } from './fixtures';
 
 const START_TIME = '2031-03-05T07:00:00-08:00';
 
-test.afterEach(({ server }) => server.clock.resetTime());
-
 test('acceptance 9: a bill due in three days opens a due item and sends one reminder', async ({
   page,
   server,

@@ -58,17 +58,13 @@ test('acceptance 5: a split stack uploads behind the reopened scanner', async ({
     ]);
 });
 
-test.describe('with the camera denied', () => {
-  test.use({ permissions: [] });
+test('a device without a camera is offered its files', async ({ page, owner }) => {
+  await page.addInitScript('navigator.mediaDevices.enumerateDevices = async () => [];');
+  await signIn(page, owner);
 
-  test('acceptance 12: Scan shows an explanation and Open Settings', async ({ page, owner }) => {
-    await signIn(page, owner);
+  await clickButtons(page, 'Scan');
 
-    await clickButtons(page, 'Scan');
-
-    await expect(page.getByText('Drawerful uses the camera only to scan')).toBeVisible();
-    await expect(getButton(page, 'Open Settings')).toBeVisible();
-  });
+  await expect(page.getByText('Add papers from this device')).toBeVisible();
 });
 
 test('a rotated page is filed with its rotation', async ({ page, owner }) => {

@@ -1,27 +1,20 @@
 import { ApiClient, createEmailAddress, signUp } from '../helpers/apiClient';
 import { createOwner, type MemberClient } from '../helpers/cabinet';
 import { createInvite } from '../helpers/invites';
-import { startTestServer } from '../helpers/server';
-import { test as base, expect, signIn } from './fixtures';
+import { expect, signIn, test } from './fixtures';
+import { provideServer } from './workerFixtures';
 
 const INVITE_REQUIRED_MESSAGE = 'You need an invite to sign up here.';
 
-const test = base.extend({
-  server: [
-    async ({ readsPages }, use) => {
-      const env = { SIGN_UP: 'invited' };
-      const server = await startTestServer({ webRoot: process.env.WEB_ROOT, readsPages, env });
-      await use(server);
-      await server.close();
-    },
-    { scope: 'worker' },
-  ],
+test.use({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires an object pattern.
+  server: ({}, use) => provideServer({ env: { SIGN_UP: 'invited' } }, use),
 });
 
 let firstOwner: MemberClient;
 
-test.beforeAll(async ({ server }) => {
-  firstOwner ??= await createOwner(server);
+test.beforeEach(async ({ server }) => {
+  firstOwner = await createOwner(server);
 });
 
 test('an uninvited sign-up shows the reason', async ({ page }) => {

@@ -1,31 +1,12 @@
 import type { Page } from '@playwright/test';
-import { DEFAULT_AI_ANSWER, startAiRecorder, type AiRecorder } from '../helpers/aiRecorder';
+import { DEFAULT_AI_ANSWER } from '../helpers/aiRecorder';
 import { listNames, uploadDocument } from '../helpers/cabinet';
 import { createJpeg } from '../helpers/files';
-import { startTestServer } from '../helpers/server';
 import { getButton } from './buttons';
-import { test as base, closeScanner, scanPages } from './camera';
+import { closeScanner, scanPages, test } from './camera';
 import { expect, signIn } from './fixtures';
 
-const test = base.extend<object, { ai: AiRecorder }>({
-  ai: [
-    async ({ browserName: _browserName }, use) => {
-      const ai = await startAiRecorder();
-      await use(ai);
-      await ai.close();
-    },
-    { scope: 'worker' },
-  ],
-  server: [
-    async ({ ai }, use) => {
-      const server = await startTestServer({ webRoot: process.env.WEB_ROOT, env: ai.env });
-      await use(server);
-      await server.close();
-    },
-    { scope: 'worker' },
-  ],
-});
-
+test.use({ server: ({ aiServer }, use) => use(aiServer) });
 test.beforeEach(({ ai }) => ai.reset());
 
 function getNameField(page: Page) {

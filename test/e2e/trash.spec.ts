@@ -47,7 +47,6 @@ test('a late Undo refers the member to an owner', async ({ page, server, owner }
   await page.getByRole('button', { name: 'Undo' }).click();
 
   await expect(page.getByRole('alert')).toContainText('An owner can restore it from the Trash.');
-  server.clock.resetTime();
 });
 
 test('an owner restores a document from the Trash', async ({ page, owner }) => {

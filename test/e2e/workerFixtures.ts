@@ -1,0 +1,80 @@
+import { findHeadlessChromium } from '@drawerful/dev/src/chromium';
+import { test as base } from '@playwright/test';
+import { startAiRecorder, type AiRecorder } from '../helpers/aiRecorder';
+import { startTestServer, type TestServer, type TestServerOptions } from '../helpers/server';
+import { createAuditBusiness, type AuditBusiness } from './accessibility/business';
+
+export const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--use-fake-device-for-media-stream',
+];
+
+interface TestFixtures {
+  /** `defaultServer`, unless the file selects another one with `test.use`. */
+  server: TestServer;
+}
+
+// Playwright starts new workers for a file that defines a worker fixture, which takes seconds, so
+// they are all defined here. Each one starts on first use.
+interface WorkerFixtures {
+  /** Has no AI service, and leaves the reading and preview jobs queued. */
+  defaultServer: TestServer;
+  /** Runs the reading and preview jobs. */
+  readingServer: TestServer;
+  /** Has `ai` as its AI service. */
+  aiServer: TestServer;
+  ai: AiRecorder;
+  /** The accessibility audit's business, on `aiServer`. */
+  business: AuditBusiness;
+}
+
+/** Starts a server for the built browser client, and closes it once `use` has resolved. */
+export async function provideServer(
+  options: TestServerOptions,
+  use: (server: TestServer) => Promise<void>,
+) {
+  const server = await startTestServer({ webRoot: process.env.WEB_ROOT, ...options });
+  await use(server);
+  await server.close();
+}
+
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern. */
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  launchOptions: [
+    ({}, use) =>
+      use({
+        executablePath: findHeadlessChromium(),
+        args: [
+          ...CHROMIUM_ARGUMENTS,
+          `--use-file-for-fake-video-capture=${process.env.CAMERA_VIDEO_PATH}`,
+          // Grants a camera request, which the headless shell otherwise rejects.
+          '--use-fake-ui-for-media-stream',
+        ],
+      }),
+    { scope: 'worker' },
+  ],
+  defaultServer: [({}, use) => provideServer({}, use), { scope: 'worker' }],
+  readingServer: [
+    ({}, use) => provideServer({ readsPages: true, prerendersPreviews: true }, use),
+    { scope: 'worker' },
+  ],
+  aiServer: [({ ai }, use) => provideServer({ env: ai.env }, use), { scope: 'worker' }],
+  ai: [
+    async ({}, use) => {
+      const ai = await startAiRecorder();
+      await use(ai);
+      await ai.close();
+    },
+    { scope: 'worker' },
+  ],
+  business: [
+    async ({ aiServer }, use) => use(await createAuditBusiness(aiServer)),
+    { scope: 'worker' },
+  ],
+  server: async ({ defaultServer }, use) => {
+    await use(defaultServer);
+    defaultServer.clock.resetTime();
+  },
+  baseURL: ({ server }, use) => use(server.url),
+});
