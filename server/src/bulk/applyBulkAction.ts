@@ -2,23 +2,28 @@ import type { BulkAction, BulkActionBody, BulkActionResponse } from '@drawerful/
 import type { Actor } from '../access/actor';
 import { loadVisibleDocument } from '../access/loaders';
 import type { Dependencies } from '../dependencies';
-import { updateDocument } from '../documents/updateDocument';
+import { applyDocumentUpdate } from '../documents/updateDocument';
 import { ApiError } from '../http/apiError';
 import { setDocumentLock } from '../locks/setLock';
 import { createReviewItem } from '../review/createItem';
+import { acquireAccessLock } from '../team/accessLock';
 import { deleteDocument } from '../trash/deleteDocument';
 import { restoreDocument } from '../trash/restoreDocument';
 
-async function moveDocument(
-  dependencies: Dependencies,
-  actor: Actor,
+function moveDocument(
+  { database, clock }: Dependencies,
+  requestActor: Actor,
   id: string,
   { folderId, confirmedMemberIds }: Extract<BulkAction, { type: 'move' }>,
 ): Promise<void> {
-  const { holdReason } = await loadVisibleDocument(dependencies.database, actor, id);
-  // Filing ends the hold, so a personal document needs the sensitive mark to stay hidden.
-  const sensitivity = holdReason === 'personal' ? { sensitive: true } : {};
-  await updateDocument(dependencies, actor, id, { folderId, confirmedMemberIds, ...sensitivity });
+  return database.transaction(async (transaction) => {
+    const actor = await acquireAccessLock(transaction, requestActor, 'shared');
+    const current = await loadVisibleDocument(transaction, actor, id, { forUpdate: true });
+    // Filing ends the hold, so a personal document needs the sensitive mark to stay hidden.
+    const sensitivity = current.holdReason === 'personal' ? { sensitive: true } : {};
+    const body = { folderId, confirmedMemberIds, ...sensitivity };
+    await applyDocumentUpdate(transaction, actor, current, body, clock.now());
+  });
 }
 
 function applyAction(

@@ -3,16 +3,19 @@ import {
   formatDefaultName,
   type UpdateDocumentBody,
 } from '@drawerful/contract';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { loadVisibleDocument } from '../access/loaders';
 import { listMemberVisibility } from '../access/memberVisibility';
 import { type ChangeKind, listChanges } from '../audit/changes';
-import { recordAuditEvents } from '../audit/recordEvent';
+import { recordAuditEvent } from '../audit/recordEvent';
+import { buildPlaceholders } from '../db/placeholders';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { enqueueJob } from '../jobs/task';
+import { hasContainerLock } from '../locks/containerLocks';
 import { assertMoveAllowed } from '../locks/moveRules';
 import { loadAssignee } from '../review/assigneeAccess';
 import { syncDocumentItems } from '../review/deadlineItems';
@@ -33,6 +36,14 @@ const DOCUMENT_CHANGE_KINDS: ChangeKind<DocumentRow>[] = [
   { action: 'change_dates', fields: ['paperDate', 'dueDate', 'expiryDate'] },
   { action: 'change_assignee', fields: ['assigneeId'] },
 ];
+
+const getUpdateQuery = memoizePreparedQuery((executor) => {
+  const editableFields = DOCUMENT_CHANGE_KINDS.flatMap((kind) => kind.fields);
+  return executor
+    .update(documents)
+    .set(buildPlaceholders([...editableFields, 'status', 'holdReason', 'updatedAt']))
+    .where(eq(documents.id, sql.placeholder('id')));
+});
 
 /** A document that still lacks files keeps its status when it moves. */
 function getStatusAfterMove(
@@ -78,38 +89,40 @@ async function resolveUpdate(
   return values;
 }
 
-/** Writes `values`, then checks their effect on visibility. A refusal rolls `transaction` back. */
-async function moveDocument(
+/** Writes `updated`, then checks its effect on visibility. A refusal rolls `transaction` back. */
+async function moveAcrossLocks(
   transaction: Transaction,
   actor: Actor,
-  id: string,
-  values: Partial<DocumentRow>,
+  updated: DocumentRow,
   confirmedMemberIds: string[],
 ): Promise<void> {
-  const item = { type: 'document', id } as const;
+  const item = { type: 'document', id: updated.id } as const;
   const before = await listMemberVisibility(transaction, actor.businessId, item);
-  await transaction.update(documents).set(values).where(eq(documents.id, id));
+  await getUpdateQuery(transaction).execute(updated);
   const after = await listMemberVisibility(transaction, actor.businessId, item);
   assertMoveAllowed(actor, { before, after }, confirmedMemberIds);
 }
 
-async function applyUpdate(
+/** The caller must hold the shared access lock, and the row lock of the visible `current`. */
+export async function applyDocumentUpdate(
   transaction: Transaction,
   actor: Actor,
-  id: string,
+  current: DocumentRow,
   { confirmedMemberIds = [], ...fields }: UpdateDocumentBody,
   now: Date,
 ): Promise<DocumentRow> {
-  const current = await loadVisibleDocument(transaction, actor, id, { forUpdate: true });
+  const { id } = current;
   const values = { ...(await resolveUpdate(transaction, actor, current, fields)), updatedAt: now };
   const updated = { ...current, ...values };
   const changes = listChanges(DOCUMENT_CHANGE_KINDS, current, updated);
   if (changes.length === 0) return current;
 
-  if (updated.folderId === current.folderId) {
-    await transaction.update(documents).set(values).where(eq(documents.id, id));
+  // A move between unlocked folders cannot change who passes the document's locks.
+  const isMove = updated.folderId !== current.folderId;
+  if (isMove && (await hasContainerLock(transaction, current.folderId, updated.folderId))) {
+    await moveAcrossLocks(transaction, actor, updated, confirmedMemberIds);
   } else {
-    await moveDocument(transaction, actor, id, values, confirmedMemberIds);
+    await getUpdateQuery(transaction).execute(updated);
   }
   if (updated.assigneeId !== null && updated.assigneeId !== current.assigneeId) {
     await loadAssignee(transaction, updated, updated.assigneeId);
@@ -121,16 +134,15 @@ async function applyUpdate(
       documentId: id,
     });
   }
-  await recordAuditEvents(
-    transaction,
-    changes.map((change) => ({
+  for (const change of changes) {
+    await recordAuditEvent(transaction, {
       ...change,
       actor,
       subjectType: 'document',
       subjectId: id,
       at: now,
-    })),
-  );
+    });
+  }
   return syncDocumentItems(transaction, current, updated, now);
 }
 
@@ -143,7 +155,8 @@ export function updateDocument(
 ): Promise<DocumentDetail> {
   return database.transaction(async (transaction) => {
     const actor = await acquireAccessLock(transaction, requestActor, 'shared');
-    const document = await applyUpdate(transaction, actor, id, body, clock.now());
+    const current = await loadVisibleDocument(transaction, actor, id, { forUpdate: true });
+    const document = await applyDocumentUpdate(transaction, actor, current, body, clock.now());
     return loadDocumentDetail(transaction, actor, document);
   });
 }

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import type { DocumentVisibilityColumns } from '../access/conditions';
 import { buildDocumentVisibility } from '../access/visibility';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { Transaction } from '../db/types';
 import { type DocumentRow, documents } from '../documents/tables';
 import { ApiError } from '../http/apiError';
@@ -25,6 +26,13 @@ export function buildAssigneeAccess(member: Actor): SQL {
   return buildDocumentVisibility(member, buildAssigneeColumns(member), { includeDeleted: true });
 }
 
+const getAccessQuery = memoizePreparedQuery((executor, assignee: Actor) =>
+  executor
+    .select({ id: documents.id })
+    .from(documents)
+    .where(and(eq(documents.id, sql.placeholder('id')), buildAssigneeAccess(assignee))),
+);
+
 /** Returns the member `assigneeId`. Throws unless they can be assigned `document`. */
 export async function loadAssignee(
   transaction: Transaction,
@@ -33,11 +41,8 @@ export async function loadAssignee(
 ): Promise<Actor> {
   const assignee = await findActor(transaction, document.businessId, assigneeId);
   if (!assignee) throw new ApiError('forbidden');
-  const rowCount = await transaction.$count(
-    documents,
-    and(eq(documents.id, document.id), buildAssigneeAccess(assignee)),
-  );
-  if (rowCount === 0) {
+  const rows = await getAccessQuery(transaction, assignee).execute({ id: document.id });
+  if (rows.length === 0) {
     throw new ApiError('assignee_no_access', {
       message: `${assignee.displayName} can't see this paper. Choose someone else.`,
     });

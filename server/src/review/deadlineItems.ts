@@ -4,7 +4,7 @@ import type { Transaction } from '../db/types';
 import type { DocumentRow } from '../documents/tables';
 import { addDays } from './calendarDates';
 import { IS_OPEN_ITEM } from './queries';
-import { reconcileDocument } from './reassignment';
+import { hasOpenItems, reconcileDocument } from './reassignment';
 import { reviewItems } from './tables';
 
 /* A deadline item is a "due" or "expiry" item. Callers hold the document's row lock. */
@@ -81,11 +81,14 @@ export async function syncDocumentItems(
   document: DocumentRow,
   now: Date,
 ): Promise<DocumentRow> {
-  for (const reason of deadlineReasonSchema.options) {
+  const changedReasons = deadlineReasonSchema.options.filter((reason) => {
     const field = DEADLINE_FIELDS[reason];
-    const previousDate = previous?.[field] ?? null;
-    if (document[field] !== previousDate) await applyDateChange(transaction, document, reason);
-  }
+    return document[field] !== (previous?.[field] ?? null);
+  });
+  if (changedReasons.length === 0 && !(await hasOpenItems(transaction, document.id)))
+    return document;
+
+  for (const reason of changedReasons) await applyDateChange(transaction, document, reason);
   if (previous && previous.assigneeId !== document.assigneeId) {
     await updateDeadlineAssignee(transaction, document);
   }

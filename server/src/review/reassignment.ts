@@ -1,6 +1,7 @@
 import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import { type Actor, isOwner } from '../access/actor';
 import { recordAuditEvents } from '../audit/recordEvent';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { Transaction } from '../db/types';
 import { type DocumentRow, documents } from '../documents/tables';
 import { listActors } from '../team/queries';
@@ -17,19 +18,43 @@ interface ReassignmentOptions {
   preferredMemberId?: string;
 }
 
-/** Locks the items' documents. An undefined `assignee` has left the business and sees nothing. */
-async function listInaccessibleItemIds(
-  transaction: Transaction,
-  itemFilter: SQL | undefined,
-  assignee: Actor | undefined,
-): Promise<string[]> {
-  const rows = await transaction
-    .select({ id: reviewItems.id })
+type ItemScope = 'business' | 'document';
+
+function buildOpenItemFilter(scope: ItemScope): SQL | undefined {
+  const isInScope =
+    scope === 'document'
+      ? eq(reviewItems.documentId, sql.placeholder('documentId'))
+      : eq(reviewItems.businessId, sql.placeholder('businessId'));
+  return and(IS_OPEN_ITEM, isInScope);
+}
+
+const getAssigneesQuery = memoizePreparedQuery((executor, scope: ItemScope) =>
+  executor
+    .selectDistinct({ assigneeId: reviewItems.assigneeId })
     .from(reviewItems)
-    .innerJoin(documents, eq(documents.id, reviewItems.documentId))
-    .where(and(itemFilter, assignee && not(buildAssigneeAccess(assignee))))
-    .for('no key update', { of: documents });
-  return rows.map((row) => row.id);
+    .where(buildOpenItemFilter(scope)),
+);
+
+/** Locks the items' documents. An undefined `assignee` has left the business and sees nothing. */
+const getInaccessibleItemsQuery = memoizePreparedQuery(
+  (executor, scope: ItemScope, assignee: Actor | undefined) =>
+    executor
+      .select({ id: reviewItems.id })
+      .from(reviewItems)
+      .innerJoin(documents, eq(documents.id, reviewItems.documentId))
+      .where(
+        and(
+          buildOpenItemFilter(scope),
+          eq(reviewItems.assigneeId, sql.placeholder('assigneeId')),
+          assignee && not(buildAssigneeAccess(assignee)),
+        ),
+      )
+      .for('no key update', { of: documents }),
+);
+
+export async function hasOpenItems(transaction: Transaction, documentId: string): Promise<boolean> {
+  const assigneeRows = await getAssigneesQuery(transaction, 'document').execute({ documentId });
+  return assigneeRows.length > 0;
 }
 
 /** Gives `recipient` those of `itemIds` that they can see and `formerAssigneeId` still has. */
@@ -82,14 +107,9 @@ export async function reassignInaccessibleItems(
   { businessId, documentId, preferredMemberId }: ReassignmentOptions,
   now: Date,
 ): Promise<void> {
-  const isInScope = and(
-    IS_OPEN_ITEM,
-    documentId ? eq(reviewItems.documentId, documentId) : eq(reviewItems.businessId, businessId),
-  );
-  const assigneeRows = await transaction
-    .selectDistinct({ assigneeId: reviewItems.assigneeId })
-    .from(reviewItems)
-    .where(isInScope);
+  const scope = documentId ? 'document' : 'business';
+  const scopeIds = { businessId, documentId };
+  const assigneeRows = await getAssigneesQuery(transaction, scope).execute(scopeIds);
   if (assigneeRows.length === 0) return;
 
   const members = await listActors(transaction, businessId);
@@ -98,11 +118,10 @@ export async function reassignInaccessibleItems(
     ...members.filter(isOwner),
   ];
   for (const { assigneeId } of assigneeRows) {
-    const itemIds = await listInaccessibleItemIds(
-      transaction,
-      and(isInScope, eq(reviewItems.assigneeId, assigneeId)),
-      members.find((member) => member.id === assigneeId),
-    );
+    const assignee = members.find((member) => member.id === assigneeId);
+    const itemsQuery = getInaccessibleItemsQuery(transaction, scope, assignee);
+    const items = await itemsQuery.execute({ ...scopeIds, assigneeId });
+    const itemIds = items.map((item) => item.id);
     if (itemIds.length === 0) continue;
     for (const recipient of recipients) {
       await transferItems(transaction, itemIds, assigneeId, recipient, now);

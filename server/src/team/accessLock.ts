@@ -1,11 +1,21 @@
 import { sql } from 'drizzle-orm';
 import { type Actor, isOwner } from '../access/actor';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { Transaction } from '../db/types';
 import { ApiError } from '../http/apiError';
 import { findActor } from './queries';
 
 /** Changes of roles, members and locks are `exclusive`. Moves are `shared`. */
 export type AccessLockMode = 'exclusive' | 'shared';
+
+const getLockQuery = memoizePreparedQuery((executor, mode: AccessLockMode) => {
+  const lockKey = sql`hashtextextended(${sql.placeholder('lockName')}, 0)`;
+  const lockCall =
+    mode === 'exclusive'
+      ? sql`pg_advisory_xact_lock(${lockKey})`
+      : sql`pg_advisory_xact_lock_shared(${lockKey})`;
+  return executor.select({ isLocked: sql`true` }).from(lockCall);
+});
 
 /**
  * Takes the business's advisory lock until the transaction ends, so that last-owner and owner-reach
@@ -16,12 +26,7 @@ export async function lockBusinessAccess(
   businessId: string,
   mode: AccessLockMode,
 ): Promise<void> {
-  const lockKey = sql`hashtextextended(${`access:${businessId}`}, 0)`;
-  await transaction.execute(
-    mode === 'exclusive'
-      ? sql`select pg_advisory_xact_lock(${lockKey})`
-      : sql`select pg_advisory_xact_lock_shared(${lockKey})`,
-  );
+  await getLockQuery(transaction, mode).execute({ lockName: `access:${businessId}` });
 }
 
 /** Takes the access lock and returns `actor` as re-read under it. */

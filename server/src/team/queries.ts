@@ -1,11 +1,13 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { accounts } from '../accounts/tables';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { pushTokenIdsColumn } from '../reminders/pushTokens';
 import { members } from './tables';
 
-function selectActors(executor: QueryExecutor, condition: SQL | undefined): Promise<Actor[]> {
+const getActorsQuery = memoizePreparedQuery((executor, scope: 'business' | 'member') => {
+  const memberFilter = scope === 'member' ? eq(members.id, sql.placeholder('memberId')) : undefined;
   return executor
     .select({
       id: members.id,
@@ -24,13 +26,13 @@ function selectActors(executor: QueryExecutor, condition: SQL | undefined): Prom
     })
     .from(members)
     .innerJoin(accounts, eq(accounts.id, members.id))
-    .where(condition)
+    .where(and(eq(members.businessId, sql.placeholder('businessId')), memberFilter))
     .orderBy(sql`lower(${accounts.displayName})`, members.id);
-}
+});
 
 /** Returns every member of the business with unfiltered access, ordered by name. */
 export function listActors(executor: QueryExecutor, businessId: string): Promise<Actor[]> {
-  return selectActors(executor, eq(members.businessId, businessId));
+  return getActorsQuery(executor, 'business').execute({ businessId });
 }
 
 export async function findActor(
@@ -38,9 +40,6 @@ export async function findActor(
   businessId: string,
   memberId: string,
 ): Promise<Actor | undefined> {
-  const [actor] = await selectActors(
-    executor,
-    and(eq(members.businessId, businessId), eq(members.id, memberId)),
-  );
+  const [actor] = await getActorsQuery(executor, 'member').execute({ businessId, memberId });
   return actor;
 }

@@ -1,9 +1,10 @@
 import { DELETE_UNDO_WINDOW_MS, type DocumentDetail } from '@drawerful/contract';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { type Actor, isOwner } from '../access/actor';
 import { buildDocumentVisibility } from '../access/visibility';
 import { recordAuditEvent } from '../audit/recordEvent';
 import { acquireCabinetMutex } from '../cabinet/constraints';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { Dependencies } from '../dependencies';
 import { loadDocumentDetail } from '../documents/getDocument';
 import { type DocumentRow, documents } from '../documents/tables';
@@ -11,6 +12,15 @@ import { ApiError } from '../http/apiError';
 import { IS_MERGE_SOURCE } from '../pageTools/queries';
 import { acquireAccessLock } from '../team/accessLock';
 import { restoreContainers } from './restoreContainers';
+
+const getRestoreTargetQuery = memoizePreparedQuery((executor, actor: Actor) => {
+  const isVisible = buildDocumentVisibility(actor, documents, { includeDeleted: true });
+  return executor
+    .select()
+    .from(documents)
+    .where(and(eq(documents.id, sql.placeholder('id')), isVisible, not(IS_MERGE_SOURCE)))
+    .for('no key update');
+});
 
 function mayUndoDeletion(actor: Actor, { deletedAt, deletedBy }: DocumentRow, now: Date): boolean {
   if (deletedAt === null || deletedBy !== actor.id) return false;
@@ -27,12 +37,7 @@ export function restoreDocument(
     const actor = await acquireAccessLock(transaction, requestActor, 'shared');
     // The mutex excludes a concurrent deletion of the folder or drawer.
     await acquireCabinetMutex(transaction, actor.businessId);
-    const isVisible = buildDocumentVisibility(actor, documents, { includeDeleted: true });
-    const [document] = await transaction
-      .select()
-      .from(documents)
-      .where(and(eq(documents.id, id), isVisible, not(IS_MERGE_SOURCE)))
-      .for('no key update');
+    const [document] = await getRestoreTargetQuery(transaction, actor).execute({ id });
     if (!document) throw new ApiError('forbidden');
     if (document.deletedAt === null) return loadDocumentDetail(transaction, actor, document);
 
