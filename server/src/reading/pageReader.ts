@@ -7,6 +7,8 @@ import type { PageContent, TextLayer } from './types';
 export const TEXT_LAYER_WORKER_COUNT = 2;
 /** Half of the cores, and at most four, because each process takes a few hundred megabytes. */
 export const OCR_WORKER_COUNT = Math.min(4, Math.ceil(availableParallelism() / 2));
+/** A page that is recognized alone also uses the core of an idle process. */
+const SINGLE_PAGE_THREAD_COUNT = Math.min(2, OCR_WORKER_COUNT);
 export const READING_TIMEOUT_MS = 120_000;
 const IDLE_TIMEOUT_MS = 30_000;
 const PRIORITY = { textLayer: 1, ocr: 0 };
@@ -27,6 +29,7 @@ export function createPageReader(languages: string[], timeoutMs = READING_TIMEOU
   // Two pools, so that a text layer, which takes milliseconds, never waits for OCR.
   const textLayerPool = createReaderPool(TEXT_LAYER_WORKER_COUNT);
   const ocrPool = createReaderPool(OCR_WORKER_COUNT);
+  let activePageCount = 0;
 
   return {
     readTextLayers({ loadBytes, byteCount }, pageIndexes) {
@@ -38,12 +41,22 @@ export function createPageReader(languages: string[], timeoutMs = READING_TIMEOU
         { priority: PRIORITY.textLayer, timeoutMs, byteCount },
       );
     },
-    recognizePage: ({ mediaType, loadBytes, byteCount }, pageIndex) =>
-      ocrPool.runOperation(
-        'recognizeFilePage',
-        async () => ({ file: { mediaType, bytes: await loadBytes() }, pageIndex, languages }),
-        { priority: PRIORITY.ocr, timeoutMs, byteCount },
-      ),
+    async recognizePage({ mediaType, loadBytes, byteCount }, pageIndex) {
+      activePageCount++;
+      try {
+        return await ocrPool.runOperation(
+          'recognizeFilePage',
+          async () => {
+            const file = { mediaType, bytes: await loadBytes() };
+            const threadCount = activePageCount === 1 ? SINGLE_PAGE_THREAD_COUNT : 1;
+            return { file, pageIndex, options: { languages, threadCount } };
+          },
+          { priority: PRIORITY.ocr, timeoutMs, byteCount },
+        );
+      } finally {
+        activePageCount--;
+      }
+    },
     async close() {
       await Promise.all([textLayerPool.close(), ocrPool.close()]);
     },

@@ -1,12 +1,13 @@
-import { constants, getPriority, setPriority } from 'node:os';
 import type { EncodedFile } from '../pages/decoder/types';
 import { bindWorkerToParent } from '../pages/decoder/workerLifecycle';
+import type { RecognitionOptions } from './ocr/recognizePage';
+import { lowerProcessPriority } from './processPriority';
 import type { PageContent, TextLayer } from './types';
 
 // The entry point of a reader process. Each library loads on first use.
 
-// Requests and previews get the CPU first. An unprivileged process may only lower its priority.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+// Requests and previews get the CPU first.
+lowerProcessPriority();
 bindWorkerToParent();
 
 export async function readTextLayers(input: {
@@ -20,10 +21,10 @@ export async function readTextLayers(input: {
 export async function recognizeFilePage(input: {
   file: EncodedFile;
   pageIndex: number;
-  languages: string[];
+  options: RecognitionOptions;
 }): Promise<PageContent> {
   const { createOcrImage } = await import('./ocrImage');
   const { recognizePage } = await import('./ocr/recognizePage');
   const image = await createOcrImage(input.file, input.pageIndex);
-  return recognizePage(image, { languages: input.languages });
+  return recognizePage(image, input.options);
 }

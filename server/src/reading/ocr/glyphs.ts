@@ -55,16 +55,22 @@ function pushSpanStarts(stack: number[], mask: Uint8Array, start: number, end: n
   }
 }
 
-/** Returns the connected components of pixels in `range` that have the size of a character. */
-export function findGlyphs(image: GrayImage, range: ValueRange): Box[] {
+/** Returns the bounding box of each connected component of pixels in `range`. */
+export function findComponents(image: GrayImage, range: ValueRange): Box[] {
   const mask = createMask(image, range);
-  const glyphs: Box[] = [];
+  const components: Box[] = [];
   for (let index = mask.indexOf(1); index !== -1; index = mask.indexOf(1, index)) {
-    const box = clearComponent(mask, image.width, index);
-    const longSide = Math.max(box.width, box.height);
-    if (longSide >= MIN_GLYPH_SIDE_PIXELS && longSide <= MAX_GLYPH_SIDE_PIXELS) glyphs.push(box);
+    components.push(clearComponent(mask, image.width, index));
   }
-  return glyphs;
+  return components;
+}
+
+/** Returns the components in `range` that have the size of a character. */
+export function findGlyphs(image: GrayImage, range: ValueRange): Box[] {
+  return findComponents(image, range).filter(({ width, height }) => {
+    const longSide = Math.max(width, height);
+    return longSide >= MIN_GLYPH_SIDE_PIXELS && longSide <= MAX_GLYPH_SIDE_PIXELS;
+  });
 }
 
 function isWithinReach(run: GlyphRun, glyph: Box): boolean {

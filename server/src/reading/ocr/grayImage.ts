@@ -1,4 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
+import type { Box } from './box';
 
 export const WHITE = 255;
 
@@ -7,6 +8,17 @@ export interface GrayImage {
   pixels: Uint8Array;
   width: number;
   height: number;
+}
+
+/** Indexes into `GrayImage.pixels`. `end` is exclusive. */
+export type PixelRange = [start: number, end: number];
+
+/** Returns the range of each row of a box that lies within `image`. */
+export function getRowRanges(image: GrayImage, { left, top, width, height }: Box): PixelRange[] {
+  return Array.from({ length: height }, (_, row) => {
+    const start = (top + row) * image.width + left;
+    return [start, start + width];
+  });
 }
 
 export function openGrayImage({ pixels, width, height }: GrayImage): Sharp {

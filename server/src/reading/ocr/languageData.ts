@@ -1,23 +1,22 @@
 import { createRequire } from 'node:module';
-import path from 'node:path';
 
 const requirePackage = createRequire(import.meta.url);
 
-function getLanguagePackageName(language: string): string {
-  return `@tesseract.js-data/${language}`;
-}
-
 export function isLanguageInstalled(language: string): boolean {
   try {
-    requirePackage.resolve(getLanguagePackageName(language));
+    getLanguageDataPath(language);
     return true;
   } catch {
     return false;
   }
 }
 
-/** Returns the path of the gzipped model of `language`, a Tesseract code such as "eng". */
+/**
+ * Returns the path of the gzipped model of `language`, a Tesseract code such as "eng". It is the
+ * file that tesseract.js downloads by default: the LSTM model without the legacy engine's data.
+ */
 export function getLanguageDataPath(language: string): string {
-  const { langPath } = requirePackage(getLanguagePackageName(language)) as { langPath: string };
-  return path.join(langPath, `${language}.traineddata.gz`);
+  return requirePackage.resolve(
+    `@tesseract.js-data/${language}/4.0.0_best_int/${language}.traineddata.gz`,
+  );
 }

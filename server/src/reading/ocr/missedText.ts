@@ -1,6 +1,6 @@
-import type { Worker } from 'tesseract.js';
 import { type Box, containsPoint, expandBox, getCenter } from './box';
-import { type RecognizedWord, recognizeLines } from './engine';
+import { isolateDarkAreas } from './darkAreas';
+import type { OcrEngine, RecognizedWord } from './engine';
 import { findGlyphs, groupGlyphRuns, INK_RANGE, type ValueRange } from './glyphs';
 import {
   getDarkFraction,
@@ -19,39 +19,27 @@ const LIGHT_TEXT_RANGES: ValueRange[] = [
   { minValue: 240, maxValue: WHITE },
   { minValue: 170, maxValue: WHITE },
 ];
-/** A cell is larger than a letter, so cells of ordinary dark text average lighter than this. */
-const DARK_CELL_THRESHOLD = 170;
-const CELL_SIZE_PIXELS = 24;
 const MIN_KNOWN_WORD_CONFIDENCE = 60;
 const MIN_RUN_HEIGHT_PIXELS = 9;
-/** Bounds the time spent on a picture's texture. */
-const MAX_RUN_COUNT = 12;
+/** Runs are recognized in batches until one is mostly illegible, as a picture's texture is. */
+const RUN_BATCH_SIZE = 12;
 const MAX_INK_FRACTION = 0.5;
 const RUN_MARGIN_RATIO = 0.15;
 const LINE_HEIGHT_PIXELS = 32;
 const LINE_PADDING_PIXELS = 12;
 
-async function hasDarkArea(image: GrayImage): Promise<boolean> {
-  const columnCount = Math.ceil(image.width / CELL_SIZE_PIXELS);
-  const cells = await renderGrayImage(
-    openGrayImage(image).resize(columnCount, null, { kernel: 'linear' }),
-  );
-  return getDarkFraction(cells, DARK_CELL_THRESHOLD) > 0;
-}
-
-/** Returns the largest runs of glyphs in `range` that lie outside the transcript's words. */
-function findMissedRuns(image: GrayImage, range: ValueRange, transcript: Transcript): Box[] {
+/** Returns the runs of `glyphs` that lie outside the transcript's words, the largest first. */
+function findMissedRuns(glyphs: Box[], transcript: Transcript): Box[] {
   const knownWords = transcript
     .getWords()
     .filter((word) => word.confidence >= MIN_KNOWN_WORD_CONFIDENCE);
-  const missedGlyphs = findGlyphs(image, range).filter((glyph) => {
+  const missedGlyphs = glyphs.filter((glyph) => {
     const center = getCenter(glyph);
     return !knownWords.some((word) => containsPoint(word, center));
   });
   return groupGlyphRuns(missedGlyphs)
     .filter((run) => run.height >= MIN_RUN_HEIGHT_PIXELS)
-    .sort((first, second) => second.width * second.height - first.width * first.height)
-    .slice(0, MAX_RUN_COUNT);
+    .sort((first, second) => second.width * second.height - first.width * first.height);
 }
 
 function convertToDarkText(image: GrayImage, range: ValueRange): GrayImage {
@@ -62,7 +50,7 @@ function convertToDarkText(image: GrayImage, range: ValueRange): GrayImage {
 }
 
 async function recognizeRun(
-  worker: Worker,
+  engine: OcrEngine,
   image: GrayImage,
   range: ValueRange,
   run: Box,
@@ -87,7 +75,7 @@ async function recognizeRun(
         background: 'white',
       }),
   );
-  return (await recognizeLines(worker, line, 'line')).flat().map((word) => ({
+  return (await engine.recognizeLines(line, 'line')).flat().map((word) => ({
     ...word,
     left: region.left + (word.left - padding) / scale,
     top: region.top + (word.top - padding) / scale,
@@ -98,22 +86,29 @@ async function recognizeRun(
 
 /**
  * Adds to `transcript` what page segmentation skips: very large type, text in a frame or on a
- * picture, and light text on a dark band.
+ * picture, pale gray print, and light text on a dark band.
  */
 export async function addMissedText(
-  worker: Worker,
+  engine: OcrEngine,
   view: UprightView,
+  inkGlyphs: Box[],
   transcript: Transcript,
 ): Promise<void> {
-  const lightRanges = (await hasDarkArea(view.image)) ? LIGHT_TEXT_RANGES : [];
-  const layers = [
-    { image: view.cleanImage, range: INK_RANGE },
-    ...lightRanges.map((range) => ({ image: view.image, range })),
-  ];
-  for (const { image, range } of layers) {
-    for (const run of findMissedRuns(image, range, transcript)) {
-      const words = await recognizeRun(worker, image, range, run);
-      if (words.some(isLegibleWord)) transcript.mergeWords(words);
+  async function addMissedRuns(image: GrayImage, range: ValueRange, glyphs: Box[]): Promise<void> {
+    const pendingRuns = findMissedRuns(glyphs, transcript);
+    while (pendingRuns.length > 0) {
+      const batch = pendingRuns.splice(0, RUN_BATCH_SIZE);
+      const lines = await Promise.all(batch.map((run) => recognizeRun(engine, image, range, run)));
+      const legibleLines = lines.filter((words) => words.some(isLegibleWord));
+      for (const words of legibleLines) transcript.mergeWords(words);
+      if (legibleLines.length <= batch.length / 2) return;
     }
+  }
+
+  await addMissedRuns(view.cleanImage, INK_RANGE, inkGlyphs);
+  const darkAreas = await isolateDarkAreas(view.image);
+  if (!darkAreas) return;
+  for (const range of LIGHT_TEXT_RANGES) {
+    await addMissedRuns(view.image, range, findGlyphs(darkAreas, range));
   }
 }

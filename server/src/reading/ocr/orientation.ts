@@ -1,7 +1,6 @@
-import type { Worker } from 'tesseract.js';
 import type { TextRotation } from '../types';
 import type { Box } from './box';
-import { type RecognizedWord, recognizeLines } from './engine';
+import type { OcrEngine, RecognizedWord } from './engine';
 import { type GrayImage, openGrayImage, renderGrayImage } from './grayImage';
 import { findTextLayouts, type TextLayout } from './layout';
 import { findSampleRegions, MAX_SAMPLE_COUNT } from './sampleRegions';
@@ -56,14 +55,14 @@ function getOrientation(candidate: Candidate): TextOrientation {
 }
 
 async function recognizeSample(
-  worker: Worker,
+  engine: OcrEngine,
   page: GrayImage,
   region: Box,
   geometry: TextGeometry,
 ): Promise<RecognizedWord[]> {
   const sample = await renderGrayImage(openGrayImage(page).extract(region));
   const { cleanImage } = await createUprightView(sample, geometry);
-  return (await recognizeLines(worker, cleanImage, 'block')).flat();
+  return (await engine.recognizeLines(cleanImage, 'block')).flat();
 }
 
 /**
@@ -71,7 +70,7 @@ async function recognizeSample(
  * legible. Returns null for a blank page or a picture.
  */
 export async function findOrientation(
-  worker: Worker,
+  engine: OcrEngine,
   page: GrayImage,
 ): Promise<TextOrientation | null> {
   const layouts = await findTextLayouts(page);
@@ -82,7 +81,7 @@ export async function findOrientation(
       const region = candidate.sampleRegions[sampleIndex];
       if (!region) continue;
       candidate.sampleWords.push(
-        ...(await recognizeSample(worker, page, region, candidate.geometry)),
+        ...(await recognizeSample(engine, page, region, candidate.geometry)),
       );
       const isDecisive =
         countLegibleCharacters(candidate) >= DECISIVE_CHARACTER_COUNT &&

@@ -1,12 +1,14 @@
-import type { Worker } from 'tesseract.js';
-import { type Box, expandBox } from './box';
-import { type RecognizedLine, type RecognizedWord, recognizeLines } from './engine';
+import { type Band, recognizeBands } from './bands';
+import { expandBox } from './box';
+import type { OcrEngine, RecognizedLine, RecognizedWord, Segmentation } from './engine';
 import { INK_RANGE } from './glyphs';
 import {
   getDarkFraction,
+  getRowRanges,
   type GrayImage,
   mapPixels,
   openGrayImage,
+  type PixelRange,
   renderGrayImage,
   WHITE,
 } from './grayImage';
@@ -16,22 +18,25 @@ import { countCharacters } from './words';
 /** One upright page with its background removed. */
 export interface PageChannels {
   luminance: GrayImage;
+  bands: Band[];
   loadRedChannel(): Promise<GrayImage>;
 }
 
 interface RetryPass {
   channel: 'luminance' | 'red';
-  /** Above 1, widens the condensed type of till receipts. */
+  /** Above 1, widens condensed type. Below 1, narrows the spaced type of till receipts. */
   horizontalScale: number;
   /** Joins the dots of thermal and dot-matrix print. */
   blurSigma: number;
   /** Above 1, darkens faint strokes. */
   gamma: number;
+  segmentation: Segmentation;
 }
 
 const RETRY_PASSES: RetryPass[] = [
-  { channel: 'luminance', horizontalScale: 1, blurSigma: 0.9, gamma: 1 },
-  { channel: 'red', horizontalScale: 1.25, blurSigma: 1.3, gamma: 2 },
+  { channel: 'luminance', horizontalScale: 1, blurSigma: 0.9, gamma: 1, segmentation: 'sparse' },
+  { channel: 'red', horizontalScale: 1.25, blurSigma: 1.3, gamma: 2, segmentation: 'sparse' },
+  { channel: 'luminance', horizontalScale: 0.9, blurSigma: 1.1, gamma: 3, segmentation: 'block' },
 ];
 const MIN_CERTAIN_CONFIDENCE = 88;
 const MAX_UNCERTAIN_FRACTION = 0.05;
@@ -42,25 +47,15 @@ function isUncertain(word: RecognizedWord): boolean {
   return word.confidence < MIN_CERTAIN_CONFIDENCE;
 }
 
-/** Returns the start and end pixel index of each row of `box`, with a margin. */
-function getRowRanges(image: GrayImage, box: Box): [start: number, end: number][] {
-  const { left, top, width, height } = expandBox(box, WORD_MARGIN_PIXELS, image);
-  return Array.from({ length: height }, (_, row) => {
-    const start = (top + row) * image.width + left;
-    return [start, start + width];
-  });
-}
-
 function eraseCertainWords(image: GrayImage, words: RecognizedWord[]): GrayImage {
+  const getWordRanges = (word: RecognizedWord): PixelRange[] =>
+    getRowRanges(image, expandBox(word, WORD_MARGIN_PIXELS, image));
   const pixels = new Uint8Array(image.pixels);
-  const certainWords = words.filter((word) => !isUncertain(word));
-  for (const [start, end] of certainWords.flatMap((word) => getRowRanges(image, word))) {
+  for (const [start, end] of words.filter((word) => !isUncertain(word)).flatMap(getWordRanges)) {
     pixels.fill(WHITE, start, end);
   }
   // Tesseract's boxes can overlap, so the uncertain words are restored afterwards.
-  for (const [start, end] of words
-    .filter(isUncertain)
-    .flatMap((word) => getRowRanges(image, word))) {
+  for (const [start, end] of words.filter(isUncertain).flatMap(getWordRanges)) {
     pixels.set(image.pixels.subarray(start, end), start);
   }
   return { ...image, pixels };
@@ -86,11 +81,12 @@ async function createRetryImage(
 }
 
 async function runRetryPass(
-  worker: Worker,
+  engine: OcrEngine,
   image: GrayImage,
+  bands: Band[],
   pass: RetryPass,
 ): Promise<RecognizedLine[]> {
-  const { horizontalScale, blurSigma, gamma } = pass;
+  const { horizontalScale, blurSigma, gamma, segmentation } = pass;
   const blurred = await renderGrayImage(
     openGrayImage(image)
       .resize(Math.round(image.width * horizontalScale), image.height, {
@@ -100,7 +96,7 @@ async function runRetryPass(
       .blur(blurSigma),
   );
   const darkened = mapPixels(blurred, (value) => WHITE * (value / WHITE) ** gamma);
-  const lines = await recognizeLines(worker, darkened, 'sparse');
+  const lines = await recognizeBands(engine, darkened, bands, segmentation);
   return lines.map((line) =>
     line.map((word) => ({
       ...word,
@@ -114,14 +110,17 @@ async function runRetryPass(
  * Recognizes the dark text of the whole page. Each retry gets only the words that are still
  * uncertain, and a clean page needs none.
  */
-export async function runPagePasses(worker: Worker, page: PageChannels): Promise<Transcript> {
+export async function runPagePasses(engine: OcrEngine, page: PageChannels): Promise<Transcript> {
   // As one block, a label and its value stay on one line however far apart they are.
-  const transcript = new Transcript(await recognizeLines(worker, page.luminance, 'block'));
+  const transcript = new Transcript(
+    await recognizeBands(engine, page.luminance, page.bands, 'block'),
+  );
   for (const pass of RETRY_PASSES) {
     const words = transcript.getWords();
     const uncertainCount = countCharacters(words.filter(isUncertain));
     if (uncertainCount < MAX_UNCERTAIN_FRACTION * countCharacters(words)) break;
-    const lines = await runRetryPass(worker, await createRetryImage(page, pass, words), pass);
+    const image = await createRetryImage(page, pass, words);
+    const lines = await runRetryPass(engine, image, page.bands, pass);
     transcript.mergeWords(lines.flat());
   }
   return transcript;

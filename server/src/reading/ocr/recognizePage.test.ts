@@ -9,6 +9,7 @@ const LINES = [
   'Payment within thirty days',
 ];
 const TEXT = LINES.join('\n');
+const SENTENCE = 'Claims for damage must reach our office in writing';
 
 afterAll(terminateWorkers);
 
@@ -18,14 +19,23 @@ function drawLines(color = 'black') {
   ).join('');
 }
 
-async function recognizeSvg(elements, degrees = 0) {
+/** Draws `SENTENCE` on each of `lineCount` lines, below `drawLines`. */
+function drawParagraph(lineCount, color = 'black') {
+  return Array.from(
+    { length: lineCount },
+    (_, index) =>
+      `<text x="80" y="${280 + 36 * index}" font-size="24" fill="${color}">${SENTENCE}</text>`,
+  ).join('');
+}
+
+async function recognizeSvg(elements, degrees = 0, threadCount = 1) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600" font-size="30"
     font-family="sans-serif"><rect width="800" height="600" fill="white"/>${elements}</svg>`;
   const image = await sharp(Buffer.from(svg))
     .rotate(degrees, { background: 'white' })
     .png()
     .toBuffer();
-  return recognizePage(image, { languages: ['eng'] });
+  return recognizePage(image, { languages: ['eng'], threadCount });
 }
 
 test.each([
@@ -76,6 +86,27 @@ test('text under a red stamp is recognized', async () => {
   const stamp = '<path d="M70 95L420 160L90 215" fill="none" stroke="red" stroke-width="14"/>';
 
   expect((await recognizeSvg(stamp + drawLines())).text).toContain('Please return the signed copy');
+});
+
+test('pale gray print beside black text is recognized', async () => {
+  const { text } = await recognizeSvg(drawLines() + drawParagraph(4, '#b4b4b4'));
+
+  expect(text.match(/damage/g)).toHaveLength(4);
+});
+
+test.each([1, 2])(
+  'a page of two bands is recognized in order on %i threads',
+  async (threadCount) => {
+    const { text } = await recognizeSvg(drawLines() + drawParagraph(5), 0, threadCount);
+
+    expect(text.split('\n')).toEqual([...LINES, ...Array(5).fill(SENTENCE)]);
+  },
+);
+
+test('word boxes of the lower band are in page coordinates', async () => {
+  const { words } = await recognizeSvg(drawLines() + drawParagraph(5));
+
+  expect(words.at(-1).top).toBeCloseTo(0.68, 1);
 });
 
 test('a blank page has no text and full confidence', async () => {

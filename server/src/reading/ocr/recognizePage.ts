@@ -1,8 +1,8 @@
-import type { Worker } from 'tesseract.js';
 import type { PageContent } from '../types';
+import { splitIntoBands } from './bands';
 import { decodeLuminance, decodeRedChannel } from './decodePage';
-import { getWorker } from './engine';
-import { INK_RANGE } from './glyphs';
+import { createEngine, type OcrEngine } from './engine';
+import { findGlyphs, INK_RANGE } from './glyphs';
 import { getDarkFraction, type GrayImage, invertImage, WHITE } from './grayImage';
 import { addMissedText } from './missedText';
 import { findOrientation, type TextOrientation } from './orientation';
@@ -20,6 +20,8 @@ const BLANK_PAGE_CONFIDENCE = 100;
 export interface RecognitionOptions {
   /** Tesseract language codes, such as "eng". */
   languages: string[];
+  /** Defaults to 1. It does not affect the result. */
+  threadCount?: number;
 }
 
 interface OrientedPage {
@@ -29,12 +31,12 @@ interface OrientedPage {
 }
 
 /** Finds the orientation of `page`, and inverts the page if most of its text is light on dark. */
-async function orientPage(worker: Worker, page: GrayImage): Promise<OrientedPage> {
-  const orientation = await findOrientation(worker, page);
+async function orientPage(engine: OcrEngine, page: GrayImage): Promise<OrientedPage> {
+  const orientation = await findOrientation(engine, page);
   const isDark = getDarkFraction(page, DARK_BACKGROUND_THRESHOLD) >= MIN_DARK_PAGE_FRACTION;
   if (!isDark) return { page, isInverted: false, orientation };
   const invertedPage = invertImage(page);
-  const invertedOrientation = await findOrientation(worker, invertedPage);
+  const invertedOrientation = await findOrientation(engine, invertedPage);
   return (invertedOrientation?.legibleGlyphCount ?? 0) > (orientation?.legibleGlyphCount ?? 0)
     ? { page: invertedPage, isInverted: true, orientation: invertedOrientation }
     : { page, isInverted: false, orientation };
@@ -53,13 +55,11 @@ function isBlank({ image, cleanImage }: UprightView): boolean {
  */
 export async function recognizePage(
   encodedImage: Uint8Array,
-  { languages }: RecognitionOptions,
+  { languages, threadCount = 1 }: RecognitionOptions,
 ): Promise<PageContent> {
-  const [worker, decodedPage] = await Promise.all([
-    getWorker(languages),
-    decodeLuminance(encodedImage),
-  ]);
-  const { page, isInverted, orientation } = await orientPage(worker, decodedPage);
+  const engine = createEngine(languages, threadCount);
+  const decodedPage = await decodeLuminance(encodedImage);
+  const { page, isInverted, orientation } = await orientPage(engine, decodedPage);
   const geometry = orientation ?? NEUTRAL_GEOMETRY;
   const view = await createUprightView(page, geometry);
 
@@ -72,10 +72,12 @@ export async function recognizePage(
     return channelView.cleanImage;
   }
 
+  const glyphs = findGlyphs(view.cleanImage, INK_RANGE);
+  const bands = splitIntoBands(view.cleanImage.height, glyphs);
   const transcript = orientation
-    ? await runPagePasses(worker, { luminance: view.cleanImage, loadRedChannel })
+    ? await runPagePasses(engine, { luminance: view.cleanImage, bands, loadRedChannel })
     : new Transcript();
-  await addMissedText(worker, view, transcript);
+  await addMissedText(engine, view, glyphs, transcript);
 
   const words = transcript.getWords();
   const isBlankPage = words.length === 0 && isBlank(view);
