@@ -12,6 +12,7 @@ await build({
     'src/main.ts',
     'src/cli.ts',
     'src/pages/decoder/decoderWorker.ts',
+    'src/pages/decoder/previewWorker.ts',
     'src/reading/readerWorker.ts',
   ],
   outdir: outputDirectory,

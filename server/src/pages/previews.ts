@@ -2,13 +2,15 @@ import type { PageImageSize } from '@drawerful/contract';
 import type { Dependencies } from '../dependencies';
 import type { FileLocation } from '../storage/fileStore';
 import { ObjectNotFoundError } from '../storage/objectStore';
+import type { Decoder } from './decoder';
+import { LARGE_INPUT_BYTES } from './decoder/workerPool';
 import { createSourceFile, getShardedFileKey } from './originals';
 import type { PageSource } from './queries';
 
 /** Increment when the decoder's output changes, to invalidate stored and client-cached previews. */
 const RENDERER_VERSION = 1;
 
-/** Lets concurrent requests and the preview job share one rendering, by object key. */
+/** Lets concurrent requests share one rendering, by object key. */
 const pendingPreviews = new Map<string, Promise<Uint8Array>>();
 
 /** The key names everything that determines the image, so a stored preview is never stale. */
@@ -20,9 +22,10 @@ export function getPreviewLocation(source: PageSource, size: PageImageSize): Fil
 
 /** Previews are a cache of the original: a failure to read or write one only costs a rendering. */
 async function readOrRenderPreview(
-  { fileStore, decoder, logger }: Dependencies,
+  { fileStore, logger }: Dependencies,
   source: PageSource,
   size: PageImageSize,
+  renderPage: Decoder['renderPage'],
 ): Promise<Uint8Array> {
   const location = getPreviewLocation(source, size);
   try {
@@ -33,7 +36,7 @@ async function readOrRenderPreview(
     }
   }
 
-  const jpeg = await decoder.renderPage(createSourceFile(fileStore, source.file), {
+  const jpeg = await renderPage(createSourceFile(fileStore, source.file), {
     pageIndex: source.filePageIndex,
     rotation: source.rotation,
     size,
@@ -55,10 +58,30 @@ export function loadPreview(
   const { key } = getPreviewLocation(source, size);
   let preview = pendingPreviews.get(key);
   if (!preview) {
-    preview = readOrRenderPreview(dependencies, source, size).finally(() =>
-      pendingPreviews.delete(key),
-    );
+    preview = readOrRenderPreview(
+      dependencies,
+      source,
+      size,
+      dependencies.decoder.renderPage,
+    ).finally(() => pendingPreviews.delete(key));
     pendingPreviews.set(key, preview);
   }
   return preview;
+}
+
+/**
+ * Stores a preview ahead of its first request, at a low CPU priority. No request waits for that
+ * rendering. A large file goes to the requests' workers instead, which limit and cache its copies.
+ */
+export async function prerenderPreview(
+  dependencies: Dependencies,
+  source: PageSource,
+  size: PageImageSize,
+): Promise<void> {
+  if (source.file.byteCount >= LARGE_INPUT_BYTES) {
+    await loadPreview(dependencies, source, size);
+  } else {
+    const { renderPageAtLowPriority } = dependencies.decoder;
+    await readOrRenderPreview(dependencies, source, size, renderPageAtLowPriority);
+  }
 }

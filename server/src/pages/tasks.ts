@@ -4,7 +4,7 @@ import type { Transaction } from '../db/types';
 import { documents } from '../documents/tables';
 import { defineTask, enqueueJob } from '../jobs/task';
 import { deleteOrphanedFiles } from '../storage/pendingFiles';
-import { loadPreview } from './previews';
+import { prerenderPreview } from './previews';
 import { loadFileRow } from './queries';
 
 /** The pages that a viewer opens on. Later pages are rendered when first requested. */
@@ -25,10 +25,10 @@ export const renderPreviewsTask = defineTask<PreviewPayload>({
   async run(dependencies, { fileId, rotation }) {
     const file = await loadFileRow(dependencies.database, fileId);
     await dependencies.decoder.runInBackground(async () => {
-      await loadPreview(dependencies, { file, filePageIndex: 0, rotation }, 'thumb');
+      await prerenderPreview(dependencies, { file, filePageIndex: 0, rotation }, 'thumb');
       const pageCount = Math.min(file.pageCount, PRERENDERED_PAGE_COUNT);
       for (let filePageIndex = 0; filePageIndex < pageCount; filePageIndex += 1) {
-        await loadPreview(dependencies, { file, filePageIndex, rotation }, 'full');
+        await prerenderPreview(dependencies, { file, filePageIndex, rotation }, 'full');
       }
     });
   },

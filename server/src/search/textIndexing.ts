@@ -1,4 +1,5 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { buildCurrentPageFilter, FILE_PAGE_JOIN } from '../pages/queries';
 import { filePages, pages } from '../pages/tables';
@@ -22,14 +23,12 @@ interface UnindexedPage extends FilePageId {
   encryptedText: Buffer | null;
 }
 
-/** Returns the current pages that have text and a missing or outdated index row. */
-function listUnindexedPages(
-  executor: QueryExecutor,
-  keys: BusinessKeys,
-  documentId: string,
-): Promise<UnindexedPage[]> {
+const CURRENT_PAGE_FILTER = buildCurrentPageFilter(sql.placeholder('documentId'));
+
+/** Selects the current pages that have text and a missing or outdated index row. */
+const getUnindexedPagesQuery = memoizePreparedQuery((executor, keyVersion: number) => {
   const isOutdated = sql`(${searchPages.textSource}, ${searchPages.keyVersion}, ${searchPages.tokenizerVersion})
-    is distinct from (${filePages.textSource}, ${keys.version}, ${TOKENIZER_VERSION})`;
+    is distinct from (${filePages.textSource}, ${keyVersion}, ${TOKENIZER_VERSION})`;
   return executor
     .select({
       fileId: pages.fileId,
@@ -40,8 +39,8 @@ function listUnindexedPages(
     .from(pages)
     .innerJoin(filePages, FILE_PAGE_JOIN)
     .leftJoin(searchPages, SEARCH_PAGE_JOIN)
-    .where(and(buildCurrentPageFilter(documentId), isNotNull(filePages.encryptedText), isOutdated));
-}
+    .where(and(CURRENT_PAGE_FILTER, isNotNull(filePages.encryptedText), isOutdated));
+});
 
 /** Creates or replaces the index rows of the pages in `batch`. */
 export async function indexPages(
@@ -71,23 +70,26 @@ export async function indexPages(
 }
 
 /** Sets the document's text terms to the union of its current pages' terms. */
-async function mergePageTerms(executor: QueryExecutor, documentId: string): Promise<void> {
+const getMergeTermsQuery = memoizePreparedQuery((executor) => {
   const maxCount = sql`${MAX_VECTOR_TERM_COUNT}::integer`;
-  await executor.execute(sql`
-    with merged as materialized (
-      select array(
-        select distinct unnest(tsvector_to_array(${searchPages.terms})) collate "C"
-        from ${pages} join ${searchPages} on ${SEARCH_PAGE_JOIN}
-        where ${buildCurrentPageFilter(documentId)}
-      ) as terms
-    )
-    update ${searchDocuments}
-    set text_terms = array_to_tsvector(case when cardinality(merged.terms) > ${maxCount}
-        then array_append(merged.terms[:${maxCount}], ${OVERFLOW_TERM}) else merged.terms end),
-      overflow_terms = nullif(merged.terms[${maxCount} + 1:], '{}')
-    from merged
-    where ${eq(searchDocuments.documentId, documentId)}`);
-}
+  const mergedTerms = sql`(
+    select coalesce(array_agg(term), '{}') as page_terms
+    from (
+      select distinct unnest(tsvector_to_array(${searchPages.terms})) collate "C" as term
+      from ${pages} join ${searchPages} on ${SEARCH_PAGE_JOIN}
+      where ${CURRENT_PAGE_FILTER}
+    ) as distinct_terms
+  ) as merged`;
+  return executor
+    .update(searchDocuments)
+    .set({
+      textTerms: sql`array_to_tsvector(case when cardinality(page_terms) > ${maxCount}
+        then array_append(page_terms[:${maxCount}], ${OVERFLOW_TERM}) else page_terms end)`,
+      overflowTerms: sql`nullif(page_terms[${maxCount} + 1:], '{}')`,
+    })
+    .from(mergedTerms)
+    .where(eq(searchDocuments.documentId, sql.placeholder('documentId')));
+});
 
 /**
  * Indexes the text that the document's current pages have so far. Call it with the document's row
@@ -98,9 +100,11 @@ export async function indexDocumentText(
   keys: BusinessKeys,
   documentId: string,
 ): Promise<void> {
-  const unindexedPages = await listUnindexedPages(executor, keys, documentId);
+  const unindexedPages = await getUnindexedPagesQuery(executor, keys.version).execute({
+    documentId,
+  });
   for (let start = 0; start < unindexedPages.length; start += PAGE_BATCH_SIZE) {
     await indexPages(executor, keys, unindexedPages.slice(start, start + PAGE_BATCH_SIZE));
   }
-  await mergePageTerms(executor, documentId);
+  await getMergeTermsQuery(executor).execute({ documentId });
 }

@@ -76,7 +76,7 @@ describe('text', () => {
 });
 
 describe('files', () => {
-  test.each([1, 65_536, 300_000])('%i bytes survive a round trip', async (byteCount) => {
+  test.each([1, 262_144, 300_000])('%i bytes survive a round trip', async (byteCount) => {
     const content = randomBytes(byteCount);
     const { location } = await storeFile(content);
 
@@ -129,14 +129,17 @@ describe('files', () => {
     );
   });
 
-  test.each([0, 20, 150_000])('a file truncated to %i bytes fails to read', async (byteCount) => {
-    const { location, filePath } = await storeFile(randomBytes(300_000));
-    await truncate(filePath, byteCount);
+  test.each([0, 20, 150_000, 280_000])(
+    'a file truncated to %i bytes fails to read',
+    async (byteCount) => {
+      const { location, filePath } = await storeFile(randomBytes(300_000));
+      await truncate(filePath, byteCount);
 
-    await expect(server.dependencies.fileStore.readFile(location)).rejects.toThrow(
-      DamagedFileError,
-    );
-  });
+      await expect(server.dependencies.fileStore.readFile(location)).rejects.toThrow(
+        DamagedFileError,
+      );
+    },
+  );
 
   test('a file copied to another object key fails to read', async () => {
     const source = await storeFile(Buffer.from('Payroll'));

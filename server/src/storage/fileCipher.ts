@@ -6,7 +6,8 @@ import type { BusinessKeys } from './keyStore';
 
 /** AES-256-GCM with key commitment. The default suite adds a signature and is five times slower. */
 const SUITE_ID = 0x0478;
-const FRAME_BYTES = 64 * 1024;
+/** Each frame costs a cipher set-up and a turn of the event loop. A file records its frame size. */
+const FRAME_BYTES = 256 * 1024;
 
 type FileKeys = Pick<BusinessKeys, 'version' | 'fileKey'>;
 

@@ -2,6 +2,8 @@ import type { MediaType } from '@drawerful/contract';
 import PQueue from 'p-queue';
 import { ApiError } from '../../http/apiError';
 import type * as decoderWorker from './decoderWorker';
+import { createJpegExcerpt } from './jpegExcerpt';
+import type * as previewWorker from './previewWorker';
 import type { EncodedFile, FileInspection, PdfSection, RenderOptions } from './types';
 import { createWorkerPool } from './workerPool';
 
@@ -27,6 +29,8 @@ export interface Decoder {
   inspectFile(file: SourceFile): Promise<FileInspection>;
   /** Returns an upright sRGB JPEG without metadata. */
   renderPage(file: SourceFile, options: RenderOptions): Promise<Uint8Array>;
+  /** As `renderPage`, in a process that yields the CPU to requests. */
+  renderPageAtLowPriority(file: SourceFile, options: RenderOptions): Promise<Uint8Array>;
   assemblePdf(title: string, sections: PdfSection<SourceFile>[]): Promise<Uint8Array>;
   /** Runs callbacks one at a time, so that jobs leave the other workers free for requests. */
   runInBackground(callback: () => Promise<unknown>): Promise<void>;
@@ -43,6 +47,11 @@ async function loadFile(file: SourceFile): Promise<EncodedFile> {
   return { mediaType: file.mediaType, bytes: await file.loadBytes() };
 }
 
+async function loadFileForInspection(file: SourceFile): Promise<EncodedFile> {
+  const { mediaType, bytes } = await loadFile(file);
+  return { mediaType, bytes: mediaType === 'image/jpeg' ? createJpegExcerpt(bytes) : bytes };
+}
+
 async function loadSections(sections: PdfSection<SourceFile>[]): Promise<PdfSection[]> {
   const loadedSections: PdfSection[] = [];
   for (const { file, pages } of sections)
@@ -57,6 +66,11 @@ export function createDecoder({
   const pool = createWorkerPool<typeof decoderWorker>({
     entryUrl: new URL('decoderWorker', import.meta.url),
     maxWorkerCount: MAX_WORKER_COUNT,
+    idleTimeoutMs,
+  });
+  const lowPriorityPool = createWorkerPool<typeof previewWorker>({
+    entryUrl: new URL('previewWorker', import.meta.url),
+    maxWorkerCount: 1,
     idleTimeoutMs,
   });
   const backgroundQueue = new PQueue({ concurrency: 1 });
@@ -93,7 +107,7 @@ export function createDecoder({
 
   return {
     async inspectFile(file) {
-      const result = await pool.runOperation('inspectFile', () => loadFile(file), {
+      const result = await pool.runOperation('inspectFile', () => loadFileForInspection(file), {
         priority: PRIORITY.inspect,
         timeoutMs,
         byteCount: file.byteCount,
@@ -102,6 +116,12 @@ export function createDecoder({
       return result;
     },
     renderPage,
+    renderPageAtLowPriority: (file, options) =>
+      lowPriorityPool.runOperation(
+        'renderPage',
+        async () => ({ file: await loadFile(file), options }),
+        { priority: PRIORITY.render, timeoutMs, byteCount: file.byteCount },
+      ),
     assemblePdf: (title, sections) =>
       pool.runOperation(
         'assemblePdf',
@@ -116,6 +136,8 @@ export function createDecoder({
       await backgroundQueue.add(callback);
     },
     getWorkerCount: pool.getWorkerCount,
-    close: pool.close,
+    async close() {
+      await Promise.all([pool.close(), lowPriorityPool.close()]);
+    },
   };
 }
