@@ -1,7 +1,7 @@
+import { lowerProcessPriority } from '../pages/decoder/processPriority';
 import type { EncodedFile } from '../pages/decoder/types';
 import { bindWorkerToParent } from '../pages/decoder/workerLifecycle';
 import type { RecognitionOptions } from './ocr/recognizePage';
-import { lowerProcessPriority } from './processPriority';
 import type { PageContent, TextLayer } from './types';
 
 // The entry point of a reader process. Each library loads on first use.
