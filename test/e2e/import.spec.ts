@@ -89,6 +89,24 @@ test(
   },
 );
 
+test(
+  'a plan lists a file that its folder already has',
+  { tag: '@desktop' },
+  async ({ page, owner }) => {
+    const pdf = await createPdf();
+    await uploadDocument(owner, { folderId: owner.folderIds.AP, files: [pdf] });
+    await writeTestFile('AP/Filed.pdf', pdf);
+    await writeTestFile('AP/New.pdf', await createPdf());
+    await signIn(page, owner);
+
+    await dropFiles(page, page.getByRole('main'), [test.info().outputPath('AP')]);
+    await page.getByRole('button', { name: 'Already there or waiting to send' }).click();
+
+    await expect(page.getByText('AP/Filed.pdf')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Import 1 file' })).toBeVisible();
+  },
+);
+
 test('applies the edits of a plan for a chosen directory', async ({ page, owner }) => {
   await writeTestFile('Vendors/Invoice.pdf', await createPdf());
   await writeTestFile('Vendors/Menu.pdf', await createPdf());

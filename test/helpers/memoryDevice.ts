@@ -5,7 +5,9 @@ import type { RecordStore } from '@drawerful/app/src/device/stores';
 import { createEmitter } from '@drawerful/app/src/services/emitter';
 
 export function createIncomingFile(content: Buffer, name: string | null = null): IncomingFile {
-  return { uri: `data:;base64,${content.toString('base64')}`, name, modifiedAt: null };
+  // The id gives two files with equal content distinct URIs, as on a real device.
+  const uri = `data:;id=${randomUUID()};base64,${content.toString('base64')}`;
+  return { uri, name, modifiedAt: null };
 }
 
 function readIncomingFile({ uri }: IncomingFile) {
@@ -56,6 +58,7 @@ function createMemoryFileStorage(contentsByKey: Map<string, Buffer<ArrayBuffer>>
       const content = readIncomingFile(file);
       return { bytes: content.length, header: content.subarray(0, headerLength) };
     },
+    hashFile: async (file) => createHash('sha256').update(readIncomingFile(file)).digest('hex'),
     async storeFile(file, mediaType) {
       const content = readIncomingFile(file);
       const key = randomUUID();

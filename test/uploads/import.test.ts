@@ -1,3 +1,5 @@
+import { findDuplicateUris } from '@drawerful/app/src/services/import/findDuplicateUris';
+import { listDuplicateFiles } from '@drawerful/app/src/services/import/importPlan';
 import {
   buildPlan,
   createFolders,
@@ -6,7 +8,7 @@ import {
 } from '@drawerful/app/src/services/import/index';
 import { IMPORT_COLLECTION } from '@drawerful/app/src/services/import/importRecord';
 import { createRecordScope } from '@drawerful/app/src/services/records/recordScope';
-import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createOwner, type MemberClient } from '../helpers/cabinet';
 import { createPdf } from '../helpers/files';
 import { createIncomingFile } from '../helpers/memoryDevice';
@@ -28,15 +30,20 @@ beforeEach(async () => {
   client = await createSignedInDevice(owner);
 });
 
-async function importPaths(paths: string[], content = pdf) {
-  const { api, device, scope } = client;
+async function createPlan(paths: string[], content = pdf) {
+  const { api, device } = client;
   const entries = paths.map((path) => {
     const directoryNames = path.split('/');
     const name = directoryNames.pop() ?? '';
     return { directoryNames, name, file: createIncomingFile(content, name) };
   });
   const context = { cabinet: await api.cabinet.getCabinet(), canCreateFolders: true };
-  const plan = buildPlan(await inspectEntries(device.files, entries), {}, context);
+  return buildPlan(await inspectEntries(device.files, entries), {}, context);
+}
+
+async function importPaths(paths: string[], content = pdf) {
+  const { api, device, scope } = client;
+  const plan = await createPlan(paths, content);
   const dependencies = { ...client, records: createRecordScope(device, scope), timeZone: 'UTC' };
   return runImport(dependencies, plan, await createFolders(api.cabinet, plan.groups));
 }
@@ -91,4 +98,46 @@ it('counts a discarded job as skipped', async () => {
   expect(await listImportRecords()).toMatchObject([
     { queuedCount: 0, skippedFiles: [{ path: 'corrupt.pdf' }] },
   ]);
+});
+
+describe("a plan's duplicates", () => {
+  async function listDuplicatePaths(plan) {
+    const uris = await findDuplicateUris(client, plan.groups, new AbortController().signal);
+    return listDuplicateFiles(plan, uris).map(({ path }) => path);
+  }
+
+  it('include a file that is queued for its folder', async () => {
+    await importPaths(['AP/a.pdf']);
+    expect(await listDuplicatePaths(await createPlan(['AP/b.pdf', 'AR/b.pdf']))).toEqual([
+      'AP/b.pdf',
+    ]);
+  });
+
+  it('include a file that its folder already shows', async () => {
+    await importPaths(['AP/a.pdf']);
+    await runQueue();
+    expect(await listDuplicatePaths(await createPlan(['AP/b.pdf', 'AR/b.pdf']))).toEqual([
+      'AP/b.pdf',
+    ]);
+  });
+
+  it('include the second copy of a file for a new folder', async () => {
+    expect(await listDuplicatePaths(await createPlan(['New/a.pdf', 'New/b.pdf']))).toEqual([
+      'New/b.pdf',
+    ]);
+  });
+
+  it("are found without reading a new folder's only file of its size", async () => {
+    const hashFile = vi.spyOn(client.device.files, 'hashFile');
+    await listDuplicatePaths(await createPlan(['New/a.pdf']));
+    expect(hashFile).not.toHaveBeenCalled();
+  });
+
+  it('are found again without reading a file twice', async () => {
+    const hashFile = vi.spyOn(client.device.files, 'hashFile');
+    const plan = await createPlan(['AP/a.pdf']);
+    await listDuplicatePaths(plan);
+    await listDuplicatePaths(plan);
+    expect(hashFile).toHaveBeenCalledOnce();
+  });
 });

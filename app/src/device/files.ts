@@ -35,6 +35,8 @@ export interface FileStorage {
     file: IncomingFile,
     headerLength: number,
   ): Promise<{ bytes: number; header: Uint8Array }>;
+  /** Returns the SHA-256 of `file` in hex, as `storeFile` would report it. */
+  hashFile(file: IncomingFile): Promise<string>;
   /** Moves `file` into storage that survives a restart. */
   storeFile(file: IncomingFile, mediaType: MediaType): Promise<StoredFile>;
   /** Frees the temporary copy of a `file` that was refused. */

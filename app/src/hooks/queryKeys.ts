@@ -31,6 +31,7 @@ export const queryKeys = {
   fileSuggestion: (fileKey: string) => ['fileSuggestion', fileKey] as const,
   pageSuggestion: (documentId: string, pageIndex?: number) =>
     ['pageSuggestion', documentId, pageIndex] as const,
+  planDuplicates: (groups: object[]) => ['planDuplicates', groups] as const,
   members: ['members'],
   backupStatus: ['backupStatus'],
   devices: ['devices'],

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { ErrorState, Header, LoadingState, Screen } from '../components/common';
 import { ImportHistory } from '../components/import/ImportHistory';
 import { ImportStart } from '../components/import/ImportStart';
-import { PlanActions } from '../components/import/PlanActions';
-import { PlanEditor } from '../components/import/PlanEditor';
+import { PlanReview } from '../components/import/PlanReview';
 import { useImport } from '../context/ImportContext';
 import { useCabinet } from '../hooks/useCabinet';
 import type { RootScreenProps } from '../navigation/types';
@@ -14,11 +13,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
   const header = <Header title="Import" subtitle={plan?.name} onBack={() => navigation.goBack()} />;
 
   if (plan && cabinet) {
-    return (
-      <Screen header={header} footer={<PlanActions plan={plan} />}>
-        <PlanEditor plan={plan} cabinet={cabinet} onChange={setPlan} />
-      </Screen>
-    );
+    return <PlanReview header={header} plan={plan} cabinet={cabinet} onChange={setPlan} />;
   }
   if (plan || isInspecting) {
     return (

@@ -2,7 +2,11 @@ import type { Cabinet } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { listIncludedFiles, type ImportGroup } from '../../services/import/importPlan';
+import {
+  listIncludedFiles,
+  listNewFiles,
+  type ImportGroup,
+} from '../../services/import/importPlan';
 import { formatCount, formatNumber } from '../../utils/format';
 import { AppText, Badge, Card, Icon, Touchable } from '../common';
 import { describeDestination } from './describeDestination';
@@ -10,6 +14,7 @@ import { describeDestination } from './describeDestination';
 interface GroupRowProps {
   group: ImportGroup;
   cabinet: Cabinet;
+  duplicateUris: ReadonlySet<string>;
   onChange(group: ImportGroup): void;
   onPress(): void;
 }
@@ -18,17 +23,25 @@ export function getGroupTitle({ path }: ImportGroup): string {
   return path === '' ? 'Loose files' : path;
 }
 
-export function GroupRow({ group, cabinet, onChange, onPress }: GroupRowProps): ReactElement {
+export function GroupRow({
+  group,
+  cabinet,
+  duplicateUris,
+  onChange,
+  onPress,
+}: GroupRowProps): ReactElement {
   const styles = useStyles(createStyles);
   const { label, creationLabel, isSensitiveFolder } = describeDestination(
     group.destination,
     cabinet,
   );
   const includedFiles = listIncludedFiles(group);
+  const newFiles = listNewFiles(group, duplicateUris);
+  const duplicateCount = includedFiles.length - newFiles.length;
   const isIncluded = includedFiles.length > 0;
   const isSensitive = group.sensitive || isSensitiveFolder;
   const markedCount = group.marksSensitiveNames
-    ? includedFiles.filter(({ hasSensitiveName }) => hasSensitiveName).length
+    ? newFiles.filter(({ hasSensitiveName }) => hasSensitiveName).length
     : 0;
 
   function toggleInclusion(): void {
@@ -72,6 +85,9 @@ export function GroupRow({ group, cabinet, onChange, onPress }: GroupRowProps): 
           </View>
           {isIncluded && (
             <View style={styles.badges}>
+              {duplicateCount > 0 && (
+                <Badge label={`${formatNumber(duplicateCount)} already there`} tone="neutral" />
+              )}
               {isSensitive && <Badge label="Sensitive" icon="shield-lock" tone="warning" />}
               {!isSensitive && markedCount > 0 && (
                 <Badge

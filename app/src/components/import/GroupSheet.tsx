@@ -13,6 +13,7 @@ interface GroupSheetProps {
   isVisible: boolean;
   group: ImportGroup;
   cabinet: Cabinet;
+  duplicateUris: ReadonlySet<string>;
   onChange(group: ImportGroup): void;
   onClose(): void;
 }
@@ -21,6 +22,7 @@ export function GroupSheet({
   isVisible,
   group,
   cabinet,
+  duplicateUris,
   onChange,
   onClose,
 }: GroupSheetProps): ReactElement {
@@ -80,6 +82,7 @@ export function GroupSheet({
             label={file.name}
             description={joinDetails([
               formatFileSize(file.bytes),
+              duplicateUris.has(file.file.uri) && 'Already there, will be skipped',
               !isSensitive && group.marksSensitiveNames && file.hasSensitiveName && 'Sensitive',
             ])}
             selected={file.isIncluded}

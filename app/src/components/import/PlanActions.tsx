@@ -3,15 +3,20 @@ import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { useImport } from '../../context/ImportContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { listIncludedFiles, type ImportPlan } from '../../services/import/importPlan';
+import { listNewFiles, type ImportPlan } from '../../services/import/importPlan';
 import { formatCount } from '../../utils/format';
 import { ActionBar, Button, ButtonRow, Notice } from '../common';
 
-export function PlanActions({ plan }: { plan: ImportPlan }): ReactElement {
+interface PlanActionsProps {
+  plan: ImportPlan;
+  duplicateUris: ReadonlySet<string>;
+}
+
+export function PlanActions({ plan, duplicateUris }: PlanActionsProps): ReactElement {
   const { cancelPlan, confirmPlan } = useImport();
   const isOnline = useIsOnline();
   const confirmation = useMutation({ mutationFn: () => confirmPlan(plan) });
-  const fileCount = plan.groups.flatMap(listIncludedFiles).length;
+  const fileCount = plan.groups.flatMap((group) => listNewFiles(group, duplicateUris)).length;
 
   return (
     <ActionBar>
@@ -31,7 +36,7 @@ export function PlanActions({ plan }: { plan: ImportPlan }): ReactElement {
           onPress={() => void cancelPlan(plan).catch(console.warn)}
         />
         <Button
-          label={`Import ${formatCount(fileCount, 'file')}`}
+          label={fileCount === 0 ? 'Nothing to import' : `Import ${formatCount(fileCount, 'file')}`}
           loading={confirmation.isPending}
           disabled={fileCount === 0 || !isOnline}
           onPress={() => confirmation.mutate()}

@@ -2,10 +2,12 @@ import type { Cabinet } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useItemMenu } from '../../hooks/useItemMenu';
+import type { PlanDuplicates } from '../../hooks/usePlanDuplicates';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import {
   isMarkedSensitive,
-  listIncludedFiles,
+  listDuplicateFiles,
+  listNewFiles,
   replaceGroup,
   type ImportFile,
   type ImportGroup,
@@ -22,21 +24,29 @@ import { SkippedFiles } from './SkippedFiles';
 interface PlanEditorProps {
   plan: ImportPlan;
   cabinet: Cabinet;
+  duplicates: PlanDuplicates;
   onChange(plan: ImportPlan): void;
 }
 
-function listSensitiveFiles(group: ImportGroup, cabinet: Cabinet): ImportFile[] {
-  const files = listIncludedFiles(group);
+function listSensitiveFiles(
+  group: ImportGroup,
+  cabinet: Cabinet,
+  duplicateUris: ReadonlySet<string>,
+): ImportFile[] {
+  const files = listNewFiles(group, duplicateUris);
   if (describeDestination(group.destination, cabinet).isSensitiveFolder) return files;
   return files.filter((file) => isMarkedSensitive(group, file));
 }
 
-export function PlanEditor({ plan, cabinet, onChange }: PlanEditorProps): ReactElement {
+export function PlanEditor({ plan, cabinet, duplicates, onChange }: PlanEditorProps): ReactElement {
   const styles = useStyles(createStyles);
   const sheet = useItemMenu<ImportGroup>();
   const editedGroup = plan.groups.find(({ path }) => path === sheet.item?.path);
-  const { refusedFiles } = plan;
-  const sensitiveFiles = plan.groups.flatMap((group) => listSensitiveFiles(group, cabinet));
+  const skippedFiles = [...plan.refusedFiles, ...listDuplicateFiles(plan, duplicates.uris)];
+  const newFiles = plan.groups.flatMap((group) => listNewFiles(group, duplicates.uris));
+  const sensitiveFiles = plan.groups.flatMap((group) =>
+    listSensitiveFiles(group, cabinet, duplicates.uris),
+  );
   const updateGroup = (group: ImportGroup): void => onChange(replaceGroup(plan, group));
 
   return (
@@ -47,6 +57,7 @@ export function PlanEditor({ plan, cabinet, onChange }: PlanEditorProps): ReactE
         renderItem={({ item }) => (
           <GroupRow
             group={item}
+            duplicateUris={duplicates.uris}
             cabinet={cabinet}
             onChange={updateGroup}
             onPress={() => sheet.open(item)}
@@ -56,16 +67,21 @@ export function PlanEditor({ plan, cabinet, onChange }: PlanEditorProps): ReactE
           <View style={styles.header}>
             <SummaryCard
               items={[
-                { label: 'To import', value: plan.groups.flatMap(listIncludedFiles).length },
+                { label: 'To import', value: newFiles.length },
                 { label: 'Sensitive', value: sensitiveFiles.length, tone: 'warning' },
               ]}
             />
-            <PlanOptions plan={plan} cabinet={cabinet} onChange={onChange} />
-            {refusedFiles.length > 0 && (
+            <PlanOptions
+              plan={plan}
+              cabinet={cabinet}
+              duplicates={duplicates}
+              onChange={onChange}
+            />
+            {skippedFiles.length > 0 && (
               <Card style={styles.skippedCard}>
                 <SkippedFiles
-                  title={`${formatCount(refusedFiles.length, 'file')} will be skipped`}
-                  files={refusedFiles}
+                  title={`${formatCount(skippedFiles.length, 'file')} will be skipped`}
+                  files={skippedFiles}
                 />
               </Card>
             )}
@@ -78,6 +94,7 @@ export function PlanEditor({ plan, cabinet, onChange }: PlanEditorProps): ReactE
         <GroupSheet
           isVisible={sheet.isOpen}
           group={editedGroup}
+          duplicateUris={duplicates.uris}
           cabinet={cabinet}
           onChange={updateGroup}
           onClose={sheet.close}

@@ -2,6 +2,7 @@ import type { Cabinet } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMember } from '../../context/AuthContext';
+import type { PlanDuplicates } from '../../hooks/usePlanDuplicates';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { changeRootLevel } from '../../services/import/buildPlan';
 import type { ImportPlan, RootLevel } from '../../services/import/importPlan';
@@ -16,10 +17,22 @@ const ROOT_LEVEL_OPTIONS: { rootLevel: RootLevel; label: string }[] = [
 interface PlanOptionsProps {
   plan: ImportPlan;
   cabinet: Cabinet;
+  duplicates: PlanDuplicates;
   onChange(plan: ImportPlan): void;
 }
 
-export function PlanOptions({ plan, cabinet, onChange }: PlanOptionsProps): ReactElement {
+function describeDuplicateCheck({ isChecking, hasFailed }: PlanDuplicates): string {
+  if (isChecking) return "Looking for them now. You don't have to wait to import.";
+  if (hasFailed) return "Couldn't look for them now. The import will still skip them.";
+  return 'The very same file, in the same folder or on its way there.';
+}
+
+export function PlanOptions({
+  plan,
+  cabinet,
+  duplicates,
+  onChange,
+}: PlanOptionsProps): ReactElement {
   const styles = useStyles(createStyles);
   const canCreateFolders = useMember().role === 'owner';
   const isMapped = plan.location.folderId === undefined;
@@ -51,7 +64,7 @@ export function PlanOptions({ plan, cabinet, onChange }: PlanOptionsProps): Reac
       )}
       <SwitchRow
         label="Skip files already there"
-        description="The very same file, in the same folder or on its way there."
+        description={describeDuplicateCheck(duplicates)}
         value={plan.skipsDuplicates}
         onValueChange={(skipsDuplicates) => onChange({ ...plan, skipsDuplicates })}
       />

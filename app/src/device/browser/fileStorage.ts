@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { createGroupCommit } from '../../services/groupCommit';
 import type { FileStorage } from '../files';
 import { DURABLE_WRITE, openDatabase } from './database';
 import { downloadFile } from './downloadFile';
@@ -17,6 +18,13 @@ async function readBlob(key: string): Promise<Blob> {
   return blob;
 }
 
+const writeBlobs = createGroupCommit<{ key: string; blob: Blob }>(async (entries) => {
+  const database = await openDatabase();
+  const transaction = database.transaction('files', 'readwrite', DURABLE_WRITE);
+  const requests = entries.map(({ key, blob }) => transaction.store.put(blob, key));
+  await Promise.all([...requests, transaction.done]);
+});
+
 let persistenceRequest: Promise<boolean> | null = null;
 
 export const fileStorage: FileStorage = {
@@ -24,6 +32,10 @@ export const fileStorage: FileStorage = {
     const blob = getIncomingBlob(file);
     const header = new Uint8Array(await blob.slice(0, headerLength).arrayBuffer());
     return { bytes: blob.size, header };
+  },
+
+  async hashFile(file) {
+    return computeSha256(await getIncomingBlob(file).arrayBuffer());
   },
 
   async storeFile(file, mediaType) {
@@ -34,12 +46,7 @@ export const fileStorage: FileStorage = {
     const content = await getIncomingBlob(file).arrayBuffer();
     const sha256 = await computeSha256(content);
     const key = crypto.randomUUID();
-    const database = await openDatabase();
-    const transaction = database.transaction('files', 'readwrite', DURABLE_WRITE);
-    await Promise.all([
-      transaction.store.put(new Blob([content], { type: mediaType }), key),
-      transaction.done,
-    ]);
+    await writeBlobs([{ key, blob: new Blob([content], { type: mediaType }) }]);
     releaseIncomingFile(file);
     return { key, name: file.name, mediaType, bytes: content.byteLength, sha256 };
   },

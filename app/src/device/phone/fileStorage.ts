@@ -40,6 +40,7 @@ export const fileStorage: FileStorage = {
     return { key, name: file.name, mediaType, bytes: size, sha256 };
   },
 
+  hashFile: (file) => hash(convertUriToPath(file.uri), 'sha256'),
   releaseFile: (file) => deletePath(convertUriToPath(file.uri)),
   hasFile: (key) => exists(resolveKey(key)),
   listFileKeys: async () => ((await exists(STORAGE_DIRECTORY)) ? readdir(STORAGE_DIRECTORY) : []),

@@ -13,6 +13,7 @@ import {
   type UploadJob,
 } from '../uploads/uploadJob';
 import type { UploadQueue } from '../uploads/uploadQueue';
+import { listExistingHashes } from './existingHashes';
 import {
   isMarkedSensitive,
   type ImportFile,
@@ -68,25 +69,6 @@ async function copyFile(
   }
 }
 
-/** Returns the hashes that are queued for `folderId`, and those of `copies` that it shows. */
-async function listExistingHashes(
-  { api, device, queue }: ImportDependencies,
-  folderId: string | null,
-  copies: StoredFile[],
-): Promise<Set<string>> {
-  // The queue is read first, so that a job that completes meanwhile is found on the server.
-  const queuedHashes = (queue.getSnapshot() ?? [])
-    .filter(({ fields }) => fields.folderId === folderId)
-    .flatMap(({ files }) => files.map(({ sha256 }) => sha256));
-  if (!device.network.isOnline()) return new Set(queuedHashes);
-
-  const { hashes } = await api.duplicates.lookUpHashes({
-    folderId,
-    hashes: copies.map(({ sha256 }) => sha256),
-  });
-  return new Set([...queuedHashes, ...hashes]);
-}
-
 async function commitBatch(
   records: RecordScope,
   batch: ImportBatch,
@@ -112,9 +94,9 @@ async function enqueueCopies(
   copies: (StoredFile | null)[],
 ): Promise<ImportRecord> {
   const { device, records, timeZone } = dependencies;
-  const storedFiles = copies.filter((copy) => copy !== null);
+  const hashes = copies.filter((copy) => copy !== null).map(({ sha256 }) => sha256);
   const existingHashes = batch.skipsDuplicates
-    ? await listExistingHashes(dependencies, batch.folderId, storedFiles)
+    ? await listExistingHashes(dependencies, batch.folderId, hashes)
     : null;
   const jobs: UploadJob[] = [];
   const skippedFiles: SkippedFile[] = [];

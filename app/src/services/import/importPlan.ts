@@ -61,6 +61,21 @@ export function listIncludedFiles({ files }: ImportGroup): ImportFile[] {
   return files.filter(({ isIncluded }) => isIncluded);
 }
 
+/** Returns the included files that are not among `duplicateUris`. */
+export function listNewFiles(group: ImportGroup, duplicateUris: ReadonlySet<string>): ImportFile[] {
+  return listIncludedFiles(group).filter(({ file }) => !duplicateUris.has(file.uri));
+}
+
+export function listDuplicateFiles(
+  { groups }: ImportPlan,
+  duplicateUris: ReadonlySet<string>,
+): SkippedFile[] {
+  return groups
+    .flatMap(listIncludedFiles)
+    .filter(({ file }) => duplicateUris.has(file.uri))
+    .map(({ path }) => ({ path, reason: 'duplicate' }));
+}
+
 /** Returns the files that are refused or that the user has excluded. */
 export function listSkippedFiles({ groups, refusedFiles }: ImportPlan): SkippedFile[] {
   const excludedFiles = groups

@@ -1,38 +1,9 @@
-import { MAX_FILE_BYTES } from '@drawerful/contract';
 import type { FileStorage } from '../../device/files';
 import { getNextSequence } from '../records/sequence';
 import { enqueueBatch, type ImportDependencies } from './enqueueBatch';
-import {
-  listIncludedFiles,
-  listSkippedFiles,
-  type ImportFile,
-  type ImportPlan,
-} from './importPlan';
+import { listIncludedFiles, listSkippedFiles, type ImportPlan } from './importPlan';
 import { getCopyLockName, saveImportRecord, type ImportRecord } from './importRecord';
-
-const MAX_BATCH_FILE_COUNT = 25;
-/** The files of a batch are in memory at the same time. */
-const MAX_BATCH_BYTES = MAX_FILE_BYTES;
-
-function splitIntoBatches(files: ImportFile[]): ImportFile[][] {
-  const batches: ImportFile[][] = [];
-  let batchBytes = 0;
-  for (const file of files) {
-    const batch = batches[batches.length - 1];
-    if (
-      batch &&
-      batch.length < MAX_BATCH_FILE_COUNT &&
-      batchBytes + file.bytes <= MAX_BATCH_BYTES
-    ) {
-      batch.push(file);
-      batchBytes += file.bytes;
-    } else {
-      batches.push([file]);
-      batchBytes = file.bytes;
-    }
-  }
-  return batches;
-}
+import { splitIntoBatches } from './splitIntoBatches';
 
 export async function releasePlan(storage: FileStorage, plan: ImportPlan): Promise<void> {
   for (const { file } of plan.groups.flatMap(({ files }) => files)) await storage.releaseFile(file);
