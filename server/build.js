@@ -3,6 +3,12 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import packageManifest from './package.json' with { type: 'json' };
 
+/**
+ * The contract is TypeScript source. The others are hundreds of ES modules, most of them unused,
+ * which would otherwise all stay in the server's memory.
+ */
+const BUNDLED_PACKAGES = ['@drawerful/contract', '@date-fns/tz', 'date-fns', 'drizzle-orm', 'zod'];
+
 const outputDirectory = path.resolve(import.meta.dirname, process.argv[2] ?? 'dist');
 
 await rm(outputDirectory, { recursive: true, force: true });
@@ -25,9 +31,8 @@ await build({
   platform: 'node',
   target: 'node20',
   sourcemap: true,
-  // The contract is TypeScript source, so it is bundled.
   external: Object.keys(packageManifest.dependencies).filter(
-    (name) => name !== '@drawerful/contract',
+    (name) => !BUNDLED_PACKAGES.includes(name),
   ),
   logLevel: 'warning',
 });
