@@ -60,7 +60,7 @@ export const reindexDocumentsTask: Task<void> = defineTask({
   name: 'reindex_documents',
   async run(dependencies, _payload, _attemptNumber, shutdownSignal) {
     for (const document of await listOutdatedDocuments(dependencies.database, DOCUMENTS_PER_JOB)) {
-      shutdownSignal.throwIfAborted();
+      if (shutdownSignal.aborted) break;
       await reindexDocument(dependencies, document);
     }
     await enqueueReindexing(dependencies.database);
