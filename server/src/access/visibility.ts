@@ -44,10 +44,11 @@ export function buildFolderVisibility(actor: Actor, options: VisibilityOptions =
 }
 
 /**
- * Returns the predicate for the documents that `actor` may see. It needs no join. Pass `columns` to
- * apply it to another relation that has the visibility columns, such as the count roll-up.
+ * Returns the predicate for the documents that `actor` may see, for a query that reads a range of an
+ * index on the business. It needs no join. Pass `columns` to apply it to another relation that has
+ * the visibility columns, such as the count roll-up.
  */
-export function buildDocumentVisibility(
+export function buildDocumentListFilter(
   actor: Actor,
   columns: DocumentVisibilityColumns = documents,
   options: VisibilityOptions = {},
@@ -60,4 +61,17 @@ export function buildDocumentVisibility(
     sql`(${columns.folderId} is null or ${columns.folderId} in (${visibleFolderIds}))`,
     ...Object.values(buildDocumentConditions(actor, columns)),
   ]);
+}
+
+/**
+ * Returns the same predicate, for a query that reaches documents by id. `coalesce` keeps the planner
+ * off the indexes on the business: without statistics on that business it expects one row from
+ * them, and would read all of its documents for each id.
+ */
+export function buildDocumentVisibility(
+  actor: Actor,
+  columns: DocumentVisibilityColumns = documents,
+  options: VisibilityOptions = {},
+): SQL {
+  return sql`coalesce(${buildDocumentListFilter(actor, columns, options)}, false)`;
 }

@@ -1,6 +1,6 @@
 import { getTableColumns, sql, sum } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
-import { buildDocumentVisibility } from '../access/visibility';
+import { buildDocumentListFilter } from '../access/visibility';
 import { memoizePreparedQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { documentCounts } from './tables';
@@ -17,7 +17,7 @@ const getCountsQuery = memoizePreparedQuery((executor, actor: Actor) => {
       documentCount: sum(documentCounts.documentCount).mapWith(Number),
     })
     .from(documentCounts)
-    .where(buildDocumentVisibility(actor, columns))
+    .where(buildDocumentListFilter(actor, columns))
     .groupBy(documentCounts.folderId);
 });
 

@@ -3,7 +3,7 @@ import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, sql } from 'drizzl
 import * as z from 'zod';
 import type { Actor } from '../access/actor';
 import { loadVisibleFolder } from '../access/loaders';
-import { buildDocumentVisibility } from '../access/visibility';
+import { buildDocumentListFilter } from '../access/visibility';
 import { memoizeQuery } from '../db/queryCache';
 import type { Dependencies } from '../dependencies';
 import { buildKeysetPage } from '../http/pagination';
@@ -43,7 +43,7 @@ const getListQuery = memoizeQuery((executor, actor: Actor, shape: QueryShape) =>
     .from(documents)
     .where(
       and(
-        buildDocumentVisibility(actor),
+        buildDocumentListFilter(actor),
         folderFilter,
         buildTypeFilters(documents)[shape.type],
         shape.hasCursor ? cursorFilter : undefined,

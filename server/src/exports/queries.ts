@@ -1,7 +1,7 @@
 import type { ExportFilter, ExportSummary } from '@drawerful/contract';
 import { and, count, eq, gte, inArray, lte, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
-import { buildDocumentVisibility } from '../access/visibility';
+import { buildDocumentListFilter, buildDocumentVisibility } from '../access/visibility';
 import { accounts } from '../accounts/tables';
 import { drawers, folders } from '../cabinet/tables';
 import { memoizeQuery } from '../db/queryCache';
@@ -26,7 +26,7 @@ function buildExportCondition(actor: Actor, filter: ExportFilter): SQL | undefin
   const drawerFolderIds = sql`(select ${folders.id} from ${folders}
     where ${folders.drawerId} = ${drawerId})`;
   return and(
-    buildDocumentVisibility(actor),
+    buildDocumentListFilter(actor),
     drawerId ? inArray(documents.folderId, drawerFolderIds) : undefined,
     folderId ? eq(documents.folderId, folderId) : undefined,
     documentIds ? inArray(documents.id, documentIds) : undefined,

@@ -9,7 +9,7 @@ import {
 import { and, gte, lte, ne, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Actor } from '../access/actor';
-import { buildDocumentVisibility } from '../access/visibility';
+import { buildDocumentListFilter } from '../access/visibility';
 import type { Dependencies } from '../dependencies';
 import { buildSummary, findSuggestedFolders } from '../documents/serializers';
 import { type DocumentRow, documents } from '../documents/tables';
@@ -43,7 +43,7 @@ async function selectDeadlines(
 ): Promise<DeadlineRow[]> {
   const dateColumn = documents[DEADLINE_FIELDS[reason]];
   const conditions = [
-    buildDocumentVisibility(actor),
+    buildDocumentListFilter(actor),
     ne(documents.status, 'uploading'),
     gte(dateColumn, from),
   ];

@@ -18,8 +18,8 @@ import type { TermQuery } from './termQuery';
  */
 
 export const SAMPLE_ROW_COUNT = 600;
-/** A lookup reads a table page for each match. A scan reads about this many rows from one. */
-const ROWS_PER_PAGE = 3;
+/** Measured: a lookup spends as long on one match as a scan does on this many rows. */
+const SCAN_ROWS_PER_LOOKUP_MATCH = 1.5;
 /** A scan stops after this multiple of the row count that the sample predicts it needs. */
 const SCAN_MARGIN = 3;
 
@@ -65,7 +65,8 @@ function buildRowFilter(actor: Actor, { after, type, from, to }: QueryShape): SQ
 
 /**
  * Selects the business's next index rows, each with an `is_match` flag. The `maxRowCount`
- * placeholder limits them (null: all).
+ * placeholder limits them (null: all). The subquery hides that limit from the planner, which would
+ * read and sort every row if its statistics put the business below it.
  */
 function buildScan(actor: Actor, shape: QueryShape): SQL {
   return sql`
@@ -74,7 +75,7 @@ function buildScan(actor: Actor, shape: QueryShape): SQL {
     from ${searchDocuments}
     where ${and(eq(searchDocuments.businessId, actor.businessId), buildRowFilter(actor, shape))}
     order by ${sql.join(SORT_ORDER, sql`, `)}
-    limit ${sql.placeholder('maxRowCount')}`;
+    limit (select ${sql.placeholder('maxRowCount')}::integer)`;
 }
 
 /** Selects all remaining matches, with the same columns and order as `buildScan`. */
@@ -155,8 +156,8 @@ export async function findDocuments(
 
   const matchRate = matchCount / rowCount;
   const scanRowCount = limit / matchRate;
-  const lookupPageCount = documentCount * matchRate;
-  if (scanRowCount / ROWS_PER_PAGE < lookupPageCount) {
+  const lookupMatchCount = documentCount * matchRate;
+  if (scanRowCount < lookupMatchCount * SCAN_ROWS_PER_LOOKUP_MATCH) {
     const rows = await selectMatches('scan', Math.ceil(SCAN_MARGIN * scanRowCount));
     if (rows.length === limit) return rows;
   }

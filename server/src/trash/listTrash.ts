@@ -7,7 +7,7 @@ import {
 import { and, desc, eq, getTableColumns, isNotNull, ne, not, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Actor } from '../access/actor';
-import { buildDocumentVisibility } from '../access/visibility';
+import { buildDocumentListFilter } from '../access/visibility';
 import { accounts } from '../accounts/tables';
 import { drawers, folders } from '../cabinet/tables';
 import type { Dependencies } from '../dependencies';
@@ -41,7 +41,7 @@ export async function listTrash(
     .leftJoin(drawers, eq(drawers.id, folders.drawerId))
     .where(
       and(
-        buildDocumentVisibility(actor, documents, { includeDeleted: true }),
+        buildDocumentListFilter(actor, documents, { includeDeleted: true }),
         isNotNull(documents.deletedAt),
         ne(documents.status, 'uploading'),
         not(IS_MERGE_SOURCE),
