@@ -34,6 +34,7 @@ test('the guide stays until its last step is finished', async ({ page, owner, se
 test('a hidden guide stays hidden after a reload', async ({ page, owner }) => {
   await signIn(page, owner);
   await page.getByRole('button', { name: 'Hide guide' }).click();
+  await expect(getGuideHeading(page)).toBeHidden();
   await page.reload({ waitUntil: 'networkidle' });
 
   await expect(page.getByRole('heading', { name: 'Drawers' })).toBeVisible();

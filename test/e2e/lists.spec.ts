@@ -46,6 +46,7 @@ test.describe('wide layout', { tag: '@desktop' }, () => {
   test('the device remembers the view', async ({ page, owner }) => {
     await openShortFolder(page, owner);
     await page.getByRole('radio', { name: 'Thumbnails' }).click();
+    await expect(page.getByRole('radio', { name: 'Thumbnails' })).toBeChecked();
     await page.reload();
 
     await expect(page.getByRole('radio', { name: 'Thumbnails' })).toBeChecked();
@@ -62,7 +63,8 @@ test.describe('wide layout', { tag: '@desktop' }, () => {
 
   test('Escape clears the selection', async ({ page, owner }) => {
     await openShortFolder(page, owner);
-    await getCheckbox(page, 4).check();
+    await getCheckbox(page, 4).click();
+    await expect(getCheckbox(page, 4)).toBeChecked();
     await page.keyboard.press('Escape');
 
     await expect(getCheckbox(page, 4)).not.toBeChecked();

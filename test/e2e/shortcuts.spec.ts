@@ -37,7 +37,9 @@ test.describe('shortcuts', { tag: '@desktop' }, () => {
 
   test('single-key shortcuts stay off after a reload', async ({ page }) => {
     await page.keyboard.press('?');
-    await page.getByRole('switch', { name: 'Single-key shortcuts' }).uncheck();
+    const shortcutsSwitch = page.getByRole('switch', { name: 'Single-key shortcuts' });
+    await shortcutsSwitch.click();
+    await expect(shortcutsSwitch).not.toBeChecked();
     await page.reload();
     await expect(page.getByRole('heading', { name: 'Filing Basket' })).toBeVisible();
     await page.keyboard.press('/');
