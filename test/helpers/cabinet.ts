@@ -18,6 +18,7 @@ import {
   type SignUpOptions,
 } from './apiClient';
 import { computeSha256, createJpeg } from './files';
+import { insertAccount } from './insertAccount';
 import type { TestServer } from './server';
 
 /** A member's client, with the ids of the drawer "Main" and its folders, visible or not. */
@@ -56,13 +57,13 @@ export async function createOwner(
   });
 }
 
-/** Signs up an account and inserts its membership: by default the whole cabinet, not sensitive. */
+/** Inserts an account and its membership: by default the whole cabinet, not sensitive. */
 export async function addMember(
   server: TestServer,
   { businessId, drawerId, folderIds }: MemberClient,
   { email, password, displayName, timeZone, ...access }: MemberAccess & SignUpOptions = {},
 ): Promise<MemberClient> {
-  const client = await signUp(server, { email, password, displayName, timeZone });
+  const client = await insertAccount(server, { email, password, displayName, timeZone });
   await server.dependencies.database.insert(members).values({
     id: client.memberId,
     businessId,

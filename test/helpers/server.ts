@@ -24,7 +24,10 @@ const DEFAULT_TASKS = allTasks.filter(
 
 // Starting a decoder process takes longer than most test files, so the servers of one test process
 // share them. They exit with that process.
-const sharedDecoder = { ...createDecoder(), close: () => Promise.resolve() };
+const sharedDecoder = {
+  ...createDecoder({ idleTimeoutMs: 10 * 60_000 }),
+  close: () => Promise.resolve(),
+};
 
 export interface TestServerOptions extends Partial<Dependencies> {
   webRoot?: string;
