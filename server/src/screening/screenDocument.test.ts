@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { ORDINARY_PAPERS, PERSONAL_PAPERS } from '@drawerful/test/fixtures/paperTexts';
 import {
   addMember,
@@ -13,6 +14,9 @@ import { createTextScan, waitForReading } from '@drawerful/test/helpers/reading'
 import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { screenDocumentTask } from './tasks';
+
+/** Without a pause, polling takes the CPU from the low-priority reader process. */
+const POLL_INTERVAL_MS = 10;
 
 let server: TestServer;
 let owner: MemberClient;
@@ -53,7 +57,10 @@ async function collectVisibleNames(operation: Promise<unknown>) {
   const trackedOperation = operation.finally(() => {
     isSettled = true;
   });
-  while (!isSettled) names.push(...(await listNames(colleague, '/basket')));
+  while (!isSettled) {
+    names.push(...(await listNames(colleague, '/basket')));
+    await delay(POLL_INTERVAL_MS);
+  }
   await trackedOperation;
   return [...names, ...(await listNames(colleague, '/basket'))];
 }

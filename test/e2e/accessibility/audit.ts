@@ -1,6 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axeCore from 'axe-core';
 import { findClippedElements } from './clipping';
+
+/** Defined in the page by `injectAxe`. */
+declare const axe: typeof axeCore;
 
 const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 // The themes share their markup, so the second theme needs only the rules that read colors.
@@ -32,14 +35,24 @@ export async function waitForStableView(page: Page) {
   });
 }
 
+/** Evaluating axe's source takes longer than an audit, so each page load does it once. */
+async function injectAxe(page: Page) {
+  const isInjected = await page.evaluate(() => 'axe' in window);
+  if (!isInjected) await page.evaluate(axeCore.source);
+}
+
 async function listAxeViolations(page: Page, colorScheme: 'light' | 'dark', selector: string) {
   await page.emulateMedia({ colorScheme });
   await waitForStableView(page);
-  // The app has no frames, and legacy mode saves opening a second page for each analysis.
-  const builder = new AxeBuilder({ page }).setLegacyMode().include(selector);
-  if (colorScheme === 'light') builder.withTags(WCAG_22_AA_TAGS);
-  else builder.withRules(COLOR_RULES);
-  const { violations } = await builder.analyze();
+  await injectAxe(page);
+  const runOnly = colorScheme === 'light' ? WCAG_22_AA_TAGS : COLOR_RULES;
+  const violations = await page.evaluate(
+    async ({ selector, runOnly }) => {
+      const results = await axe.run(selector, { runOnly, resultTypes: ['violations'] });
+      return results.violations;
+    },
+    { selector, runOnly },
+  );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id} (${colorScheme}): ${node.html} ${node.failureSummary}`),
   );
