@@ -32,6 +32,19 @@ function refuseSecondPage(page: Page) {
   });
 }
 
+function countStoredFiles(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const openRequest = indexedDB.open('drawerful');
+        openRequest.onsuccess = () => {
+          const countRequest = openRequest.result.transaction('files').objectStore('files').count();
+          countRequest.onsuccess = () => resolve(countRequest.result);
+        };
+      }),
+  );
+}
+
 test('acceptance 6: a scan filed offline waits, then uploads once', async ({
   page,
   context,
@@ -77,6 +90,19 @@ test('a paper stays on the Sent list after it is filed out of sight', async ({
   await page.reload();
 
   await expect(page.getByText('Fuel receipt')).toBeVisible();
+});
+
+test('deleting the account deletes its unsent pages', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await scanDocument(page);
+  await page.goto('/app/account');
+  await page.getByRole('button', { name: /Delete account/ }).click();
+  await expect(page.getByText('1 unsent paper will be deleted')).toBeVisible();
+
+  await page.getByLabel('Current password', { exact: true }).fill(owner.password);
+  await getButton(page, 'Delete my account').click();
+
+  await expect.poll(() => countStoredFiles(page)).toBe(0);
 });
 
 test('an unsent paper is uploaded when its account signs in again', async ({ page, owner }) => {
