@@ -19,7 +19,7 @@ function SessionStageNavigator({ linkPath }: { linkPath: string | undefined }): 
   const auth = useAuth();
   const joinFlow = useJoinFlow();
   const [requestedPath, setRequestedPath] = useState<string>();
-  usePreload(PRELOADED_NAVIGATORS);
+  usePreload(auth.status === 'loading' ? [] : PRELOADED_NAVIGATORS);
 
   if (auth.status === 'loading') {
     return (

@@ -1,16 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { EmptyState, Screen } from '../../components/common';
-import { usePreload } from '../../hooks/usePreload';
-import { LazyDateInput } from './LazyDateInput';
 import { ScannerHost } from './scanner/ScannerHost';
 import { useSpaceKeyActivation } from './useSpaceKeyActivation';
-
-const PRELOADED_COMPONENTS = [LazyDateInput];
 
 /** Requires a secure context, outside which browsers provide neither Web Crypto nor Web Locks. */
 export function Root({ children }: PropsWithChildren): ReactNode {
   useSpaceKeyActivation();
-  usePreload(PRELOADED_COMPONENTS);
   if (window.isSecureContext) {
     return (
       <>

@@ -1,5 +1,9 @@
 import { useEffect, useRef } from 'react';
 import type { CSSProperties, PropsWithChildren, ReactElement } from 'react';
+import { usePreload } from '../../hooks/usePreload';
+import { LazyDateInput } from './LazyDateInput';
+
+const PRELOADED_COMPONENTS = [LazyDateInput];
 
 /** True if the keyboard focus is on no element, on an inactive screen or in the sidebar. */
 function shouldTakeFocus(): boolean {
@@ -14,6 +18,7 @@ export function ScreenContainer({
 }: PropsWithChildren<{ isFocused: boolean }>): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const lastFocusedRef = useRef<HTMLElement>(null);
+  usePreload(PRELOADED_COMPONENTS);
 
   useEffect(() => {
     if (!isFocused) return;
