@@ -14,6 +14,8 @@ const START_OF_FRAME_CODES = [
 ];
 const MARKER_BYTES = 2;
 const SEGMENT_HEADER_BYTES = 4;
+/** A photo has a few dozen. The limit bounds the memory that a file of empty segments takes. */
+export const MAX_SEGMENT_COUNT = 50_000;
 
 /** The identifiers of the application segments that define the image's color space. */
 const COLOR_SEGMENT_IDENTIFIERS = ['JFIF\0', 'ICC_PROFILE\0', 'Adobe'];
@@ -68,6 +70,9 @@ function listSegments(bytes: Uint8Array): Segment[] {
     // A scan's declared length covers its header only; its data extends to the next marker.
     const endOffset = code === START_OF_SCAN ? nextOffset : declaredEnd;
     segments.push({ code, bytes: jpeg.subarray(offset, endOffset) });
+    if (segments.length > MAX_SEGMENT_COUNT) {
+      throw new Error(`The JPEG exceeds MAX_SEGMENT_COUNT=${MAX_SEGMENT_COUNT}`);
+    }
     offset = nextOffset;
   }
   return segments;
