@@ -116,12 +116,22 @@ test.describe('the open scanner', () => {
     await expect(getScannerButton(page, 'Take picture')).toBeEnabled();
   });
 
-  test('releases the camera when it closes', async ({ page }) => {
+  test('releases the camera when it closes without a page', async ({ page }) => {
     const videoTrack = await getVideoTrack(page);
 
     await closeScanner(page);
 
     await expect.poll(() => videoTrack.evaluate((track) => track?.readyState)).toBe('ended');
+  });
+
+  test('reuses the camera stream for the next document', async ({ page }) => {
+    const firstTrack = await getVideoTrack(page);
+
+    await scanPages(page, 1);
+    await sendToBasket(page);
+
+    const nextTrack = await getVideoTrack(page);
+    expect(await nextTrack.evaluate((track, first) => track === first, firstTrack)).toBe(true);
   });
 
   test("closes on the browser's Back button", async ({ page }) => {

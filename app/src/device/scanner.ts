@@ -9,6 +9,8 @@ export interface ScanOptions {
   maxPageCount?: number;
   /** Closes the scanner when aborted. */
   signal?: AbortSignal;
+  /** The caller reopens the scanner after each document, until `signal` aborts. */
+  expectsMoreDocuments?: boolean;
 }
 
 export interface Scanner {

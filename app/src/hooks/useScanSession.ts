@@ -42,7 +42,7 @@ export function useScanSession(folderId: string | null): ScanSession {
         device,
         source,
         (file) => saveFile(sharedDraftId ?? device.createId(), file),
-        { signal: signalRef.current },
+        { signal: signalRef.current, expectsMoreDocuments: camera.isPrimarySource },
       ),
     );
   }

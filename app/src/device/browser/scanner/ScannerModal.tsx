@@ -8,12 +8,17 @@ import { CropStep } from './CropStep';
 import { useCameraStream } from './useCameraStream';
 import { useScannerRun, type ScannerRunOptions } from './useScannerRun';
 
+interface ScannerModalProps extends ScannerRunOptions {
+  /** If a page was scanned, the camera stays open after closing, at most until this aborts. */
+  retentionSignal?: AbortSignal;
+}
+
 /** The full-screen scanner. It alternates between the live camera and cropping one frame. */
-export function ScannerModal(options: ScannerRunOptions): ReactElement {
+export function ScannerModal({ retentionSignal, ...options }: ScannerModalProps): ReactElement {
   const { onClose } = options;
   const { reloadApp } = useDevice();
-  const camera = useCameraStream();
   const run = useScannerRun(options);
+  const camera = useCameraStream(run.pageCount > 0 ? retentionSignal : undefined);
 
   return (
     <Modal aria-label="Scanner" onRequestClose={run.frame ? run.discardFrame : onClose}>

@@ -1,8 +1,12 @@
+import { createLazyComponent } from '../../../components/layout/lazyComponent';
 import { showInfoToast } from '../../../utils/toast';
 import type { Scanner } from '../../scanner';
 import { createIncomingFile } from '../incomingFiles';
 import { ALLOW_CAMERA_HINT, requestCameraPermission } from './cameraAccess';
+import { getRetainedStream } from './retainedStream';
 import { getScannerElement, setScannerElement } from './ScannerHost';
+
+const ScannerModal = createLazyComponent(async () => (await import('./ScannerModal')).ScannerModal);
 
 // A desktop's webcam faces the user, so it starts only on request.
 const isTouchDevice = matchMedia('(pointer: coarse)').matches;
@@ -10,15 +14,16 @@ const isTouchDevice = matchMedia('(pointer: coarse)').matches;
 export const scanner: Scanner = {
   isPrimarySource: isTouchDevice,
 
-  requestPermission: () => requestCameraPermission({ shouldPrompt: isTouchDevice }),
+  requestPermission: async () =>
+    getRetainedStream() ? 'granted' : requestCameraPermission({ shouldPrompt: isTouchDevice }),
 
   // A page cannot open the browser's settings.
   async openSettings() {
     showInfoToast(ALLOW_CAMERA_HINT);
   },
 
-  async scanPages(onPage, { maxPageCount, signal } = {}) {
-    const { ScannerModal } = await import('./ScannerModal');
+  async scanPages(onPage, { maxPageCount, signal, expectsMoreDocuments } = {}) {
+    await ScannerModal.preload();
     if (signal?.aborted) return;
     // A second tap during the import must not replace the open scanner.
     if (getScannerElement()) return;
@@ -28,6 +33,7 @@ export const scanner: Scanner = {
       setScannerElement(
         <ScannerModal
           maxPageCount={maxPageCount}
+          retentionSignal={expectsMoreDocuments ? signal : undefined}
           onPage={(jpeg) => onPage(createIncomingFile(jpeg, null))}
           onClose={() => resolve()}
         />,

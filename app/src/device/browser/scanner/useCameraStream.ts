@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { isPermissionError, openCameraStream, stopCameraStream } from './cameraAccess';
+import { getRetainedStream, retainStream, takeRetainedStream } from './retainedStream';
 
 export type CameraFailure = 'denied' | 'unavailable';
 
@@ -15,10 +16,21 @@ export interface CameraStream extends CameraState {
 
 const STARTING_STATE: CameraState = { stream: null, failure: null };
 
-/** Keeps the rear camera open while the component is mounted. */
-export function useCameraStream(): CameraStream {
-  const [state, setState] = useState(STARTING_STATE);
+/**
+ * Keeps the rear camera open while the component is mounted. With `retentionSignal`, it then stays
+ * open for the next scanner: see `retainStream`.
+ */
+export function useCameraStream(retentionSignal: AbortSignal | undefined): CameraStream {
+  const [state, setState] = useState<CameraState>(() => ({
+    stream: getRetainedStream(),
+    failure: null,
+  }));
   const [restartCount, setRestartCount] = useState(0);
+
+  const releaseStream = useEffectEvent((stream: MediaStream) => {
+    if (retentionSignal) retainStream(stream, retentionSignal);
+    else stopCameraStream(stream);
+  });
 
   useEffect(() => {
     let isActive = true;
@@ -36,15 +48,19 @@ export function useCameraStream(): CameraStream {
       }
       openedStream = stream;
       // A track ends when the camera is unplugged or another app takes it.
-      for (const track of stream.getTracks()) track.addEventListener('ended', handleError);
+      for (const track of stream.getTracks()) track.onended = handleError;
       setState({ stream, failure: null });
     }
 
-    openCameraStream().then(handleStream, handleError);
+    const retainedStream = takeRetainedStream();
+    if (retainedStream) handleStream(retainedStream);
+    else openCameraStream().then(handleStream, handleError);
+
     return () => {
       isActive = false;
-      if (openedStream) stopCameraStream(openedStream);
+      if (openedStream) releaseStream(openedStream);
     };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
   }, [restartCount]);
 
   function restartCamera(): void {
