@@ -57,6 +57,13 @@ function interpolatePath(path: string, params: object = {}): string {
   );
 }
 
+function formatQueryString(query: object = {}): string {
+  const pairs = Object.entries(query)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`);
+  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+}
+
 function getItemId(params: object = {}): string | undefined {
   return 'id' in params ? String(params.id) : undefined;
 }
@@ -110,7 +117,7 @@ export function createApiClient(serverUrl: string): ApiClient {
     serverUrl,
     request,
     buildUrl: (operationId, { params, query } = {}) =>
-      http.getUri({ url: interpolatePath(routes[operationId].path, params), params: query }),
+      serverUrl + interpolatePath(routes[operationId].path, params) + formatQueryString(query),
     getAuthHeaders: () => authHeaders,
     setToken(token) {
       authHeaders = token === null ? {} : { Authorization: `Bearer ${token}` };

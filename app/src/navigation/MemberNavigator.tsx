@@ -95,7 +95,7 @@ export function MemberNavigator({ initialPath }: { initialPath?: string }): Reac
                 <Stack.Screen
                   name="DocumentViewer"
                   component={DocumentViewerScreen}
-                  options={{ title: 'Document' }}
+                  options={{ title: 'Paper' }}
                 />
                 <Stack.Screen
                   name="History"

@@ -1,6 +1,6 @@
 import type { Cabinet } from '@drawerful/contract';
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { sizes } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -25,6 +25,10 @@ export function CabinetScrollView({
   useRefetchOnFocus(query.refetch);
   useScrollToTop(scrollViewRef);
 
+  // Each poll renders this component twice, even when the cabinet is unchanged.
+  const cabinet = query.data;
+  const content = useMemo(() => cabinet && children(cabinet), [cabinet, children]);
+
   if (query.isPending) return <LoadingState />;
   if (query.isLoadingError)
     return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
@@ -38,7 +42,7 @@ export function CabinetScrollView({
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <StaleDataNotice query={query} />
-      {children(query.data)}
+      {content}
     </ScrollView>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName, TextVariant } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: TextStyle['textAlign'];
+  align?: 'left' | 'center' | 'right';
 }
 
 export function AppText({
@@ -16,7 +16,8 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors, typography } = useTheme();
+  const variantStyles = useStyles(createVariantStyles);
+  const colorStyles = useStyles(createColorStyles);
   const { flex, flexShrink } = StyleSheet.flatten(style) ?? {};
   const canShrink = Boolean(flex || flexShrink);
 
@@ -24,8 +25,9 @@ export function AppText({
     <Text
       {...textProps}
       style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
+        variantStyles[variant],
+        colorStyles[color],
+        align && styles[align],
         canShrink && styles.shrinkable,
         style,
       ]}
@@ -33,7 +35,16 @@ export function AppText({
   );
 }
 
+// Style sheets, unlike inline styles, are resolved once and not on every render.
+const createVariantStyles = defineStyles(({ typography }) => typography);
+const createColorStyles = defineStyles(({ colors }) =>
+  Object.fromEntries<TextStyle>(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   // Yoga's default. In CSS, the minimum width of a flex item is that of its longest word.
   shrinkable: { minWidth: 0 },
 });

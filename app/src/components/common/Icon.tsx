@@ -18,7 +18,7 @@ export function Icon({ name, size = 24, color = 'textSecondary', label }: IconPr
   const { colors } = useTheme();
   const glyph = <IconGlyph name={name} size={size} color={colors[color]} />;
 
-  if (!label) return <View aria-hidden>{glyph}</View>;
+  if (!label) return glyph;
   return (
     <View accessible role="img" aria-label={label}>
       {glyph}

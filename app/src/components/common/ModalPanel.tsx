@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement 
 import { Animated, Easing, Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../context/DeviceContext';
+import { useHasOpened } from '../../hooks/useHasOpened';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { ToastHost } from './ToastHost';
 
@@ -23,8 +24,12 @@ interface ModalPanelProps extends ModalLifecycleProps, PropsWithChildren {
   onRequestClose(): void;
 }
 
-/** The scrim and keyboard-avoiding panel under `Sheet` and `Dialog`. */
-export function ModalPanel({
+/** The scrim and keyboard-avoiding panel under `Sheet` and `Dialog`. It mounts when first shown. */
+export function ModalPanel(props: ModalPanelProps): ReactElement | null {
+  return useHasOpened(props.visible) ? <MountedModalPanel {...props} /> : null;
+}
+
+function MountedModalPanel({
   visible,
   label,
   position,

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, type ListRenderItem } from 'react-native';
+import { ActivityIndicator, FlatList, Platform, type ListRenderItem } from 'react-native';
 import { sizes } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -13,8 +13,10 @@ import type { ListLayout } from './listLayout';
 import { useFlatListLayout } from './useFlatListLayout';
 
 // Both are measured in viewport heights.
-const RENDER_WINDOW_SIZE = 7;
+const RENDER_WINDOW_SIZE = 5;
 const PREFETCH_THRESHOLD = 1.5;
+// react-native-web would blur the focused field on any scroll, not only on a drag.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult;
@@ -43,7 +45,12 @@ function NextPageStatus({ query }: { query: UseInfiniteQueryResult }): ReactElem
     );
   }
   return (
-    <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.footer} />
+    <ActivityIndicator
+      aria-label="Loading more"
+      animating={query.isFetching}
+      color={colors.primary}
+      style={styles.footer}
+    />
   );
 }
 
@@ -103,6 +110,7 @@ export function PagedList<Item extends { id: string }>({
       windowSize={RENDER_WINDOW_SIZE}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={[styles.content, layoutProps.contentContainerStyle, { paddingBottom }]}
     />

@@ -1,13 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View, type FlatListProps } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { ListLayout } from './listLayout';
 
+// Each fills a phone's screen. Further rows render after the first frame.
 const INITIAL_GRID_ROW_COUNT = 4;
+const INITIAL_CARD_COUNT = 8;
 
-function RowSeparator(): ReactElement {
+const RowSeparator = memo(function RowSeparator(): ReactElement {
   return <View style={useStyles(createStyles).separator} />;
-}
+});
 
 /**
  * Returns the `FlatList` props for `layout`; without one, for a column of cards with no toolbar
@@ -34,6 +36,7 @@ export function useFlatListLayout<Item>(
     };
   }
   return {
+    initialNumToRender: INITIAL_CARD_COUNT,
     ItemSeparatorComponent: RowSeparator,
     contentContainerStyle: [styles.cards, layout && styles.cardsBelowToolbar],
   };

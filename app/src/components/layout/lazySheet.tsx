@@ -1,4 +1,5 @@
-import { useState, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
+import { useHasOpened } from '../../hooks/useHasOpened';
 import { createLazyComponent, type LazyComponent } from './lazyComponent';
 
 /** Imports a sheet when `visible` is first true. It then stays mounted, to animate its closing. */
@@ -8,9 +9,7 @@ export function createLazySheet<Props extends { visible: boolean }>(
   const Sheet = createLazyComponent(importSheet, { showsSpinner: false });
 
   function LazySheet(props: Props): ReactElement | null {
-    const [hasOpened, setHasOpened] = useState(props.visible);
-    if (props.visible && !hasOpened) setHasOpened(true);
-    return hasOpened ? <Sheet {...props} /> : null;
+    return useHasOpened(props.visible) ? <Sheet {...props} /> : null;
   }
 
   return Object.assign(LazySheet, { preload: () => Sheet.preload() });

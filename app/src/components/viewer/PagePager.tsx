@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useShortcut } from '../../hooks/useShortcut';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
+import type { Size } from '../../utils/zoom';
 import { IconButton } from '../common';
 import { PageList } from './PageList';
 import { PageNavigation } from './PageNavigation';
@@ -22,6 +23,8 @@ const THUMBNAIL_PANEL_WIDTH = THUMBNAIL_CELL_SIZE.width + 2 * THUMBNAIL_PANEL_PA
 
 interface PagePagerProps {
   document: DocumentDetail;
+  /** The size of the pager with its toolbar. With it, the page loads before the first layout. */
+  initialSize?: Size;
   /** The displayed page's zero-based position in `document.pages`. */
   position: number;
   isExpanded: boolean;
@@ -34,6 +37,7 @@ interface PagePagerProps {
 
 export function PagePager({
   document,
+  initialSize,
   position,
   isExpanded,
   allowsThumbnailPanel = false,
@@ -41,7 +45,10 @@ export function PagePager({
   onExpandedChange,
 }: PagePagerProps): ReactElement {
   const styles = useStyles(createStyles);
-  const [pagerSize, handlePagerLayout] = useMeasuredSize();
+  const [measuredSize, handlePagerLayout] = useMeasuredSize();
+  const pagerSize =
+    measuredSize ??
+    (initialSize ? { ...initialSize, height: initialSize.height - PAGER_TOOLBAR_HEIGHT } : null);
   const [prefersThumbnails, setPrefersThumbnails] = useState<boolean>();
   const pageCount = document.pages.length;
   const pagerWidth = pagerSize?.width ?? 0;
