@@ -9,6 +9,7 @@ import {
 } from './common';
 import type { Endpoint } from './endpoint';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
+import { routes } from './routes';
 import { normalizeText } from './text';
 
 /** A sign-in code is this many decimal digits. */
@@ -116,53 +117,46 @@ const tokenResponseSchema = z.object({ token: z.string() });
 
 export const accountEndpoints = {
   signUp: {
-    method: 'post',
-    path: '/auth/signup',
+    ...routes.signUp,
     summary: 'Create an account',
     access: 'public',
     body: signUpBodySchema,
     response: tokenResponseSchema,
   },
   logIn: {
-    method: 'post',
-    path: '/auth/login',
+    ...routes.logIn,
     summary: 'Sign in with a password',
     access: 'public',
     body: logInBodySchema,
     response: tokenResponseSchema,
   },
   submitEmailLink: {
-    method: 'post',
-    path: '/auth/email-link',
+    ...routes.submitEmailLink,
     summary: 'Mail a sign-in code (202), or sign in with one',
     access: 'public',
     body: emailLinkBodySchema,
     response: tokenResponseSchema.optional(),
   },
   logOut: {
-    method: 'post',
-    path: '/auth/logout',
+    ...routes.logOut,
     summary: 'End this session',
     access: 'account',
     status: 204,
   },
   getSession: {
-    method: 'get',
-    path: '/auth/session',
+    ...routes.getSession,
     summary: 'Get the signed-in member, or null when signed out',
     access: 'public',
     response: z.object({ member: currentMemberSchema.nullable() }),
   },
   getCurrentMember: {
-    method: 'get',
-    path: '/me',
+    ...routes.getCurrentMember,
     summary: 'Get the signed-in member',
     access: 'account',
     response: currentMemberSchema,
   },
   updateCurrentMember: {
-    method: 'patch',
-    path: '/me',
+    ...routes.updateCurrentMember,
     summary: "Change the signed-in member's settings",
     access: 'account',
     body: memberSchema
@@ -172,32 +166,28 @@ export const accountEndpoints = {
     response: currentMemberSchema,
   },
   setPassword: {
-    method: 'put',
-    path: '/me/password',
+    ...routes.setPassword,
     summary: 'Set or change the password',
     access: 'account',
     body: setPasswordBodySchema,
     status: 204,
   },
   listDevices: {
-    method: 'get',
-    path: '/me/devices',
+    ...routes.listDevices,
     summary: 'List the signed-in devices: the current one, then by last use',
     access: 'account',
     query: listQuerySchema,
     response: createListSchema(signedInDeviceSchema),
   },
   signOutDevice: {
-    method: 'delete',
-    path: '/me/devices/:id',
+    ...routes.signOutDevice,
     summary: "End one of the account's sessions",
     access: 'account',
     params: idParamsSchema,
     status: 204,
   },
   deleteAccount: {
-    method: 'post',
-    path: '/me/deletion',
+    ...routes.deleteAccount,
     summary: 'Delete the account; its documents and audit events stay',
     access: 'account',
     body: deleteAccountBodySchema,
