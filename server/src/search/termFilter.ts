@@ -39,13 +39,14 @@ export function buildTermFilter(hasTextFilter: boolean): SQL {
   if (!hasTextFilter) return nameFilter;
 
   // The two vectors are matched separately, because concatenating them costs ten times as much.
+  // Name conditions come last, since a typo-tolerant one has dozens of terms.
   const textVector = buildTextVector();
   const unmatchedWords = sql`
     select from unnest(
       ${sql.placeholder('nameClauses')}::tsquery[], ${sql.placeholder('textClauses')}::tsquery[]
     ) as word(name_clause, text_clause)
-    where not (ts_match_vq(${terms}, name_clause) or ts_match_vq(${textVector}, text_clause))`;
+    where not (ts_match_vq(${textVector}, text_clause) or ts_match_vq(${terms}, name_clause))`;
   return sql`case when ts_match_vq(${textVector}, ${sql.placeholder('anyTextClause')}::tsquery)
-    then ${nameFilter} and not exists (${unmatchedWords})
+    then not exists (${unmatchedWords}) and ${nameFilter}
     else false end`;
 }
