@@ -75,11 +75,13 @@ test('transactions that lose their connection at BEGIN do not exhaust the pool',
 
 test('a job waits out a database outage within one attempt', async () => {
   task.run.mockImplementation(async (_dependencies, _payload, attemptNumber) => {
+    // The job can start before the response to its insertion has passed the proxy.
+    await insertion;
     if (task.run.mock.calls.length === 1) proxy.stop();
     await database.execute(sql`select 1`);
     return attemptNumber;
   });
-  await enqueueJob(database, task, {});
+  const insertion = enqueueJob(database, task, {});
   await expect.poll(() => task.run.mock.calls.length, POLL_OPTIONS).toBeGreaterThan(1);
 
   await proxy.restore();
@@ -89,8 +91,11 @@ test('a job waits out a database outage within one attempt', async () => {
 
 test("jobs keep running after a failure to store a job's outcome", async () => {
   const logError = vi.spyOn(server.dependencies.logger, 'error');
-  task.run.mockImplementationOnce(async () => proxy.stop());
-  await enqueueJob(database, task, {});
+  task.run.mockImplementationOnce(async () => {
+    await insertion;
+    proxy.stop();
+  });
+  const insertion = enqueueJob(database, task, {});
   await expect
     .poll(() => logError, POLL_OPTIONS)
     .toHaveBeenCalledWith(expect.stringContaining('Failed to complete jobs'));
