@@ -50,7 +50,8 @@ async function writeLock(
 
   const table = LOCKABLE_TABLES[item.type];
   await transaction.update(table).set({ lockedTo }).where(eq(table.id, item.id));
-  await assertOwnerReach(transaction, actor.businessId);
+  // A document stays reachable: `actor` is an owner who sees it, and every lock includes `actor`.
+  if (item.type !== 'document') await assertOwnerReach(transaction, actor.businessId);
   await recordAuditEvent(transaction, {
     actor,
     action: lockedTo === null ? 'unlock' : 'lock',

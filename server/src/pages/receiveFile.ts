@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import type { Dependencies } from '../dependencies';
 import type { FileLocation } from '../storage/fileStore';
-import { recordPendingFile } from '../storage/pendingFiles';
+import { writePendingFile } from '../storage/pendingFiles';
 import type { FileInspection, Size } from './decoder/types';
 import { getOriginalLocation } from './originals';
 import type { FileRow } from './tables';
@@ -20,32 +20,32 @@ export interface ReceivedFile {
 type StoreResult = FileInspection & { keyVersion: number };
 
 async function storeBuffered(
-  { fileStore, decoder }: Dependencies,
+  dependencies: Dependencies,
   location: FileLocation,
   { mediaType, content }: UploadStream,
 ): Promise<StoreResult> {
   const bytes = Buffer.concat(await Readable.from(content).toArray());
-  const inspection = decoder.inspectFile({
+  const inspection = dependencies.decoder.inspectFile({
     mediaType,
     byteCount: bytes.length,
     loadBytes: async () => bytes,
   });
-  const write = fileStore.writeFile(location, bytes);
+  const write = writePendingFile(dependencies, location, bytes);
   // Both settle before either throws, so that the caller's cleanup cannot precede the write.
   await Promise.allSettled([inspection, write]);
   return { ...(await inspection), ...(await write) };
 }
 
 async function storeStreamed(
-  { fileStore, decoder }: Dependencies,
+  dependencies: Dependencies,
   location: FileLocation,
   { mediaType, content, getByteCount }: UploadStream,
 ): Promise<StoreResult> {
-  const { keyVersion } = await fileStore.writeFile(location, content);
-  const inspection = await decoder.inspectFile({
+  const { keyVersion } = await writePendingFile(dependencies, location, content);
+  const inspection = await dependencies.decoder.inspectFile({
     mediaType,
     byteCount: getByteCount(),
-    loadBytes: () => fileStore.readFile(location),
+    loadBytes: () => dependencies.fileStore.readFile(location),
   });
   return { ...inspection, keyVersion };
 }
@@ -61,7 +61,6 @@ export async function receiveFile(
   const location = getOriginalLocation({ id, businessId });
   const isSmall = (body.declaredByteCount ?? Infinity) <= MAX_BUFFERED_BYTES;
 
-  await recordPendingFile(dependencies, location.key);
   try {
     const { keyVersion, needsPassword, pageSizes } = isSmall
       ? await storeBuffered(dependencies, location, stream)

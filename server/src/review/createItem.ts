@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateReviewItemBody, ReviewItem } from '@drawerful/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { loadVisibleDocument } from '../access/loaders';
 import { recordAuditEvent } from '../audit/recordEvent';
+import { buildPlaceholders } from '../db/placeholders';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { Dependencies } from '../dependencies';
 import { acquireAccessLock } from '../team/accessLock';
 import { loadAssignee } from './assigneeAccess';
@@ -13,6 +15,38 @@ import { IS_OPEN_ITEM, loadItemRow } from './queries';
 import { reconcileDocument } from './reassignment';
 import { serializeReviewItem } from './serializers';
 import { reviewItems } from './tables';
+
+const getDeleteQuery = memoizePreparedQuery((executor) =>
+  executor
+    .delete(reviewItems)
+    .where(
+      and(
+        IS_OPEN_ITEM,
+        eq(reviewItems.documentId, sql.placeholder('documentId')),
+        eq(reviewItems.assigneeId, sql.placeholder('assigneeId')),
+        eq(reviewItems.reason, 'review'),
+      ),
+    )
+    .returning({ id: reviewItems.id }),
+);
+
+const getInsertQuery = memoizePreparedQuery((executor) =>
+  executor
+    .insert(reviewItems)
+    .values(
+      buildPlaceholders([
+        'id',
+        'businessId',
+        'documentId',
+        'reason',
+        'assigneeId',
+        'assignedBy',
+        'note',
+        'date',
+        'remindOn',
+      ]),
+    ),
+);
 
 /** Assigns a document for review. It replaces the assignee's open "review" item, keeping its id. */
 export function createReviewItem(
@@ -27,17 +61,10 @@ export function createReviewItem(
     const assignee = await loadAssignee(transaction, current, body.assigneeId);
     const formerDeadlineAssigneeId = await findDeadlineAssigneeId(transaction, current);
 
-    const [replacedItem] = await transaction
-      .delete(reviewItems)
-      .where(
-        and(
-          IS_OPEN_ITEM,
-          eq(reviewItems.documentId, documentId),
-          eq(reviewItems.assigneeId, assignee.id),
-          eq(reviewItems.reason, 'review'),
-        ),
-      )
-      .returning({ id: reviewItems.id });
+    const [replacedItem] = await getDeleteQuery(transaction).execute({
+      documentId,
+      assigneeId: assignee.id,
+    });
     const id = replacedItem?.id ?? randomUUID();
     const now = clock.now();
     const values = {
@@ -46,7 +73,7 @@ export function createReviewItem(
       note: body.note || null,
       remindOn: body.remindOn ?? getLocalDate(now, assignee.timeZone),
     } as const;
-    await transaction.insert(reviewItems).values({
+    await getInsertQuery(transaction).execute({
       ...values,
       id,
       businessId: actor.businessId,

@@ -1,5 +1,7 @@
 import { type DeadlineReason, deadlineReasonSchema, REMINDER_LEAD_DAYS } from '@drawerful/contract';
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { buildPlaceholders } from '../db/placeholders';
+import { memoizePreparedQuery } from '../db/queryCache';
 import type { Transaction } from '../db/types';
 import type { DocumentRow } from '../documents/tables';
 import { addDays } from './calendarDates';
@@ -11,20 +13,45 @@ import { reviewItems } from './tables';
 
 export const DEADLINE_FIELDS = { due: 'dueDate', expiry: 'expiryDate' } as const;
 
+const getLatestReviewQuery = memoizePreparedQuery((executor) =>
+  executor
+    .select({ assigneeId: reviewItems.assigneeId })
+    .from(reviewItems)
+    .where(
+      and(
+        eq(reviewItems.documentId, sql.placeholder('documentId')),
+        eq(reviewItems.reason, 'review'),
+      ),
+    )
+    .orderBy(desc(reviewItems.sequenceNumber))
+    .limit(1),
+);
+
 /** Returns the chosen assignee, or else the latest reviewer, or else the creator. */
 export async function findDeadlineAssigneeId(
   transaction: Transaction,
   document: DocumentRow,
 ): Promise<string> {
   if (document.assigneeId !== null) return document.assigneeId;
-  const [latestReview] = await transaction
-    .select({ assigneeId: reviewItems.assigneeId })
-    .from(reviewItems)
-    .where(and(eq(reviewItems.documentId, document.id), eq(reviewItems.reason, 'review')))
-    .orderBy(desc(reviewItems.sequenceNumber))
-    .limit(1);
+  const [latestReview] = await getLatestReviewQuery(transaction).execute({
+    documentId: document.id,
+  });
   return latestReview?.assigneeId ?? document.createdBy;
 }
+
+const getAssigneeUpdateQuery = memoizePreparedQuery((executor, formerAssigneeId?: string) =>
+  executor
+    .update(reviewItems)
+    .set(buildPlaceholders(['assigneeId']))
+    .where(
+      and(
+        eq(reviewItems.documentId, sql.placeholder('documentId')),
+        IS_OPEN_ITEM,
+        ne(reviewItems.reason, 'review'),
+        formerAssigneeId ? eq(reviewItems.assigneeId, formerAssigneeId) : undefined,
+      ),
+    ),
+);
 
 /**
  * Moves the open deadline items to the result of `findDeadlineAssigneeId`. With `formerAssigneeId`
@@ -35,17 +62,10 @@ export async function updateDeadlineAssignee(
   document: DocumentRow,
   formerAssigneeId?: string,
 ): Promise<void> {
-  await transaction
-    .update(reviewItems)
-    .set({ assigneeId: await findDeadlineAssigneeId(transaction, document) })
-    .where(
-      and(
-        eq(reviewItems.documentId, document.id),
-        IS_OPEN_ITEM,
-        ne(reviewItems.reason, 'review'),
-        formerAssigneeId ? eq(reviewItems.assigneeId, formerAssigneeId) : undefined,
-      ),
-    );
+  await getAssigneeUpdateQuery(transaction, formerAssigneeId).execute({
+    documentId: document.id,
+    assigneeId: await findDeadlineAssigneeId(transaction, document),
+  });
 }
 
 /** An open item keeps its assignee and note. Done items belong to the former date and are deleted. */

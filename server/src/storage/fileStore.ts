@@ -8,7 +8,7 @@ export interface FileLocation {
   key: string;
 }
 
-type FileContent = Uint8Array | AsyncIterable<Uint8Array>;
+export type FileContent = Uint8Array | AsyncIterable<Uint8Array>;
 
 /** An object store that encrypts with the business's file key. No plaintext reaches the driver. */
 export interface FileStore {

@@ -4,7 +4,7 @@ import { createPdf } from '@drawerful/test/helpers/files';
 import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ObjectNotFoundError } from './objectStore';
-import { confirmPendingFile, deleteOrphanedFiles, recordPendingFile } from './pendingFiles';
+import { confirmPendingFile, deleteOrphanedFiles, writePendingFile } from './pendingFiles';
 
 const HOUR_MS = 60 * 60_000;
 const CONTENT = Buffer.from('Invoice');
@@ -21,8 +21,7 @@ afterAll(() => server.close());
 /** Leaves the state of an upload that crashed between its file write and its commit. */
 async function storePendingFile() {
   const location = { businessId: owner.businessId, key: `originals/${randomUUID()}` };
-  await recordPendingFile(server.dependencies, location.key);
-  await server.dependencies.fileStore.writeFile(location, CONTENT);
+  await writePendingFile(server.dependencies, location, CONTENT);
   return location;
 }
 

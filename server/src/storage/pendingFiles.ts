@@ -3,6 +3,7 @@ import { buildPlaceholders } from '../db/placeholders';
 import { memoizePreparedQuery } from '../db/queryCache';
 import type { Transaction } from '../db/types';
 import type { Dependencies } from '../dependencies';
+import type { FileContent, FileLocation } from './fileStore';
 import { pendingFiles } from './tables';
 
 const MIN_ORPHAN_AGE_MS = 24 * 60 * 60_000;
@@ -23,12 +24,14 @@ const getDeleteQuery = memoizePreparedQuery((executor) =>
   executor.delete(pendingFiles).where(eq(pendingFiles.objectKey, sql.placeholder('objectKey'))),
 );
 
-/** Marks `objectKey` for deletion unless `confirmPendingFile` follows. */
-export async function recordPendingFile(
-  { database, clock }: Dependencies,
-  objectKey: string,
-): Promise<void> {
-  await getInsertQuery(database).execute({ objectKey, createdAt: clock.now() });
+/** Stores a file that is deleted after a day unless `confirmPendingFile` follows. */
+export async function writePendingFile(
+  { database, clock, fileStore }: Dependencies,
+  location: FileLocation,
+  content: FileContent,
+): Promise<{ keyVersion: number }> {
+  await getInsertQuery(database).execute({ objectKey: location.key, createdAt: clock.now() });
+  return fileStore.writeFile(location, content);
 }
 
 /** Call in the transaction that references the object. Throws if the sweep has claimed it. */
