@@ -88,7 +88,7 @@ const createStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
     top: spacing.xxs,
     left: '50%',
     minWidth: 20,
-    marginLeft: spacing.xs,
+    marginLeft: spacing.sm,
     paddingHorizontal: spacing.xs,
     alignItems: 'center',
     borderRadius: radii.round,

@@ -12,7 +12,7 @@ const ICON_SIZE = 24;
 export interface ToolbarButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
-  color?: 'primary' | 'error';
+  color?: 'primary' | 'neutral' | 'error';
   /** Replaces the icon with a spinner. */
   isBusy?: boolean;
 }

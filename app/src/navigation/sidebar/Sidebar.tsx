@@ -3,20 +3,18 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText, BrandMark, Button } from '../../components/common';
-import { useMember } from '../../context/AuthContext';
 import { useCabinet } from '../../hooks/useCabinet';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { OWNER_SCREENS } from '../ownerScreens';
 import { TABS, useTabCounts, type TabName } from '../tabs';
 import type { SidebarSelection } from './selection';
 import { SidebarDrawer } from './SidebarDrawer';
 import { SidebarItem } from './SidebarItem';
+import { SidebarTools } from './SidebarTools';
 
 export function Sidebar({ selection }: { selection: SidebarSelection }): ReactElement {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { data: cabinet } = useCabinet();
-  const isOwner = useMember().role === 'owner';
   const tabCounts = useTabCounts();
 
   function renderTab(name: TabName): ReactElement {
@@ -53,12 +51,6 @@ export function Sidebar({ selection }: { selection: SidebarSelection }): ReactEl
         {renderTab('Cabinet')}
         {renderTab('FilingBasket')}
         {renderTab('ReviewBasket')}
-        <SidebarItem
-          label="Import"
-          icon="upload"
-          isSelected={selection.routeName === 'Import'}
-          destination={{ screen: 'Import', params: undefined }}
-        />
         <View style={styles.divider} />
         {cabinet?.drawers.map((drawer, index) => (
           <SidebarDrawer
@@ -71,16 +63,7 @@ export function Sidebar({ selection }: { selection: SidebarSelection }): ReactEl
         ))}
       </ScrollView>
       <View style={styles.bottom}>
-        {isOwner &&
-          OWNER_SCREENS.map(({ name, icon }) => (
-            <SidebarItem
-              key={name}
-              label={name}
-              icon={icon}
-              isSelected={selection.routeName === name}
-              destination={{ screen: name, params: undefined }}
-            />
-          ))}
+        <SidebarTools routeName={selection.routeName} />
         {renderTab('Account')}
       </View>
     </SafeAreaView>

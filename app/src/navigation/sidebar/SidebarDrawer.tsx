@@ -33,20 +33,20 @@ export function SidebarDrawer({
   return (
     <View>
       <View style={styles.drawerRow}>
-        <View style={styles.drawerItem}>
-          <SidebarItem
-            label={drawer.name}
-            icon="archive"
-            isLocked={drawer.lockedTo !== null}
-            isSelected={isSelected}
-            destination={{ screen: 'Drawer', params: { drawerId: drawer.id } }}
-          />
-        </View>
+        <SidebarItem
+          label={drawer.name}
+          icon="archive"
+          isLocked={drawer.lockedTo !== null}
+          isSelected={isSelected}
+          destination={{ screen: 'Drawer', params: { drawerId: drawer.id } }}
+          style={styles.drawerItem}
+        />
         <IconButton
           icon={isExpanded ? 'chevron-down' : 'chevron-right'}
           label={`${isExpanded ? 'Hide' : 'Show'} folders in ${drawer.name}`}
           color="textSecondary"
           onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
         />
       </View>
       {isExpanded && (
@@ -69,8 +69,9 @@ export function SidebarDrawer({
   );
 }
 
-const createStyles = defineStyles(({ spacing }) => ({
-  drawerRow: { flexDirection: 'row', alignItems: 'center' },
-  drawerItem: { flex: 1 },
+const createStyles = defineStyles(({ sizes, spacing }) => ({
+  drawerRow: { justifyContent: 'center' },
+  drawerItem: { paddingRight: sizes.touchTarget },
+  toggle: { position: 'absolute', right: 0 },
   folders: { paddingLeft: spacing.md },
 }));

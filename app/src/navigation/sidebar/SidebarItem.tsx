@@ -1,26 +1,19 @@
-import { StackActions, useLinkProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components/common';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatNumber } from '../../utils/format';
-import type { RootStackParamList } from '../types';
+import { useSidebarLink, type SidebarLink } from './useSidebarLink';
 
-type DestinationName =
-  'Tabs' | 'Search' | 'Import' | 'Team' | 'Activity' | 'Trash' | 'Drawer' | 'Folder';
-type Destination = {
-  [Name in DestinationName]: { screen: Name; params: RootStackParamList[Name] };
-}[DestinationName];
-
-interface SidebarItemProps {
+interface SidebarItemProps extends SidebarLink {
   label: string;
   icon: IconName;
   tone?: Tone;
   count?: number;
   isLocked?: boolean;
-  isSelected: boolean;
-  destination: Destination;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function SidebarItem({
@@ -31,21 +24,13 @@ export function SidebarItem({
   isLocked = false,
   isSelected,
   destination,
+  style,
 }: SidebarItemProps): ReactElement {
   const styles = useStyles(createStyles);
-  // A push gives each destination its own history entry; the selected one only reloads.
-  const createAction = isSelected ? StackActions.replace : StackActions.push;
-  const linkProps = useLinkProps<RootStackParamList>({
-    ...destination,
-    action: createAction(destination.screen, destination.params),
-  });
+  const linkProps = useSidebarLink({ destination, isSelected });
 
   return (
-    <Touchable
-      {...linkProps}
-      aria-current={isSelected ? 'page' : undefined}
-      style={[styles.item, isSelected && styles.selectedItem]}
-    >
+    <Touchable {...linkProps} style={[styles.item, isSelected && styles.selectedItem, style]}>
       <Icon name={icon} size={20} color={isSelected ? 'primary' : tone} />
       <AppText
         variant={isSelected ? 'label' : 'chip'}
