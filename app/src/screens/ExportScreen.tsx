@@ -1,18 +1,20 @@
 import { exportDateRangeSchema, type ExportDateRange } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
-import { ActionBar, AppText, Button, Header, Screen } from '../components/common';
+import { ActionBar, AppText, Button, Card, Header, Screen } from '../components/common';
 import { ExportContents } from '../components/export/ExportContents';
 import { ExportDateFields } from '../components/export/ExportDateFields';
 import { ExportScopeField } from '../components/export/ExportScopeField';
 import { ExportSection } from '../components/export/ExportSection';
 import { useExport } from '../hooks/useExport';
 import { useExportPreview } from '../hooks/useExportPreview';
+import { defineStyles, useStyles } from '../hooks/useStyles';
 import type { RootScreenProps } from '../navigation/types';
 
 const SCOPE_LABEL = 'What to export';
 const DATES_LABEL = 'Paper dates';
 
 export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): ReactElement {
+  const styles = useStyles(createStyles);
   const scope = { drawerId: route.params?.drawerId, folderId: route.params?.folderId };
   const [range, setRange] = useState<ExportDateRange>({});
   const filter = { ...scope, ...range };
@@ -21,7 +23,7 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): 
   const { startExport, isExporting } = useExport();
 
   const footer = (
-    <ActionBar>
+    <ActionBar direction="row">
       <Button
         label="Export ZIP"
         icon="download"
@@ -44,11 +46,15 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): 
         <ExportDateFields label={DATES_LABEL} range={range} onChange={setRange} />
       </ExportSection>
       <ExportSection title="In the ZIP">
-        {isRangeValid ? (
-          <ExportContents preview={preview} />
-        ) : (
-          <AppText color="textSecondary">Check the dates above to see which papers match.</AppText>
-        )}
+        <Card style={styles.contents}>
+          {isRangeValid ? (
+            <ExportContents preview={preview} />
+          ) : (
+            <AppText color="textSecondary">
+              Check the dates above to see which papers match.
+            </AppText>
+          )}
+        </Card>
       </ExportSection>
       <AppText variant="small" color="textSecondary">
         You get only the papers you can see. Each download is noted in the paper's History.
@@ -56,3 +62,7 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): 
     </Screen>
   );
 }
+
+const createStyles = defineStyles(({ spacing }) => ({
+  contents: { gap: spacing.ms },
+}));

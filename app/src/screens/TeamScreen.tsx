@@ -22,7 +22,7 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElemen
           />
         }
         footer={
-          <ActionBar>
+          <ActionBar direction="row">
             <Button
               label="Invite"
               icon="account-plus"

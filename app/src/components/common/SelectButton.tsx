@@ -54,6 +54,7 @@ const createStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
     borderWidth: 1,
     borderColor: colors.inputOutline,
     borderRadius: radii.md,
+    backgroundColor: colors.card,
   },
   invalid: { borderColor: colors.error },
   value: { flex: 1 },

@@ -6,7 +6,7 @@ import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatCount, joinDetails } from '../../utils/format';
-import { AppText, EmptyState, ErrorState, IconTile, LoadingState, Notice } from '../common';
+import { EmptyState, ErrorState, IconTile, LoadingState, Notice, RowText } from '../common';
 
 interface ContentRowProps {
   icon: IconName;
@@ -20,12 +20,7 @@ function ContentRow({ icon, tone, title, description }: ContentRowProps): ReactE
   return (
     <View accessible style={styles.row}>
       <IconTile icon={icon} tone={tone} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="small" color="textSecondary">
-          {description}
-        </AppText>
-      </View>
+      <RowText title={title} subtitle={description} />
     </View>
   );
 }
@@ -86,5 +81,4 @@ export function ExportContents({
 
 const createStyles = defineStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-  text: { flex: 1 },
 }));

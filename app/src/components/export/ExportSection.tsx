@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { Card, SectionHeading } from '../common';
+import { SectionHeading } from '../common';
 
 export function ExportSection({
   title,
@@ -9,13 +9,13 @@ export function ExportSection({
 }: PropsWithChildren<{ title: string }>): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeading title={title} />
-      <Card style={styles.card}>{children}</Card>
+      {children}
     </View>
   );
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
-  card: { gap: spacing.ms },
+  section: { gap: spacing.sm },
 }));

@@ -5,7 +5,7 @@ import { useImport } from '../../context/ImportContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { listNewFiles, type ImportPlan } from '../../services/import/importPlan';
 import { formatCount } from '../../utils/format';
-import { ActionBar, Button, ButtonRow, Notice } from '../common';
+import { ActionBar, Button, Notice } from '../common';
 
 interface PlanActionsProps {
   plan: ImportPlan;
@@ -18,8 +18,8 @@ export function PlanActions({ plan, duplicateUris }: PlanActionsProps): ReactEle
   const confirmation = useMutation({ mutationFn: () => confirmPlan(plan) });
   const fileCount = plan.groups.flatMap((group) => listNewFiles(group, duplicateUris)).length;
 
-  return (
-    <ActionBar>
+  const notice = (
+    <>
       {!isOnline && (
         <Notice
           tone="warning"
@@ -28,20 +28,23 @@ export function PlanActions({ plan, duplicateUris }: PlanActionsProps): ReactEle
         />
       )}
       {confirmation.error && <Notice tone="error" message={getErrorMessage(confirmation.error)} />}
-      <ButtonRow>
-        <Button
-          label="Cancel"
-          variant="outline"
-          disabled={confirmation.isPending}
-          onPress={() => void cancelPlan(plan).catch(console.warn)}
-        />
-        <Button
-          label={fileCount === 0 ? 'Nothing to import' : `Import ${formatCount(fileCount, 'file')}`}
-          loading={confirmation.isPending}
-          disabled={fileCount === 0 || !isOnline}
-          onPress={() => confirmation.mutate()}
-        />
-      </ButtonRow>
+    </>
+  );
+  return (
+    <ActionBar direction="row" notice={notice}>
+      {' '}
+      <Button
+        label="Cancel"
+        variant="outline"
+        disabled={confirmation.isPending}
+        onPress={() => void cancelPlan(plan).catch(console.warn)}
+      />
+      <Button
+        label={fileCount === 0 ? 'Nothing to import' : `Import ${formatCount(fileCount, 'file')}`}
+        loading={confirmation.isPending}
+        disabled={fileCount === 0 || !isOnline}
+        onPress={() => confirmation.mutate()}
+      />
     </ActionBar>
   );
 }

@@ -41,8 +41,10 @@ export function InviteForm({ header, onCreated }: InviteFormProps): ReactElement
   );
 
   const footer = (
-    <ActionBar direction="column">
-      {errorMessage && <Notice tone="error" message={errorMessage} />}
+    <ActionBar
+      direction="row"
+      notice={errorMessage && <Notice tone="error" message={errorMessage} />}
+    >
       <Button label="Send invite" loading={isSubmitting} onPress={submitForm} />
     </ActionBar>
   );

@@ -57,8 +57,10 @@ export function MemberForm({ member, header }: MemberFormProps): ReactElement {
   }
 
   const footer = (
-    <ActionBar direction="column">
-      {update.isError && <Notice tone="error" message={getErrorMessage(update.error)} />}
+    <ActionBar
+      direction="row"
+      notice={update.isError && <Notice tone="error" message={getErrorMessage(update.error)} />}
+    >
       <Button
         label="Save changes"
         disabled={!hasChanges}
