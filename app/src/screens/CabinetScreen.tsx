@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { BasketSummary } from '../components/cabinet/BasketSummary';
 import { CabinetScrollView } from '../components/cabinet/CabinetScrollView';
 import { DrawerList } from '../components/cabinet/DrawerList';
 import { RecentDocuments } from '../components/cabinet/RecentDocuments';
 import { SendInOnlyHome } from '../components/cabinet/SendInOnlyHome';
-import { Header, IconButton, Screen, SearchButton, SummaryCard } from '../components/common';
+import { Button, Header, Screen, SearchButton } from '../components/common';
 import { FirstRunGuide } from '../components/firstRun/FirstRunGuide';
 import { ScanButton } from '../components/layout/ScanButton';
 import { useMember } from '../context/AuthContext';
@@ -19,10 +20,12 @@ export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>): ReactE
         <Header
           title={businessName ?? 'Cabinet'}
           actions={
-            <IconButton
+            <Button
+              compact
               icon="upload"
-              label="Import files"
-              color="primary"
+              label="Import"
+              aria-label="Import files"
+              variant="text"
               onPress={() => navigation.navigate('Import')}
             />
           }
@@ -37,21 +40,7 @@ export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>): ReactE
                 label="Search papers and folders"
                 onPress={() => navigation.navigate('Search')}
               />
-              <SummaryCard
-                items={[
-                  {
-                    label: 'Filing Basket',
-                    value: cabinet.basketCount,
-                    onPress: () => navigation.navigate('FilingBasket'),
-                  },
-                  {
-                    label: 'Review Basket',
-                    value: cabinet.reviewCount,
-                    tone: cabinet.reviewCount > 0 ? 'warning' : 'success',
-                    onPress: () => navigation.navigate('ReviewBasket'),
-                  },
-                ]}
-              />
+              <BasketSummary cabinet={cabinet} />
               <DrawerList cabinet={cabinet} />
               <FirstRunGuide cabinet={cabinet} />
               <RecentDocuments cabinet={cabinet} />

@@ -22,7 +22,9 @@ export function DrawerScreen({ navigation, route }: RootScreenProps<'Drawer'>): 
     <Header
       title={title}
       subtitle={drawer && formatCount(drawer.documentCount, 'paper')}
-      actions={drawer && <AccessHeaderActions item={{ ...drawer, type: 'drawer' }} />}
+      actions={
+        drawer && <AccessHeaderActions item={{ ...drawer, type: 'drawer' }} showsLabels={isWide} />
+      }
       onBack={isWide ? undefined : navigation.goBack}
     />
   );

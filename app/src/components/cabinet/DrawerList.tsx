@@ -8,6 +8,7 @@ import { formatCount, joinDetails } from '../../utils/format';
 import { showSuccessToast } from '../../utils/toast';
 import { ContainerCard, EmptyState } from '../common';
 import { NO_PAPERS_MESSAGE } from '../documents/typeFilters';
+import { LockIcon } from '../locks/LockIcon';
 import { CardGrid } from './CardGrid';
 import { ContainerMenu } from './ContainerMenu';
 import { LazyNameSheet } from './LazyNameSheet';
@@ -45,7 +46,7 @@ export function DrawerList({ cabinet }: { cabinet: Cabinet }): ReactElement {
             icon="archive"
             title={drawer.name}
             subtitle={describeDrawer(drawer, cabinet)}
-            locked={drawer.lockedTo !== null}
+            badges={<LockIcon hasOwnLock={drawer.lockedTo !== null} size={16} />}
             onPress={() => navigation.navigate('Drawer', { drawerId: drawer.id })}
             onMorePress={isOwner ? () => menu.open(drawer) : undefined}
           />

@@ -27,14 +27,14 @@ export function FolderCard({
       {...getFolderAppearance(folder)}
       title={folder.name}
       subtitle={joinDetails([drawerName, countText])}
-      badge={
+      badges={
         <>
           <LockIcon
             hasOwnLock={folder.lockedTo !== null}
             lockedContainer={isDrawerLocked ? 'drawer' : undefined}
             size={16}
           />
-          {folder.sensitive && <Badge label="Sensitive" tone="neutral" />}
+          {folder.sensitive && <Badge label="Sensitive" icon="shield-lock" tone="warning" />}
         </>
       }
       onPress={onPress}

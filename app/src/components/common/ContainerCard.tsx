@@ -15,20 +15,22 @@ interface ContainerCardProps {
   subtitle: string;
   icon: IconName;
   tone?: Tone;
-  locked?: boolean;
-  badge?: ReactNode;
+  /** Shown after the subtitle. */
+  badges?: ReactNode;
   onPress(): void;
   onMorePress?(): void;
 }
 
-/** A drawer or a folder. The overflow button is a sibling of the main button, drawn over it. */
+/**
+ * A drawer or a folder. The overflow button is a sibling of the main button, drawn over it.
+ * A long press also calls `onMorePress`, since the floating button can cover the overflow button.
+ */
 export function ContainerCard({
   title,
   subtitle,
   icon,
   tone,
-  locked,
-  badge,
+  badges,
   onPress,
   onMorePress,
 }: ContainerCardProps): ReactElement {
@@ -37,26 +39,25 @@ export function ContainerCard({
     <Card style={styles.card}>
       <Touchable
         onPress={() => onPress()}
+        onLongPress={onMorePress}
         style={[styles.main, onMorePress && styles.mainWithMoreButton]}
       >
         <IconTile icon={icon} tone={tone} size={48} />
         <View style={styles.text}>
-          <View style={styles.titleRow}>
-            <AppText variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </AppText>
-            {locked && <Icon name="lock" size={16} label="Locked" />}
-            {badge}
-          </View>
-          <AppText variant="small" color="textSecondary">
-            {subtitle}
+          <AppText variant="heading" numberOfLines={2}>
+            {title}
           </AppText>
+          <View style={styles.subtitleRow}>
+            <AppText variant="small" color="textSecondary" style={styles.subtitle}>
+              {subtitle}
+            </AppText>
+            {badges}
+          </View>
         </View>
         {!onMorePress && <Icon name="chevron-right" />}
       </Touchable>
       {onMorePress && (
         <IconButton
-          filled
           icon="dots-vertical"
           label={`More actions for ${title}`}
           color="textSecondary"
@@ -69,7 +70,7 @@ export function ContainerCard({
 }
 
 const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
-  card: { justifyContent: 'center', padding: 0 },
+  card: { flexGrow: 1, justifyContent: 'center', padding: 0 },
   main: {
     flexDirection: 'row',
     flexGrow: 1,
@@ -78,9 +79,14 @@ const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
     padding: spacing.md,
     borderRadius: radii.lg,
   },
-  mainWithMoreButton: { paddingRight: sizes.touchTarget + spacing.md },
+  mainWithMoreButton: { paddingRight: sizes.touchTarget + spacing.sm },
   text: { flex: 1, gap: spacing.xxs },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  title: { maxWidth: '100%' },
-  moreButton: { position: 'absolute', right: spacing.ms },
+  subtitleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  subtitle: { maxWidth: '100%' },
+  moreButton: { position: 'absolute', right: spacing.xs },
 }));

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { spacing } from '../../constants/theme';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { Action } from './action';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+const MAX_FONT_SCALE = 1.3;
 
 interface FloatingButtonProps extends Required<Action> {
   /** The bottom safe-area inset, on screens without a tab bar. */
@@ -19,11 +22,13 @@ export function FloatingButton({
   const styles = useStyles(createStyles);
   return (
     <Touchable
-      aria-label={label}
       onPress={() => onPress()}
       style={[styles.button, { bottom: spacing.md + bottomInset }]}
     >
-      <Icon name={icon} size={28} color="onPrimary" />
+      <Icon name={icon} color="onPrimary" />
+      <AppText variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </AppText>
     </Touchable>
   );
 }

@@ -17,7 +17,7 @@ export function SectionHeading({ title, action }: SectionHeadingProps): ReactEle
       <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
         {title}
       </AppText>
-      {action && <Button {...action} compact variant="text" />}
+      {action && <Button {...action} compact variant="text" style={styles.action} />}
     </View>
   );
 }
@@ -31,4 +31,6 @@ const createStyles = defineStyles(({ spacing }) => ({
     columnGap: spacing.sm,
   },
   title: { maxWidth: '100%', paddingVertical: spacing.xs },
+  // Aligns the button's label, not its padding, with the edge of the cards below.
+  action: { marginRight: -spacing.ms },
 }));

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
-import { SettingsRow } from '../common';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { Card, SettingsRow } from '../common';
 
-interface GuideStepProps {
+export interface GuideStepProps {
   title: string;
   hint: string;
   icon: IconName;
@@ -20,13 +21,20 @@ export function GuideStep({
   isDone,
   onPress,
 }: GuideStepProps): ReactElement {
+  const styles = useStyles(createStyles);
   return (
-    <SettingsRow
-      title={title}
-      subtitle={isDone ? 'Finished' : hint}
-      icon={isDone ? 'check' : icon}
-      tone={isDone ? 'success' : tone}
-      onPress={onPress}
-    />
+    <Card style={styles.card}>
+      <SettingsRow
+        title={title}
+        subtitle={isDone ? 'Finished' : hint}
+        icon={isDone ? 'check' : icon}
+        tone={isDone ? 'success' : tone}
+        onPress={onPress}
+      />
+    </Card>
   );
 }
+
+const createStyles = defineStyles(() => ({
+  card: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden', padding: 0 },
+}));

@@ -4,14 +4,13 @@ import { View } from 'react-native';
 import { useMember } from '../../context/AuthContext';
 import { useInvites } from '../../hooks/useInvites';
 import { useMembers } from '../../hooks/useMembers';
-import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { ReminderSettings } from '../account/ReminderSettings';
-import { AppText, Button, Card, SectionHeading, Sheet } from '../common';
-import { GuideStep } from './GuideStep';
+import { CardGrid } from '../cabinet/CardGrid';
+import { AppText, Button, Sheet } from '../common';
+import { GuideStep, type GuideStepProps } from './GuideStep';
 import { useGuideProgress } from './useGuideProgress';
 
 export function GuideSteps({ hasDocuments }: { hasDocuments: boolean }): ReactElement {
-  const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const isOwner = useMember().role === 'owner';
   const { progress, saveProgress } = useGuideProgress();
@@ -27,40 +26,44 @@ export function GuideSteps({ hasDocuments }: { hasDocuments: boolean }): ReactEl
     if (isComplete) saveProgress('dismissed');
   }, [isComplete, saveProgress]);
 
+  const steps: (GuideStepProps & { id: string })[] = [
+    {
+      id: 'scan',
+      title: 'Scan your first paper',
+      hint: 'Use the camera, or pick a PDF.',
+      icon: 'line-scan',
+      tone: 'primary',
+      isDone: hasDocuments,
+      onPress: () => navigation.navigate('Scan'),
+    },
+    {
+      id: 'invite',
+      title: 'Invite a colleague',
+      hint: 'You decide what each person sees.',
+      icon: 'account-plus',
+      tone: 'purple',
+      isDone: hasInvited,
+      onPress: () => navigation.navigate('Invite'),
+    },
+    {
+      id: 'reminders',
+      title: 'Set your reminders',
+      hint: 'Know before a bill or renewal is due.',
+      icon: 'bell',
+      tone: 'warning',
+      isDone: hasSetReminders,
+      onPress: () => setIsSheetVisible(true),
+    },
+  ];
+
   return (
-    <View style={styles.section}>
-      <SectionHeading
+    <View>
+      <CardGrid
         title="Get started"
         action={{ label: 'Hide guide', onPress: () => saveProgress('dismissed') }}
+        items={steps.filter(({ id }) => isOwner || id !== 'invite')}
+        renderCard={(step) => <GuideStep {...step} />}
       />
-      <Card style={styles.card}>
-        <GuideStep
-          title="Scan your first paper"
-          hint="Use the camera, or pick a PDF."
-          icon="line-scan"
-          tone="primary"
-          isDone={hasDocuments}
-          onPress={() => navigation.navigate('Scan')}
-        />
-        {isOwner && (
-          <GuideStep
-            title="Invite a colleague"
-            hint="You decide what each person sees."
-            icon="account-plus"
-            tone="purple"
-            isDone={hasInvited}
-            onPress={() => navigation.navigate('Invite')}
-          />
-        )}
-        <GuideStep
-          title="Set your reminders"
-          hint="Know before a bill or renewal is due."
-          icon="bell"
-          tone="warning"
-          isDone={hasSetReminders}
-          onPress={() => setIsSheetVisible(true)}
-        />
-      </Card>
       <Sheet
         visible={isSheetVisible}
         title="Set your reminders"
@@ -78,8 +81,3 @@ export function GuideSteps({ hasDocuments }: { hasDocuments: boolean }): ReactEl
     </View>
   );
 }
-
-const createStyles = defineStyles(({ spacing }) => ({
-  section: { gap: spacing.sm },
-  card: { overflow: 'hidden', padding: 0, paddingVertical: spacing.xs },
-}));

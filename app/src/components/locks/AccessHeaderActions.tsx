@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import type { IconName } from '../../constants/icons';
 import { useMember } from '../../context/AuthContext';
 import { useItemMenu } from '../../hooks/useItemMenu';
 import { useLayout } from '../../hooks/useLayout';
-import { IconButton } from '../common';
+import { Button, IconButton } from '../common';
 import type { AccessSheetName } from './AccessSheets';
 import { LazyAccessSheets } from './LazyAccessSheets';
 import type { LockableItem } from './lockableItem';
@@ -16,35 +17,33 @@ const LABELS = {
 interface AccessHeaderActionsProps {
   item: LockableItem;
   hasInheritedLock?: boolean;
+  /** For a header that has room for text beside the icons. */
+  showsLabels?: boolean;
 }
 
 /** An owner's header buttons. A narrow header has room for Lock only. */
 export function AccessHeaderActions({
   item,
   hasInheritedLock,
+  showsLabels,
 }: AccessHeaderActionsProps): ReactElement | null {
   const { role } = useMember();
   const { isWide } = useLayout();
   const sheet = useItemMenu<AccessSheetName>();
   if (role !== 'owner') return null;
-  const iconWithoutOwnLock = hasInheritedLock ? 'lock-outline' : 'lock-open-variant';
+  const labels = LABELS[item.type];
+  const lockIcon = item.lockedTo || hasInheritedLock ? 'lock' : 'lock-open-variant';
+
+  function renderButton(sheetName: AccessSheetName, icon: IconName): ReactElement {
+    const action = { icon, label: labels[sheetName], onPress: () => sheet.open(sheetName) };
+    if (showsLabels) return <Button {...action} compact variant="text" />;
+    return <IconButton {...action} color="primary" />;
+  }
 
   return (
     <>
-      {isWide && (
-        <IconButton
-          icon="eye"
-          label={LABELS[item.type].visibility}
-          color="primary"
-          onPress={() => sheet.open('visibility')}
-        />
-      )}
-      <IconButton
-        icon={item.lockedTo ? 'lock' : iconWithoutOwnLock}
-        label={LABELS[item.type].lock}
-        color="primary"
-        onPress={() => sheet.open('lock')}
-      />
+      {isWide && renderButton('visibility', 'eye')}
+      {renderButton('lock', lockIcon)}
       {sheet.item && (
         <LazyAccessSheets
           item={item}

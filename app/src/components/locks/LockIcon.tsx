@@ -3,17 +3,17 @@ import { Icon } from '../common';
 
 interface LockIconProps {
   hasOwnLock: boolean;
-  lockedContainer: 'folder' | 'drawer' | undefined;
+  lockedContainer?: 'folder' | 'drawer';
   size?: number;
 }
 
-/** Filled for the item's own lock, outlined for an inherited one. */
+/** Marks an item that is under its own or an inherited lock. */
 export function LockIcon({
   hasOwnLock,
   lockedContainer,
   size = 18,
 }: LockIconProps): ReactElement | null {
-  if (hasOwnLock) return <Icon name="lock" size={size} label="Locked" />;
-  if (!lockedContainer) return null;
-  return <Icon name="lock-outline" size={size} label={`In a locked ${lockedContainer}`} />;
+  if (!hasOwnLock && !lockedContainer) return null;
+  const label = hasOwnLock ? 'Locked' : `In a locked ${lockedContainer}`;
+  return <Icon name="lock" size={size} label={label} />;
 }
