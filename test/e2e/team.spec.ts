@@ -35,7 +35,8 @@ test('an owner steps down when there is another owner', async ({ page, server, o
   await page.getByRole('radio', { name: /^Member/ }).click();
   await page.getByRole('button', { name: 'Save changes' }).click();
   await page.getByRole('button', { name: 'Step down' }).click();
-  await expect(page.getByText("You're a member")).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Account' })).toBeVisible();
+  await expect(page.getByText('Member', { exact: true })).toBeVisible();
 });
 
 test('the app follows a removal made elsewhere', async ({ page, server, owner }) => {

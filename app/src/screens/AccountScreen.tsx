@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { BackupStatusRow } from '../components/account/BackupStatusRow';
+import { BusinessSettings } from '../components/account/BusinessSettings';
 import { LeavingSettings } from '../components/account/LeavingSettings';
 import { NameSetting } from '../components/account/NameSetting';
 import { PasswordSetting } from '../components/account/PasswordSetting';
@@ -12,7 +12,6 @@ import { Header, Screen, SettingsGroup, SettingsRow } from '../components/common
 import { ShortcutsSetting } from '../components/shortcuts/ShortcutsSetting';
 import { useAuth, useMember } from '../context/AuthContext';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
-import { OWNER_SCREENS } from '../navigation/ownerScreens';
 
 export function AccountScreen(): ReactElement {
   const navigation = useNavigation();
@@ -23,6 +22,9 @@ export function AccountScreen(): ReactElement {
   return (
     <Screen scroll grouped header={<Header title="Account" />}>
       <ProfileSummary member={member} />
+      {member.businessName !== null && <BusinessSettings businessName={member.businessName} />}
+      <ReminderSettings />
+      {member.businessName !== null && <SuggestionSettings />}
       <SettingsGroup title="Profile">
         <NameSetting />
         <PasswordSetting />
@@ -34,44 +36,6 @@ export function AccountScreen(): ReactElement {
           onPress={() => navigation.navigate('Devices')}
         />
       </SettingsGroup>
-      <ReminderSettings />
-      {member.businessName !== null && <SuggestionSettings />}
-      {member.businessName !== null && (
-        <SettingsGroup title="Business">
-          <SettingsRow
-            icon="domain"
-            tone="orange"
-            title={member.businessName}
-            subtitle={member.role === 'owner' ? "You're an owner" : "You're a member"}
-          />
-          <SettingsRow
-            icon="cloud-upload"
-            tone="success"
-            title="Sent"
-            subtitle="What this device sent, and when it arrived"
-            onPress={() => navigation.navigate('Sent')}
-          />
-          <SettingsRow
-            icon="download"
-            tone="teal"
-            title="Export"
-            subtitle="Download a folder, a drawer or everything"
-            onPress={() => navigation.navigate('Export')}
-          />
-          {member.role === 'owner' &&
-            OWNER_SCREENS.map(({ name, description, icon, tone }) => (
-              <SettingsRow
-                key={name}
-                icon={icon}
-                tone={tone}
-                title={name}
-                subtitle={description}
-                onPress={() => navigation.navigate(name)}
-              />
-            ))}
-          {member.role === 'owner' && <BackupStatusRow />}
-        </SettingsGroup>
-      )}
       <ShortcutsSetting />
       <LeavingSettings />
       <SignOutButton />

@@ -8,8 +8,8 @@ import { formatDateTime } from '../../utils/dates';
 import { SettingsRow } from '../common';
 
 const APPEARANCES: Record<BackupStatus['health'], { title: string; icon: IconName; tone: Tone }> = {
-  ok: { title: 'Backups', icon: 'history', tone: 'success' },
-  pending: { title: 'Backups', icon: 'history', tone: 'neutral' },
+  ok: { title: 'Backups', icon: 'shield-check', tone: 'success' },
+  pending: { title: 'Backups', icon: 'clock-outline', tone: 'neutral' },
   failed: { title: 'The latest backup failed', icon: 'alert-circle', tone: 'error' },
   overdue: { title: 'A backup is overdue', icon: 'alert', tone: 'warning' },
 };
