@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMember } from '../../context/AuthContext';
-import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatDayHeading } from '../../utils/dates';
-import { AppText, Badge, ListRow, SectionHeading } from '../common';
+import { AppText, Badge, ListHeading, ListRow } from '../common';
 import { DocumentThumbnail } from '../documents/DocumentThumbnail';
 import type { AgendaEntry } from './agenda';
 import { AGENDA_KINDS } from './agendaKinds';
@@ -21,13 +20,12 @@ export function AgendaRow({
   selectedDocumentId,
   onOpenDocument,
 }: AgendaRowProps): ReactElement {
-  const styles = useStyles(createStyles);
   const { timeZone } = useMember();
   const { date, document, kind, note } = entry;
 
   return (
-    <View style={styles.entry}>
-      {date !== previousEntry?.date && <SectionHeading title={formatDayHeading(date, timeZone)} />}
+    <View>
+      {date !== previousEntry?.date && <ListHeading title={formatDayHeading(date, timeZone)} />}
       <ListRow
         title={document.name}
         leading={<DocumentThumbnail document={document} />}
@@ -44,7 +42,3 @@ export function AgendaRow({
     </View>
   );
 }
-
-const createStyles = defineStyles(({ spacing }) => ({
-  entry: { gap: spacing.sm },
-}));

@@ -2,9 +2,8 @@ import type { ReviewItem } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMemberName } from '../../hooks/useMemberName';
-import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
-import { Badge, Button, ListRow, SectionHeading } from '../common';
+import { Badge, Button, ListHeading, ListRow } from '../common';
 import { DocumentThumbnail } from '../documents/DocumentThumbnail';
 import { describeItemDate, REASONS } from '../review/reviewText';
 import type { DocumentSelectionProps } from './viewProps';
@@ -27,7 +26,6 @@ export function TeamItemRow({
   onOpenDocument,
   onReassign,
 }: TeamItemRowProps): ReactElement {
-  const styles = useStyles(createStyles);
   const today = useToday();
   const assigneeName = useMemberName(item.assigneeId);
   const { document } = item;
@@ -35,8 +33,8 @@ export function TeamItemRow({
   const startsSection = !previousItem || getSectionTitle(previousItem, today) !== sectionTitle;
 
   return (
-    <View style={styles.entry}>
-      {startsSection && <SectionHeading title={sectionTitle} />}
+    <View>
+      {startsSection && <ListHeading title={sectionTitle} />}
       <View role="group" aria-label={document.name}>
         <ListRow
           title={document.name}
@@ -52,7 +50,3 @@ export function TeamItemRow({
     </View>
   );
 }
-
-const createStyles = defineStyles(({ spacing }) => ({
-  entry: { gap: spacing.sm },
-}));

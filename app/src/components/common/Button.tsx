@@ -13,6 +13,7 @@ const LABEL_COLORS = {
   secondary: 'primary',
   outline: 'text',
   text: 'primary',
+  neutralText: 'textSecondary',
   danger: 'onPrimary',
   dangerText: 'error',
 } as const satisfies Record<string, ColorName>;
@@ -79,6 +80,7 @@ const createStyles = defineStyles(({ colors, radii, sizes, spacing, tints }) => 
   secondary: { backgroundColor: tints.primary },
   outline: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   text: { outlineOffset: 0 },
+  neutralText: { outlineOffset: 0 },
   danger: { backgroundColor: colors.error },
   dangerText: { outlineOffset: 0 },
 }));

@@ -32,18 +32,30 @@ export function OptionRow({
   onPress,
 }: OptionRowProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isHighlighted = selected && !disabled;
+  const isAlwaysSelected = selected && disabled;
+
   return (
     <Touchable
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.row, selected && styles.selected]}
+      style={[styles.row, isHighlighted && styles.highlighted, isAlwaysSelected && styles.opaque]}
     >
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <RowText title={label} subtitle={description} titleColor={selected ? 'primary' : 'text'} />
+      <RowText
+        title={label}
+        subtitle={description}
+        titleColor={isHighlighted ? 'primary' : 'text'}
+      />
       {trailing}
-      {selected && <Icon name={multiple ? 'checkbox-marked' : 'check'} color="primary" />}
+      {selected && (
+        <Icon
+          name={multiple ? 'checkbox-marked' : 'check-circle'}
+          color={disabled ? 'inputOutline' : 'primary'}
+        />
+      )}
       {!selected && multiple && <Icon name="checkbox-blank-outline" />}
     </Touchable>
   );
@@ -57,5 +69,7 @@ const createStyles = defineStyles(({ radii, spacing, tints }) => ({
     padding: spacing.sm,
     borderRadius: radii.lg,
   },
-  selected: { backgroundColor: tints.primary },
+  highlighted: { backgroundColor: tints.primary },
+  // Overrides the dimming of a disabled control, because the row still carries information.
+  opaque: { opacity: 1 },
 }));

@@ -27,7 +27,7 @@ export function SheetHeader({ title, hasHandle, onClose }: SheetHeaderProps): Re
       onResponderRelease={({ nativeEvent }) => {
         if (nativeEvent.pageY - swipeStartYRef.current >= MIN_DISMISS_SWIPE_DISTANCE) onClose();
       }}
-      style={styles.header}
+      style={[styles.header, hasHandle && styles.headerWithHandle]}
     >
       {hasHandle && <View style={styles.handle} />}
       <View style={styles.row}>
@@ -48,6 +48,7 @@ export function SheetHeader({ title, hasHandle, onClose }: SheetHeaderProps): Re
 
 const createStyles = defineStyles(({ colors, radii, spacing }) => ({
   header: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  headerWithHandle: { paddingTop: spacing.lg },
   handle: {
     position: 'absolute',
     top: spacing.sm,

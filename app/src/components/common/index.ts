@@ -22,6 +22,7 @@ export * from './Header';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './ListHeading';
 export * from './ListRow';
 export * from './LoadingState';
 export * from './NameSheet';

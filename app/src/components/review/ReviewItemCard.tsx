@@ -5,7 +5,7 @@ import { useMemberName } from '../../hooks/useMemberName';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../utils/format';
-import { AppText, Badge, Button, Card, IconButton, Touchable } from '../common';
+import { AppText, Badge, Button, Card, Touchable } from '../common';
 import { DocumentThumbnail } from '../documents/DocumentThumbnail';
 import { MarkDoneButton } from './MarkDoneButton';
 import { describeItemDate, REASONS } from './reviewText';
@@ -32,6 +32,8 @@ export function ReviewItemCard({
   const styles = useStyles(createStyles);
   const today = useToday();
   const assignerName = useMemberName(item.assignedBy === item.assigneeId ? null : item.assignedBy);
+  // The date badge already names the `review` reason.
+  const reasonLabel = item.reason !== 'review' && REASONS[item.reason].label;
 
   return (
     <Card
@@ -45,26 +47,38 @@ export function ReviewItemCard({
           <AppText variant="bodyStrong" numberOfLines={2}>
             {item.document.name}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {joinDetails([REASONS[item.reason].label, assignerName && `From ${assignerName}`])}
-          </AppText>
-          <Badge {...describeItemDate(item, today)} />
-          {item.note !== null && (
-            <AppText variant="small" style={styles.note}>
-              “{item.note}”
+          <View style={styles.details}>
+            <Badge {...describeItemDate(item, today)} />
+            <AppText variant="caption" color="textSecondary" style={styles.detailText}>
+              {joinDetails([reasonLabel, assignerName && `From ${assignerName}`])}
             </AppText>
-          )}
+          </View>
+          {item.note !== null && <AppText variant="small">“{item.note}”</AppText>}
         </View>
       </Touchable>
       <View style={styles.actions}>
         <MarkDoneButton item={item} checkDoublePress={checkDoublePress} />
-        <Button label="Pass to…" variant="text" compact onPress={onPass} />
-        <Button label="Snooze" variant="text" compact onPress={onSnooze} />
-        <IconButton
-          icon="comment-check-outline"
-          label="Add a note and finish"
-          color="primary"
+        <Button
+          label="Pass to…"
+          variant="neutralText"
+          compact
+          onPress={onPass}
+          style={styles.secondaryAction}
+        />
+        <Button
+          label="Snooze"
+          variant="neutralText"
+          compact
+          onPress={onSnooze}
+          style={styles.secondaryAction}
+        />
+        <Button
+          label="Note"
+          aria-label="Add a note and finish"
+          variant="neutralText"
+          compact
           onPress={onAddNote}
+          style={styles.secondaryAction}
         />
       </View>
     </Card>
@@ -81,15 +95,23 @@ const createStyles = defineStyles(({ colors, radii, spacing }) => ({
     padding: spacing.ms,
     borderRadius: radii.lg,
   },
-  text: { flex: 1, gap: spacing.xxs },
-  note: { marginTop: spacing.xs },
+  text: { flex: 1, gap: spacing.xs },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
+  detailText: { maxWidth: '100%' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    padding: spacing.xs,
+    padding: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  secondaryAction: { paddingHorizontal: spacing.sm },
 }));

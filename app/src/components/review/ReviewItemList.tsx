@@ -5,7 +5,7 @@ import { useItemMenu } from '../../hooks/useItemMenu';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useReviewItems } from '../../hooks/useReviewItems';
 import { useToday } from '../../hooks/useToday';
-import { EmptyState, SectionHeading } from '../common';
+import { EmptyState, ListHeading } from '../common';
 import { PagedList } from '../documents/PagedList';
 import { CompleteItemSheet } from './CompleteItemSheet';
 import { buildReviewEntries } from './reviewEntries';
@@ -36,7 +36,7 @@ export function ReviewItemList({
         items={query.data && buildReviewEntries(query.data.pages, today)}
         renderItem={({ item: { heading, item } }) => (
           <>
-            {heading !== undefined && <SectionHeading title={heading} />}
+            {heading !== undefined && <ListHeading title={heading} />}
             <ReviewItemCard
               item={item}
               isSelected={item.documentId === selectedDocumentId}

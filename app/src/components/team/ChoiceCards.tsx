@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { Card, Notice, OptionRow, SectionHeading } from '../common';
+import { Card, Icon, Notice, OptionRow, SectionHeading } from '../common';
 
 export interface Choice<Value> {
   value: Value;
@@ -40,6 +40,9 @@ export function ChoiceCards<Value extends string>({
             <OptionRow
               {...rowProps}
               selected={value === selectedValue}
+              trailing={
+                value !== selectedValue && <Icon name="radiobox-blank" color="inputOutline" />
+              }
               onPress={() => onSelect(value)}
             />
           </Card>
