@@ -19,6 +19,14 @@
         border: 10px solid #1a202c;
         border-radius: 32px;
       }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #2f3747;
+        }
+        iframe {
+          border-color: #07080c;
+        }
+      }
     </style>
   </head>
   <body>

@@ -114,7 +114,7 @@ test('applies the edits of a plan for a chosen directory', async ({ page, owner 
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a folder' }).click();
   await (await chooser).setFiles(test.info().outputPath('Vendors'));
-  await page.getByRole('button', { name: 'Main / Vendors' }).click();
+  await page.getByRole('button', { name: 'Main › Vendors' }).click();
   await page.getByRole('checkbox', { name: 'Menu.pdf' }).click();
   await page.getByRole('switch', { name: 'Sensitive' }).click();
   await page.getByRole('button', { name: 'Goes to' }).click();

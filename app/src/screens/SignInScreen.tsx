@@ -11,17 +11,22 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       title="Sign in"
       footerText="New to Drawerful?"
       footerAction={{ label: 'Sign up', onPress: () => navigation.navigate('SignUp') }}
-      belowFooter={<ServerAddressSetting />}
+      belowFooter={
+        <>
+          <Button
+            compact
+            label="I have an invite code"
+            variant="text"
+            onPress={() => navigation.navigate('Join')}
+          />
+          <ServerAddressSetting />
+        </>
+      }
     >
       <SignInForm
         onEmailLinkPress={(email) =>
           navigation.navigate('EmailLink', email ? { email } : undefined)
         }
-      />
-      <Button
-        label="I have an invite code"
-        variant="text"
-        onPress={() => navigation.navigate('Join')}
       />
     </AuthLayout>
   );

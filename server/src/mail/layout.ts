@@ -12,16 +12,16 @@ export interface MailContent {
 // Inline styles and table layout, because many mail clients ignore style sheets.
 const FONT = "font-family:-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 const STYLES = {
-  body: 'margin:0;padding:32px 16px;background:#f8fafc',
+  body: 'margin:0;padding:32px 16px;background:#fafbfc',
   layout: 'max-width:480px;margin:0 auto',
   brand: `${FONT};padding:0 4px 16px;font-size:20px;font-weight:700;color:#5558f0`,
-  card: `${FONT};padding:32px;background:#ffffff;border:1px solid #e2e8f0;border-radius:16px`,
-  heading: 'margin:0 0 12px;font-size:22px;line-height:28px;color:#0f172a',
-  paragraph: 'margin:0 0 20px;font-size:16px;line-height:24px;color:#334155',
-  code: 'margin:0 0 20px;padding:16px 8px;background:#f1f2fe;border-radius:12px;text-align:center;font:700 28px Menlo,Consolas,monospace;letter-spacing:4px;color:#312e81',
+  card: `${FONT};padding:24px;word-break:break-word;background:#ffffff;border:1px solid #e2e8f0;border-radius:16px`,
+  heading: 'margin:0 0 12px;font-size:24px;line-height:32px;color:#2d3748',
+  paragraph: 'margin:0 0 20px;font-size:16px;line-height:24px;color:#2d3748',
+  code: 'margin:0 0 20px;padding:16px 8px;background:#f1f2fe;border-radius:12px;text-align:center;font:700 28px Menlo,Consolas,monospace;letter-spacing:4px;color:#5558f0',
   button:
     'display:block;padding:14px 24px;background:#5558f0;border-radius:12px;text-align:center;font-size:16px;font-weight:600;text-decoration:none;color:#ffffff',
-  footnote: `${FONT};padding:16px 4px 0;font-size:13px;line-height:20px;color:#475569`,
+  footnote: `${FONT};padding:16px 4px 0;font-size:14px;line-height:20px;color:#5f6c81`,
 };
 
 export function renderText({ heading, paragraphs, code, action, footnote }: MailContent): string {

@@ -28,7 +28,7 @@ export function ImportStart(): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, pickDirectory && styles.dropZone]}>
       <IconTile icon="cloud-upload" size={56} round />
       <AppText variant="heading" align="center">
         {pickDirectory ? 'Drop files or a whole folder' : 'Bring in PDFs and photos'}
@@ -59,8 +59,9 @@ export function ImportStart(): ReactElement {
   );
 }
 
-const createStyles = defineStyles(({ spacing }) => ({
+const createStyles = defineStyles(({ colors, spacing }) => ({
   card: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
+  dropZone: { paddingVertical: spacing.xxl, borderStyle: 'dashed', borderColor: colors.primary },
   hint: { maxWidth: 420 },
   buttons: {
     flexDirection: 'row',

@@ -23,7 +23,7 @@ export function describeDestination(
       (name) => name.toLowerCase() === folderName.toLowerCase(),
     );
     return {
-      label: `${drawerName} / ${folderName}`,
+      label: `${drawerName} › ${folderName}`,
       names: { drawerName, folderName },
       creationLabel: drawer ? 'New folder' : 'New drawer',
       isSensitiveFolder: !drawer && isSensitiveDefault,
@@ -37,7 +37,7 @@ export function describeDestination(
     return { label, names: null, creationLabel: null, isSensitiveFolder: false };
   }
   return {
-    label: `${drawer.name} / ${folder.name}`,
+    label: `${drawer.name} › ${folder.name}`,
     names: { drawerName: drawer.name, folderName: folder.name },
     creationLabel: null,
     isSensitiveFolder: folder.sensitive,
