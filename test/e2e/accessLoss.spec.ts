@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { addMember, setLock, setMemberAccess, uploadDocument } from '../helpers/cabinet';
 import { createPdf } from '../helpers/files';
 import { expect, signIn, test } from './fixtures';
-import { getThumbnails } from './thumbnails';
+import { waitForThumbnails } from './thumbnails';
 
 const DOCUMENT_NAME = 'Bonus schedule';
 
@@ -24,7 +24,7 @@ test('a 403 removes a document from a list that cannot be refetched', async ({
   const { id } = await uploadDocument(owner, { name: DOCUMENT_NAME, folderId });
   await uploadDocument(owner, { name: 'Fuel invoice', folderId });
   await signIn(page, member, `/app/folders/${folderId}`);
-  await expect(getThumbnails(page)).toHaveCount(2);
+  await waitForThumbnails(page, 2);
   await blockListRequests(page);
   await setLock(server, 'document', id, [owner]);
 
@@ -43,7 +43,10 @@ test('a 403 on a page image removes the open document', async ({ page, server, o
     folderId: owner.folderIds.AP,
     files,
   });
+  // The details load after the pages, and must not be the first requests to get a 403.
+  const detailResponses = [/\/dates$/, /\/review-items/].map((url) => page.waitForResponse(url));
   await signIn(page, member, `/app/documents/${id}`);
+  await Promise.all(detailResponses);
   const pageImages = page.locator(`img[src*="${id}"]`);
   await expect(pageImages.nth(0)).toHaveJSProperty('complete', true);
   await expect(pageImages.nth(1)).toHaveJSProperty('complete', true);

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { addMember, setLock, uploadDocument } from '../helpers/cabinet';
 import { expect, signIn, test } from './fixtures';
 import { readStoredRecords, waitForCachedText, waitForServiceWorker } from './serviceWorker';
-import { getThumbnails } from './thumbnails';
+import { waitForThumbnails } from './thumbnails';
 
 const DOCUMENT_NAME = 'Fuel invoice';
 /** Appears in the persisted cache once it has been rewritten after a failed refetch. */
@@ -113,7 +113,7 @@ test('a 403 deletes the document from the persisted lists', async ({ page, serve
   const folderId = owner.folderIds.AP;
   const { id } = await uploadDocument(owner, { name: DOCUMENT_NAME, folderId });
   await signIn(page, member, `/app/folders/${folderId}`);
-  await expect(getThumbnails(page)).toHaveCount(1);
+  await waitForThumbnails(page, 1);
   await waitForCachedText(page, DOCUMENT_NAME);
   await page.route('**/folders/*/documents?*', (route) => route.abort());
   await setLock(server, 'document', id, [owner]);

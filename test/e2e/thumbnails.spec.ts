@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addMember, setLock, uploadDocument } from '../helpers/cabinet';
 import { expect, signIn, test } from './fixtures';
-import { getThumbnails } from './thumbnails';
+import { getThumbnails, waitForThumbnails } from './thumbnails';
 
 function recordThumbnailRequests(page: Page, documentId: string) {
   const urls: string[] = [];
@@ -14,10 +14,11 @@ function recordThumbnailRequests(page: Page, documentId: string) {
 
 /** Unmounts the list's thumbnails, then mounts new ones. */
 async function switchToGrid(page: Page) {
-  const rowThumbnail = await getThumbnails(page).elementHandle();
+  await waitForThumbnails(page, 1);
+  const rowContainer = await getThumbnails(page).locator('..').elementHandle();
   await page.getByRole('radio', { name: 'Thumbnails' }).click();
-  await rowThumbnail?.waitForElementState('hidden');
-  await expect(getThumbnails(page)).toBeVisible();
+  await rowContainer?.waitForElementState('hidden');
+  await waitForThumbnails(page, 1);
 }
 
 test('a thumbnail that is displayed twice is downloaded once', async ({ page, server, owner }) => {
@@ -37,12 +38,12 @@ test('a 403 clears the cached thumbnails', async ({ page, server, owner }) => {
   const lockedDocument = await uploadDocument(owner, { name: 'Bonus schedule', folderId });
   const requestUrls = recordThumbnailRequests(page, visibleDocument.id);
   await signIn(page, await addMember(server, owner), `/app/folders/${folderId}`);
-  await expect(getThumbnails(page)).toHaveCount(2);
+  await waitForThumbnails(page, 2);
   await setLock(server, 'document', lockedDocument.id, [owner]);
 
   await page.getByText('Bonus schedule').click();
   await page.getByRole('button', { name: 'Go back' }).click();
-  await expect(getThumbnails(page)).toHaveCount(1);
+  await waitForThumbnails(page, 1);
   await switchToGrid(page);
 
   expect(requestUrls).toHaveLength(2);

@@ -1,28 +1,19 @@
-import { useEffect, useEffectEvent, useState, type CSSProperties, type ReactElement } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
 import type { ThumbnailImageProps } from '../components';
-import { downloadThumbnail, getCachedThumbnail } from './thumbnailCache';
+import { attachThumbnail } from './thumbnailCache';
 
-function CachedImage({ source: { uri }, onError }: ThumbnailImageProps): ReactElement | null {
-  const [dataUrl, setDataUrl] = useState(() => getCachedThumbnail(uri));
+export function ThumbnailImage({ source: { uri }, onError }: ThumbnailImageProps): ReactElement {
+  const containerRef = useRef<HTMLDivElement>(null);
   const reportError = useEffectEvent(() => onError());
 
-  useEffect(() => {
-    if (dataUrl) return;
-    const controller = new AbortController();
-    downloadThumbnail(uri, controller.signal).then(setDataUrl, () => {
-      if (!controller.signal.aborted) reportError();
-    });
-    return () => controller.abort();
+  useLayoutEffect(() => {
+    if (containerRef.current) return attachThumbnail(containerRef.current, uri, reportError);
     // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
-  }, [uri, dataUrl]);
+  }, [uri]);
 
-  if (!dataUrl) return null;
-  return <img src={dataUrl} alt="" draggable={false} onError={onError} style={imageStyle} />;
+  return <div ref={containerRef} style={containerStyle} />;
 }
 
-/** Thumbnails are sent with `no-store`, so a plain `img` would download one on every mount. */
-export function ThumbnailImage(props: ThumbnailImageProps): ReactElement {
-  return <CachedImage key={props.source.uri} {...props} />;
-}
-
-const imageStyle: CSSProperties = { width: '100%', height: '100%', objectFit: 'cover' };
+// Containment keeps an image's arrival from laying out the list around it.
+const containerStyle: CSSProperties = { position: 'absolute', inset: 0, contain: 'size layout' };

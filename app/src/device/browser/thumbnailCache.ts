@@ -1,35 +1,47 @@
-import axios from 'axios';
-
 const MAX_ENTRY_COUNT = 300;
 
-/** Data URLs by thumbnail URI, oldest first. Unlike a `Blob`, a string is never paged to disk. */
-let dataUrls = new Map<string, string>();
+/**
+ * Loaded image elements that are not in the document, by URI, oldest first. Thumbnails are sent
+ * with `no-store`, so a new element would download its image again.
+ */
+const detachedImages = new Map<string, HTMLImageElement>();
+/** Part of each URL, because a browser reuses a loaded image until it is garbage-collected. */
+let cacheVersion = 0;
 
-function readDataUrl(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(new Error('FileReader failed', { cause: reader.error }));
-    reader.readAsDataURL(blob);
-  });
+function createImage(uri: string): HTMLImageElement {
+  const url = new URL(uri);
+  url.searchParams.set('cacheVersion', String(cacheVersion));
+  const image = Object.assign(new Image(), { src: url.href, alt: '', draggable: false });
+  Object.assign(image.style, { width: '100%', height: '100%', objectFit: 'cover' });
+  return image;
 }
 
-export function getCachedThumbnail(uri: string): string | undefined {
-  return dataUrls.get(uri);
-}
+/** Appends the thumbnail at `uri` to `container`. Returns the function that removes it. */
+export function attachThumbnail(
+  container: HTMLElement,
+  uri: string,
+  onError: () => void,
+): () => void {
+  const imageVersion = cacheVersion;
+  const image = detachedImages.get(uri) ?? createImage(uri);
+  detachedImages.delete(uri);
+  image.onerror = onError;
+  container.append(image);
 
-/** Downloads and caches the thumbnail at `uri`. Returns its data URL. */
-export async function downloadThumbnail(uri: string, signal: AbortSignal): Promise<string> {
-  // A download that outlasts `clearThumbnailCache` writes to the discarded map.
-  const cache = dataUrls;
-  const response = await axios.get<Blob>(uri, { responseType: 'blob', signal });
-  const dataUrl = await readDataUrl(response.data);
-  cache.set(uri, dataUrl);
-  const [oldestUri] = cache.keys();
-  if (oldestUri && cache.size > MAX_ENTRY_COUNT) cache.delete(oldestUri);
-  return dataUrl;
+  return () => {
+    image.onerror = null;
+    image.remove();
+    const isLoaded = image.complete && image.naturalWidth > 0;
+    // Removing `src` cancels the download and releases the image.
+    if (!isLoaded || imageVersion !== cacheVersion) return image.removeAttribute('src');
+
+    detachedImages.set(uri, image);
+    const [oldestUri] = detachedImages.keys();
+    if (oldestUri && detachedImages.size > MAX_ENTRY_COUNT) detachedImages.delete(oldestUri);
+  };
 }
 
 export function clearThumbnailCache(): void {
-  dataUrls = new Map();
+  detachedImages.clear();
+  cacheVersion += 1;
 }
