@@ -61,7 +61,7 @@ export function ImportStart(): ReactElement {
 
 const createStyles = defineStyles(({ colors, spacing }) => ({
   card: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
-  dropZone: { paddingVertical: spacing.xxl, borderStyle: 'dashed', borderColor: colors.primary },
+  dropZone: { borderStyle: 'dashed', borderColor: colors.primary },
   hint: { maxWidth: 420 },
   buttons: {
     flexDirection: 'row',

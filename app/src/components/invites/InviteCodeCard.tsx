@@ -40,7 +40,7 @@ export function InviteCodeCard({ invite, onRevoked }: InviteCodeCardProps): Reac
   return (
     <View style={styles.container}>
       {invite.mailed ? (
-        <Notice tone="success" icon="email" message={`We e-mailed this invite to ${email}.`} />
+        <Notice tone="success" icon="email" message={`We e-mailed this invite to ${email}`} />
       ) : (
         <Notice
           tone="warning"

@@ -51,7 +51,7 @@ export function Sidebar({ selection }: { selection: SidebarSelection }): ReactEl
         {renderTab('Cabinet')}
         {renderTab('FilingBasket')}
         {renderTab('ReviewBasket')}
-        <View style={styles.divider} />
+        {Boolean(cabinet?.drawers.length) && <View style={styles.divider} />}
         {cabinet?.drawers.map((drawer, index) => (
           <SidebarDrawer
             key={drawer.id}
