@@ -10,11 +10,14 @@ const CONNECTION_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const CASING = 'snake_case';
 
-const SESSION_OPTIONS = [
+/** Statements, because an `options` parameter in the URL would replace startup options. */
+const SESSION_SETTINGS = [
   // Visibility subqueries inflate cost estimates, and JIT then takes longer than the query.
-  '-c jit=off',
+  'set jit = off',
   // PostgreSQL releases the locks of a machine that lost power after a minute, not two hours.
-  '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3',
+  'set tcp_keepalives_idle = 30',
+  'set tcp_keepalives_interval = 10',
+  'set tcp_keepalives_count = 3',
 ];
 
 const clientsByTransaction = new WeakMap<QueryExecutor, pg.PoolClient>();
@@ -52,7 +55,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'drawerful',
-    options: SESSION_OPTIONS.join(' '),
+    onConnect: (client) => client.query(SESSION_SETTINGS.join('; ')),
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // `rotate-key` detects an idle server by its open connection.
