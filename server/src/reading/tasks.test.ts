@@ -1,11 +1,12 @@
+import os from 'node:os';
 import { createOwner, listNames, uploadDocument } from '@drawerful/test/helpers/cabinet';
 import { createJpeg, createPdf } from '@drawerful/test/helpers/files';
 import { waitForReading } from '@drawerful/test/helpers/reading';
 import { startTestServer } from '@drawerful/test/helpers/server';
 import { sql } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startJobRunner } from '../jobs/runner';
-import { WorkerOperationError } from '../pages/decoder/workerPool';
+import { WorkerTimeoutError } from '../pages/decoder/workerProcesses';
 import { listPageSources } from '../pages/queries';
 import { StoreUnavailableError } from '../storage/objectStore';
 import { ocrTask } from './ocrTask';
@@ -47,7 +48,9 @@ async function uploadPdfForOcr(pageCount) {
   return upload;
 }
 
-function createTimeoutDependencies() {
+function createTimeoutDependencies({ loadAverage = 0 } = {}) {
+  const loadAverageSpy = vi.spyOn(os, 'loadavg').mockReturnValue([loadAverage]);
+  onTestFinished(() => loadAverageSpy.mockRestore());
   const pageReader = createPageReader(['eng'], 1);
   onTestFinished(() => pageReader.close());
   return { ...server.dependencies, pageReader };
@@ -58,7 +61,7 @@ test('a first timeout fails the job, so that it is retried', async () => {
 
   const result = ocrTask.run(createTimeoutDependencies(), firstPage, 1);
 
-  await expect(result).rejects.toThrow(WorkerOperationError);
+  await expect(result).rejects.toThrow(WorkerTimeoutError);
 });
 
 test('a timeout on the last attempt ends reading and keeps the entry held', async () => {
@@ -68,6 +71,15 @@ test('a timeout on the last attempt ends reading and keeps the entry held', asyn
 
   const { body } = await owner.get(`/documents/${id}`);
   expect(body).toMatchObject({ reading: 'done', holdReason: 'unrecognized', pageCount: 1 });
+});
+
+test('a third timeout is retried while every core is busy', async () => {
+  const { firstPage } = await uploadFile(await createJpeg());
+  const dependencies = createTimeoutDependencies({ loadAverage: os.availableParallelism() + 1 });
+
+  const result = ocrTask.run(dependencies, firstPage, LAST_ATTEMPT);
+
+  await expect(result).rejects.toThrow(WorkerTimeoutError);
 });
 
 test('a partly read document is searchable', async () => {

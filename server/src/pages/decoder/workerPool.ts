@@ -8,8 +8,6 @@ import {
   type WorkerPoolOptions,
 } from './workerProcesses';
 
-export { WorkerOperationError };
-
 /** The exports of a worker's entry module. */
 type WorkerModule = Record<string, (input: never) => Promise<unknown>>;
 

@@ -8,6 +8,8 @@ const ALLOCATOR_ENVIRONMENT = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '
 /** The operation threw, its worker exited, or it timed out. */
 export class WorkerOperationError extends Error {}
 
+export class WorkerTimeoutError extends WorkerOperationError {}
+
 export interface WorkerPoolOptions {
   /** The URL of the worker's entry module, without its extension. */
   entryUrl: URL;
@@ -67,8 +69,10 @@ export async function runInWorker<Result>(
   try {
     return await workers.run(input, { name, signal });
   } catch (cause) {
-    const outcome = signal.aborted ? `exceeded timeoutMs=${timeoutMs}` : 'failed';
-    throw new WorkerOperationError(`Worker operation=${name} ${outcome}`, { cause });
+    if (signal.aborted) {
+      throw new WorkerTimeoutError(`Worker operation=${name} exceeded timeoutMs=${timeoutMs}`);
+    }
+    throw new WorkerOperationError(`Worker operation=${name} failed`, { cause });
   } finally {
     clearTimeout(timer);
   }
