@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { endpoints, formatDefaultName, formatDefaultPaperDate } from '@drawerful/contract';
+import { endpoints, formatDefaultName, getLocalDate } from '@drawerful/contract';
 import type { CreateDocumentBody } from '@drawerful/contract';
 import {
   listFolderDocuments,
@@ -37,7 +37,7 @@ function buildDocument(
     sensitive: Boolean(body.sensitive || folder?.sensitive),
     holdReason: folder ? null : 'unread',
     lockedTo: null,
-    paperDate: body.paperDate ?? formatDefaultPaperDate(capturedAt, member.timeZone),
+    paperDate: body.paperDate ?? getLocalDate(capturedAt, member.timeZone),
     dueDate: body.dueDate ?? null,
     expiryDate: body.expiryDate ?? null,
     assigneeId: body.assigneeId ?? null,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { endpoints, formatDefaultPaperDate } from '@drawerful/contract';
+import { endpoints, getLocalDate } from '@drawerful/contract';
 import { REMINDER_LEAD_DAYS, REVIEW_FORECAST_DAY_COUNT } from '@drawerful/contract';
 import type { ReviewItem } from '@drawerful/contract';
 import { listMembers, listVisibleDocuments, paginateItems, requireItem } from './queries';
@@ -14,7 +14,7 @@ function addDays(calendarDate: string, dayCount: number): string {
 }
 
 function getToday(member: StoredMember): string {
-  return formatDefaultPaperDate(new Date(), member.timeZone);
+  return getLocalDate(new Date(), member.timeZone);
 }
 
 function insertItem(store: Store, fields: Omit<StoredReviewItem, 'id' | 'status' | 'doneAt'>) {

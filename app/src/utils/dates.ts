@@ -1,4 +1,4 @@
-import { createDateFormatter } from '@drawerful/contract';
+import { createDateFormatter, getLocalDate } from '@drawerful/contract';
 
 const DAY_MS = 86_400_000;
 
@@ -6,7 +6,6 @@ const FORMAT_OPTIONS = {
   date: { year: 'numeric', month: 'short', day: 'numeric' },
   weekdayDate: { weekday: 'long', year: 'numeric', month: 'short', day: 'numeric' },
   month: { year: 'numeric', month: 'long' },
-  numericDate: { year: 'numeric', month: '2-digit', day: '2-digit' },
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -62,8 +61,7 @@ export function formatDateTime(instant: Instant, timeZone: string): string {
 
 /** Returns the YYYY-MM-DD date of `instant` in `timeZone`. */
 export function toCalendarDate(instant: Instant, timeZone: string): string {
-  const [month, day, year] = formatInstant(instant, 'numericDate', timeZone).split('/');
-  return `${year}-${month}-${day}`;
+  return getLocalDate(new Date(instant), timeZone);
 }
 
 /** Formats YYYY-MM-DD as "Today", "Yesterday", "Tomorrow" or "Monday, Jan 4, 2027". */

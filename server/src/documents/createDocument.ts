@@ -2,7 +2,7 @@ import {
   type CreateDocumentBody,
   type DocumentDetail,
   formatDefaultName,
-  formatDefaultPaperDate,
+  getLocalDate,
 } from '@drawerful/contract';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
@@ -61,7 +61,7 @@ function buildRequestedValues(
     holdReason: null,
     reading: 'pending',
     lockedTo: null,
-    paperDate: body.paperDate ?? formatDefaultPaperDate(capturedAt ?? createdAt, actor.timeZone),
+    paperDate: body.paperDate ?? getLocalDate(capturedAt ?? createdAt, actor.timeZone),
     dueDate: body.dueDate ?? null,
     expiryDate: body.expiryDate ?? null,
     assigneeId: null,

@@ -1,10 +1,3 @@
-import { formatDefaultPaperDate } from '@drawerful/contract';
-
-/** Returns the YYYY-MM-DD date of `instant` in `timeZone`. */
-export function getLocalDate(instant: Date, timeZone: string): string {
-  return formatDefaultPaperDate(instant, timeZone);
-}
-
 /** Adds `dayCount`, which may be negative, to a YYYY-MM-DD date. */
 export function addDays(date: string, dayCount: number): string {
   const midnight = new Date(`${date}T00:00:00Z`);

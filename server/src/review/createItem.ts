@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { CreateReviewItemBody, ReviewItem } from '@drawerful/contract';
+import { type CreateReviewItemBody, getLocalDate, type ReviewItem } from '@drawerful/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { loadVisibleDocument } from '../access/loaders';
@@ -9,7 +9,6 @@ import { memoizePreparedQuery } from '../db/queryCache';
 import type { Dependencies } from '../dependencies';
 import { acquireAccessLock } from '../team/accessLock';
 import { loadAssignee } from './assigneeAccess';
-import { getLocalDate } from './calendarDates';
 import { findDeadlineAssigneeId, updateDeadlineAssignee } from './deadlineItems';
 import { IS_OPEN_ITEM, loadItemRow } from './queries';
 import { reconcileDocument } from './reassignment';

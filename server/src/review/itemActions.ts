@@ -1,4 +1,4 @@
-import type { AuditAction, UpdateReviewItemBody } from '@drawerful/contract';
+import { type AuditAction, getLocalDate, type UpdateReviewItemBody } from '@drawerful/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { recordAuditEvent } from '../audit/recordEvent';
@@ -6,7 +6,6 @@ import type { ChangedFields } from '../audit/tables';
 import type { Transaction } from '../db/types';
 import { ApiError } from '../http/apiError';
 import { loadAssignee } from './assigneeAccess';
-import { getLocalDate } from './calendarDates';
 import type { ItemWithDocument } from './serializers';
 import { type ReviewItemRow, reviewItems } from './tables';
 

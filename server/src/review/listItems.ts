@@ -1,6 +1,7 @@
 import {
   calendarDateSchema,
   type DocumentReviewItemQuery,
+  getLocalDate,
   type ListQuery,
   type ListResponse,
   type ReviewItem,
@@ -15,7 +16,6 @@ import type { Dependencies } from '../dependencies';
 import { findSuggestedFolders } from '../documents/serializers';
 import { documents } from '../documents/tables';
 import { buildKeysetPage } from '../http/pagination';
-import { getLocalDate } from './calendarDates';
 import { buildItemVisibility, buildOpenItemVisibility, buildReviewBasketFilter } from './queries';
 import { buildReviewItem, type ItemWithDocument } from './serializers';
 import { reviewItems } from './tables';

@@ -1,4 +1,4 @@
-import { REVIEW_FORECAST_DAY_COUNT, type ReviewForecast } from '@drawerful/contract';
+import { getLocalDate, REVIEW_FORECAST_DAY_COUNT, type ReviewForecast } from '@drawerful/contract';
 import { count, eq, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import { buildDocumentVisibility } from '../access/visibility';
@@ -6,7 +6,7 @@ import { memoizeQuery } from '../db/queryCache';
 import type { QueryExecutor } from '../db/types';
 import { documents } from '../documents/tables';
 import { ApiError } from '../http/apiError';
-import { addDays, getLocalDate } from './calendarDates';
+import { addDays } from './calendarDates';
 import { type ReviewItemRow, reviewItems } from './tables';
 
 /** Has no bind parameter, so the planner can always match it to the partial indexes. */
