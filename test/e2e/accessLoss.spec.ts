@@ -43,10 +43,11 @@ test('a 403 on a page image removes the open document', async ({ page, server, o
     folderId: owner.folderIds.AP,
     files,
   });
-  // The details load after the pages, and must not be the first requests to get a 403.
-  const detailResponses = [/\/dates$/, /\/review-items/].map((url) => page.waitForResponse(url));
+  // The viewer's other reads and polls must not be the first requests to get a 403.
+  await page.route(/\/documents\/[^/]+\/(dates|duplicate|metadata|reading|review-items)/, (route) =>
+    route.abort(),
+  );
   await signIn(page, member, `/app/documents/${id}`);
-  await Promise.all(detailResponses);
   const pageImages = page.locator(`img[src*="${id}"]`);
   await expect(pageImages.nth(0)).toHaveJSProperty('complete', true);
   await expect(pageImages.nth(1)).toHaveJSProperty('complete', true);

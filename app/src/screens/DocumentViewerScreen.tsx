@@ -11,7 +11,7 @@ export function DocumentViewerScreen({
   const { documentId, page } = route.params;
   // This query mounts together with the viewer's, so they share one request and one "view" event.
   const { data: document } = useDocument(documentId);
-  useScreenTitle(document?.name);
+  useScreenTitle(document?.name ?? 'Paper');
 
   return (
     <DocumentViewer
