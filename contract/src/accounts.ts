@@ -44,7 +44,7 @@ export const emailSchema = z
   .overwrite(normalizeEmail)
   .max(254, 'Enter a valid e-mail address.')
   .pipe(z.email({ pattern: EMAIL_PATTERN, error: 'Enter a valid e-mail address.' }));
-export const passwordSchema = z
+const passwordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
   .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`);
@@ -103,7 +103,7 @@ export const setPasswordBodySchema = z.object({
 export const deleteAccountBodySchema = setPasswordBodySchema.pick({ currentPassword: true });
 
 /** One session of the account. */
-export const signedInDeviceSchema = z.object({
+const signedInDeviceSchema = z.object({
   id: idSchema,
   name: z.string(),
   kind: z.enum(['phone', 'computer', 'other']),

@@ -4,7 +4,7 @@ import type { Endpoint } from './endpoint';
 import { memberVisibilitySchema } from './locks';
 import { routes } from './routes';
 
-export const assigneeListSchema = z.object({
+const assigneeListSchema = z.object({
   isInBasket: z.boolean(),
   /** Every member, by name. `failedConditions` are those that would still fail once assigned. */
   members: z.array(memberVisibilitySchema),

@@ -61,7 +61,7 @@ export const HIDDEN_FOLDER_ID = 'hidden';
 
 const changedFieldsSchema = z.record(z.string(), z.unknown()).nullable();
 
-export const auditEventSchema = z.object({
+const auditEventSchema = z.object({
   id: z.string(),
   businessId: idSchema,
   documentId: idSchema.nullable(),
@@ -78,7 +78,7 @@ export const auditEventSchema = z.object({
 });
 export type AuditEvent = z.infer<typeof auditEventSchema>;
 
-export const activityQuerySchema = listQuerySchema.extend({
+const activityQuerySchema = listQuerySchema.extend({
   actorId: idSchema.optional(),
   /** Comma-separated. An event with any of these actions matches. */
   actions: z

@@ -3,7 +3,7 @@ import { timestampSchema } from './common';
 import type { Endpoint } from './endpoint';
 import { routes } from './routes';
 
-export const backupStatusSchema = z.object({
+const backupStatusSchema = z.object({
   /** "pending": no backup has run. "failed": the latest one failed. "overdue": none ran lately. */
   health: z.enum(['ok', 'pending', 'failed', 'overdue']),
   lastSuccessAt: timestampSchema.nullable(),

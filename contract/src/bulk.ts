@@ -9,7 +9,7 @@ import { routes } from './routes';
 
 export const MAX_BULK_DOCUMENT_COUNT = 100;
 
-export const bulkActionSchema = z.discriminatedUnion('type', [
+const bulkActionSchema = z.discriminatedUnion('type', [
   updateDocumentBodySchema
     .pick({ confirmedMemberIds: true })
     .extend({ type: z.literal('move'), folderId: idSchema }),
@@ -20,7 +20,7 @@ export const bulkActionSchema = z.discriminatedUnion('type', [
 ]);
 export type BulkAction = z.infer<typeof bulkActionSchema>;
 
-export const bulkActionBodySchema = z.object({
+const bulkActionBodySchema = z.object({
   action: bulkActionSchema,
   documentIds: z
     .array(idSchema)
@@ -29,7 +29,7 @@ export const bulkActionBodySchema = z.object({
 });
 export type BulkActionBody = z.infer<typeof bulkActionBodySchema>;
 
-export const bulkActionResponseSchema = z.object({
+const bulkActionResponseSchema = z.object({
   /** One entry per id in `documentIds`, in order: its error, or null if the action succeeded. */
   errors: z.array(errorResponseSchema.nullable()),
 });

@@ -33,7 +33,7 @@ export const SENSITIVE_FOLDER_NAMES: readonly DefaultFolderName[] = [
   'I-9',
 ];
 
-export const businessSchema = z.object({
+const businessSchema = z.object({
   id: idSchema,
   name: z.string(),
   createdAt: timestampSchema,
@@ -69,7 +69,7 @@ export function isAlwaysSensitive({ defaultName }: Pick<Folder, 'defaultName'>):
 }
 
 /** Every drawer and folder visible to the caller, for navigation and folder pickers. */
-export const cabinetSchema = z.object({
+const cabinetSchema = z.object({
   drawers: z.array(drawerSchema),
   folders: z.array(folderSchema),
   basketCount: z.int(),
@@ -79,7 +79,7 @@ export const cabinetSchema = z.object({
 export type Cabinet = z.infer<typeof cabinetSchema>;
 
 export const nameBodySchema = z.object({ name: nameSchema });
-export const folderBodySchema = nameBodySchema.extend({ sensitive: z.boolean().optional() });
+const folderBodySchema = nameBodySchema.extend({ sensitive: z.boolean().optional() });
 export type FolderBody = z.infer<typeof folderBodySchema>;
 
 export const cabinetEndpoints = {

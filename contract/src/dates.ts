@@ -6,7 +6,7 @@ import { routes } from './routes';
 export const dateFieldNameSchema = z.enum(['paperDate', 'dueDate', 'expiryDate']);
 export type DateFieldName = z.infer<typeof dateFieldNameSchema>;
 
-export const foundDateSchema = z.object({
+const foundDateSchema = z.object({
   field: dateFieldNameSchema,
   printedText: z.string(),
   /** Two dates, month-first then day-first, if `printedText` is ambiguous; otherwise one. */

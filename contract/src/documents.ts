@@ -14,7 +14,7 @@ import { MAX_PAGES_PER_DOCUMENT } from './limits';
 import { pageSchema } from './pages';
 import { routes } from './routes';
 
-export const documentSourceSchema = z.enum(['scan', 'share', 'web']);
+const documentSourceSchema = z.enum(['scan', 'share', 'web']);
 export type DocumentSource = z.infer<typeof documentSourceSchema>;
 
 export const documentTypeFilterSchema = z.enum([

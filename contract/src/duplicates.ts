@@ -4,7 +4,7 @@ import { documentSummarySchema } from './documents';
 import type { Endpoint } from './endpoint';
 import { routes } from './routes';
 
-export const MAX_LOOKUP_HASHES = 100;
+const MAX_LOOKUP_HASHES = 100;
 
 const hashListSchema = z.object({
   /** SHA-256 digests in hex. */
@@ -12,10 +12,10 @@ const hashListSchema = z.object({
 });
 
 /** A null `folderId` is the Filing Basket. */
-export const hashLookupBodySchema = hashListSchema.extend({ folderId: idSchema.nullable() });
+const hashLookupBodySchema = hashListSchema.extend({ folderId: idSchema.nullable() });
 export type HashLookupBody = z.infer<typeof hashLookupBodySchema>;
 
-export const duplicateSchema = documentSummarySchema.pick({ id: true, name: true, folderId: true });
+const duplicateSchema = documentSummarySchema.pick({ id: true, name: true, folderId: true });
 export type Duplicate = z.infer<typeof duplicateSchema>;
 
 export const duplicateEndpoints = {

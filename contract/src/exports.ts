@@ -4,7 +4,7 @@ import type { Endpoint } from './endpoint';
 import { routes } from './routes';
 
 /** This many ids fit in the server's JSON body limit. */
-export const MAX_EXPORT_SELECTION_SIZE = 5_000;
+const MAX_EXPORT_SELECTION_SIZE = 5_000;
 
 /** The earliest and latest `paperDate`, both inclusive. */
 export const exportDateRangeSchema = z
@@ -16,7 +16,7 @@ export const exportDateRangeSchema = z
 export type ExportDateRange = z.infer<typeof exportDateRangeSchema>;
 
 /** A document must match every field that is set. `{}` selects the whole cabinet. */
-export const exportFilterSchema = exportDateRangeSchema.safeExtend({
+const exportFilterSchema = exportDateRangeSchema.safeExtend({
   drawerId: idSchema.optional(),
   folderId: idSchema.optional(),
   documentIds: z
@@ -27,7 +27,7 @@ export const exportFilterSchema = exportDateRangeSchema.safeExtend({
 });
 export type ExportFilter = z.infer<typeof exportFilterSchema>;
 
-export const exportSummarySchema = z.object({
+const exportSummarySchema = z.object({
   fileName: z.string(),
   documentCount: z.int(),
   pageCount: z.int(),
@@ -35,7 +35,7 @@ export const exportSummarySchema = z.object({
 });
 export type ExportSummary = z.infer<typeof exportSummarySchema>;
 
-export const preparedExportSchema = exportSummarySchema.extend({ id: idSchema });
+const preparedExportSchema = exportSummarySchema.extend({ id: idSchema });
 export type PreparedExport = z.infer<typeof preparedExportSchema>;
 
 export const exportEndpoints = {

@@ -29,7 +29,7 @@ export function buildInviteLink(serverUrl: string, code: string): string {
   return `${serverUrl}/app/join?code=${code}`;
 }
 
-export const inviteSchema = memberAccessSchema.extend({
+const inviteSchema = memberAccessSchema.extend({
   id: idSchema,
   businessId: idSchema,
   code: z.string(),
@@ -43,7 +43,7 @@ export const inviteSchema = memberAccessSchema.extend({
 export type Invite = z.infer<typeof inviteSchema>;
 
 /** `code` is null except for its creator: an owner who had read it could use it after removal. */
-export const pendingInviteSchema = inviteSchema.extend({ code: z.string().nullable() });
+const pendingInviteSchema = inviteSchema.extend({ code: z.string().nullable() });
 export type PendingInvite = z.infer<typeof pendingInviteSchema>;
 
 export const createInviteBodySchema = memberAccessSchema

@@ -11,10 +11,4 @@ export const DELETE_UNDO_WINDOW_MS = 60_000;
 /** The app abandons a suggestion request after this time. The server answers within it. */
 export const SUGGESTION_TIMEOUT_MS = 10_000;
 
-export const ACCEPTED_MEDIA_TYPES = [
-  'application/pdf',
-  'image/jpeg',
-  'image/png',
-  'image/heic',
-] as const;
-export type MediaType = (typeof ACCEPTED_MEDIA_TYPES)[number];
+export type MediaType = 'application/pdf' | 'image/jpeg' | 'image/png' | 'image/heic';

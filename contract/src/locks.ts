@@ -9,7 +9,7 @@ import { routes } from './routes';
 export type LockableType = 'drawer' | 'folder' | 'document';
 
 /** The names of the visibility conditions. A member sees an item when all of them hold. */
-export const accessConditionSchema = z.enum([
+const accessConditionSchema = z.enum([
   'drawerAllowed',
   'drawerLock',
   'folderAllowed',
@@ -31,7 +31,7 @@ export const memberVisibilitySchema = memberSchema
   });
 export type MemberVisibility = z.infer<typeof memberVisibilitySchema>;
 
-export const itemAccessSchema = z.object({
+const itemAccessSchema = z.object({
   /** The item's own lock, without those of its folder and drawer. */
   lockedTo: lockedToSchema,
   /** Every member of the business, by name. */

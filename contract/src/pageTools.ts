@@ -6,8 +6,8 @@ import { MAX_PAGES_PER_DOCUMENT } from './limits';
 import { pageEndpoints, pageSchema } from './pages';
 import { routes } from './routes';
 
-export const MAX_SPLIT_PART_COUNT = 100;
-export const MAX_MERGE_DOCUMENT_COUNT = 100;
+const MAX_SPLIT_PART_COUNT = 100;
+const MAX_MERGE_DOCUMENT_COUNT = 100;
 
 /** `width` and `height` are those of the file's page, before `rotation`. */
 const layoutPageSchema = pageSchema.pick({
@@ -18,7 +18,7 @@ const layoutPageSchema = pageSchema.pick({
 });
 export type LayoutPage = z.infer<typeof layoutPageSchema>;
 
-export const pageLayoutSchema = z.object({
+const pageLayoutSchema = z.object({
   name: z.string(),
   /** The current pages, in position order. */
   pages: z.array(layoutPageSchema),
@@ -35,7 +35,7 @@ const pagePlacementsSchema = z
   .min(1, 'A paper needs at least one page.')
   .max(MAX_PAGES_PER_DOCUMENT, 'A document can have at most 2,000 pages.');
 
-export const updatePageLayoutBodySchema = z
+const updatePageLayoutBodySchema = z
   .object({
     /** The indexes of the current pages when the edit began, in position order. */
     expectedIndexes: z.array(z.int()),
@@ -54,7 +54,7 @@ export const updatePageLayoutBodySchema = z
   }, 'A page can be used only once.');
 export type UpdatePageLayoutBody = z.infer<typeof updatePageLayoutBodySchema>;
 
-export const mergeDocumentsBodySchema = z.object({
+const mergeDocumentsBodySchema = z.object({
   /** In page order. The first document receives the pages of the others. */
   documentIds: z
     .array(idSchema)

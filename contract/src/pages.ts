@@ -4,7 +4,7 @@ import type { Endpoint } from './endpoint';
 import { routes } from './routes';
 
 /** Clockwise degrees. */
-export const rotationSchema = z.literal([0, 90, 180, 270]);
+const rotationSchema = z.literal([0, 90, 180, 270]);
 export type Rotation = z.infer<typeof rotationSchema>;
 
 export const pageSchema = z.object({
@@ -22,7 +22,7 @@ export const pageSchema = z.object({
 export type Page = z.infer<typeof pageSchema>;
 
 /** "large" is for a zoomed page. */
-export const pageImageSizeSchema = z.enum(['thumb', 'full', 'large']);
+const pageImageSizeSchema = z.enum(['thumb', 'full', 'large']);
 export type PageImageSize = z.infer<typeof pageImageSizeSchema>;
 
 const pageParamsSchema = idParamsSchema.extend({

@@ -4,7 +4,7 @@ import { documentDetailSchema } from './documents';
 import type { Endpoint } from './endpoint';
 import { routes } from './routes';
 
-export const readingStatusSchema = documentDetailSchema.pick({ reading: true, holdReason: true });
+const readingStatusSchema = documentDetailSchema.pick({ reading: true, holdReason: true });
 export type ReadingStatus = z.infer<typeof readingStatusSchema>;
 
 export const readingEndpoints = {

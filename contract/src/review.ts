@@ -12,7 +12,7 @@ import type { Endpoint } from './endpoint';
 import { routes } from './routes';
 import { countCharacters, normalizeText } from './text';
 
-export const MAX_REVIEW_NOTE_LENGTH = 500;
+const MAX_REVIEW_NOTE_LENGTH = 500;
 export const REVIEW_FORECAST_DAY_COUNT = 30;
 
 export const reviewReasonSchema = z.enum(['review', 'due', 'expiry']);
@@ -33,7 +33,7 @@ export const reviewNoteSchema = z
     `Use ${MAX_REVIEW_NOTE_LENGTH} characters or fewer.`,
   );
 
-export const reviewItemSchema = z.object({
+const reviewItemSchema = z.object({
   id: idSchema,
   documentId: idSchema,
   assigneeId: idSchema,
@@ -53,19 +53,19 @@ export const reviewItemSchema = z.object({
 export type ReviewItem = z.infer<typeof reviewItemSchema>;
 const reviewItemListSchema = createListSchema(reviewItemSchema);
 
-export const reviewItemQuerySchema = listQuerySchema.extend({
+const reviewItemQuerySchema = listQuerySchema.extend({
   /** Lists the items whose `remindOn` is after today, instead of those that count. */
   upcoming: z.stringbool().default(false),
   reason: reviewReasonSchema.optional(),
 });
 export type ReviewItemQuery = z.infer<typeof reviewItemQuerySchema>;
 
-export const teamReviewItemQuerySchema = listQuerySchema.extend({
+const teamReviewItemQuerySchema = listQuerySchema.extend({
   assigneeId: idSchema.optional(),
 });
 export type TeamReviewItemQuery = z.infer<typeof teamReviewItemQuerySchema>;
 
-export const documentReviewItemQuerySchema = listQuerySchema.extend({
+const documentReviewItemQuerySchema = listQuerySchema.extend({
   status: reviewItemSchema.shape.status.default('open'),
 });
 export type DocumentReviewItemQuery = z.infer<typeof documentReviewItemQuerySchema>;
@@ -78,7 +78,7 @@ export const createReviewItemBodySchema = z.object({
 });
 export type CreateReviewItemBody = z.infer<typeof createReviewItemBodySchema>;
 
-export const updateReviewItemBodySchema = z
+const updateReviewItemBodySchema = z
   .object({
     /** "open" undoes "done", and withdraws the item that `passToId` created. */
     status: reviewItemSchema.shape.status,
@@ -104,7 +104,7 @@ export const updateReviewItemBodySchema = z
 export type UpdateReviewItemBody = z.infer<typeof updateReviewItemBodySchema>;
 
 /** One due or expiry date of a document. */
-export const deadlineSchema = z.object({
+const deadlineSchema = z.object({
   reason: deadlineReasonSchema,
   date: calendarDateSchema,
   document: documentSummarySchema,
@@ -112,14 +112,14 @@ export const deadlineSchema = z.object({
 export type Deadline = z.infer<typeof deadlineSchema>;
 
 /** `from` and `to` are inclusive. */
-export const deadlineQuerySchema = listQuerySchema.extend({
+const deadlineQuerySchema = listQuerySchema.extend({
   from: calendarDateSchema,
   to: calendarDateSchema.optional(),
 });
 export type DeadlineQuery = z.infer<typeof deadlineQuerySchema>;
 
 /** The caller's item count on each day from today, if no item changes. */
-export const reviewForecastSchema = z.object({
+const reviewForecastSchema = z.object({
   days: z.array(z.object({ date: calendarDateSchema, itemCount: z.int() })),
 });
 export type ReviewForecast = z.infer<typeof reviewForecastSchema>;

@@ -28,7 +28,7 @@ export const searchQuerySchema = documentListQuerySchema.extend({
 });
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
-export const pageMatchSchema = z.object({
+const pageMatchSchema = z.object({
   /** The `index` of the page that the snippet is from. */
   pageIndex: z.int(),
   /** That page's 1-based position among the current pages. */
@@ -40,19 +40,19 @@ export const pageMatchSchema = z.object({
 });
 export type PageMatch = z.infer<typeof pageMatchSchema>;
 
-export const searchHitSchema = documentSummarySchema.extend({
+const searchHitSchema = documentSummarySchema.extend({
   /** Null if no page contains a query word. */
   match: pageMatchSchema.nullable(),
 });
 export type SearchHit = z.infer<typeof searchHitSchema>;
 
-export const searchResponseSchema = createListSchema(searchHitSchema).extend({
+const searchResponseSchema = createListSchema(searchHitSchema).extend({
   /** The folders whose name matches. Empty after the first page. */
   folders: z.array(folderSchema),
 });
 export type SearchResponse = z.infer<typeof searchResponseSchema>;
 
-export const searchEntrySchema = z.object({
+const searchEntrySchema = z.object({
   id: z.string(),
   memberId: idSchema,
   query: z.string(),

@@ -5,7 +5,7 @@ import { pageEndpoints } from './pages';
 import { routes } from './routes';
 
 /** Each field is null when there is no usable value. The folder is one that the caller may see. */
-export const suggestionSchema = z.object({
+const suggestionSchema = z.object({
   name: z.string().nullable(),
   folderName: z.string().nullable(),
   folderId: idSchema.nullable(),

@@ -4,7 +4,7 @@ import { documentDetailSchema, documentSummarySchema } from './documents';
 import type { Endpoint } from './endpoint';
 import { routes } from './routes';
 
-export const trashItemSchema = documentSummarySchema.extend({
+const trashItemSchema = documentSummarySchema.extend({
   deletedByName: z.string().nullable(),
   /** Where a restore puts the document. Both are null for the Filing Basket. */
   drawerName: z.string().nullable(),

@@ -26,7 +26,7 @@ function describeZip(zip: Buffer) {
 }
 
 /** Sends one request to `endpoint`. A binary body is sent with its hash. */
-export async function callEndpoint(
+async function callEndpoint(
   viewer: ApiClient,
   endpoint: Endpoint,
   { params = {}, query, body, client = viewer }: RequestInput,

@@ -9,7 +9,7 @@ export const TEXT_LAYER_WORKER_COUNT = 2;
 export const OCR_WORKER_COUNT = Math.min(4, Math.ceil(availableParallelism() / 2));
 /** A page that is recognized alone gets a thread for each of its two bands. */
 const SINGLE_PAGE_THREAD_COUNT = Math.min(2, availableParallelism());
-export const READING_TIMEOUT_MS = 120_000;
+const READING_TIMEOUT_MS = 120_000;
 const IDLE_TIMEOUT_MS = 30_000;
 const PRIORITY = { textLayer: 1, ocr: 0 };
 

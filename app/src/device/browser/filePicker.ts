@@ -10,7 +10,7 @@ const IMAGE_FILE_TYPES = 'image/jpeg,image/png,image/heic,.heic,.heif';
 type ChooserOptions = Partial<Pick<HTMLInputElement, 'accept' | 'capture' | 'webkitdirectory'>>;
 
 /** Opens the browser's file chooser. Resolves with an empty array when it is cancelled. */
-export function chooseFiles(options: ChooserOptions): Promise<File[]> {
+function chooseFiles(options: ChooserOptions): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), options);
   input.type = 'file';
   input.multiple = true;

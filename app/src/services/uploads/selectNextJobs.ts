@@ -2,7 +2,7 @@ import { listRunnableJobs } from './retryPolicy';
 import type { UploadJob } from './uploadJob';
 
 /** Leaves two of a browser's six connections per host to the screens. */
-export const MAX_CONCURRENT_JOB_COUNT = 4;
+const MAX_CONCURRENT_JOB_COUNT = 4;
 /** Bandwidth limits larger files, so sending them together would only delay a new scan. */
 export const MAX_CONCURRENT_BYTES = 8_000_000;
 
