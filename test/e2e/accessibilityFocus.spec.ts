@@ -30,3 +30,17 @@ test('Space selects a tab', async ({ page }) => {
 
   await expect(page.getByRole('tab', { name: 'Account', selected: true })).toBeVisible();
 });
+
+test('ArrowLeft on the first tab wraps to the last', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Cabinet' }).press('ArrowLeft');
+
+  await expect(page.getByRole('tab', { name: 'Account' })).toBeFocused();
+});
+
+test('an arrow key focuses the next radio without selecting it', async ({ page }) => {
+  await page.goto('/app/export');
+
+  await page.getByRole('radio', { name: 'Any date' }).press('ArrowDown');
+
+  await expect(page.getByRole('radio', { name: 'This year', checked: false })).toBeFocused();
+});

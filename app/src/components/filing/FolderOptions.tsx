@@ -77,29 +77,31 @@ export function FolderOptions({ selectedFolderId, onSelect }: FolderOptionsProps
           hint="Try fewer letters."
         />
       )}
-      {groups.map(({ drawer, folders }) => (
-        <View key={drawer.id} role="radiogroup" aria-label={drawer.name}>
-          {cabinet.drawers.length > 1 && <SectionHeading title={drawer.name} />}
-          {folders.map((folder) => (
-            <OptionRow
-              key={folder.id}
-              {...getFolderAppearance(folder)}
-              label={folder.name}
-              selected={folder.id === selectedFolderId}
-              trailing={
-                <>
-                  <LockIcon
-                    hasOwnLock={folder.lockedTo !== null}
-                    lockedContainer={findLockedContainer(cabinet, folder.id)}
-                  />
-                  {folder.sensitive && <Badge label="Sensitive" tone="neutral" />}
-                </>
-              }
-              onPress={() => onSelect(folder)}
-            />
-          ))}
-        </View>
-      ))}
+      <View role="radiogroup" aria-label="Folders" style={styles.container}>
+        {groups.map(({ drawer, folders }) => (
+          <View key={drawer.id} role="group" aria-label={drawer.name}>
+            {cabinet.drawers.length > 1 && <SectionHeading title={drawer.name} />}
+            {folders.map((folder) => (
+              <OptionRow
+                key={folder.id}
+                {...getFolderAppearance(folder)}
+                label={folder.name}
+                selected={folder.id === selectedFolderId}
+                trailing={
+                  <>
+                    <LockIcon
+                      hasOwnLock={folder.lockedTo !== null}
+                      lockedContainer={findLockedContainer(cabinet, folder.id)}
+                    />
+                    {folder.sensitive && <Badge label="Sensitive" tone="neutral" />}
+                  </>
+                }
+                onPress={() => onSelect(folder)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { EmptyState, Screen } from '../../components/common';
+import { useOptionKeys } from './optionKeys';
 import { ScannerHost } from './scanner/ScannerHost';
-import { useSpaceKeyActivation } from './useSpaceKeyActivation';
 
 /** Requires a secure context, outside which browsers provide neither Web Crypto nor Web Locks. */
 export function Root({ children }: PropsWithChildren): ReactNode {
-  useSpaceKeyActivation();
+  useOptionKeys();
   if (window.isSecureContext) {
     return (
       <>

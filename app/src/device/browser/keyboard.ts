@@ -1,4 +1,5 @@
 import type { HardwareKeyboard, KeyListener, KeyPress } from '../keyboard';
+import { isOptionNavigation } from './optionKeys';
 
 const TEXT_FIELD_SELECTOR = 'input:not([type="checkbox"]), textarea, select';
 
@@ -18,7 +19,7 @@ function toKeyPress({ key, shiftKey, repeat, target }: KeyboardEvent): KeyPress 
 }
 
 function dispatchKeyPress(event: KeyboardEvent): void {
-  if (event.isComposing || isBrowserCommand(event)) return;
+  if (event.isComposing || isBrowserCommand(event) || isOptionNavigation(event)) return;
   if (document.querySelector('[aria-modal="true"]')) return;
   const keyPress = toKeyPress(event);
   if (listeners.some((listener) => listener(keyPress))) {
