@@ -56,6 +56,19 @@ test('the viewer shows a rotation without a reload', async ({ page, owner }) => 
     .toBeGreaterThan(1);
 });
 
+test('dragging a page reorders the document', { tag: '@desktop' }, async ({ page, owner }) => {
+  const { id } = await uploadPdf(owner, ['a', 'b', 'c']);
+  await signIn(page, owner, `/app/documents/${id}/pages`);
+
+  await page
+    .getByRole('checkbox', { name: 'Page 3' })
+    .dragTo(page.getByRole('checkbox', { name: 'Page 1' }));
+  await clickButton(page, 'Save');
+  await expect(page).not.toHaveURL(/pages$/);
+
+  expect(await downloadPageTexts(owner, id)).toEqual(['c', 'a', 'b']);
+});
+
 test('Bring back restores a removed page to its position', async ({ page, owner }) => {
   const document = await uploadPdf(owner, ['a', 'b', 'c']);
   await requireSuccess(putPageLayout(owner, document, [0, 2]));

@@ -31,9 +31,17 @@ export interface WindowDropTargetProps {
   onDropFiles: FileDropHandler;
 }
 
+export interface ReorderableItemProps extends PropsWithChildren {
+  /** The item's index in its list. A screen has at most one reorderable list. */
+  index: number;
+  /** Called when another item of the list is dropped on this one. */
+  onDropItem(sourceIndex: number): void;
+}
+
 export interface DragAndDropComponents {
   DragSource: ComponentType<DragSourceProps>;
   DropTarget: ComponentType<DropTargetProps>;
+  ReorderableItem: ComponentType<ReorderableItemProps>;
   WindowDropTarget: ComponentType<WindowDropTargetProps>;
 }
 
@@ -41,5 +49,6 @@ export interface DragAndDropComponents {
 export const inertDragAndDropComponents: DragAndDropComponents = {
   DragSource: ({ children }) => children,
   DropTarget: ({ children }) => children,
+  ReorderableItem: ({ children }) => children,
   WindowDropTarget: () => null,
 };

@@ -1,13 +1,15 @@
+import type { LayoutPage } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useDevice } from '../../context/DeviceContext';
 import { useLayout } from '../../hooks/useLayout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatCount, joinDetails } from '../../utils/format';
 import { AppText, SectionHeading } from '../common';
 import { buildGridRows, type GridRow } from './gridRows';
-import { joinWithPreviousPart, restorePage } from './pageEdits';
+import { joinWithPreviousPart, movePagesToPosition, restorePage } from './pageEdits';
 import { CurrentPageTile, RemovedPageTile } from './PageTiles';
 import type { PageEditor } from './usePageEditor';
 
@@ -21,6 +23,7 @@ interface PageGridProps {
 
 export function PageGrid({ documentId, editor }: PageGridProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { ReorderableItem } = useDevice().components;
   const { isWide } = useLayout();
   const [size, handleLayout] = useMeasuredSize();
   const { draft, selection, setDraft, togglePage } = editor;
@@ -28,6 +31,27 @@ export function PageGrid({ documentId, editor }: PageGridProps): ReactElement {
   const minTileWidth = isWide ? MIN_TILE_WIDTHS.wide : MIN_TILE_WIDTHS.narrow;
   const columnCount = Math.max(1, Math.floor(availableWidth / (minTileWidth + GAP)));
   const tileProps = { documentId, width: Math.floor(availableWidth / columnCount) - GAP };
+
+  function renderCurrentPage(page: LayoutPage, pageNumber: number): ReactElement {
+    const position = pageNumber - 1;
+    return (
+      <ReorderableItem
+        key={page.index}
+        index={position}
+        onDropItem={(sourcePosition) =>
+          setDraft(movePagesToPosition(draft, selection, sourcePosition, position))
+        }
+      >
+        <CurrentPageTile
+          {...tileProps}
+          page={page}
+          pageNumber={pageNumber}
+          isSelected={selection.has(page.index)}
+          onPress={() => togglePage(page.index)}
+        />
+      </ReorderableItem>
+    );
+  }
 
   function renderRow(row: GridRow): ReactElement {
     switch (row.type) {
@@ -46,16 +70,7 @@ export function PageGrid({ documentId, editor }: PageGridProps): ReactElement {
       case 'currentPages':
         return (
           <View style={styles.row}>
-            {row.pages.map((page, offset) => (
-              <CurrentPageTile
-                key={page.index}
-                {...tileProps}
-                page={page}
-                pageNumber={row.firstPageNumber + offset}
-                isSelected={selection.has(page.index)}
-                onPress={() => togglePage(page.index)}
-              />
-            ))}
+            {row.pages.map((page, offset) => renderCurrentPage(page, row.firstPageNumber + offset))}
           </View>
         );
       case 'removedHeading':

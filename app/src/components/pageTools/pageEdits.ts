@@ -63,6 +63,35 @@ export function movePagesLater(draft: PageDraft, selection: PageSelection): Page
   return { ...draft, parts: reverseParts(shiftTowardStart(reverseParts(draft.parts), selection)) };
 }
 
+/**
+ * Moves the page at `sourcePosition`, with all of `selection` if it is selected, just past the page
+ * at `targetPosition` and into that page's part. Positions are 0-based and continue across parts.
+ */
+export function movePagesToPosition(
+  draft: PageDraft,
+  selection: PageSelection,
+  sourcePosition: number,
+  targetPosition: number,
+): PageDraft {
+  const pages = draft.parts.flat();
+  const sourcePage = pages[sourcePosition];
+  const targetPage = pages[targetPosition];
+  if (!sourcePage || !targetPage) return draft;
+  const movedPages = selection.has(sourcePage.index)
+    ? pages.filter((page) => selection.has(page.index))
+    : [sourcePage];
+  if (movedPages.includes(targetPage)) return draft;
+
+  const replacement =
+    sourcePosition < targetPosition ? [targetPage, ...movedPages] : [...movedPages, targetPage];
+  const parts = draft.parts.map((part) =>
+    part
+      .filter((page) => !movedPages.includes(page))
+      .flatMap((page) => (page === targetPage ? replacement : page)),
+  );
+  return { ...draft, parts: omitEmptyParts(parts) };
+}
+
 /** Starts a new part at each selected page. */
 export function splitAtPages(draft: PageDraft, selection: PageSelection): PageDraft {
   const parts = draft.parts.flatMap((part) => {
