@@ -52,6 +52,27 @@ test.describe('with a keyboard', { tag: '@desktop' }, () => {
     await expect(page.getByRole('radio', { name: 'AP', exact: true })).toBeChecked();
   });
 
+  test('Undo reopens the last entry, which can be filed elsewhere', async ({ page, owner }) => {
+    await openSortScreen(page, owner, 2);
+    await fileByKeyboard(page, 'Lease', 'ap');
+    await page.getByRole('button', { name: 'Undo' }).press('Enter');
+    await expect(getNameField(page)).toHaveValue('Lease');
+    await page.keyboard.type('\nins\n');
+
+    await expect.poll(() => listFolderNames(owner, 'Insurance')).toEqual(['Lease']);
+  });
+
+  test('Undo restores the stored name, folder and sensitivity', async ({ page, owner }) => {
+    const [{ id }] = await openSortScreen(page, owner, 1);
+    await fileByKeyboard(page, 'Lease', 'hr');
+    await page.getByRole('button', { name: 'Undo' }).press('Enter');
+    await getNameField(page).waitFor();
+
+    const { body } = await owner.get(`/documents/${id}`);
+
+    expect(body).toMatchObject({ name: 'Entry 1', folderId: null, sensitive: false });
+  });
+
   test('an unmatched folder query files nothing', async ({ page, owner }) => {
     await openSortScreen(page, owner, 1);
     await fileByKeyboard(page, 'Lease', 'apz');

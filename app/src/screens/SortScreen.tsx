@@ -15,8 +15,13 @@ export function SortScreen({ navigation }: RootScreenProps<'Sort'>): ReactElemen
   const queue = useSortQueue();
   const canFile = useCanFile();
   const basketCount = useCabinet().data?.basketCount;
-  const { entry, filedDocuments } = queue;
-  const lastFiledDocument = filedDocuments.at(-1);
+  const { entry, lastFiling } = queue;
+  const filedNotice = lastFiling && (
+    <FiledNotice
+      document={lastFiling.filedDocument}
+      onUndo={() => void queue.undoFiling(lastFiling)}
+    />
+  );
 
   function closeScreen(): void {
     navigation.popTo('Tabs', { screen: 'FilingBasket' });
@@ -39,7 +44,7 @@ export function SortScreen({ navigation }: RootScreenProps<'Sort'>): ReactElemen
           key={entry.document.id}
           entry={entry}
           isRemoved={queue.isEntryRemoved}
-          status={lastFiledDocument && <FiledNotice document={lastFiledDocument} />}
+          status={filedNotice}
           onFile={(document, values) => void queue.fileEntry(document, values)}
           onSkip={() => queue.skipEntry(entry.document.id)}
         />
@@ -49,7 +54,8 @@ export function SortScreen({ navigation }: RootScreenProps<'Sort'>): ReactElemen
     if (queue.isLoading) return <LoadingState />;
     return (
       <SortSummary
-        filedCount={filedDocuments.length}
+        status={filedNotice}
+        filedCount={queue.filedCount}
         skippedCount={queue.skippedCount}
         onSortSkipped={queue.requeueSkipped}
         onClose={closeScreen}

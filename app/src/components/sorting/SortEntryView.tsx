@@ -21,7 +21,7 @@ import type { SortEntry } from './useSortQueue';
 interface SortEntryViewProps {
   entry: SortEntry;
   isRemoved: boolean;
-  /** Shown unless the entry has a failure. */
+  /** Shown unless the entry has an `errorMessage`. */
   status: ReactNode;
   onFile(document: DocumentSummary, values: FilingValues): void;
   onSkip(): void;
@@ -29,7 +29,7 @@ interface SortEntryViewProps {
 
 /** The form starts from the list's summary, so it accepts typing before the pages have loaded. */
 export function SortEntryView({
-  entry: { document: summary, failure },
+  entry: { document: summary, unsavedValues, errorMessage },
   isRemoved,
   status,
   onFile,
@@ -41,7 +41,7 @@ export function SortEntryView({
   // The list is polled, so its summary is fresher than the prefetched detail.
   const document = documentQuery.data ?? summary;
   const hasSensitiveAccess = useHasSensitiveAccess();
-  const sortForm = useSortForm(document, failure?.values, (values) => onFile(document, values));
+  const sortForm = useSortForm(document, unsavedValues, (values) => onFile(document, values));
   const isUnavailable =
     isRemoved || document.folderId !== null || hasErrorCode(documentQuery.error, 'forbidden');
   useShortcut('Shift+Enter', onSkip, { firesInTextFields: true });
@@ -67,7 +67,7 @@ export function SortEntryView({
           onRetry={() => void documentQuery.refetch()}
         />
       }
-      status={failure ? <Notice tone="error" message={failure.message} /> : status}
+      status={errorMessage ? <Notice tone="error" message={errorMessage} /> : status}
       actions={
         <SortActions
           folderName={sortForm.typeAhead.selectedFolder?.name}

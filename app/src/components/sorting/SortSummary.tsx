@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { formatCount } from '../../utils/format';
 import { Button, EmptyState } from '../common';
 
 interface SortSummaryProps {
+  status: ReactNode;
   filedCount: number;
   skippedCount: number;
   onSortSkipped(): void;
@@ -10,6 +11,7 @@ interface SortSummaryProps {
 }
 
 export function SortSummary({
+  status,
   filedCount,
   skippedCount,
   onSortSkipped,
@@ -24,6 +26,7 @@ export function SortSummary({
         action={{ label: 'Sort skipped papers', onPress: onSortSkipped }}
       >
         <Button label="Done" variant="text" onPress={onClose} />
+        {status}
       </EmptyState>
     );
   }
@@ -37,6 +40,8 @@ export function SortSummary({
           : 'Papers that have no folder yet will wait there.'
       }
       action={{ label: 'Done', onPress: onClose }}
-    />
+    >
+      {status}
+    </EmptyState>
   );
 }

@@ -6,33 +6,38 @@ import { queryKeys } from '../../hooks/queryKeys';
 import { useDocumentList } from '../../hooks/useDocumentList';
 import { useUpdateDocument } from '../../hooks/useUpdateDocument';
 import { pickChangedFields } from '../../utils/changedFields';
-import { showErrorToast } from '../../utils/toast';
+import { showErrorToast, showInfoToast } from '../../utils/toast';
 import type { FilingValues } from '../filing/filingForm';
 import { usePrefetchedDetail } from './usePrefetchedDetail';
 
-interface FilingFailure {
-  message: string;
-  values: FilingValues;
-}
-
 export interface SortEntry {
   document: DocumentSummary;
-  failure?: FilingFailure;
+  /** The form's values when the entry returns after a failed or undone filing. */
+  unsavedValues?: FilingValues;
+  errorMessage?: string;
+}
+
+export interface Filing {
+  basketDocument: DocumentSummary;
+  filedDocument: DocumentDetail;
 }
 
 type EntryStatus = 'saving' | 'filed' | 'skipped';
 
 export interface SortQueue {
-  /** Changes only through `fileEntry` and `skipEntry`, never because the list was refetched. */
+  /** Changes only through this queue's methods, never because the list was refetched. */
   entry: SortEntry | null;
   /** True if the server no longer lists `entry` in the basket. */
   isEntryRemoved: boolean;
   isLoading: boolean;
   error: Error | null;
-  filedDocuments: DocumentDetail[];
+  lastFiling: Filing | null;
+  filedCount: number;
   skippedCount: number;
   /** Advances before the server answers. After a failure, the entry returns with `values`. */
   fileEntry(document: DocumentSummary, values: FilingValues): Promise<void>;
+  /** Returns the document to the basket and makes it the current entry. */
+  undoFiling(filing: Filing): Promise<void>;
   skipEntry(documentId: string): void;
   requeueSkipped(): void;
   refetch(): void;
@@ -45,9 +50,9 @@ export function useSortQueue(): SortQueue {
   const { data: documents = [], error, hasNextPage, isFetching, fetchNextPage } = listQuery;
   const { mutateAsync: updateDocument } = useUpdateDocument();
   const [entry, setEntry] = useState<SortEntry | null>(null);
-  const [statuses, setStatuses] = useState<Record<string, EntryStatus>>({});
+  const [statuses, setStatuses] = useState<Record<string, EntryStatus | undefined>>({});
   const [failedEntries, setFailedEntries] = useState<SortEntry[]>([]);
-  const [filedDocuments, setFiledDocuments] = useState<DocumentDetail[]>([]);
+  const [lastFiling, setLastFiling] = useState<Filing | null>(null);
 
   const nextDocument = documents.find(({ id }) => statuses[id] === undefined);
   const nextEntry = failedEntries[0] ?? (nextDocument && { document: nextDocument });
@@ -62,7 +67,7 @@ export function useSortQueue(): SortQueue {
     if (needsNextPage) void fetchNextPage();
   }, [needsNextPage, fetchNextPage]);
 
-  function setStatus(documentId: string, status: EntryStatus): void {
+  function setStatus(documentId: string, status: EntryStatus | undefined): void {
     setStatuses((previous) => ({ ...previous, [documentId]: status }));
   }
 
@@ -80,12 +85,39 @@ export function useSortQueue(): SortQueue {
       // The sensitive mark can hide the document from the member who set it.
       queryClient.removeQueries({ queryKey: queryKeys.document(document.id), type: 'inactive' });
       setStatus(document.id, 'filed');
-      setFiledDocuments((previous) => [...previous, filedDocument]);
+      setLastFiling({ basketDocument: document, filedDocument });
     } catch (saveError) {
       const message = `“${values.name || document.name}” wasn't filed. ${getErrorMessage(saveError)}`;
-      setFailedEntries((previous) => [...previous, { document, failure: { message, values } }]);
+      setFailedEntries((previous) => [
+        ...previous,
+        { document, unsavedValues: values, errorMessage: message },
+      ]);
       showErrorToast(message);
     }
+  }
+
+  async function undoFiling({ basketDocument, filedDocument }: Filing): Promise<void> {
+    const { id, name, sensitive } = basketDocument;
+    setLastFiling(null);
+    try {
+      await updateDocument({ documentId: id, changes: { folderId: null, name, sensitive } });
+    } catch (saveError) {
+      showErrorToast(`“${filedDocument.name}” is still filed. ${getErrorMessage(saveError)}`);
+      setLastFiling((newerFiling) => newerFiling ?? { basketDocument, filedDocument });
+      return;
+    }
+
+    const { data: basketDocuments } = await listQuery.refetch();
+    setStatus(id, undefined);
+    // The server holds a returned document until it is screened, which can hide it from this member.
+    const document = basketDocuments?.find((candidate) => candidate.id === id);
+    const unsavedValues = {
+      name: filedDocument.name,
+      folderId: null,
+      sensitive: filedDocument.sensitive,
+    };
+    if (document) setEntry({ document, unsavedValues });
+    else showInfoToast(`“${name}” is back in the Filing Basket.`);
   }
 
   function requeueSkipped(): void {
@@ -100,9 +132,11 @@ export function useSortQueue(): SortQueue {
     isLoading:
       !listQuery.isFetchedAfterMount || hasNextPage || Object.values(statuses).includes('saving'),
     error,
-    filedDocuments,
+    lastFiling,
+    filedCount: Object.values(statuses).filter((status) => status === 'filed').length,
     skippedCount: documents.filter(({ id }) => statuses[id] === 'skipped').length,
     fileEntry,
+    undoFiling,
     skipEntry: (documentId) => closeEntry(documentId, 'skipped'),
     requeueSkipped,
     refetch: () => void listQuery.refetch(),
