@@ -1,4 +1,4 @@
-import { type MemberClient, uploadDocument } from '../helpers/cabinet';
+import { listNames, type MemberClient, uploadDocument } from '../helpers/cabinet';
 import { getButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
 
@@ -111,4 +111,35 @@ test('invalid filters in the URL are ignored', async ({ page, owner }) => {
   await fileDocument(owner, 'Acme lease');
   await signIn(page, owner, '/app/search?q=acme&type=x&folderId=1&from=2026-13-40');
   await expect(getButton(page, /Acme lease/)).toBeVisible();
+});
+
+test('a bulk action applies to the selected results', async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme invoice');
+  await fileDocument(owner, 'Lease');
+  await signIn(page, owner, '/app/search?q=acme');
+  await getButton(page, 'Select').click();
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await getButton(page, 'Delete').click();
+
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  expect(await listNames(owner, `/folders/${owner.folderIds.AP}/documents`)).toEqual(['Lease']);
+});
+
+test('another search clears the selection', { tag: '@desktop' }, async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme invoice');
+  await signIn(page, owner, '/app/search?q=acme');
+  const checkbox = page.getByRole('checkbox', { name: 'Select Acme invoice' });
+  await checkbox.check();
+  await page.getByRole('searchbox').fill('invoice');
+
+  await expect(checkbox).not.toBeChecked();
+});
+
+test('ArrowDown in the search field focuses the first result', async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme invoice');
+  await signIn(page, owner, '/app/search?q=acme');
+  await getButton(page, /Acme invoice/).focus();
+  await page.getByRole('searchbox').press('ArrowDown');
+
+  await expect(getButton(page, /Acme invoice/)).toBeFocused();
 });

@@ -1,13 +1,21 @@
 import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
 import { listNames, uploadDocument } from '../helpers/cabinet';
 import { listPdfPaths, readZip } from '../helpers/exports';
 import { expect, signIn, test } from './fixtures';
 
+async function downloadPdfPaths(page: Page) {
+  const downloadEvent = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export ZIP' }).click();
+  const zipPath = await (await downloadEvent).path();
+  return listPdfPaths(readZip(await readFile(zipPath))).sort();
+}
+
 test.describe('with two of three documents selected', { tag: '@desktop' }, () => {
   test.beforeEach(async ({ page, owner }) => {
     const folderId = owner.folderIds.Bank;
-    for (const name of ['January', 'February', 'March']) {
-      await uploadDocument(owner, { folderId, name });
+    for (const [index, name] of ['January', 'February', 'March'].entries()) {
+      await uploadDocument(owner, { folderId, name, paperDate: `2025-0${index + 1}-15` });
     }
     await signIn(page, owner, `/app/folders/${folderId}`);
     await page.getByRole('checkbox', { name: 'January' }).click();
@@ -15,13 +23,21 @@ test.describe('with two of three documents selected', { tag: '@desktop' }, () =>
   });
 
   test('Download saves only the selected documents', async ({ page }) => {
-    const downloadEvent = page.waitForEvent('download');
     await page.getByRole('button', { name: 'Download', exact: true }).click();
-    const zipPath = await (await downloadEvent).path();
 
-    const pdfPaths = listPdfPaths(readZip(await readFile(zipPath)));
+    expect(await downloadPdfPaths(page)).toEqual([
+      'Main/Bank/February.pdf',
+      'Main/Bank/January.pdf',
+    ]);
+  });
 
-    expect(pdfPaths.sort()).toEqual(['Main/Bank/February.pdf', 'Main/Bank/January.pdf']);
+  test('a date range limits the download', async ({ page }) => {
+    await page.getByRole('button', { name: 'Download', exact: true }).click();
+    await page.getByRole('radio', { name: 'Choose dates' }).click();
+    await page.getByRole('textbox', { name: 'First day' }).fill('1/31/2025');
+    await page.keyboard.press('Tab');
+
+    expect(await downloadPdfPaths(page)).toEqual(['Main/Bank/February.pdf']);
   });
 
   test('merging the open document opens the merged document', async ({ page }) => {

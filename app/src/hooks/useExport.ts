@@ -11,9 +11,13 @@ interface ExportAction {
   isExporting: boolean;
 }
 
-function showExportToast({ documentCount }: PreparedExport, { documentIds }: ExportFilter): void {
+function showExportToast(
+  { documentCount }: PreparedExport,
+  { documentIds, from, to }: ExportFilter,
+): void {
   const message = `Downloading ${formatCount(documentCount, 'paper')}.`;
-  const unavailableCount = documentIds ? documentIds.length - documentCount : 0;
+  // With a date range, fewer documents than were selected is the expected result.
+  const unavailableCount = documentIds && !from && !to ? documentIds.length - documentCount : 0;
   if (unavailableCount === 0) {
     showSuccessToast(message);
     return;

@@ -11,9 +11,11 @@ export interface RowRegistry {
 interface ListKeysOptions<Item> {
   items: readonly Item[];
   columnCount?: number;
-  /** The id of the item that is open beside the list. */
-  openId: string | undefined;
-  onOpen(item: Item): void;
+  /** The id of the document that is open beside the list. */
+  openId?: string;
+  /** Defaults to the item's `id`. Several items may have the same document. */
+  getDocumentId?(item: Item): string;
+  onOpen?(item: Item): void;
 }
 
 /** Arrow keys move the focus through `items`. While one is open, Up and Down open its neighbor. */
@@ -21,30 +23,46 @@ export function useListKeys<Item extends { id: string }>({
   items,
   columnCount = 1,
   openId,
+  getDocumentId = ({ id }) => id,
   onOpen,
 }: ListKeysOptions<Item>): RowRegistry {
   const buttonsRef = useRef(new Map<string, View>());
   const focusedIdRef = useRef<string>(undefined);
   const hasOpenItem = openId !== undefined;
 
+  function findCurrentItem(): Item | undefined {
+    // Virtualization unmounts the focused row once the list is scrolled far from it.
+    const isFocused = ({ id }: Item): boolean =>
+      id === focusedIdRef.current && buttonsRef.current.has(id);
+    if (!hasOpenItem) return items.find(isFocused);
+    const openItems = items.filter((item) => getDocumentId(item) === openId);
+    return openItems.find(isFocused) ?? openItems[0];
+  }
+
   function moveFocus(offset: number): void {
     const buttons = buttonsRef.current;
-    const focusedId = focusedIdRef.current;
-    // Virtualization unmounts the focused row once the list is scrolled far from it.
-    const currentId = openId ?? (focusedId && buttons.has(focusedId) ? focusedId : undefined);
-    const currentIndex = items.findIndex(({ id }) => id === currentId);
-    const target =
-      currentIndex === -1 ? items.find(({ id }) => buttons.has(id)) : items[currentIndex + offset];
+    const currentItem = findCurrentItem();
+    const target = currentItem
+      ? items[items.indexOf(currentItem) + offset]
+      : items.find(({ id }) => buttons.has(id));
     if (!target) return;
     buttons.get(target.id)?.focus();
-    if (hasOpenItem) onOpen(target);
+    if (hasOpenItem) onOpen?.(target);
   }
 
   // Opening a document writes a "view" event, so auto-repeat only moves the focus.
   const verticalOptions = { firesOnRepeat: !hasOpenItem };
   const horizontalOptions = { firesOnRepeat: true, isEnabled: columnCount > 1 && !hasOpenItem };
   const verticalOffset = hasOpenItem ? 1 : columnCount;
-  useShortcut('ArrowDown', () => moveFocus(verticalOffset), verticalOptions);
+  // From a search field, Down moves to the first row. The open document's fields keep the key.
+  useShortcut(
+    'ArrowDown',
+    ({ isInTextField }) => {
+      if (isInTextField) focusedIdRef.current = undefined;
+      moveFocus(verticalOffset);
+    },
+    { ...verticalOptions, firesInTextFields: !hasOpenItem },
+  );
   useShortcut('ArrowUp', () => moveFocus(-verticalOffset), verticalOptions);
   useShortcut('ArrowRight', () => moveFocus(1), horizontalOptions);
   useShortcut('ArrowLeft', () => moveFocus(-1), horizontalOptions);

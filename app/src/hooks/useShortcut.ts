@@ -15,7 +15,7 @@ interface ShortcutOptions {
 /** Calls `onPress` when `key` (see `KeyPress`) is pressed while the enclosing screen is focused. */
 export function useShortcut(
   key: string,
-  onPress: () => void,
+  onPress: (keyPress: KeyPress) => void,
   { isEnabled = true, firesInTextFields = false, firesOnRepeat = false }: ShortcutOptions = {},
 ): void {
   const { keyboard } = useDevice();
@@ -26,7 +26,7 @@ export function useShortcut(
   const handleKeyPress = useEffectEvent((keyPress: KeyPress): boolean => {
     if (keyPress.key !== key || (keyPress.isInTextField && !firesInTextFields)) return false;
     if (screenNavigation && !screenNavigation.isFocused()) return false;
-    if (firesOnRepeat || !keyPress.isRepeat) onPress();
+    if (firesOnRepeat || !keyPress.isRepeat) onPress(keyPress);
     return true;
   });
 

@@ -11,6 +11,7 @@ import { usePreload } from '../../hooks/usePreload';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatCount } from '../../utils/format';
 import { Dialog } from '../common';
+import { ExportSelectionSheet } from '../export/ExportSelectionSheet';
 import { FolderPickerSheet } from '../filing/FolderPickerSheet';
 import { MergeSheet } from '../pageTools/MergeSheet';
 import { AssignFormSheet } from '../review/AssignFormSheet';
@@ -21,7 +22,7 @@ import { SelectionAction } from './SelectionAction';
 const MAX_UNCONFIRMED_DELETE_COUNT = 25;
 const PRELOADED_COMPONENTS = [LazyBulkResultSheet];
 
-type SheetName = 'move' | 'assign' | 'lock' | 'merge' | 'delete';
+type SheetName = 'move' | 'assign' | 'lock' | 'merge' | 'download' | 'delete';
 
 interface SelectionBarProps {
   documents: DocumentSummary[];
@@ -43,7 +44,7 @@ export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactEle
   } = useDocumentSelection();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [runningType, setRunningType] = useState<BulkAction['type'] | null>(null);
-  const queuedActionRef = useRef<{ action: BulkAction; outcomeText: string }>(null);
+  const queuedCallbackRef = useRef<() => void>(null);
   usePreload(PRELOADED_COMPONENTS);
   const canMerge = documents.length > 1;
   const includesOpenDocument = documents.some(({ id }) => id === openDocumentId);
@@ -57,16 +58,20 @@ export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactEle
     if (failures.length === 0) onDone();
   }
 
-  /** Defers `action` until the sheet is dismissed: iOS cannot present the result sheet earlier. */
-  function queueAction(action: BulkAction, outcomeText: string): void {
-    queuedActionRef.current = { action, outcomeText };
+  /** Defers `callback` until the sheet is dismissed: iOS cannot present another sheet earlier. */
+  function queueCallback(callback: () => void): void {
+    queuedCallbackRef.current = callback;
     closeSheet();
   }
 
-  function runQueuedAction(): void {
-    const queued = queuedActionRef.current;
-    queuedActionRef.current = null;
-    if (queued) void runAction(queued.action, queued.outcomeText);
+  function queueAction(action: BulkAction, outcomeText: string): void {
+    queueCallback(() => void runAction(action, outcomeText));
+  }
+
+  function runQueuedCallback(): void {
+    const callback = queuedCallbackRef.current;
+    queuedCallbackRef.current = null;
+    callback?.();
   }
 
   function closeSheet(): void {
@@ -84,7 +89,7 @@ export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactEle
   }
 
   const disabled = runningType !== null || isExporting;
-  const sheetProps = { onClose: closeSheet, onClosed: runQueuedAction };
+  const sheetProps = { onClose: closeSheet, onClosed: runQueuedCallback };
 
   function getActionProps(name: SheetName): {
     disabled: boolean;
@@ -108,7 +113,7 @@ export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactEle
           icon="download"
           isBusy={isExporting}
           disabled={disabled}
-          onPress={() => startExport({ documentIds: documents.map(({ id }) => id) })}
+          onPress={() => setOpenSheet('download')}
         />
         <SelectionAction
           {...getActionProps('delete')}
@@ -149,6 +154,12 @@ export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactEle
           onMerged={finishMerge}
         />
       )}
+      <ExportSelectionSheet
+        {...sheetProps}
+        isVisible={openSheet === 'download'}
+        documentIds={documents.map(({ id }) => id)}
+        onSubmit={(filter) => queueCallback(() => startExport(filter))}
+      />
       <Dialog
         destructive
         visible={openSheet === 'delete'}
@@ -158,7 +169,7 @@ export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactEle
         confirmLabel="Delete"
         onConfirm={() => queueAction({ type: 'delete' }, 'deleted')}
         onCancel={closeSheet}
-        onClosed={runQueuedAction}
+        onClosed={runQueuedCallback}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import type { PageMatch } from '@drawerful/contract';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
@@ -13,6 +14,11 @@ import { TableRow } from './TableRow';
 /** The input that selects an item. With "press", the item cannot be opened. */
 type SelectionTrigger = 'checkbox' | 'longPress' | 'press';
 
+export function getSelectionTrigger(isWide: boolean, isSelecting: boolean): SelectionTrigger {
+  if (isWide) return 'checkbox';
+  return isSelecting ? 'press' : 'longPress';
+}
+
 interface DocumentItemProps extends Pick<
   ItemViewProps,
   'document' | 'lockedContainer' | 'isOpen' | 'isChecked'
@@ -21,7 +27,10 @@ interface DocumentItemProps extends Pick<
   selectionTrigger: SelectionTrigger;
   selectionActions: SelectionActions;
   rowRegistry: RowRegistry;
-  onOpen(documentId: string): void;
+  /** For a search result: the name of its folder, and the page that matched. */
+  location?: string;
+  match?: PageMatch | null;
+  onOpen(documentId: string, pageNumber?: number): void;
 }
 
 /** A selectable, draggable and focusable document in any view. */
@@ -30,6 +39,8 @@ export const DocumentItem = memo(function DocumentItem({
   selectionTrigger,
   selectionActions,
   rowRegistry,
+  location,
+  match,
   onOpen,
   ...state
 }: DocumentItemProps): ReactElement {
@@ -52,13 +63,13 @@ export const DocumentItem = memo(function DocumentItem({
       // Stays set after the long press: without a handler, its release would count as a press.
       onLongPress: selectionTrigger === 'checkbox' ? undefined : toggleItem,
     },
-    onPress: selectionTrigger === 'press' ? toggleItem : () => onOpen(id),
+    onPress: selectionTrigger === 'press' ? toggleItem : () => onOpen(id, match?.pageNumber),
   };
 
   const item = (
     <DragSource getDocuments={() => selectionActions.getDraggedDocuments(document)}>
       {layout.view === 'table' && <TableRow {...viewProps} layout={layout} />}
-      {layout.view === 'rows' && <DocumentRow {...viewProps} />}
+      {layout.view === 'rows' && <DocumentRow {...viewProps} location={location} match={match} />}
       {layout.view === 'grid' && <GridTile {...viewProps} />}
     </DragSource>
   );

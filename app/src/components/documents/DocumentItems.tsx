@@ -8,7 +8,7 @@ import { useListKeys } from '../../hooks/useListKeys';
 import type { Selection } from '../../hooks/useSelection';
 import { findLockedContainer } from '../locks/lockableItem';
 import { PendingUploads } from '../uploads/PendingUploads';
-import { DocumentItem } from './DocumentItem';
+import { DocumentItem, getSelectionTrigger } from './DocumentItem';
 import type { ListLayout } from './listLayout';
 import { PagedList } from './PagedList';
 
@@ -35,7 +35,6 @@ export function DocumentItems({
   const { data: cabinet } = useCabinet();
   const lockedContainer = findLockedContainer(cabinet, folderId);
   const columnCount = layout.view === 'grid' ? layout.columnCount : 1;
-  const narrowTrigger = selection.isSelecting ? 'press' : 'longPress';
   const rowRegistry = useListKeys({
     items: documents,
     columnCount,
@@ -61,7 +60,7 @@ export function DocumentItems({
           lockedContainer={lockedContainer}
           isOpen={item.id === openId}
           isChecked={selection.selectedIds.has(item.id)}
-          selectionTrigger={isWide ? 'checkbox' : narrowTrigger}
+          selectionTrigger={getSelectionTrigger(isWide, selection.isSelecting)}
           selectionActions={selection.actions}
           rowRegistry={rowRegistry}
           onOpen={openDocument}

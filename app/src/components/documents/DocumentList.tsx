@@ -3,27 +3,22 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { sizes } from '../../constants/theme';
-import { useDocumentSelection } from '../../hooks/useDocumentSelection';
 import { useLayout } from '../../hooks/useLayout';
+import { useListEscapeKey } from '../../hooks/useListEscapeKey';
 import { useListSort } from '../../hooks/useListSort';
 import { useListView } from '../../hooks/useListView';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { usePendingUploads } from '../../hooks/usePendingUploads';
 import { usePreload } from '../../hooks/usePreload';
 import { useSelection } from '../../hooks/useSelection';
-import { useShortcut } from '../../hooks/useShortcut';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { createLazyComponent } from '../layout/lazyComponent';
+import { LazySelectionBar } from '../bulk/LazySelectionBar';
 import { ScanButton } from '../layout/ScanButton';
 import { DocumentItems } from './DocumentItems';
 import { getListLayout } from './listLayout';
 import { ListToolbar } from './ListToolbar';
 import { TableHeader } from './TableHeader';
 
-const LazySelectionBar = createLazyComponent(
-  async () => (await import('../bulk/SelectionBar')).SelectionBar,
-  { showsSpinner: false },
-);
 const PRELOADED_COMPONENTS = [LazySelectionBar];
 
 interface DocumentListProps {
@@ -39,7 +34,6 @@ export function DocumentList({ folderId, query, emptyState }: DocumentListProps)
   const { isWide } = useLayout();
   const { view } = useListView();
   const [{ sort, order }] = useListSort();
-  const { selectedDocumentId: openDocumentId, closeDocument } = useDocumentSelection();
   const pendingJobs = usePendingUploads({ folderId });
   usePreload(PRELOADED_COMPONENTS);
 
@@ -62,9 +56,7 @@ export function DocumentList({ folderId, query, emptyState }: DocumentListProps)
   const selection = useSelection(documents);
   const { clearSelection } = selection.actions;
   const hasSelection = selection.selectedDocuments.length > 0;
-  useShortcut('Escape', hasSelection ? clearSelection : closeDocument, {
-    isEnabled: hasSelection || openDocumentId !== undefined,
-  });
+  useListEscapeKey(selection);
 
   return (
     <View onLayout={handleLayout} style={styles.container}>

@@ -1,16 +1,26 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCabinet } from '../../hooks/useCabinet';
+import { useLayout } from '../../hooks/useLayout';
+import { useListEscapeKey } from '../../hooks/useListEscapeKey';
 import { useListKeys } from '../../hooks/useListKeys';
+import { usePreload } from '../../hooks/usePreload';
 import { useSearchResults, type SearchFilter } from '../../hooks/useSearchResults';
+import { useSelection } from '../../hooks/useSelection';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { LazySelectionBar } from '../bulk/LazySelectionBar';
 import { FolderCard } from '../cabinet/FolderCard';
 import { SectionHeading } from '../common';
+import { DocumentItem, getSelectionTrigger } from '../documents/DocumentItem';
+import type { ListLayout } from '../documents/listLayout';
 import { PagedList } from '../documents/PagedList';
+import { SelectionToolbar } from '../documents/SelectionToolbar';
 import { findLockedContainer } from '../locks/lockableItem';
-import { getDrawerName } from './locationNames';
+import { getDrawerName, getLocationName } from './locationNames';
 import { SearchMessage } from './SearchMessage';
-import { SearchResultRow } from './SearchResultRow';
+
+const LAYOUT: ListLayout = { view: 'rows' };
+const PRELOADED_COMPONENTS = [LazySelectionBar];
 
 interface SearchResultListProps {
   query: string;
@@ -21,18 +31,31 @@ interface SearchResultListProps {
   onOpenFolder(folderId: string): void;
 }
 
-export function SearchResultList({
-  query,
+export function SearchResultList({ query, ...listProps }: SearchResultListProps): ReactElement {
+  const results = useSearchResults(query, listProps.filter);
+  usePreload(PRELOADED_COMPONENTS);
+  // The key resets the selection and the scroll offset when the results of another search arrive.
+  return <SelectableResults key={results.data?.searchKey} results={results} {...listProps} />;
+}
+
+interface SelectableResultsProps extends Omit<SearchResultListProps, 'query'> {
+  results: ReturnType<typeof useSearchResults>;
+}
+
+function SelectableResults({
+  results,
   filter,
   selectedDocumentId,
   onOpenDocument,
   onClearFilter,
   onOpenFolder,
-}: SearchResultListProps): ReactElement {
+}: SelectableResultsProps): ReactElement {
   const styles = useStyles(createStyles);
   const { data: cabinet } = useCabinet();
-  const results = useSearchResults(query, filter);
-  const { searchKey, folders = [], documents = [] } = results.data ?? {};
+  const { isWide } = useLayout();
+  const { folders = [], documents = [] } = results.data ?? {};
+  const selection = useSelection(documents);
+  useListEscapeKey(selection);
   const rowRegistry = useListKeys({
     items: documents,
     openId: selectedDocumentId,
@@ -66,23 +89,44 @@ export function SearchResultList({
   );
 
   return (
-    <PagedList
-      // The key resets the scroll offset when the results of another search arrive.
-      key={searchKey}
-      query={results}
-      items={documents}
-      header={folders.length > 0 && folderSection}
-      emptyState={folders.length > 0 ? null : noResultsMessage}
-      renderItem={({ item: document }) => (
-        <SearchResultRow
-          document={document}
-          cabinet={cabinet}
-          isOpen={document.id === selectedDocumentId}
-          rowRegistry={rowRegistry}
-          onOpen={onOpenDocument}
+    <>
+      {documents.length > 0 && (
+        <SelectionToolbar
+          query={results}
+          getDocuments={(data) => data.documents}
+          rowCount={documents.length}
+          selection={selection}
         />
       )}
-    />
+      <PagedList
+        query={results}
+        items={documents}
+        layout={LAYOUT}
+        header={folders.length > 0 && folderSection}
+        emptyState={folders.length > 0 ? null : noResultsMessage}
+        renderItem={({ item: document }) => (
+          <DocumentItem
+            document={document}
+            match={document.match}
+            location={getLocationName(cabinet, document.folderId)}
+            layout={LAYOUT}
+            lockedContainer={findLockedContainer(cabinet, document.folderId)}
+            isOpen={document.id === selectedDocumentId}
+            isChecked={selection.selectedIds.has(document.id)}
+            selectionTrigger={getSelectionTrigger(isWide, selection.isSelecting)}
+            selectionActions={selection.actions}
+            rowRegistry={rowRegistry}
+            onOpen={onOpenDocument}
+          />
+        )}
+      />
+      {selection.selectedDocuments.length > 0 && (
+        <LazySelectionBar
+          documents={selection.selectedDocuments}
+          onDone={selection.actions.clearSelection}
+        />
+      )}
+    </>
   );
 }
 

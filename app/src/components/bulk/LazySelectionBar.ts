@@ -1,0 +1,6 @@
+import { createLazyComponent } from '../layout/lazyComponent';
+
+export const LazySelectionBar = createLazyComponent(
+  async () => (await import('./SelectionBar')).SelectionBar,
+  { showsSpinner: false },
+);
