@@ -2,10 +2,15 @@ import { useMemo, useRef } from 'react';
 import type { View } from 'react-native';
 import { useShortcut } from './useShortcut';
 
+/** The props through which a row reports its button and its focus. */
+export interface RowButtonProps {
+  ref(button: View | null): void;
+  onFocus(): void;
+}
+
 /** Referentially stable. */
 export interface RowRegistry {
-  /** Returns the props through which the row with `id` reports its button and its focus. */
-  getButtonProps(id: string): { ref(button: View | null): void; onFocus(): void };
+  getButtonProps(id: string): RowButtonProps;
 }
 
 interface ListKeysOptions<Item> {

@@ -1,12 +1,11 @@
-import { exportDateRangeSchema, type ExportDateRange } from '@drawerful/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActionBar, AppText, Button, Card, Header, Screen } from '../components/common';
 import { ExportContents } from '../components/export/ExportContents';
 import { ExportDateFields } from '../components/export/ExportDateFields';
 import { ExportScopeField } from '../components/export/ExportScopeField';
 import { ExportSection } from '../components/export/ExportSection';
 import { useExport } from '../hooks/useExport';
-import { useExportPreview } from '../hooks/useExportPreview';
+import { useExportForm } from '../hooks/useExportForm';
 import { defineStyles, useStyles } from '../hooks/useStyles';
 import type { RootScreenProps } from '../navigation/types';
 
@@ -16,10 +15,7 @@ const DATES_LABEL = 'Paper dates';
 export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): ReactElement {
   const styles = useStyles(createStyles);
   const scope = { drawerId: route.params?.drawerId, folderId: route.params?.folderId };
-  const [range, setRange] = useState<ExportDateRange>({});
-  const filter = { ...scope, ...range };
-  const isRangeValid = exportDateRangeSchema.safeParse(range).success;
-  const preview = useExportPreview(isRangeValid ? filter : undefined);
+  const { range, isRangeValid, filter, preview, canExport, setRange } = useExportForm(scope);
   const { startExport, isExporting } = useExport();
 
   const footer = (
@@ -28,7 +24,7 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): 
         label="Export ZIP"
         icon="download"
         loading={isExporting}
-        disabled={!isRangeValid || !preview.data?.documentCount}
+        disabled={!canExport}
         onPress={() => startExport(filter)}
       />
     </ActionBar>

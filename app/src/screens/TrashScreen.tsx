@@ -5,6 +5,7 @@ import { OwnerOnly } from '../components/team/OwnerOnly';
 import { TrashRow } from '../components/trash/TrashRow';
 import { useMember } from '../context/AuthContext';
 import { useLayout } from '../hooks/useLayout';
+import { useListKeys } from '../hooks/useListKeys';
 import { useTrash } from '../hooks/useTrash';
 import type { RootScreenProps } from '../navigation/types';
 
@@ -12,6 +13,7 @@ export function TrashScreen({ navigation }: RootScreenProps<'Trash'>): ReactElem
   const { timeZone } = useMember();
   const { isWide } = useLayout();
   const query = useTrash();
+  const rowRegistry = useListKeys({ items: query.data ?? [] });
 
   const header = (
     <Header
@@ -26,7 +28,13 @@ export function TrashScreen({ navigation }: RootScreenProps<'Trash'>): ReactElem
         <PagedList
           query={query}
           items={query.data}
-          renderItem={({ item }) => <TrashRow item={item} timeZone={timeZone} />}
+          renderItem={({ item }) => (
+            <TrashRow
+              item={item}
+              timeZone={timeZone}
+              buttonProps={rowRegistry.getButtonProps(item.id)}
+            />
+          )}
           emptyState={
             <EmptyState
               icon="delete-outline"

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useAgenda } from '../../hooks/useAgenda';
+import { useListKeys } from '../../hooks/useListKeys';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
 import { formatCalendarDate, formatMonth } from '../../utils/dates';
@@ -23,6 +24,12 @@ export function AgendaMonth(selectionProps: DocumentSelectionProps): ReactElemen
     ? monthEntries.filter(({ date }) => date === selectedDate)
     : monthEntries;
   const monthName = formatMonth(range.from);
+  const rowRegistry = useListKeys({
+    items: entries,
+    openId: selectionProps.selectedDocumentId,
+    getDocumentId: ({ document }) => document.id,
+    onOpen: ({ document }) => selectionProps.onOpenDocument(document.id),
+  });
 
   // The grid marks the whole month, so every page is loaded without waiting for a scroll.
   const canFetchNextPage = query.hasNextPage && !query.isFetching && !query.isError;
@@ -51,7 +58,12 @@ export function AgendaMonth(selectionProps: DocumentSelectionProps): ReactElemen
         </Card>
       }
       renderItem={({ item, index }) => (
-        <AgendaRow entry={item} previousEntry={entries[index - 1]} {...selectionProps} />
+        <AgendaRow
+          entry={item}
+          previousEntry={entries[index - 1]}
+          buttonProps={rowRegistry.getButtonProps(item.id)}
+          {...selectionProps}
+        />
       )}
       emptyState={
         <AppText color="textSecondary" align="center" style={styles.emptyText}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMember } from '../../context/AuthContext';
+import type { RowButtonProps } from '../../hooks/useListKeys';
 import { formatDayHeading } from '../../utils/dates';
 import { AppText, Badge, ListHeading, ListRow } from '../common';
 import { DocumentThumbnail } from '../documents/DocumentThumbnail';
@@ -12,11 +13,13 @@ interface AgendaRowProps extends DocumentSelectionProps {
   entry: AgendaEntry;
   /** The row has a day heading unless this entry has the same date. */
   previousEntry: AgendaEntry | undefined;
+  buttonProps: RowButtonProps;
 }
 
 export function AgendaRow({
   entry,
   previousEntry,
+  buttonProps,
   selectedDocumentId,
   onOpenDocument,
 }: AgendaRowProps): ReactElement {
@@ -30,6 +33,7 @@ export function AgendaRow({
         title={document.name}
         leading={<DocumentThumbnail document={document} />}
         selected={document.id === selectedDocumentId}
+        buttonProps={buttonProps}
         onPress={() => onOpenDocument(document.id)}
       >
         <Badge {...AGENDA_KINDS[kind]} />

@@ -1,6 +1,7 @@
 import type { ReviewItem } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { RowButtonProps } from '../../hooks/useListKeys';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useToday } from '../../hooks/useToday';
 import { Badge, Button, ListHeading, ListRow } from '../common';
@@ -12,6 +13,7 @@ interface TeamItemRowProps extends DocumentSelectionProps {
   item: ReviewItem;
   /** The row has a heading unless this item is in the same section. */
   previousItem: ReviewItem | undefined;
+  buttonProps: RowButtonProps;
   onReassign(): void;
 }
 
@@ -22,6 +24,7 @@ function getSectionTitle({ date }: ReviewItem, today: string): string {
 export function TeamItemRow({
   item,
   previousItem,
+  buttonProps,
   selectedDocumentId,
   onOpenDocument,
   onReassign,
@@ -42,6 +45,7 @@ export function TeamItemRow({
           leading={<DocumentThumbnail document={document} />}
           action={<Button compact variant="text" label="Reassign" onPress={onReassign} />}
           selected={document.id === selectedDocumentId}
+          buttonProps={buttonProps}
           onPress={() => onOpenDocument(document.id)}
         >
           <Badge {...describeItemDate(item, today)} />

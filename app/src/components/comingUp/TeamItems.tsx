@@ -1,5 +1,6 @@
 import type { ReviewItem } from '@drawerful/contract';
 import { useState, type ReactElement } from 'react';
+import { useListKeys } from '../../hooks/useListKeys';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useTeamReviewItems } from '../../hooks/useTeamReviewItems';
 import { EmptyState } from '../common';
@@ -17,7 +18,13 @@ export function TeamItems(selectionProps: DocumentSelectionProps): ReactElement 
   const [sheetItem, setSheetItem] = useState<ReviewItem | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const query = useTeamReviewItems(assigneeId);
-  const items = query.data;
+  const items = query.data ?? [];
+  const rowRegistry = useListKeys({
+    items,
+    openId: selectionProps.selectedDocumentId,
+    getDocumentId: ({ document }) => document.id,
+    onOpen: ({ document }) => selectionProps.onOpenDocument(document.id),
+  });
   useRefetchOnFocus(query.refetch);
 
   function openReassignSheet(item: ReviewItem): void {
@@ -36,8 +43,9 @@ export function TeamItems(selectionProps: DocumentSelectionProps): ReactElement 
         renderItem={({ item, index }) => (
           <TeamItemRow
             item={item}
-            previousItem={items?.[index - 1]}
+            previousItem={items[index - 1]}
             onReassign={() => openReassignSheet(item)}
+            buttonProps={rowRegistry.getButtonProps(item.id)}
             {...selectionProps}
           />
         )}

@@ -1,6 +1,7 @@
 import type { ReviewItem } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { RowButtonProps } from '../../hooks/useListKeys';
 import { useMemberName } from '../../hooks/useMemberName';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
@@ -13,6 +14,7 @@ import { describeItemDate, REASONS } from './reviewText';
 interface ReviewItemCardProps {
   item: ReviewItem;
   isSelected: boolean;
+  buttonProps: RowButtonProps;
   checkDoublePress(): boolean;
   onOpen(): void;
   onPass(): void;
@@ -23,6 +25,7 @@ interface ReviewItemCardProps {
 export function ReviewItemCard({
   item,
   isSelected,
+  buttonProps,
   checkDoublePress,
   onOpen,
   onPass,
@@ -41,7 +44,12 @@ export function ReviewItemCard({
       aria-label={item.document.name}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Touchable aria-current={isSelected} onPress={() => onOpen()} style={styles.summary}>
+      <Touchable
+        {...buttonProps}
+        aria-current={isSelected}
+        onPress={() => onOpen()}
+        style={styles.summary}
+      >
         <DocumentThumbnail document={item.document} />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>

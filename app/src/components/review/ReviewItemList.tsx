@@ -2,6 +2,7 @@ import type { ReviewItem } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { useDoublePressCheck } from '../../hooks/useDoublePressCheck';
 import { useItemMenu } from '../../hooks/useItemMenu';
+import { useListKeys } from '../../hooks/useListKeys';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useReviewItems } from '../../hooks/useReviewItems';
 import { useToday } from '../../hooks/useToday';
@@ -28,18 +29,26 @@ export function ReviewItemList({
   const noteSheet = useItemMenu<ReviewItem>();
   const snoozeSheet = useItemMenu<ReviewItem>();
   useRefetchOnFocus(query.refetch);
+  const entries = buildReviewEntries(query.data?.pages ?? [], today);
+  const rowRegistry = useListKeys({
+    items: entries,
+    openId: selectedDocumentId,
+    getDocumentId: ({ item }) => item.documentId,
+    onOpen: ({ item }) => onOpenDocument(item.documentId),
+  });
 
   return (
     <>
       <PagedList
         query={query}
-        items={query.data && buildReviewEntries(query.data.pages, today)}
+        items={entries}
         renderItem={({ item: { heading, item } }) => (
           <>
             {heading !== undefined && <ListHeading title={heading} />}
             <ReviewItemCard
               item={item}
               isSelected={item.documentId === selectedDocumentId}
+              buttonProps={rowRegistry.getButtonProps(item.id)}
               checkDoublePress={checkDoublePress}
               onOpen={() => onOpenDocument(item.documentId)}
               onPass={() => passSheet.open(item)}

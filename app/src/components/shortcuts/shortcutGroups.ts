@@ -9,11 +9,13 @@ export const SHORTCUT_GROUPS: ShortcutGroup[] = [
     shortcuts: [
       { description: 'Search', keys: ['/'] },
       { description: 'Show this list', keys: ['?'] },
+      { description: 'Previous or next choice or tab', keys: ['←', '→'] },
+      { description: 'Choose it', keys: ['Space'] },
       { description: 'Close', keys: ['Esc'] },
     ],
   },
   {
-    title: 'In a folder or the basket',
+    title: 'In a list of papers',
     shortcuts: [
       { description: 'Previous or next paper', keys: ['↑', '↓'] },
       { description: 'Previous or next page', keys: ['←', '→'] },

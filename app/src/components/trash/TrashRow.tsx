@@ -2,6 +2,7 @@ import type { TrashItem } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
+import type { RowButtonProps } from '../../hooks/useListKeys';
 import { useRestoreDocument } from '../../hooks/useRestoreDocument';
 import { formatDate } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/format';
@@ -11,9 +12,10 @@ import { AppText, Button, ListRow } from '../common';
 interface TrashRowProps {
   item: TrashItem;
   timeZone: string;
+  buttonProps: RowButtonProps;
 }
 
-export function TrashRow({ item, timeZone }: TrashRowProps): ReactElement {
+export function TrashRow({ item, timeZone, buttonProps }: TrashRowProps): ReactElement {
   const { mutateAsync: restoreDocument, isPending } = useRestoreDocument();
   const location =
     item.folderId === null ? 'Filing Basket' : `${item.drawerName} › ${item.folderName}`;
@@ -36,6 +38,7 @@ export function TrashRow({ item, timeZone }: TrashRowProps): ReactElement {
         details={[location, formatCount(item.pageCount, 'page')]}
         action={
           <Button
+            {...buttonProps}
             label="Restore"
             variant="text"
             compact
