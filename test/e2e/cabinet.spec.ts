@@ -44,7 +44,9 @@ test(
     await expect(page.getByRole('heading', { name: 'Test Co' })).toBeVisible();
     await getCard(page, 'Main').click();
 
-    await expect(page.getByRole('button', { name: /Empty$/ })).toContainText(expectedFolderNames);
+    await expect(page.getByRole('button', { name: /Empty( Sensitive)?$/ })).toContainText(
+      expectedFolderNames,
+    );
     await expect(page.getByRole('status').getByText('No papers yet — tap Scan.')).toBeVisible();
   },
 );

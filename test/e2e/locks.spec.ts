@@ -173,6 +173,6 @@ test('marking a folder sensitive hides it from members', async ({ page, server, 
   await getButton(page, 'Mark as sensitive').click();
   await getButton(page, 'Mark').click();
 
-  await expect(getButton(page, /^Bank Sensitive/)).toBeVisible();
+  await expect(getButton(page, /^Bank Empty Sensitive/)).toBeVisible();
   expect(await listNames(member, `/drawers/${owner.drawerId}/folders`)).not.toContain('Bank');
 });
