@@ -33,3 +33,10 @@ body {
   outline: 2px solid var(--focus-color);
   outline-offset: -2px;
 }
+
+/* Scrolls a focused control clear of the floating button (the theme's `floatingButtonClearance`). */
+@media (max-width: 899px) {
+  main :focus {
+    scroll-margin-bottom: 96px;
+  }
+}

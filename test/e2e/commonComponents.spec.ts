@@ -1,3 +1,4 @@
+import { getButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
 
 test('opening a sheet logs no console warning', async ({ page, owner }) => {
@@ -21,4 +22,39 @@ test("a folder's filter chips fit on one row", { tag: '@desktop' }, async ({ pag
   const lastBounds = await chips.last().boundingBox();
 
   expect(lastBounds).toMatchObject({ y: firstBounds?.y });
+});
+
+test('an icon-only button has a tooltip', { tag: '@desktop' }, async ({ page, owner }) => {
+  await signIn(page, owner);
+  const button = getButton(page, 'More actions for Main');
+
+  await button.hover();
+
+  await expect(button).toHaveAttribute('title', 'More actions for Main');
+});
+
+test("a long press opens a drawer's menu", async ({ page, owner }) => {
+  await signIn(page, owner);
+
+  await getButton(page, /^Main/).hover();
+  await page.mouse.down();
+
+  await expect(getButton(page, 'Rename drawer')).toBeVisible();
+});
+
+test('the Scan button does not cover the focused control', async ({ page, owner }) => {
+  await page.setViewportSize({ width: 390, height: 772 });
+  await signIn(page, owner);
+  await getButton(page, /^Main/).click();
+
+  await getButton(page, /^Insurance/).focus();
+  for (let pressCount = 0; pressCount < 3; pressCount++) await page.keyboard.press('Tab');
+
+  const menuButton = getButton(page, 'More actions for Licenses & Permits');
+  await expect(menuButton).toBeFocused();
+  const menuBottom = await menuButton.evaluate((element) => element.getBoundingClientRect().bottom);
+  const scanTop = await getButton(page, 'Scan').evaluate(
+    (element) => element.getBoundingClientRect().top,
+  );
+  expect(menuBottom).toBeLessThanOrEqual(scanTop);
 });

@@ -1,15 +1,29 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { IconName } from '../../constants/icons';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { AppText } from '../common';
+import { AppText, Icon } from '../common';
+
+/** System fonts draw these characters as hairlines. */
+const ARROW_ICONS: Partial<Record<string, { name: IconName; label: string }>> = {
+  '↑': { name: 'arrow-up', label: 'Up arrow' },
+  '↓': { name: 'arrow-down', label: 'Down arrow' },
+  '←': { name: 'arrow-left', label: 'Left arrow' },
+  '→': { name: 'arrow-right', label: 'Right arrow' },
+};
 
 export function KeyCap({ label }: { label: string }): ReactElement {
   const styles = useStyles(createStyles);
+  const arrow = ARROW_ICONS[label];
   return (
     <View style={styles.keyCap}>
-      <AppText variant="captionStrong" align="center">
-        {label}
-      </AppText>
+      {arrow ? (
+        <Icon {...arrow} size={16} color="text" />
+      ) : (
+        <AppText variant="captionStrong" align="center">
+          {label}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -2,10 +2,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { EmptyState, Screen } from '../../components/common';
 import { useOptionKeys } from './optionKeys';
 import { ScannerHost } from './scanner/ScannerHost';
+import { useIconTooltips } from './useIconTooltips';
 
 /** Requires a secure context, outside which browsers provide neither Web Crypto nor Web Locks. */
 export function Root({ children }: PropsWithChildren): ReactNode {
   useOptionKeys();
+  useIconTooltips();
   if (window.isSecureContext) {
     return (
       <>
