@@ -32,7 +32,6 @@ export function PlanActions({ plan, duplicateUris }: PlanActionsProps): ReactEle
   );
   return (
     <ActionBar direction="row" notice={notice}>
-      {' '}
       <Button
         label="Cancel"
         variant="outline"
