@@ -11,12 +11,16 @@ export function ProfileSummary({ member }: { member: Member }): ReactElement {
     <Card style={styles.card}>
       <Avatar name={member.displayName} size={56} />
       <View style={styles.text}>
-        <AppText variant="title">{member.displayName}</AppText>
+        <View style={styles.nameRow}>
+          <AppText variant="title" style={styles.name}>
+            {member.displayName}
+          </AppText>
+          <RoleBadge role={member.role} />
+        </View>
         <AppText variant="small" color="textSecondary">
           {member.email}
         </AppText>
       </View>
-      <RoleBadge role={member.role} />
     </Card>
   );
 }
@@ -24,4 +28,6 @@ export function ProfileSummary({ member }: { member: Member }): ReactElement {
 const createStyles = defineStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
   text: { flex: 1, gap: spacing.xxs },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { maxWidth: '100%' },
 }));

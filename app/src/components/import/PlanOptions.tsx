@@ -73,7 +73,7 @@ export function PlanOptions({
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
-  card: { gap: spacing.ms },
-  options: { gap: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  card: { gap: spacing.md },
+  options: { gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

@@ -116,10 +116,10 @@ const createStyles = defineStyles(({ colors, radii, spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.xs,
     padding: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  secondaryAction: { paddingHorizontal: spacing.sm },
+  secondaryAction: { flexGrow: 1, paddingHorizontal: 0 },
 }));
