@@ -7,6 +7,7 @@ import { ApiProvider } from './context/ApiContext';
 import { AuthProvider } from './context/AuthContext';
 import { DeviceProvider } from './context/DeviceContext';
 import { JoinFlowProvider } from './context/JoinFlowContext';
+import { MotionProvider } from './context/MotionContext';
 import { PasswordOfferProvider } from './context/PasswordOfferContext';
 import { QueryProvider } from './context/QueryProvider';
 import { ThemeProvider } from './context/ThemeContext';
@@ -19,23 +20,25 @@ export function App({ device }: { device: Device }): ReactElement {
     <DeviceProvider device={device}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
-          <Root>
-            <ErrorBoundary reloadApp={device.reloadApp}>
-              <ApiProvider>
-                <QueryProvider>
-                  <AuthProvider>
-                    <PasswordOfferProvider>
-                      <JoinFlowProvider>
-                        <RootNavigator />
-                        <SignedOutShareSheet />
-                      </JoinFlowProvider>
-                    </PasswordOfferProvider>
-                  </AuthProvider>
-                </QueryProvider>
-              </ApiProvider>
-            </ErrorBoundary>
-            <ToastHost />
-          </Root>
+          <MotionProvider>
+            <Root>
+              <ErrorBoundary reloadApp={device.reloadApp}>
+                <ApiProvider>
+                  <QueryProvider>
+                    <AuthProvider>
+                      <PasswordOfferProvider>
+                        <JoinFlowProvider>
+                          <RootNavigator />
+                          <SignedOutShareSheet />
+                        </JoinFlowProvider>
+                      </PasswordOfferProvider>
+                    </AuthProvider>
+                  </QueryProvider>
+                </ApiProvider>
+              </ErrorBoundary>
+              <ToastHost />
+            </Root>
+          </MotionProvider>
         </ThemeProvider>
       </SafeAreaProvider>
     </DeviceProvider>

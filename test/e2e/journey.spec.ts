@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { createPdf } from '../helpers/files';
 import { expect, test } from './fixtures';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test(
   'a new user files a paper, finds it and downloads it unchanged',
   { tag: '@both' },

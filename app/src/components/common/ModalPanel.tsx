@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement 
 import { Animated, Easing, Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../context/DeviceContext';
+import { useIsMotionReduced } from '../../context/MotionContext';
 import { useHasOpened } from '../../hooks/useHasOpened';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { ToastHost } from './ToastHost';
@@ -42,7 +43,9 @@ function MountedModalPanel({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { KeyboardAvoidingView } = useDevice().components;
-  const translateY = useSlideOffset(visible);
+  const isMotionReduced = useIsMotionReduced();
+  const slideOffset = useSlideOffset(visible && !isMotionReduced);
+  const translateY = isMotionReduced ? 0 : slideOffset;
   const isAtBottom = position === 'bottom';
   useAndroidDismiss(visible, onClosed);
 
@@ -51,7 +54,7 @@ function MountedModalPanel({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       visible={visible}
