@@ -7,15 +7,21 @@ import { Touchable } from './Touchable';
 
 interface DetailRowProps {
   label: string;
+  /** Omit it for a row that is only an action. */
   value?: string;
   onPress?(): void;
 }
 
 export function DetailRow({ label, value, onPress }: DetailRowProps): ReactElement {
   const styles = useStyles(createStyles);
+  const hasValue = value !== undefined;
   const content = (
     <>
-      <AppText color="textSecondary" style={value !== undefined && styles.label}>
+      <AppText
+        variant={hasValue ? 'body' : 'bodyStrong'}
+        color={hasValue ? 'textSecondary' : 'primary'}
+        style={hasValue && styles.label}
+      >
         {label}
       </AppText>
       <AppText variant="bodyStrong" align="right" style={styles.value}>

@@ -4,14 +4,14 @@ import { useUpdateDocument } from '../../hooks/useUpdateDocument';
 import { NameSheet, Sheet } from '../common';
 import { toLockableDocument } from '../locks/lockableItem';
 import { LockEditor } from '../locks/LockEditor';
-import { VisibilitySheet } from '../locks/VisibilitySheet';
 import { AssignSheet } from '../review/AssignSheet';
 import { AddPagesSheet } from '../scan/AddPagesSheet';
-import { ActionToolbar } from './ActionToolbar';
+import { BottomToolbar } from './BottomToolbar';
 import { DocumentDetails } from './DocumentDetails';
 import { MoveSheet } from './MoveSheet';
+import { SideToolbar } from './SideToolbar';
 import { useToolbarActions, type ViewerSheetName } from './useToolbarActions';
-import type { ViewerLayout } from './viewerLayout';
+import { hasSideToolbar, type ViewerLayout } from './viewerLayout';
 
 interface DocumentActionsProps {
   document: DocumentDetail;
@@ -33,11 +33,14 @@ export function DocumentActions({
     onOpenSheet: setOpenSheet,
     onDeleted: onCloseViewer,
   });
-  const item = toLockableDocument(document);
 
   return (
     <>
-      <ActionToolbar actions={actions} position={layout === 'sideToolbar' ? 'side' : 'bottom'} />
+      {hasSideToolbar(layout) ? (
+        <SideToolbar actions={actions} />
+      ) : (
+        <BottomToolbar actions={actions} isFiled={document.folderId !== null} />
+      )}
       <Sheet visible={openSheet === 'details'} title="Details" onClose={closeSheet}>
         <DocumentDetails document={document} onCloseViewer={onCloseViewer} />
       </Sheet>
@@ -56,8 +59,11 @@ export function DocumentActions({
         isVisible={openSheet === 'assign'}
         onClose={closeSheet}
       />
-      <LockEditor item={item} isVisible={openSheet === 'lock'} onClose={closeSheet} />
-      <VisibilitySheet item={item} isVisible={openSheet === 'visibility'} onClose={closeSheet} />
+      <LockEditor
+        item={toLockableDocument(document)}
+        isVisible={openSheet === 'lock'}
+        onClose={closeSheet}
+      />
     </>
   );
 }

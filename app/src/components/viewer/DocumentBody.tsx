@@ -8,7 +8,7 @@ import type { Size } from '../../utils/zoom';
 import { DetailsPanel } from './DetailsPanel';
 import { PagePager } from './PagePager';
 import { ProtectedDocument } from './ProtectedDocument';
-import { getStackedPagerHeight, SIDE_PANEL_WIDTH, type ViewerLayout } from './viewerLayout';
+import { getSidePanelWidth, getStackedPagerHeight, type ViewerLayout } from './viewerLayout';
 
 export interface DocumentBodyProps {
   document: DocumentDetail;
@@ -29,8 +29,10 @@ export function DocumentBody({
   const [bodySize, handleLayout] = useMeasuredSize();
   const [position, setPosition] = useState(initialPosition);
   const [isExpanded, setIsExpanded] = useState(false);
-  const hasSideToolbar = layout === 'sideToolbar';
+  const hasDetailsSheet = layout === 'sideToolbar';
   const isStacked = layout === 'stacked';
+  const panelWidth = getSidePanelWidth(layout);
+  const panelStyle = [styles.sidePanel, { width: panelWidth }, isExpanded && styles.hidden];
 
   function renderPages(size: Size): ReactElement {
     if (document.needsPassword) return <ProtectedDocument document={document} />;
@@ -42,27 +44,27 @@ export function DocumentBody({
         isExpanded={isExpanded}
         allowsThumbnailPanel={!isStacked}
         onPositionChange={setPosition}
-        onExpandedChange={hasSideToolbar ? undefined : setIsExpanded}
+        onExpandedChange={hasDetailsSheet ? undefined : setIsExpanded}
       />
     );
   }
 
   function renderBody(size: Size): ReactElement {
-    if (hasSideToolbar) return renderPages(size);
+    if (hasDetailsSheet) return renderPages(size);
     const height = isExpanded ? size.height : getStackedPagerHeight(document, size);
     // The details have one position in both layouts, so that a resize keeps their form and sheets.
     return (
       <View style={styles.columns}>
         {!isStacked && (
           <View style={styles.fill}>
-            {renderPages({ ...size, width: size.width - SIDE_PANEL_WIDTH })}
+            {renderPages({ ...size, width: size.width - panelWidth })}
           </View>
         )}
-        <View style={isStacked ? styles.fill : [styles.sidePanel, isExpanded && styles.hidden]}>
+        <View style={isStacked ? styles.fill : panelStyle}>
           <KeyboardAwareScrollView showsVerticalScrollIndicator={!isStacked}>
             {isStacked && <View style={{ height }}>{renderPages({ ...size, height })}</View>}
             <View style={[styles.details, isExpanded && styles.hidden]}>
-              <DetailsPanel document={document} onCloseViewer={onClose} />
+              <DetailsPanel document={document} layout={layout} onCloseViewer={onClose} />
             </View>
           </KeyboardAwareScrollView>
         </View>
@@ -80,7 +82,7 @@ export function DocumentBody({
 const createStyles = defineStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
   columns: { flex: 1, flexDirection: 'row' },
-  sidePanel: { width: SIDE_PANEL_WIDTH, backgroundColor: colors.page },
+  sidePanel: { backgroundColor: colors.page },
   details: { padding: spacing.md, gap: spacing.md },
   hidden: { display: 'none' },
 }));

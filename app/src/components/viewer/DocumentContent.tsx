@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { DocumentActions } from './DocumentActions';
 import { DocumentBody, type DocumentBodyProps } from './DocumentBody';
 import { DocumentNotices } from './DocumentNotices';
+import { hasSideToolbar } from './viewerLayout';
 
 export function DocumentContent(props: DocumentBodyProps): ReactElement {
   const { document, layout, onClose } = props;
   return (
     <>
       <DocumentNotices document={document} />
-      <View style={layout === 'sideToolbar' ? styles.columns : styles.fill}>
+      <View style={hasSideToolbar(layout) ? styles.columns : styles.fill}>
         <DocumentBody {...props} />
         <DocumentActions document={document} layout={layout} onCloseViewer={onClose} />
       </View>

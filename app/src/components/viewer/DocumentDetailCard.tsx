@@ -48,7 +48,7 @@ export function DocumentDetailCard({ document }: { document: DocumentDetail }): 
       {hasDeadline && (
         <DetailRow
           label="Remind whom?"
-          value={assigneeName}
+          value={assigneeName ?? ''}
           onPress={() => setIsEditingDates(true)}
         />
       )}

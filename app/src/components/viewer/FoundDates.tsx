@@ -45,7 +45,7 @@ export function FoundDates({ document }: { document: DocumentDetail }): ReactEle
   return (
     <View role="group" aria-label="Dates on the page" style={styles.section}>
       <AppText variant="small" color="textSecondary">
-        Dates on the page. Choose one to use it.
+        Use a date from the page
       </AppText>
       <View style={styles.chips}>
         {foundDates.map(({ field, printedText, candidates }) => (
@@ -54,6 +54,7 @@ export function FoundDates({ document }: { document: DocumentDetail }): ReactEle
             {candidates.map((date) => (
               <Chip
                 key={date}
+                icon="plus"
                 label={formatChipLabel(field, date)}
                 onPress={() => applyDate(field, date)}
               />

@@ -4,7 +4,7 @@ import { Button, ButtonRow } from '../common';
 import { usePageActions } from './usePageActions';
 
 export function PageActionButtons({ document }: { document: DocumentDetail }): ReactElement | null {
-  const actions = usePageActions(document);
+  const actions = Object.values(usePageActions(document)).filter(({ isHidden }) => !isHidden);
   if (actions.length === 0) return null;
 
   return (
@@ -15,6 +15,7 @@ export function PageActionButtons({ document }: { document: DocumentDetail }): R
           label={label}
           icon={icon}
           variant="secondary"
+          compact
           loading={isBusy}
           onPress={onPress}
         />

@@ -10,7 +10,7 @@ import { AccessHeaderActions } from '../locks/AccessHeaderActions';
 import { findLockedContainer, toLockableDocument } from '../locks/lockableItem';
 import { getLocationName } from '../search/locationNames';
 import { AccessBadges } from './AccessBadges';
-import type { ViewerLayout } from './viewerLayout';
+import { hasSideToolbar, type ViewerLayout } from './viewerLayout';
 
 interface ViewerHeaderProps {
   document: DocumentDetail | undefined;
@@ -37,7 +37,7 @@ export function ViewerHeader({ document, layout, onClose }: ViewerHeaderProps): 
 
   function renderActions(): ReactNode {
     if (hasSummary) return <AccessBadges document={document} style={styles.badges} />;
-    if (document && layout) {
+    if (document && layout && !hasSideToolbar(layout)) {
       return (
         <AccessHeaderActions
           item={toLockableDocument(document)}

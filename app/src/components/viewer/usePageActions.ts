@@ -1,25 +1,29 @@
 import type { DocumentDetail } from '@drawerful/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useDocumentPdf } from '../../hooks/useDocumentPdf';
-import type { ToolbarAction } from './ActionToolbar';
+import type { ViewerAction } from './ViewerActionButton';
 
-/** Returns those of Edit pages and Print that apply to `document`. */
-export function usePageActions(document: DocumentDetail): ToolbarAction[] {
+export type PageActionName = 'editPages' | 'print';
+
+export function usePageActions(document: DocumentDetail): Record<PageActionName, ViewerAction> {
   const navigation = useNavigation();
   const { printPdf, isPrinting } = useDocumentPdf(document);
-  if (document.needsPassword || document.pages.length === 0) return [];
-
-  const editAction: ToolbarAction = {
-    label: 'Edit pages',
-    icon: 'file-document-edit',
-    onPress: () => navigation.navigate('EditPages', { documentId: document.id }),
-  };
-  const printAction: ToolbarAction = {
-    label: 'Print',
-    icon: 'printer',
-    isBusy: isPrinting,
-    onPress: printPdf,
-  };
+  const hasReadablePages = !document.needsPassword && document.pages.length > 0;
   const isComplete = document.status === 'basket' || document.status === 'filed';
-  return isComplete ? [editAction, printAction] : [printAction];
+
+  return {
+    editPages: {
+      label: 'Edit pages',
+      icon: 'file-document-edit',
+      isHidden: !hasReadablePages || !isComplete,
+      onPress: () => navigation.navigate('EditPages', { documentId: document.id }),
+    },
+    print: {
+      label: 'Print',
+      icon: 'printer',
+      isHidden: !hasReadablePages,
+      isBusy: isPrinting,
+      onPress: printPdf,
+    },
+  };
 }

@@ -5,13 +5,13 @@ import { useCanFile } from '../../hooks/useCanFile';
 import { useDeleteDocument } from '../../hooks/useDeleteDocument';
 import { useDocumentPdf } from '../../hooks/useDocumentPdf';
 import { useHasSensitiveAccess } from '../../hooks/useHasSensitiveAccess';
-import type { AccessSheetName } from '../locks/AccessSheets';
-import type { ToolbarAction } from './ActionToolbar';
-import { usePageActions } from './usePageActions';
+import { usePageActions, type PageActionName } from './usePageActions';
+import type { ViewerAction } from './ViewerActionButton';
 import type { ViewerLayout } from './viewerLayout';
 
-export type ViewerSheetName =
-  'details' | 'rename' | 'move' | 'addPage' | 'assign' | AccessSheetName;
+export type ViewerSheetName = 'details' | 'rename' | 'move' | 'addPage' | 'assign' | 'lock';
+export type ToolbarActionName = ViewerSheetName | PageActionName | 'share' | 'history' | 'delete';
+export type ToolbarActions = Record<ToolbarActionName, ViewerAction>;
 
 interface ToolbarOptions {
   document: DocumentDetail;
@@ -20,13 +20,12 @@ interface ToolbarOptions {
   onDeleted(): void;
 }
 
-/** A bottom toolbar has at most five actions. The details list has the others. */
 export function useToolbarActions({
   document,
   layout,
   onOpenSheet,
   onDeleted,
-}: ToolbarOptions): ToolbarAction[] {
+}: ToolbarOptions): ToolbarActions {
   const navigation = useNavigation();
   const member = useMember();
   const canFile = useCanFile();
@@ -34,71 +33,61 @@ export function useToolbarActions({
   const { sharePdf, isSharing } = useDocumentPdf(document);
   const pageActions = usePageActions(document);
   const deletion = useDeleteDocument();
-  const isAtBottom = layout !== 'sideToolbar';
-  const hasAccessActions = member.role === 'owner' && !isAtBottom;
   // A basket entry's filing form replaces Rename and Move.
   const isInBasket = document.folderId === null;
   // A new page puts a basket entry on hold, which would hide it before the next page is uploaded.
   const losesAccessOnHold = isInBasket && !hasSensitiveAccess && document.createdBy !== member.id;
 
-  return [
-    {
+  return {
+    ...pageActions,
+    details: {
       label: 'Details',
       icon: 'information',
-      isHidden: isAtBottom,
+      isHidden: layout !== 'sideToolbar',
       onPress: () => onOpenSheet('details'),
     },
-    { label: 'Rename', icon: 'pencil', isHidden: isInBasket, onPress: () => onOpenSheet('rename') },
-    {
+    rename: {
+      label: 'Rename',
+      icon: 'pencil',
+      isHidden: isInBasket,
+      onPress: () => onOpenSheet('rename'),
+    },
+    move: {
       label: 'Move',
       icon: 'folder-move',
       isHidden: isInBasket || !canFile,
       onPress: () => onOpenSheet('move'),
     },
-    {
+    addPage: {
       label: 'Add page',
       icon: 'file-plus',
       isHidden: document.needsPassword || losesAccessOnHold,
       onPress: () => onOpenSheet('addPage'),
     },
-    ...(isAtBottom && !isInBasket ? [] : pageActions),
-    {
+    share: {
       label: 'Share',
       icon: 'share-variant',
       isBusy: isSharing,
       isHidden: document.pages.length === 0,
       onPress: sharePdf,
     },
-    {
-      label: 'Assign for review',
-      icon: 'account-arrow-right',
-      isHidden: isAtBottom,
-      onPress: () => onOpenSheet('assign'),
-    },
-    {
+    assign: { label: 'Assign', icon: 'account-arrow-right', onPress: () => onOpenSheet('assign') },
+    lock: {
       label: 'Lock',
       icon: 'lock',
-      isHidden: !hasAccessActions,
+      isHidden: member.role !== 'owner',
       onPress: () => onOpenSheet('lock'),
     },
-    {
-      label: 'Who can see this?',
-      icon: 'eye',
-      isHidden: !hasAccessActions,
-      onPress: () => onOpenSheet('visibility'),
-    },
-    {
+    history: {
       label: 'History',
       icon: 'history',
       onPress: () => navigation.navigate('History', { documentId: document.id }),
     },
-    {
+    delete: {
       label: 'Delete paper',
       icon: 'delete-outline',
-      isDestructive: true,
       isBusy: deletion.isPending,
-      isHidden: isAtBottom,
       onPress: () => deletion.mutate(document.id, { onSuccess: () => onDeleted() }),
     },
-  ];
+  };
 }
