@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActionBar, Button, Header, IconButton, LoadingState, Screen } from '../components/common';
+import type { Action } from '../components/common/action';
 import { ReviewCard } from '../components/scan/ReviewCard';
 import { SharedFolderButton } from '../components/scan/SharedFolderButton';
 import { ConsentPrompt } from '../components/suggestions/ConsentPrompt';
@@ -36,19 +37,20 @@ export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>):
     for (const { id } of drafts) await stack.discardDraft(id);
   }
 
+  const discardAction: Required<Action> = {
+    icon: 'delete-outline',
+    label: 'Discard all',
+    onPress: () => setIsDiscardVisible(true),
+  };
+  const discardButton = isWide ? (
+    <Button {...discardAction} compact variant="dangerText" />
+  ) : (
+    <IconButton {...discardAction} color="error" />
+  );
   const header = (
     <Header
       title="Review Scan"
-      actions={
-        hasSeveralDrafts && (
-          <IconButton
-            icon="delete-outline"
-            color="error"
-            label="Discard all"
-            onPress={() => setIsDiscardVisible(true)}
-          />
-        )
-      }
+      actions={hasSeveralDrafts && discardButton}
       onBack={() => navigation.popTo('Scan', undefined, { merge: true })}
     />
   );

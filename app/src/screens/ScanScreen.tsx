@@ -73,7 +73,7 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
       )}
       {hasDrafts && (
         <AppText variant="small" color="textSecondary">
-          Tap a page to check, retake, rotate or move it.
+          Open a page to check, retake, rotate or move it.
         </AppText>
       )}
       {drafts.map((draft, index) => (

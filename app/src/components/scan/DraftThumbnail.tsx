@@ -5,14 +5,20 @@ import { findFileIndex } from '../../services/scan/draftEdits';
 import { Sheet, Touchable } from '../common';
 import { FilePreview } from '../uploads/FilePreview';
 import { PagePreview } from './PagePreview';
+import { PreviewUnavailable } from './PreviewUnavailable';
 
 interface DraftThumbnailProps {
   draft: Draft;
   documentNumber: number;
+  isLarge?: boolean;
 }
 
 /** A draft's first page. It opens a read-only preview of all its pages. */
-export function DraftThumbnail({ draft, documentNumber }: DraftThumbnailProps): ReactElement {
+export function DraftThumbnail({
+  draft,
+  documentNumber,
+  isLarge,
+}: DraftThumbnailProps): ReactElement {
   const styles = useStyles(createStyles);
   const [isPreviewVisible, setIsPreviewVisible] = useState(false);
   const [selectedFileKey, setSelectedFileKey] = useState<string | null>(null);
@@ -26,7 +32,13 @@ export function DraftThumbnail({ draft, documentNumber }: DraftThumbnailProps): 
         style={styles.button}
         onPress={() => setIsPreviewVisible(true)}
       >
-        {firstFile && <FilePreview file={firstFile} style={styles.thumbnail} />}
+        {firstFile && (
+          <FilePreview
+            file={firstFile}
+            fallback={isLarge ? <PreviewUnavailable file={firstFile} /> : undefined}
+            style={isLarge ? styles.largeThumbnail : styles.thumbnail}
+          />
+        )}
       </Touchable>
       <Sheet
         visible={isPreviewVisible}
@@ -42,4 +54,5 @@ export function DraftThumbnail({ draft, documentNumber }: DraftThumbnailProps): 
 const createStyles = defineStyles(({ radii }) => ({
   button: { borderRadius: radii.md },
   thumbnail: { width: 56, height: 72 },
+  largeThumbnail: { width: 216, height: 280 },
 }));

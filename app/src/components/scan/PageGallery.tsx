@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { StoredFile } from '../../device/files';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { AppText, Icon, Touchable } from '../common';
-import { PageTile, TILE_SIZE } from './PageTile';
+import { PageTile, useTileSize } from './PageTile';
 
 interface PageGalleryProps {
   files: StoredFile[];
@@ -19,14 +19,16 @@ export function PageGallery({
   onAddPage,
 }: PageGalleryProps): ReactElement {
   const styles = useStyles(createStyles);
+  const tileSize = useTileSize();
 
   return (
     <View style={styles.gallery}>
-      {files.map(({ key, mediaType, rotation }, index) => (
+      {files.map(({ key, mediaType, bytes, rotation }, index) => (
         <PageTile
           key={key}
           fileKey={key}
           mediaType={mediaType}
+          bytes={bytes}
           rotation={rotation}
           pageNumber={index + 1}
           documentNumber={documentNumber}
@@ -35,7 +37,7 @@ export function PageGallery({
       ))}
       <Touchable
         aria-label={`Add page to document ${documentNumber}`}
-        style={styles.addTile}
+        style={[styles.addTile, tileSize]}
         onPress={onAddPage}
       >
         <Icon name="plus" color="primary" />
@@ -50,7 +52,6 @@ export function PageGallery({
 const createStyles = defineStyles(({ colors, radii, spacing }) => ({
   gallery: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   addTile: {
-    ...TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { StoredFile } from '../../device/files';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { formatFileSize, joinDetails } from '../../utils/format';
-import { AppText, Icon, IconButton } from '../common';
+import { AppText, IconButton } from '../common';
 import { FilePreview } from '../uploads/FilePreview';
+import { PreviewUnavailable } from './PreviewUnavailable';
 
 /** The window height that the enclosing sheet's header, pager and actions need. */
 const RESERVED_HEIGHT = 400;
@@ -24,55 +24,53 @@ export function PagePreview({ files, index, onSelect }: PagePreviewProps): React
   const previousFile = files[index - 1];
   const nextFile = files[index + 1];
   if (!file) return null;
+  const fallback = <PreviewUnavailable file={file} isOnViewer />;
 
   return (
     <View style={styles.viewer}>
       {file.mediaType === 'application/pdf' ? (
-        <View style={[styles.pdf, { height }]}>
-          <Icon name="file-pdf-box" size={56} color="onViewer" />
-          <AppText color="onViewer" align="center">
-            {joinDetails([file.name, formatFileSize(file.bytes)])}
-          </AppText>
-        </View>
+        <View style={[styles.pdf, { height }]}>{fallback}</View>
       ) : (
         <FilePreview
           key={file.key}
           file={file}
           resizeMode="contain"
+          fallback={fallback}
           style={[styles.image, { height }]}
         />
       )}
-      <View style={styles.pager}>
-        <IconButton
-          icon="chevron-left"
-          label="Previous page"
-          color="onViewer"
-          disabled={!previousFile}
-          onPress={() => previousFile && onSelect(previousFile.key)}
-        />
-        <AppText variant="label" color="onViewer" aria-live="polite">
-          {`Page ${index + 1} of ${files.length}`}
-        </AppText>
-        <IconButton
-          icon="chevron-right"
-          label="Next page"
-          color="onViewer"
-          disabled={!nextFile}
-          onPress={() => nextFile && onSelect(nextFile.key)}
-        />
-      </View>
+      {files.length > 1 && (
+        <View style={styles.pager}>
+          <IconButton
+            icon="chevron-left"
+            label="Previous page"
+            color="onViewer"
+            disabled={!previousFile}
+            onPress={() => previousFile && onSelect(previousFile.key)}
+          />
+          <AppText variant="label" color="onViewer" aria-live="polite">
+            {`Page ${index + 1} of ${files.length}`}
+          </AppText>
+          <IconButton
+            icon="chevron-right"
+            label="Next page"
+            color="onViewer"
+            disabled={!nextFile}
+            onPress={() => nextFile && onSelect(nextFile.key)}
+          />
+        </View>
+      )}
     </View>
   );
 }
 
 const createStyles = defineStyles(({ colors, radii, spacing }) => ({
   viewer: {
-    paddingTop: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.lg,
     backgroundColor: colors.viewer,
   },
   image: { borderWidth: 0, borderRadius: 0, backgroundColor: colors.viewer },
-  pdf: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  pdf: { justifyContent: 'center' },
   pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 }));

@@ -8,6 +8,7 @@ import { useCanFile } from '../../hooks/useCanFile';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import type { Destination, DraftForm } from '../../hooks/useDraftSubmission';
 import { useDraftSuggestion } from '../../hooks/useDraftSuggestion';
+import { useLayout } from '../../hooks/useLayout';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { Draft } from '../../services/scan/draft';
 import { AppText, Button, Card } from '../common';
@@ -39,6 +40,7 @@ export function ReviewCard({
   const styles = useStyles(createStyles);
   const stack = useScanStack();
   const { timeZone } = useMember();
+  const { isWide } = useLayout();
   const canFile = useCanFile();
   const form = useDraftForm(draft);
   const suggestion = useDraftSuggestion(draft, form, shouldRequestSuggestion);
@@ -49,49 +51,52 @@ export function ReviewCard({
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
-      <View style={styles.header}>
-        <DraftThumbnail draft={draft} documentNumber={documentNumber} />
-        <View style={styles.title}>
-          <AppText variant="heading">{title}</AppText>
-          <AppText variant="small" color="textSecondary">
-            {describeFiles(draft.files)}
-          </AppText>
-        </View>
-        <Button
-          compact
-          variant="dangerText"
-          label="Discard"
-          onPress={() => setIsDiscardVisible(true)}
-        />
-      </View>
-      <FormProvider {...form}>
-        <FilingFields
-          suggestion={suggestion}
-          placeholder={formatDefaultName(new Date(draft.capturedAt), timeZone)}
-        />
-      </FormProvider>
-      <DraftDateFields control={form.control} />
-      <DraftAssigneeField control={form.control} />
-      {hasSubmitButtons && (
-        <View style={styles.actions}>
+      {isWide && <DraftThumbnail draft={draft} documentNumber={documentNumber} isLarge />}
+      <View style={styles.form}>
+        <View style={styles.header}>
+          {!isWide && <DraftThumbnail draft={draft} documentNumber={documentNumber} />}
+          <View style={styles.title}>
+            <AppText variant="heading">{title}</AppText>
+            <AppText variant="small" color="textSecondary">
+              {describeFiles(draft.files)}
+            </AppText>
+          </View>
           <Button
             compact
-            variant="outline"
-            label="Send to Filing Basket"
-            style={styles.action}
-            onPress={() => onSubmit('basket')}
+            variant="dangerText"
+            label="Discard"
+            onPress={() => setIsDiscardVisible(true)}
           />
-          {canFile && (
+        </View>
+        <FormProvider {...form}>
+          <FilingFields
+            suggestion={suggestion}
+            placeholder={formatDefaultName(new Date(draft.capturedAt), timeZone)}
+          />
+        </FormProvider>
+        <DraftDateFields control={form.control} />
+        <DraftAssigneeField control={form.control} />
+        {hasSubmitButtons && (
+          <View style={styles.actions}>
             <Button
               compact
-              variant="secondary"
-              label="File now"
+              variant="outline"
+              label="Send to Filing Basket"
               style={styles.action}
-              onPress={() => onSubmit('folder')}
+              onPress={() => onSubmit('basket')}
             />
-          )}
-        </View>
-      )}
+            {canFile && (
+              <Button
+                compact
+                variant="secondary"
+                label="File now"
+                style={styles.action}
+                onPress={() => onSubmit('folder')}
+              />
+            )}
+          </View>
+        )}
+      </View>
       <DiscardDialog
         isVisible={isDiscardVisible}
         title="Discard this document?"
@@ -103,7 +108,8 @@ export function ReviewCard({
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
-  card: { gap: spacing.ms },
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  form: { flex: 1, gap: spacing.ms },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
   title: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },

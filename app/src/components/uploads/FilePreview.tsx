@@ -1,25 +1,34 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import type { StoredFile } from '../../device/files';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { Icon } from '../common';
+import { FileTypeIcon } from './FileTypeIcon';
 
 interface FilePreviewProps {
   file: Pick<StoredFile, 'key' | 'mediaType' | 'rotation'>;
   /** "cover" crops a thumbnail; "contain" shows the whole image at full resolution. */
   resizeMode?: 'cover' | 'contain';
+  /** Replaces the icon of a file that cannot be displayed. */
+  fallback?: ReactNode;
   style: StyleProp<ViewStyle>;
 }
 
 /** Shows a stored image. A PDF, or an image that the platform cannot decode, shows an icon. */
-export function FilePreview({ file, resizeMode = 'cover', style }: FilePreviewProps): ReactElement {
+export function FilePreview({
+  file,
+  resizeMode = 'cover',
+  fallback,
+  style,
+}: FilePreviewProps): ReactElement {
   const styles = useStyles(createStyles);
   const { files } = useDevice();
-  const [uri, setUri] = useState<string | null>(null);
+  // Undefined while the image loads, and null if it failed to.
+  const [uri, setUri] = useState<string | null>();
   const [frameSize, handleLayout] = useMeasuredSize();
   const isPdf = file.mediaType === 'application/pdf';
+  const showsFallback = fallback !== undefined && (isPdf || uri === null);
   const imageSize = resizeMode === 'cover' ? 'thumb' : 'full';
   const { rotation = 0 } = file;
   // An image rotated by 90 or 270 degrees is laid out with the frame's sides swapped.
@@ -36,6 +45,8 @@ export function FilePreview({ file, resizeMode = 'cover', style }: FilePreviewPr
   // react-native-web reloads the image whenever the identity of `onError` changes.
   const clearUri = useCallback(() => setUri(null), []);
 
+  const placeholder = showsFallback ? fallback : <FileTypeIcon mediaType={file.mediaType} />;
+
   return (
     <View aria-hidden style={[styles.frame, style]} onLayout={handleLayout}>
       {uri && !isPdf ? (
@@ -47,11 +58,7 @@ export function FilePreview({ file, resizeMode = 'cover', style }: FilePreviewPr
           onError={clearUri}
         />
       ) : (
-        <Icon
-          name={isPdf ? 'file-pdf-box' : 'image'}
-          size={28}
-          color={isPdf ? 'error' : 'textSecondary'}
-        />
+        placeholder
       )}
     </View>
   );
@@ -65,7 +72,7 @@ const createStyles = defineStyles(({ colors, radii, tints }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.md,
-    backgroundColor: tints.neutral,
+    backgroundColor: tints.primary,
   },
   image: { position: 'absolute', width: '100%', height: '100%' },
 }));
