@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { hasErrorCode } from '../api/errors';
 import { UnavailableState } from '../components/cabinet/UnavailableState';
-import { EmptyState, Header, IconButton, Screen } from '../components/common';
+import { Button, EmptyState, Header, IconButton, Screen } from '../components/common';
+import type { Action } from '../components/common/action';
 import { LazyDocumentList } from '../components/documents/LazyDocumentList';
 import { TypeFilterChips } from '../components/documents/TypeFilterChips';
 import { TYPE_FILTER_TEXTS } from '../components/documents/typeFilters';
@@ -32,6 +33,14 @@ export function FolderScreen({ navigation, route }: RootScreenProps<'Folder'>): 
   const drawer = cabinet?.drawers.find(({ id }) => id === folder?.drawerId);
   const title = folder?.name ?? 'Folder';
   useScreenTitle(title);
+  const expandsList = view !== 'rows';
+  const showsLabels = isWide && expandsList && selectedDocumentId === undefined;
+  const hasTypeFilter = type !== 'all' || folder?.documentCount !== 0;
+  const exportAction: Required<Action> = {
+    icon: 'download',
+    label: 'Export folder',
+    onPress: () => navigation.navigate('Export', { folderId }),
+  };
 
   const header = (
     <Header
@@ -40,15 +49,15 @@ export function FolderScreen({ navigation, route }: RootScreenProps<'Folder'>): 
       actions={
         folder && (
           <>
-            <IconButton
-              icon="download"
-              label="Export folder"
-              color="primary"
-              onPress={() => navigation.navigate('Export', { folderId })}
-            />
+            {showsLabels ? (
+              <Button {...exportAction} compact variant="text" />
+            ) : (
+              <IconButton {...exportAction} color="primary" />
+            )}
             <AccessHeaderActions
               item={{ ...folder, type: 'folder' }}
               hasInheritedLock={Boolean(drawer?.lockedTo)}
+              showsLabels={showsLabels}
             />
           </>
         )
@@ -70,14 +79,18 @@ export function FolderScreen({ navigation, route }: RootScreenProps<'Folder'>): 
   return (
     <ListDetailLayout
       documentId={selectedDocumentId}
-      expandsList={view !== 'rows'}
+      expandsList={expandsList}
       onClose={closeDocument}
     >
       <Screen header={header}>
-        <TypeFilterChips
-          value={type}
-          onChange={(value) => navigation.setParams({ type: value === 'all' ? undefined : value })}
-        />
+        {hasTypeFilter && (
+          <TypeFilterChips
+            value={type}
+            onChange={(value) =>
+              navigation.setParams({ type: value === 'all' ? undefined : value })
+            }
+          />
+        )}
         <LazyDocumentList
           key={`${folderId} ${type}`}
           folderId={folderId}

@@ -1,11 +1,12 @@
 import { MAX_SEARCH_LENGTH } from '@drawerful/contract';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { Header, Screen, SearchBar } from '../components/common';
 import { ListDetailLayout } from '../components/layout/ListDetailLayout';
 import { RecentSearches } from '../components/search/RecentSearches';
 import { SearchFilterBar } from '../components/search/SearchFilterBar';
 import { SearchResultList } from '../components/search/SearchResultList';
+import { sizes, spacing } from '../constants/theme';
 import { useDocumentSelection } from '../hooks/useDocumentSelection';
 import { useLayout } from '../hooks/useLayout';
 import { useRouteFilter } from '../hooks/useRouteFilter';
@@ -52,15 +53,17 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactEl
 
   const header = (
     <Header onBack={isWide ? undefined : navigation.goBack}>
-      <SearchBar
-        ref={searchInputRef}
-        label="Search papers and folders"
-        value={text}
-        autoFocus={wasOpenedEmpty}
-        maxLength={MAX_SEARCH_LENGTH}
-        onChangeText={setText}
-        onSubmitEditing={() => addSearch(text)}
-      />
+      <View style={styles.searchBar}>
+        <SearchBar
+          ref={searchInputRef}
+          label="Search papers and folders"
+          value={text}
+          autoFocus={wasOpenedEmpty}
+          maxLength={MAX_SEARCH_LENGTH}
+          onChangeText={setText}
+          onSubmitEditing={() => addSearch(text)}
+        />
+      </View>
     </Header>
   );
 
@@ -68,6 +71,7 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactEl
     <ListDetailLayout
       documentId={selectedDocumentId}
       initialPageNumber={selectedPageNumber}
+      expandsList
       onClose={closeDocument}
     >
       <Screen header={header} scroll={query === ''}>
@@ -93,3 +97,8 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactEl
     </ListDetailLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the results below it.
+  searchBar: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentWidth - 2 * spacing.md },
+});

@@ -64,13 +64,18 @@ export function toCalendarDate(instant: Instant, timeZone: string): string {
   return getLocalDate(new Date(instant), timeZone);
 }
 
+/** Both dates are YYYY-MM-DD. The result is negative if `endDate` is the earlier one. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
 /** Formats YYYY-MM-DD as "Today", "Yesterday", "Tomorrow" or "Monday, Jan 4, 2027". */
 export function formatDayHeading(
   calendarDate: string,
   timeZone: string,
   now: Instant = Date.now(),
 ): string {
-  const ageInDays = (Date.parse(toCalendarDate(now, timeZone)) - Date.parse(calendarDate)) / DAY_MS;
+  const ageInDays = countDaysBetween(calendarDate, toCalendarDate(now, timeZone));
   if (ageInDays === 0) return 'Today';
   if (ageInDays === 1) return 'Yesterday';
   if (ageInDays === -1) return 'Tomorrow';

@@ -1,10 +1,12 @@
-import type { DocumentSummary } from '@drawerful/contract';
+import type { DeadlineReason, DocumentSummary } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ColorName } from '../../constants/theme';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatCalendarDate } from '../../utils/dates';
-import { formatCount } from '../../utils/format';
 import { AppText } from '../common';
+import { getDeadlineUrgency, URGENCY_TONES, type DeadlineUrgency } from '../review/deadlineUrgency';
+import { describePageCount } from './describeDocument';
 import type { TableColumn } from './listLayout';
 
 interface TableCellProps {
@@ -16,25 +18,23 @@ interface TableCellProps {
 
 interface CellContent {
   text?: string;
-  status?: keyof typeof STATUS_COLORS;
+  status?: { label: string; color: ColorName };
 }
 
-const STATUS_COLORS = {
-  Paid: 'success',
-  Today: 'warning',
-  Overdue: 'error',
-  Expired: 'error',
-} as const;
+const URGENCY_LABELS: Record<DeadlineReason, Record<Exclude<DeadlineUrgency, 'later'>, string>> = {
+  due: { past: 'Overdue', today: 'Due today', soon: 'Due soon' },
+  expiry: { past: 'Expired', today: 'Expires today', soon: 'Expires soon' },
+};
 
-function describeDeadline(
-  date: string | null,
-  today: string,
-  pastStatus: 'Overdue' | 'Expired',
-): CellContent {
+function describeDeadline(reason: DeadlineReason, date: string | null, today: string): CellContent {
   if (date === null) return {};
   const text = formatCalendarDate(date);
-  if (date > today) return { text };
-  return { text, status: date === today ? 'Today' : pastStatus };
+  const urgency = getDeadlineUrgency(reason, date, today);
+  if (urgency === 'later') return { text };
+  return {
+    text,
+    status: { label: URGENCY_LABELS[reason][urgency], color: URGENCY_TONES[urgency] },
+  };
 }
 
 function getCellContent({ document, column, today }: TableCellProps): CellContent {
@@ -42,13 +42,13 @@ function getCellContent({ document, column, today }: TableCellProps): CellConten
     case 'paperDate':
       return { text: formatCalendarDate(document.paperDate) };
     case 'pageCount':
-      return { text: formatCount(document.pageCount, 'page') };
+      return { text: describePageCount(document) };
     case 'dueDate': {
-      const content = describeDeadline(document.dueDate, today, 'Overdue');
-      return document.paid ? { ...content, status: 'Paid' } : content;
+      const content = describeDeadline('due', document.dueDate, today);
+      return document.paid ? { ...content, status: { label: 'Paid', color: 'success' } } : content;
     }
     case 'expiryDate':
-      return describeDeadline(document.expiryDate, today, 'Expired');
+      return describeDeadline('expiry', document.expiryDate, today);
   }
 }
 
@@ -61,8 +61,8 @@ export function TableCell(props: TableCellProps): ReactElement {
         {text}
       </AppText>
       {status && (
-        <AppText variant="captionStrong" color={STATUS_COLORS[status]}>
-          {status}
+        <AppText variant="captionStrong" color={status.color}>
+          {status.label}
         </AppText>
       )}
     </View>

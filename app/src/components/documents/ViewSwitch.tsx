@@ -5,6 +5,9 @@ import { useListView, type ListView } from '../../hooks/useListView';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { Icon, Touchable } from '../common';
 
+/** Smaller than the touch target, which leaves space to the controls above it. */
+const INDICATOR_SIZE = 32;
+
 const VIEW_OPTIONS: Record<ListView, { label: string; icon: IconName }> = {
   table: { label: 'Table', icon: 'table' },
   rows: { label: 'Cards', icon: 'view-agenda' },
@@ -27,9 +30,11 @@ export function ViewSwitch(): ReactElement {
             aria-label={label}
             aria-checked={isCurrent}
             onPress={() => setView(view)}
-            style={[styles.option, isCurrent && styles.currentOption]}
+            style={styles.option}
           >
-            <Icon name={icon} size={20} color={isCurrent ? 'primary' : 'textSecondary'} />
+            <View style={[styles.indicator, isCurrent && styles.currentIndicator]}>
+              <Icon name={icon} size={20} color={isCurrent ? 'primary' : 'textSecondary'} />
+            </View>
           </Touchable>
         );
       })}
@@ -40,5 +45,12 @@ export function ViewSwitch(): ReactElement {
 const createStyles = defineStyles(({ colors, radii, tints }) => ({
   group: { flexDirection: 'row' },
   option: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.lg },
-  currentOption: { borderWidth: 1, borderColor: colors.primary, backgroundColor: tints.primary },
+  indicator: {
+    width: INDICATOR_SIZE,
+    height: INDICATOR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+  },
+  currentIndicator: { borderWidth: 1, borderColor: colors.primary, backgroundColor: tints.primary },
 }));

@@ -2,6 +2,7 @@ import type { ReviewItem, ReviewReason } from '@drawerful/contract';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import { formatCalendarDate } from '../../utils/dates';
+import { getDeadlineUrgency, URGENCY_TONES } from './deadlineUrgency';
 
 interface ReasonText {
   label: string;
@@ -44,8 +45,11 @@ export function describeItemDate(
   { reason, date }: Pick<ReviewItem, 'reason' | 'date'>,
   today: string,
 ): { label: string; tone: Tone } {
-  const { tone, datePrefix, overdueDatePrefix } = REASONS[reason];
-  if (date === today) return { label: `${datePrefix} today`, tone };
-  if (date > today) return { label: `${datePrefix} ${formatCalendarDate(date)}`, tone };
-  return { label: `${overdueDatePrefix} ${formatCalendarDate(date)}`, tone: 'error' };
+  const { datePrefix, overdueDatePrefix } = REASONS[reason];
+  if (date < today)
+    return { label: `${overdueDatePrefix} ${formatCalendarDate(date)}`, tone: 'error' };
+  return {
+    label: `${datePrefix} ${date === today ? 'today' : formatCalendarDate(date)}`,
+    tone: reason === 'review' ? 'primary' : URGENCY_TONES[getDeadlineUrgency(reason, date, today)],
+  };
 }

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { getFolderAppearance } from '../../constants/folderAppearance';
 import { sizes } from '../../constants/theme';
 import { useCabinet } from '../../hooks/useCabinet';
+import { useLayout } from '../../hooks/useLayout';
 import { useShortcut } from '../../hooks/useShortcut';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { AppText, Badge, Icon, IconTile, Touchable } from '../common';
@@ -11,12 +12,24 @@ import { LockIcon } from '../locks/LockIcon';
 import type { FolderTypeAhead } from './useFolderTypeAhead';
 
 /** The half row shows that the list scrolls. A fixed height keeps the controls below it still. */
-const LIST_HEIGHT = 5.5 * sizes.touchTarget;
+const MIN_VISIBLE_ROW_COUNT = 5.5;
+/** The window height that the wide layout's header, other fields and actions need. */
+const RESERVED_HEIGHT = 500;
+
+function useListHeight(): number {
+  const { isWide } = useLayout();
+  const { height } = useWindowDimensions();
+  const fittingRowCount = isWide
+    ? Math.floor((height - RESERVED_HEIGHT) / sizes.touchTarget) + 0.5
+    : 0;
+  return Math.max(MIN_VISIBLE_ROW_COUNT, fittingRowCount) * sizes.touchTarget;
+}
 
 export function FolderMatchList({ typeAhead }: { typeAhead: FolderTypeAhead }): ReactElement {
   const { matches, query, selectedFolder, selectFolder, moveSelection } = typeAhead;
   const styles = useStyles(createStyles);
   const { data: cabinet } = useCabinet();
+  const listHeight = useListHeight();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const selectedRowRef = useRef<View>(null);
@@ -34,17 +47,17 @@ export function FolderMatchList({ typeAhead }: { typeAhead: FolderTypeAhead }): 
   useEffect(() => {
     if (!contentRef.current) return;
     selectedRowRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const centeredOffset = Math.max(0, top - (LIST_HEIGHT - height) / 2);
+      const centeredOffset = Math.max(0, top - (listHeight - height) / 2);
       scrollViewRef.current?.scrollTo({ y: centeredOffset, animated: false });
     });
-  }, [selectedFolder?.id, query]);
+  }, [selectedFolder?.id, query, listHeight]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
       nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
-      style={styles.list}
+      style={[styles.list, { height: listHeight }]}
     >
       {matches.length === 0 && query !== '' && (
         <AppText variant="small" color="textSecondary" align="center" style={styles.message}>
@@ -94,7 +107,6 @@ export function FolderMatchList({ typeAhead }: { typeAhead: FolderTypeAhead }): 
 const createStyles = defineStyles(({ colors, radii, spacing, tints }) => ({
   list: {
     flexGrow: 0,
-    height: LIST_HEIGHT,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.md,
