@@ -52,6 +52,26 @@ test.describe('wide layout', { tag: '@desktop' }, () => {
     await expect(page.getByRole('radio', { name: 'Thumbnails' })).toBeChecked();
   });
 
+  test('Hide the list leaves only the open paper', async ({ page, owner }) => {
+    await openShortFolder(page, owner);
+    await getRow(page, 2).click();
+    await page.getByRole('button', { name: 'Hide the list' }).click();
+
+    await expect(getRows(page)).toHaveCount(0);
+    await expect(page.getByRole('heading', { name: 'Invoice 2' })).toBeVisible();
+  });
+
+  test('a hidden list is shown again for the next paper', async ({ page, owner }) => {
+    await openShortFolder(page, owner);
+    await getRow(page, 2).click();
+    await page.getByRole('button', { name: 'Hide the list' }).click();
+    await page.getByRole('button', { name: 'Close paper' }).click();
+    await getRow(page, 3).click();
+    await page.getByRole('heading', { name: 'Invoice 3' }).waitFor();
+
+    await expect(getRows(page)).toHaveCount(4);
+  });
+
   test('a shift-click selects a range', async ({ page, owner }) => {
     await openShortFolder(page, owner);
     await getCheckbox(page, 4).click();

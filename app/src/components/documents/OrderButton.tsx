@@ -3,11 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useListSort } from '../../hooks/useListSort';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { AppText, Button, Chip, IconButton, Sheet } from '../common';
-import { describeSort, getInitialSort, reverseSort, SORT_FIELDS } from './sortOptions';
+import { Button, Chip, IconButton, Sheet } from '../common';
+import { describeSort, getInitialSort, reverseSort } from './sortOptions';
 
-const SORT_FIELD_NAMES = documentSortSchema.shape.sort.unwrap().options;
-const HEADING_WIDTH = 72;
+/** Each field's two directions are adjacent, so that they share a row of the grid. */
+const SORT_OPTIONS = documentSortSchema.shape.sort
+  .unwrap()
+  .options.map(getInitialSort)
+  .flatMap((sort) => [sort, reverseSort(sort)]);
 
 /** Labeled "Order", because "Sort" is the name of filing the basket's entries one by one. */
 export function OrderButton({ isIconOnly }: { isIconOnly: boolean }): ReactElement {
@@ -25,7 +28,7 @@ export function OrderButton({ isIconOnly }: { isIconOnly: boolean }): ReactEleme
   function renderChip(sort: DocumentSort): ReactElement {
     const label = describeSort(sort);
     return (
-      <View style={styles.chip}>
+      <View key={label} style={styles.cell}>
         <Chip label={label} selected={label === currentLabel} onPress={() => selectSort(sort)} />
       </View>
     );
@@ -51,18 +54,8 @@ export function OrderButton({ isIconOnly }: { isIconOnly: boolean }): ReactEleme
         />
       )}
       <Sheet visible={isOpen} title="Order" onClose={() => setIsOpen(false)}>
-        <View role="radiogroup" aria-label="Order" style={styles.list}>
-          {SORT_FIELD_NAMES.map((field) => (
-            <View key={field} style={styles.row}>
-              <AppText variant="label" color="textSecondary" style={styles.heading}>
-                {SORT_FIELDS[field].heading}
-              </AppText>
-              <View style={styles.chips}>
-                {renderChip(getInitialSort(field))}
-                {renderChip(reverseSort(getInitialSort(field)))}
-              </View>
-            </View>
-          ))}
+        <View role="radiogroup" aria-label="Order" style={styles.grid}>
+          {SORT_OPTIONS.map(renderChip)}
         </View>
       </Sheet>
     </>
@@ -70,9 +63,6 @@ export function OrderButton({ isIconOnly }: { isIconOnly: boolean }): ReactEleme
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
-  list: { gap: spacing.ms },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  heading: { minWidth: HEADING_WIDTH },
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { flexGrow: 1, minWidth: '45%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: spacing.xs },
 }));

@@ -1,8 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { EmptyState } from '../common';
+import { EmptyState, IconButton } from '../common';
 import { createLazyComponent } from './lazyComponent';
 
 const COMPACT_LIST_WIDTH = 336;
@@ -22,8 +22,9 @@ interface ListDetailLayoutProps extends PropsWithChildren {
 }
 
 /**
- * Wide: the list (`children`) with the open document beside it. Narrow: the document replaces the
- * list, which happens when a wide layout's URL is opened on a phone or the window shrinks.
+ * Wide: the list (`children`) with the open document beside it. The list can be hidden until the
+ * document is closed. Narrow: the document replaces the list, which happens when a wide layout's
+ * URL is opened on a phone or the window shrinks.
  */
 export function ListDetailLayout({
   documentId,
@@ -35,9 +36,19 @@ export function ListDetailLayout({
 }: ListDetailLayoutProps): ReactElement {
   const styles = useStyles(createStyles);
   const { isWide } = useLayout();
-  const isSplit = isWide && (documentId !== undefined || !expandsList);
+  const [isListHidden, setIsListHidden] = useState(false);
+  if (isListHidden && !documentId) setIsListHidden(false);
+  const isSplit = isWide && (documentId ? !isListHidden : !expandsList);
   const splitListStyle = [styles.listPane, hasCompactList && styles.compactListPane];
   const unsplitListStyle = documentId ? styles.hidden : styles.pane;
+  const listToggle = isWide && (
+    <IconButton
+      icon={isListHidden ? 'arrow-collapse' : 'arrow-expand'}
+      label={isListHidden ? 'Show the list' : 'Hide the list'}
+      color="textSecondary"
+      onPress={() => setIsListHidden(!isListHidden)}
+    />
+  );
 
   return (
     <View style={styles.row}>
@@ -48,6 +59,7 @@ export function ListDetailLayout({
             key={`${documentId} ${initialPageNumber}`}
             documentId={documentId}
             initialPageNumber={initialPageNumber}
+            headerAction={listToggle}
             onClose={onClose}
           />
         </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../api/errors';
 import { useDocument } from '../../hooks/useDocument';
@@ -13,12 +13,14 @@ interface DocumentViewerProps {
   documentId: string;
   /** 1-based. */
   initialPageNumber?: number;
+  headerAction?: ReactNode;
   onClose(): void;
 }
 
 export function DocumentViewer({
   documentId,
   initialPageNumber = 1,
+  headerAction,
   onClose,
 }: DocumentViewerProps): ReactElement {
   const { isWide } = useLayout();
@@ -56,7 +58,16 @@ export function DocumentViewer({
 
   return (
     <View style={styles.viewer} onLayout={handleLayout}>
-      <Screen header={<ViewerHeader document={document} layout={layout} onClose={onClose} />}>
+      <Screen
+        header={
+          <ViewerHeader
+            document={document}
+            layout={layout}
+            action={headerAction}
+            onClose={onClose}
+          />
+        }
+      >
         {renderBody()}
       </Screen>
     </View>

@@ -15,6 +15,8 @@ import { hasSideToolbar, type ViewerLayout } from './viewerLayout';
 interface ViewerHeaderProps {
   document: DocumentDetail | undefined;
   layout: ViewerLayout | undefined;
+  /** Follows the header's own actions. */
+  action?: ReactNode;
   onClose(): void;
 }
 
@@ -29,7 +31,12 @@ function summarizeDocument(document: DocumentDetail, cabinet: Cabinet | undefine
 }
 
 /** Carries what `layout` has no other room for: a summary of the details, or the Lock button. */
-export function ViewerHeader({ document, layout, onClose }: ViewerHeaderProps): ReactElement {
+export function ViewerHeader({
+  document,
+  layout,
+  action,
+  onClose,
+}: ViewerHeaderProps): ReactElement {
   const styles = useStyles(createStyles);
   const { isWide } = useLayout();
   const { data: cabinet } = useCabinet();
@@ -52,7 +59,12 @@ export function ViewerHeader({ document, layout, onClose }: ViewerHeaderProps): 
     <Header
       title={document?.name ?? 'Paper'}
       subtitle={hasSummary ? summarizeDocument(document, cabinet) : undefined}
-      actions={renderActions()}
+      actions={
+        <>
+          {renderActions()}
+          {action}
+        </>
+      }
       onBack={onClose}
       backLabel={isWide ? 'Close paper' : 'Back'}
       backIcon={isWide ? 'close' : 'arrow-left'}
