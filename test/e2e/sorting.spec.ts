@@ -73,6 +73,16 @@ test.describe('with a keyboard', { tag: '@desktop' }, () => {
     expect(body).toMatchObject({ name: 'Entry 1', folderId: null, sensitive: false });
   });
 
+  test('Undo keeps a sensitive mark that was set after the filing', async ({ page, owner }) => {
+    const [{ id }] = await openSortScreen(page, owner, 1);
+    await fileByKeyboard(page, 'Lease', 'ap');
+    await page.getByText('You filed 1 paper.').waitFor();
+    await requireSuccess(owner.patch(`/documents/${id}`, { sensitive: true }));
+    await page.getByRole('button', { name: 'Undo' }).press('Enter');
+
+    await expect(page.getByRole('switch', { name: 'Sensitive' })).toBeChecked();
+  });
+
   test('an unmatched folder query files nothing', async ({ page, owner }) => {
     await openSortScreen(page, owner, 1);
     await fileByKeyboard(page, 'Lease', 'apz');

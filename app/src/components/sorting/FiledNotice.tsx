@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useCabinet } from '../../hooks/useCabinet';
 import { useFilingFolder } from '../../hooks/useFilingFolder';
 import { useHasSensitiveAccess } from '../../hooks/useHasSensitiveAccess';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { Notice } from '../common';
 import { findLockedContainer } from '../locks/lockableItem';
 
@@ -14,6 +15,7 @@ interface FiledNoticeProps {
 
 /** Confirms the last filed document. A toast would cover the next document's page. */
 export function FiledNotice({ document, onUndo }: FiledNoticeProps): ReactElement {
+  const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { data: cabinet } = useCabinet();
   const folder = useFilingFolder(document.folderId);
@@ -31,6 +33,11 @@ export function FiledNotice({ document, onUndo }: FiledNoticeProps): ReactElemen
       tone="success"
       message={folder ? `Filed “${document.name}” in ${folder.label}` : `Filed “${document.name}”`}
       action={canUndo ? { label: 'Undo', onPress: onUndo } : openAction}
+      style={styles.notice}
     />
   );
 }
+
+const createStyles = defineStyles(() => ({
+  notice: { maxWidth: '100%' },
+}));

@@ -100,7 +100,11 @@ export function useSortQueue(): SortQueue {
     const { id, name, sensitive } = basketDocument;
     setLastFiling(null);
     try {
-      await updateDocument({ documentId: id, changes: { folderId: null, name, sensitive } });
+      const changes = pickChangedFields<FilingValues>(
+        { folderId: null, name, sensitive },
+        filedDocument,
+      );
+      await updateDocument({ documentId: id, changes });
     } catch (saveError) {
       showErrorToast(`“${filedDocument.name}” is still filed. ${getErrorMessage(saveError)}`);
       setLastFiling((newerFiling) => newerFiling ?? { basketDocument, filedDocument });
@@ -111,13 +115,14 @@ export function useSortQueue(): SortQueue {
     setStatus(id, undefined);
     // The server holds a returned document until it is screened, which can hide it from this member.
     const document = basketDocuments?.find((candidate) => candidate.id === id);
+    if (!document) return showInfoToast(`“${name}” is back in the Filing Basket.`);
     const unsavedValues = {
       name: filedDocument.name,
       folderId: null,
-      sensitive: filedDocument.sensitive,
+      // Until it is screened again, a personal document's hold would not turn the switch on.
+      sensitive: filedDocument.sensitive || document.sensitive,
     };
-    if (document) setEntry({ document, unsavedValues });
-    else showInfoToast(`“${name}” is back in the Filing Basket.`);
+    setEntry({ document, unsavedValues });
   }
 
   function requeueSkipped(): void {
