@@ -30,7 +30,7 @@ export function ReorderableItem({
   /** Marks the side on which the dragged item will be inserted. */
   function getInsertionShadow(): string | undefined {
     if (sourceIndex === null) return undefined;
-    const offsetX = sourceIndex < index ? spacing.sm : -spacing.sm;
+    const offsetX = sourceIndex < index ? spacing.xs : -spacing.xs;
     return `${offsetX}px 0 0 ${colors.primary}`;
   }
 
