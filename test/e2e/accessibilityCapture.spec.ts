@@ -60,12 +60,29 @@ test.describe('scanning', { tag: '@both' }, () => {
     await page.goto('/app/sent');
     await page.getByText(/^Received /).waitFor();
 
-    expect(await auditView(page)).toEqual([]);
+    expect.soft(await auditView(page)).toEqual([]);
+    await expectAccessibleModal(page, ['Discard']);
+  });
+
+  test('the sign-out warning about unsent documents is accessible', async ({ page }) => {
+    await addTwoDrafts(page);
+    await page.goto('/app/account');
+
+    await expectAccessibleModal(page, ['Sign out']);
   });
 });
 
 test.describe('sharing into the app', { tag: '@both' }, () => {
   test.use({ serviceWorkers: 'allow' });
+
+  test('the signed-out sheet is accessible', async ({ page }) => {
+    await page.goto('/app/');
+    await waitForServiceWorker(page);
+    await shareFiles(page, { 'Lease.pdf': await createPdf() });
+    await page.getByRole('dialog').waitFor();
+
+    expect(await auditView(page)).toEqual([]);
+  });
 
   test('the confirmation sheet is accessible', async ({ page, owner }) => {
     await signIn(page, owner);

@@ -29,7 +29,8 @@ test.describe('desk work', { tag: '@both' }, () => {
     if (project.name === 'phone') await activateControls(page, ['Select']);
 
     await expectAccessibleState(page, ['Select all']);
-    for (const name of ['Assign', 'Lock', 'Merge']) await expectAccessibleModal(page, [name]);
+    for (const name of ['Assign', 'Lock', 'Merge', 'Download'])
+      await expectAccessibleModal(page, [name]);
     await activateControls(page, ['Move', /^AP/]);
     await page.getByRole('dialog', { name: 'Confirm this move' }).waitFor();
     expect(await auditView(page)).toEqual([]);
@@ -59,7 +60,11 @@ test.describe('desk work', { tag: '@both' }, () => {
     await activateControls(page, ['Choose a folder']);
     await (await chooser).setFiles(rootDirectory);
     await expectAccessibleState(page, [/^Not a PDF/]);
-    await expectAccessibleModal(page, [/^(?!Import).*Payroll/]);
+    const groupName = /^(?!Import).*Payroll/;
+    await expectAccessibleModal(page, [groupName]);
+    await expectAccessibleState(page, [groupName, 'Change the names']);
+    await expectAccessibleState(page, ['Use these names', /^Goes to/]);
+    await activateControls(page, [/^HR/, 'Done']);
 
     await activateControls(page, ['Import 1 file']);
     await page

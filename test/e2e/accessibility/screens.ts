@@ -46,6 +46,11 @@ const ENTRY_SCREENS: AuditedScreen[] = [
     loadedText: 'Business name',
     states: [['I have an invite code']],
   },
+  {
+    name: "Another account's link",
+    getPath: () => 'email-link?email=other%40example.com&code=ABCD2345',
+    loadedText: 'Switch to another account?',
+  },
   { name: 'Join, as a member', getPath: () => 'join', loadedText: 'Join a team' },
 ];
 
@@ -92,6 +97,11 @@ const CABINET_SCREENS: AuditedScreen[] = [
     getPath: () => 'search?q=invoice',
     loadedText: /^Invoice/,
     modals: [[/^Folder: /], [/^Type: /], [/^Date: /]],
+  },
+  {
+    name: 'Search, with no result',
+    getPath: () => 'search?q=zeppelin',
+    loadedText: 'Nothing found',
   },
 ];
 
@@ -159,7 +169,9 @@ const SETTINGS_SCREENS: AuditedScreen[] = [
     getPath: () => 'account',
     loadedText: 'Reminder time',
     modals: [
+      [/^Name/],
       [/^Password/],
+      [/^Leave the business/],
       [/^AI Suggestions/],
       [/^Reminder time/],
       [/^Time zone/],
@@ -175,7 +187,13 @@ const SETTINGS_SCREENS: AuditedScreen[] = [
     modals: [[/^Leave the business/], [/^Delete account/]],
   },
   { name: 'Signed-in devices', getPath: () => 'account/devices', loadedText: /This device/ },
-  { name: 'Team', getPath: () => 'team', loadedText: /^invitee/, modals: [[/^invitee/]] },
+  {
+    name: 'Team',
+    getPath: () => 'team',
+    loadedText: /^invitee/,
+    modals: [[/^invitee/]],
+    states: [[/^invitee/, 'Revoke invite']],
+  },
   {
     name: 'Team member',
     getPath: ({ member }) => `team/members/${member.memberId}`,
