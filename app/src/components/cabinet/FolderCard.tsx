@@ -2,8 +2,9 @@ import type { Folder } from '@drawerful/contract';
 import type { ReactElement } from 'react';
 import { getFolderAppearance } from '../../constants/folderAppearance';
 import { formatCount, joinDetails } from '../../utils/format';
-import { Badge, ContainerCard } from '../common';
+import { ContainerCard } from '../common';
 import { LockIcon } from '../locks/LockIcon';
+import { SensitiveBadge } from '../locks/SensitiveBadge';
 
 interface FolderCardProps {
   folder: Folder;
@@ -34,7 +35,7 @@ export function FolderCard({
             lockedContainer={isDrawerLocked ? 'drawer' : undefined}
             size={16}
           />
-          {folder.sensitive && <Badge label="Sensitive" icon="shield-lock" tone="warning" />}
+          {folder.sensitive && <SensitiveBadge />}
         </>
       }
       onPress={onPress}

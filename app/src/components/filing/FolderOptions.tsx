@@ -5,7 +5,6 @@ import { getFolderAppearance } from '../../constants/folderAppearance';
 import { useCabinet } from '../../hooks/useCabinet';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import {
-  Badge,
   EmptyState,
   ErrorState,
   LoadingState,
@@ -15,6 +14,7 @@ import {
 } from '../common';
 import { findLockedContainer } from '../locks/lockableItem';
 import { LockIcon } from '../locks/LockIcon';
+import { SensitiveBadge } from '../locks/SensitiveBadge';
 
 interface FolderOptionsProps {
   selectedFolderId: string | null;
@@ -93,7 +93,7 @@ export function FolderOptions({ selectedFolderId, onSelect }: FolderOptionsProps
                       hasOwnLock={folder.lockedTo !== null}
                       lockedContainer={findLockedContainer(cabinet, folder.id)}
                     />
-                    {folder.sensitive && <Badge label="Sensitive" tone="neutral" />}
+                    {folder.sensitive && <SensitiveBadge />}
                   </>
                 }
                 onPress={() => onSelect(folder)}

@@ -9,6 +9,7 @@ import {
 } from '../../services/import/importPlan';
 import { formatCount, formatNumber } from '../../utils/format';
 import { AppText, Badge, Card, Icon, Touchable } from '../common';
+import { SensitiveBadge } from '../locks/SensitiveBadge';
 import { describeDestination } from './describeDestination';
 
 interface GroupRowProps {
@@ -88,7 +89,7 @@ export function GroupRow({
               {duplicateCount > 0 && (
                 <Badge label={`${formatNumber(duplicateCount)} already there`} tone="neutral" />
               )}
-              {isSensitive && <Badge label="Sensitive" icon="shield-lock" tone="warning" />}
+              {isSensitive && <SensitiveBadge />}
               {!isSensitive && markedCount > 0 && (
                 <Badge
                   label={`${formatNumber(markedCount)} sensitive`}

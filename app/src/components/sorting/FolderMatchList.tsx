@@ -6,15 +6,16 @@ import { useCabinet } from '../../hooks/useCabinet';
 import { useLayout } from '../../hooks/useLayout';
 import { useShortcut } from '../../hooks/useShortcut';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { AppText, Badge, Icon, IconTile, Touchable } from '../common';
+import { AppText, Icon, IconTile, Touchable } from '../common';
 import { findLockedContainer } from '../locks/lockableItem';
 import { LockIcon } from '../locks/LockIcon';
+import { SensitiveBadge } from '../locks/SensitiveBadge';
 import type { FolderTypeAhead } from './useFolderTypeAhead';
 
 /** The half row shows that the list scrolls. A fixed height keeps the controls below it still. */
 const MIN_VISIBLE_ROW_COUNT = 5.5;
 /** The window height that the wide layout's header, other fields and actions need. */
-const RESERVED_HEIGHT = 500;
+const RESERVED_HEIGHT = 580;
 
 function useListHeight(): number {
   const { isWide } = useLayout();
@@ -92,7 +93,7 @@ export function FolderMatchList({ typeAhead }: { typeAhead: FolderTypeAhead }): 
               />
               {folder.sensitive && (
                 <View>
-                  <Badge label="Sensitive" tone="neutral" />
+                  <SensitiveBadge />
                 </View>
               )}
               {isSelected && <Icon name="check" size={20} color="primary" />}

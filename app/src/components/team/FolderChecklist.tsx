@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { getFolderAppearance } from '../../constants/folderAppearance';
 import { useCabinet } from '../../hooks/useCabinet';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { AppText, Badge, Card, ErrorState, LoadingState, OptionRow } from '../common';
+import { AppText, Card, ErrorState, LoadingState, OptionRow } from '../common';
+import { SensitiveBadge } from '../locks/SensitiveBadge';
 import {
   type AllowLists,
   buildAllowLists,
@@ -78,7 +79,7 @@ function DrawerChecklists({
                   multiple
                   label={folder.name}
                   description={isBlocked ? 'Hidden until Sensitive papers is on' : undefined}
-                  trailing={folder.sensitive && <Badge label="Sensitive" tone="neutral" />}
+                  trailing={folder.sensitive && <SensitiveBadge />}
                   selected={isSelected}
                   onPress={() => toggleFolders([folder.id])}
                 />

@@ -5,6 +5,7 @@ import { useCabinet } from '../../hooks/useCabinet';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { Badge } from '../common';
 import { findLockedContainer } from '../locks/lockableItem';
+import { SensitiveBadge } from '../locks/SensitiveBadge';
 
 interface AccessBadgesProps {
   document: DocumentDetail;
@@ -22,7 +23,7 @@ export function AccessBadges({ document, style }: AccessBadgesProps): ReactEleme
   return (
     <View style={[styles.row, style]}>
       {lockLabel !== undefined && <Badge label={lockLabel} icon="lock" tone="neutral" />}
-      {document.sensitive && <Badge label="Sensitive" icon="shield-lock" tone="warning" />}
+      {document.sensitive && <SensitiveBadge />}
     </View>
   );
 }
