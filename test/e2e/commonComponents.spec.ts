@@ -1,3 +1,4 @@
+import { uploadDocument } from '../helpers/cabinet';
 import { getButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
 
@@ -15,6 +16,7 @@ test('opening a sheet logs no console warning', async ({ page, owner }) => {
 });
 
 test("a folder's filter chips fit on one row", { tag: '@desktop' }, async ({ page, owner }) => {
+  await uploadDocument(owner, { folderId: owner.folderIds.AP });
   await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
   const chips = page.getByRole('radiogroup', { name: 'Type of paper' }).getByRole('radio');
 
