@@ -134,6 +134,16 @@ test.describe('the open scanner', () => {
     expect(await nextTrack.evaluate((track, first) => track === first, firstTrack)).toBe(true);
   });
 
+  test('plays a live picture for the next document', async ({ page }) => {
+    await scanPages(page, 1);
+    await sendToBasket(page);
+
+    const video = page.getByLabel('Camera view');
+    const getPlaybackTime = () => video.evaluate((video: HTMLVideoElement) => video.currentTime);
+    const startTime = await getPlaybackTime();
+    await expect.poll(getPlaybackTime).toBeGreaterThan(startTime);
+  });
+
   test("closes on the browser's Back button", async ({ page }) => {
     await page.goBack();
 

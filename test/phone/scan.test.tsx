@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FOLDER_REQUIRED_MESSAGE } from '@drawerful/app/src/components/filing/filingForm';
 import type { IncomingFile } from '@drawerful/app/src/device/files';
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -135,4 +136,27 @@ test('the folder stays preselected for the scan after a filed one', async () => 
   await pressButton('Finish');
 
   expect(await screen.findByRole('button', { name: 'Folder: AP' })).toBeOnTheScreen();
+});
+
+test('a draft that cannot be queued stays in Review Scan, with the reason', async () => {
+  await scanPages('Scan', 1);
+  await pressButton('Finish');
+  jest.spyOn(device.recordStore, 'applyChanges').mockRejectedValue(new Error('ENOSPC'));
+
+  await pressButton('Send to Filing Basket');
+
+  expect(await screen.findByText(/Couldn't save on this device/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'File now' })).toBeOnTheScreen();
+  expect(device.countStoredFiles()).toBe(1);
+});
+
+test('the scanner stays closed when a draft is invalid', async () => {
+  await scanPages('Scan', 1);
+  await pressButton('Finish');
+  const scanSpy = jest.spyOn(device.scanner, 'scanPages');
+
+  await pressButton('File now');
+
+  expect(await screen.findByText(FOLDER_REQUIRED_MESSAGE)).toBeOnTheScreen();
+  expect(scanSpy).not.toHaveBeenCalled();
 });

@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { FOLDER_REQUIRED_MESSAGE } from '../components/filing/filingForm';
 import { useDevice } from '../context/DeviceContext';
 import { useScanStack } from '../context/ScanStackContext';
 import type { Draft, DraftFields } from '../services/scan/draft';
+import { draftFieldsSchema } from '../services/scan/draftFieldsSchema';
 import { formatCount } from '../utils/format';
-import { showStorageError } from '../utils/storageError';
+import { STORAGE_ERROR_MESSAGE } from '../utils/storageError';
 import { showErrorToast, showSuccessToast } from '../utils/toast';
 import { useCabinet } from './useCabinet';
 
@@ -13,13 +14,20 @@ export type Destination = 'folder' | 'basket';
 export type DraftForm = UseFormReturn<DraftFields>;
 
 interface DraftSubmission {
-  /** True once a draft from the scanner has been submitted. */
-  hasSubmittedScan: boolean;
-  isSubmitting: boolean;
+  /** True once every draft is queued and the scanner was requested, which may have added another. */
+  hasResumedScanning: boolean;
+  /** True while one submission queues several drafts. */
+  isSubmittingSeveral: boolean;
+  /** Why the last submission failed. A toast would expire behind the scanner. */
+  errorMessage: string | null;
+  dismissError(): void;
   /** Pass null when the draft's card unmounts. */
   registerForm(draftId: string, form: DraftForm | null): void;
   setFolderOfAll(folderId: string): void;
-  /** Queues each valid draft. An invalid one stays, with its errors shown. */
+  /**
+   * Queues each valid draft. An invalid one stays, with its errors shown. If no draft stays and any
+   * was scanned, it requests the scanner.
+   */
   submitDrafts(drafts: readonly Draft[], destination: Destination): void;
 }
 
@@ -28,8 +36,12 @@ export function useDraftSubmission(): DraftSubmission {
   const stack = useScanStack();
   const { data: cabinet } = useCabinet();
   const [formsByDraftId] = useState(() => new Map<string, DraftForm>());
-  const [hasSubmittedScan, setHasSubmittedScan] = useState(false);
-  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [hasResumedScanning, setHasResumedScanning] = useState(false);
+  const [isSubmittingSeveral, setIsSubmittingSeveral] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // Refs, so that no form renders again before the scanner's first frame.
+  const isSubmittingRef = useRef(false);
+  const hasSubmittedScanRef = useRef(false);
 
   function isFolderChosen(folderId: string | null): boolean {
     // Offline with no cached cabinet, a preselected folder cannot be checked; the server will.
@@ -41,7 +53,11 @@ export function useDraftSubmission(): DraftSubmission {
     destination: Destination,
     shouldFocus: boolean,
   ): Promise<boolean> {
-    if (!(await form.trigger(undefined, { shouldFocus }))) return false;
+    // `trigger` renders every field, so it runs only when there are errors to show.
+    if (!draftFieldsSchema.safeParse(form.getValues()).success) {
+      await form.trigger(undefined, { shouldFocus });
+      return false;
+    }
     if (destination === 'basket' || isFolderChosen(form.getValues('folderId'))) return true;
     form.setError('folderId', { message: FOLDER_REQUIRED_MESSAGE }, { shouldFocus });
     return false;
@@ -59,6 +75,7 @@ export function useDraftSubmission(): DraftSubmission {
     drafts: readonly Draft[],
     destination: Destination,
   ): Promise<void> {
+    const fieldsByDraftId = new Map<string, DraftFields>();
     let invalidCount = 0;
     for (const { id, source } of drafts) {
       const form = formsByDraftId.get(id);
@@ -67,12 +84,16 @@ export function useDraftSubmission(): DraftSubmission {
         continue;
       }
       const fields = form.getValues();
-      await stack.submitDraft(
-        id,
-        destination === 'basket' ? { ...fields, folderId: null } : fields,
-      );
-      if (source === 'scan') setHasSubmittedScan(true);
+      fieldsByDraftId.set(id, destination === 'basket' ? { ...fields, folderId: null } : fields);
+      if (source === 'scan') hasSubmittedScanRef.current = true;
     }
+
+    // A draft is durable until its job replaces it, so the scanner need not wait for these writes.
+    const emptiesStack = stack.getSnapshot()?.every(({ id }) => fieldsByDraftId.has(id));
+    const resumesScanning = emptiesStack && hasSubmittedScanRef.current;
+    if (resumesScanning) stack.scannerRequests.emit();
+    await Promise.all([...fieldsByDraftId].map(([id, fields]) => stack.submitDraft(id, fields)));
+    if (resumesScanning) setHasResumedScanning(true);
 
     if (invalidCount === 0) {
       showSuccessToast(describeSubmission(drafts.length, destination));
@@ -84,8 +105,10 @@ export function useDraftSubmission(): DraftSubmission {
   }
 
   return {
-    hasSubmittedScan,
-    isSubmitting,
+    hasResumedScanning,
+    isSubmittingSeveral,
+    errorMessage,
+    dismissError: () => setErrorMessage(null),
     registerForm(draftId, form) {
       if (form) formsByDraftId.set(draftId, form);
       else formsByDraftId.delete(draftId);
@@ -96,11 +119,16 @@ export function useDraftSubmission(): DraftSubmission {
       }
     },
     submitDrafts(drafts, destination) {
-      if (isSubmitting) return;
-      setIsSubmitting(true);
+      if (isSubmittingRef.current) return;
+      isSubmittingRef.current = true;
+      setIsSubmittingSeveral(drafts.length > 1);
+      setErrorMessage(null);
       queueValidDrafts(drafts, destination)
-        .catch(showStorageError)
-        .finally(() => setIsSubmitting(false));
+        .catch(() => setErrorMessage(STORAGE_ERROR_MESSAGE))
+        .finally(() => {
+          isSubmittingRef.current = false;
+          setIsSubmittingSeveral(false);
+        });
     },
   };
 }

@@ -1,31 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useScanStack } from '../context/ScanStackContext';
-import type { RootScreenProps } from '../navigation/types';
 import { showStorageError } from '../utils/storageError';
 import type { ScanSession } from './useScanSession';
 
-/** Opens the scanner over an empty stack: on mount, and each time `shouldResume` becomes true. */
-export function useScannerAutoStart(
-  { camera, capturePages }: ScanSession,
-  shouldResume: boolean,
-): void {
+/** Opens the scanner on mount if the stack is empty, and on each of the stack's `scannerRequests`. */
+export function useScannerAutoStart({ camera, capturePages }: ScanSession): void {
   const stack = useScanStack();
-  const navigation = useNavigation<RootScreenProps<'Scan'>['navigation']>();
+  const navigation = useNavigation();
   const hasStartedRef = useRef(false);
 
-  const startScanner = useEffectEvent(async () => {
-    const [permission] = await Promise.all([camera.requestPermission(), stack.open()]);
-    const canStart = permission === 'granted' && camera.isPrimarySource;
+  async function canStartScanner(): Promise<boolean> {
+    return (await camera.requestPermission()) === 'granted' && camera.isPrimarySource;
+  }
+
+  const scanFirstDocument = useEffectEvent(async () => {
+    const [canStart] = await Promise.all([canStartScanner(), stack.open()]);
     const isStackEmpty = stack.getSnapshot()?.length === 0;
     if (canStart && isStackEmpty && navigation.isFocused()) await capturePages('camera');
   });
 
+  const scanNextDocument = useEffectEvent(async () => {
+    if (await canStartScanner()) await capturePages('camera');
+  });
+
   useEffect(() => {
-    if (hasStartedRef.current && !shouldResume) return;
+    if (!hasStartedRef.current) scanFirstDocument().catch(showStorageError);
     hasStartedRef.current = true;
-    if (shouldResume) navigation.setParams({ resume: undefined });
-    startScanner().catch(showStorageError);
+    return stack.scannerRequests.subscribe(() => void scanNextDocument());
     // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
-  }, [navigation, shouldResume]);
+  }, [stack]);
 }

@@ -35,8 +35,7 @@ export type RootStackParamList = {
   EditPages: { documentId: string };
   History: { documentId: string };
   Search: (SearchFilter & { q?: string; documentId?: string; page?: number }) | undefined;
-  /** `resume` opens the scanner again on a Scan screen that is already mounted. */
-  Scan: { folderId?: string; resume?: boolean } | undefined;
+  Scan: { folderId?: string } | undefined;
   ReviewScan: undefined;
   Sent: undefined;
   Import: undefined;

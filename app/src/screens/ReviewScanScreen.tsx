@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActionBar, Button, Header, IconButton, LoadingState, Screen } from '../components/common';
 import type { Action } from '../components/common/action';
+import { CaptureErrors } from '../components/scan/CaptureErrors';
 import { ReviewCard } from '../components/scan/ReviewCard';
 import { SharedFolderButton } from '../components/scan/SharedFolderButton';
 import { ConsentPrompt } from '../components/suggestions/ConsentPrompt';
@@ -20,18 +21,17 @@ export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>):
   const canFile = useCanFile();
   const isFocused = useIsFocused();
   const { isWide } = useLayout();
-  const { hasSubmittedScan, isSubmitting, registerForm, setFolderOfAll, submitDrafts } =
-    useDraftSubmission();
+  const submission = useDraftSubmission();
+  const { errorMessage, dismissError, registerForm, setFolderOfAll, submitDrafts } = submission;
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const isLoaded = stack.getSnapshot() !== null;
-  const isFinished = isLoaded && drafts.length === 0 && !isSubmitting;
+  const isFinished = submission.hasResumedScanning || (isLoaded && drafts.length === 0);
   const hasSeveralDrafts = drafts.length > 1;
-  const draftsToSuggest = isSubmitting ? [] : selectDraftsToSuggest(drafts);
+  const draftsToSuggest = submission.isSubmittingSeveral ? [] : selectDraftsToSuggest(drafts);
 
   useEffect(() => {
-    if (!isFinished || !isFocused) return;
-    navigation.popTo('Scan', hasSubmittedScan ? { resume: true } : undefined, { merge: true });
-  }, [isFinished, isFocused, hasSubmittedScan, navigation]);
+    if (isFinished && isFocused) navigation.popTo('Scan', undefined, { merge: true });
+  }, [isFinished, isFocused, navigation]);
 
   async function discardAllDrafts(): Promise<void> {
     for (const { id } of drafts) await stack.discardDraft(id);
@@ -48,11 +48,14 @@ export function ReviewScanScreen({ navigation }: RootScreenProps<'ReviewScan'>):
     <IconButton {...discardAction} color="error" />
   );
   const header = (
-    <Header
-      title="Review Scan"
-      actions={hasSeveralDrafts && discardButton}
-      onBack={() => navigation.popTo('Scan', undefined, { merge: true })}
-    />
+    <>
+      <Header
+        title="Review Scan"
+        actions={hasSeveralDrafts && discardButton}
+        onBack={() => navigation.popTo('Scan', undefined, { merge: true })}
+      />
+      <CaptureErrors messages={errorMessage ? [errorMessage] : []} onDismiss={dismissError} />
+    </>
   );
   const footer = drafts.length > 0 && (
     <ActionBar direction={isWide ? 'row' : 'column'}>

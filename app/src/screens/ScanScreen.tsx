@@ -25,7 +25,7 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
   const canScan = camera.permission === 'granted';
   const defaultSource = canScan && camera.isPrimarySource ? 'camera' : 'files';
 
-  useScannerAutoStart(session, route.params?.resume === true);
+  useScannerAutoStart(session);
 
   function finishScan(): void {
     dismissErrors();

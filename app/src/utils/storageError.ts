@@ -1,5 +1,8 @@
 import { showErrorToast } from './toast';
 
+export const STORAGE_ERROR_MESSAGE =
+  "Couldn't save on this device. Free up some space and try again.";
+
 export function showStorageError(): void {
-  showErrorToast("Couldn't save on this device. Free up some space and try again.");
+  showErrorToast(STORAGE_ERROR_MESSAGE);
 }

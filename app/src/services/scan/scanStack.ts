@@ -1,5 +1,6 @@
 import type { Device } from '../../device';
 import type { IncomingFile } from '../../device/files';
+import { createEmitter, type Emitter } from '../emitter';
 import { acceptFile, deleteFiles } from '../fileIntake';
 import { createCollectionCache, type CollectionCache } from '../records/collectionCache';
 import type { RecordScope } from '../records/recordScope';
@@ -18,6 +19,8 @@ import { getCurrentSuggestion } from './draftSuggestion';
 
 /** The captured documents that are not yet filed. Each change is durable once it resolves. */
 export interface ScanStack extends CollectionCache<Draft> {
+  /** Emitted by Review Scan, so that the Scan screen beneath it opens the scanner. */
+  readonly scannerRequests: Emitter<[]>;
   /**
    * Stores `file` in `draftId`, before `nextFileKey` or else last. A missing draft is created with
    * `folderId` preselected. Throws `FileRefusedError` for a file that cannot be filed.
@@ -74,6 +77,7 @@ export function createScanStack(
 
   return {
     ...createCollectionCache<Draft>(records, DRAFT_COLLECTION, (draft) => draft.id),
+    scannerRequests: createEmitter(),
 
     addFile: (draftId, incomingFile, folderId, nextFileKey) =>
       runWithDraft(draftId, async (draft) => {

@@ -1,4 +1,4 @@
-import { useCallback, useState, type CSSProperties, type ReactElement } from 'react';
+import { useState, type CSSProperties, type ReactElement } from 'react';
 import { Header, LoadingState } from '../../../components/common';
 import { formatCount } from '../../../utils/format';
 import { CameraFailureState } from './CameraFailureState';
@@ -7,6 +7,7 @@ import { PageOutline } from './PageOutline';
 import { ScannerLayout } from './ScannerLayout';
 import { ShutterBar } from './ShutterBar';
 import type { CameraStream } from './useCameraStream';
+import { useCameraVideo } from './useCameraVideo';
 import { usePageDetection } from './usePageDetection';
 
 interface CaptureStepProps {
@@ -25,24 +26,12 @@ export function CaptureStep({
   onCapture,
   onClose,
 }: CaptureStepProps): ReactElement {
-  // Null until the video element has a frame.
-  const [loadedVideo, setLoadedVideo] = useState<HTMLVideoElement | null>(null);
+  const { loadedVideo, attachVideo } = useCameraVideo(stream);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const previewFrame = usePageDetection(loadedVideo);
   const hint = previewFrame?.corners
     ? 'Page found. Hold steady.'
     : 'Fit the whole page in view, on a darker surface.';
-
-  const attachStream = useCallback(
-    (video: HTMLVideoElement) => {
-      video.srcObject = stream;
-      return () => {
-        video.srcObject = null;
-        setLoadedVideo(null);
-      };
-    },
-    [stream],
-  );
 
   async function takePicture(): Promise<void> {
     if (!loadedVideo) return;
@@ -76,25 +65,10 @@ export function CaptureStep({
     >
       {failure && <CameraFailureState failure={failure} onRetry={restartCamera} />}
       {!failure && !stream && <LoadingState label="Starting the camera" />}
-      {stream && (
-        <video
-          ref={attachStream}
-          aria-label="Camera view"
-          autoPlay
-          muted
-          playsInline
-          onLoadedData={(event) => setLoadedVideo(event.currentTarget)}
-          style={VIDEO_STYLE}
-        />
-      )}
+      {stream && <div ref={attachVideo} style={VIDEO_CONTAINER_STYLE} />}
       {loadedVideo && previewFrame && <PageOutline frame={previewFrame} />}
     </ScannerLayout>
   );
 }
 
-const VIDEO_STYLE: CSSProperties = {
-  position: 'absolute',
-  width: '100%',
-  height: '100%',
-  objectFit: 'contain',
-};
+const VIDEO_CONTAINER_STYLE: CSSProperties = { position: 'absolute', inset: 0, display: 'flex' };

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { Button, Touchable } from '../../../components/common';
 import { defineStyles, useStyles } from '../../../hooks/useStyles';
@@ -21,10 +21,12 @@ export function ShutterBar({
 }: ShutterBarProps): ReactElement {
   const styles = useStyles(createStyles);
   const shutterRef = useRef<View>(null);
+  // Not on mount: the modal must first record the element that regains the focus when it closes.
+  const shouldFocus = useDeferredValue(canCapture, false);
 
   useEffect(() => {
-    if (canCapture) shutterRef.current?.focus();
-  }, [canCapture]);
+    if (shouldFocus) shutterRef.current?.focus();
+  }, [shouldFocus]);
 
   return (
     <View style={styles.bar}>

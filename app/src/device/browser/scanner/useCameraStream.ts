@@ -49,7 +49,7 @@ export function useCameraStream(retentionSignal: AbortSignal | undefined): Camer
       openedStream = stream;
       // A track ends when the camera is unplugged or another app takes it.
       for (const track of stream.getTracks()) track.onended = handleError;
-      setState({ stream, failure: null });
+      setState((current) => (current.stream === stream ? current : { stream, failure: null }));
     }
 
     const retainedStream = takeRetainedStream();
