@@ -10,5 +10,7 @@ export const MAX_RECENT_SEARCHES = 20;
 export const DELETE_UNDO_WINDOW_MS = 60_000;
 /** The app abandons a suggestion request after this time. The server answers within it. */
 export const SUGGESTION_TIMEOUT_MS = 10_000;
+/** The number of days between a review item's `remindOn` and its document's due or expiry date. */
+export const REMINDER_LEAD_DAYS = { due: 3, expiry: 30 } as const;
 
 export type MediaType = 'application/pdf' | 'image/jpeg' | 'image/png' | 'image/heic';

@@ -21,9 +21,6 @@ export type ReviewReason = z.infer<typeof reviewReasonSchema>;
 export const deadlineReasonSchema = reviewReasonSchema.exclude(['review']);
 export type DeadlineReason = z.infer<typeof deadlineReasonSchema>;
 
-/** The number of days between an item's `remindOn` and its document's due or expiry date. */
-export const REMINDER_LEAD_DAYS: Record<DeadlineReason, number> = { due: 3, expiry: 30 };
-
 /** A blank note is stored as null. */
 export const reviewNoteSchema = z
   .string()
