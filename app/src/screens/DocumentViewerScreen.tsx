@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { DocumentViewer } from '../components/viewer/DocumentViewer';
 import { useDocument } from '../hooks/useDocument';
 import { useScreenTitle } from '../hooks/useScreenTitle';
@@ -12,12 +12,7 @@ export function DocumentViewerScreen({
   // This query mounts together with the viewer's, so they share one request and one "view" event.
   const { data: document } = useDocument(documentId);
   useScreenTitle(document?.name ?? 'Paper');
+  const closeViewer = useCallback(() => navigation.goBack(), [navigation]);
 
-  return (
-    <DocumentViewer
-      documentId={documentId}
-      initialPageNumber={page}
-      onClose={() => navigation.goBack()}
-    />
-  );
+  return <DocumentViewer documentId={documentId} initialPageNumber={page} onClose={closeViewer} />;
 }

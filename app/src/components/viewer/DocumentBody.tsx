@@ -13,6 +13,8 @@ import { getSidePanelWidth, getStackedPagerHeight, type ViewerLayout } from './v
 export interface DocumentBodyProps {
   document: DocumentDetail;
   layout: ViewerLayout;
+  /** With it, the first page starts to load without waiting for a layout. */
+  expectedSize: Size | null;
   initialPosition: number;
   onClose(): void;
 }
@@ -21,12 +23,13 @@ export interface DocumentBodyProps {
 export function DocumentBody({
   document,
   layout,
+  expectedSize,
   initialPosition,
   onClose,
 }: DocumentBodyProps): ReactElement {
   const styles = useStyles(createStyles);
   const { KeyboardAwareScrollView } = useDevice().components;
-  const [bodySize, handleLayout] = useMeasuredSize();
+  const [bodySize, handleLayout] = useMeasuredSize(expectedSize);
   const [position, setPosition] = useState(initialPosition);
   const [isExpanded, setIsExpanded] = useState(false);
   const hasDetailsSheet = layout === 'sideToolbar';

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../api/errors';
 import { useDocument } from '../../hooks/useDocument';
@@ -6,6 +6,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { EmptyState, ErrorState, LoadingState, Screen } from '../common';
 import { DocumentContent } from './DocumentContent';
+import { useStackedBodySize } from './useStackedBodySize';
 import { ViewerHeader } from './ViewerHeader';
 import { getViewerLayout } from './viewerLayout';
 
@@ -17,7 +18,7 @@ interface DocumentViewerProps {
   onClose(): void;
 }
 
-export function DocumentViewer({
+export const DocumentViewer = memo(function DocumentViewer({
   documentId,
   initialPageNumber = 1,
   headerAction,
@@ -29,6 +30,7 @@ export function DocumentViewer({
   const document = isForbidden ? undefined : data;
   const [size, handleLayout] = useMeasuredSize();
   const layout = document && getViewerLayout(document, size?.width ?? 0, isWide);
+  const stackedBodySize = useStackedBodySize(size);
 
   function renderBody(): ReactElement {
     if (document && layout) {
@@ -37,6 +39,7 @@ export function DocumentViewer({
           key={document.id}
           document={document}
           layout={layout}
+          expectedSize={layout === 'stacked' ? stackedBodySize : null}
           initialPosition={initialPageNumber - 1}
           onClose={onClose}
         />
@@ -72,7 +75,7 @@ export function DocumentViewer({
       </Screen>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   viewer: { flex: 1 },

@@ -45,10 +45,9 @@ export function PagePager({
   onExpandedChange,
 }: PagePagerProps): ReactElement {
   const styles = useStyles(createStyles);
-  const [measuredSize, handlePagerLayout] = useMeasuredSize();
-  const pagerSize =
-    measuredSize ??
-    (initialSize ? { ...initialSize, height: initialSize.height - PAGER_TOOLBAR_HEIGHT } : null);
+  const [pagerSize, handlePagerLayout] = useMeasuredSize(
+    initialSize && { ...initialSize, height: initialSize.height - PAGER_TOOLBAR_HEIGHT },
+  );
   const [prefersThumbnails, setPrefersThumbnails] = useState<boolean>();
   const pageCount = document.pages.length;
   const pagerWidth = pagerSize?.width ?? 0;
