@@ -2,6 +2,12 @@ import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import ZipStream from 'zip-stream';
 
+/**
+ * Without a Unix mode, an entry is marked as made by MS-DOS, and Info-ZIP's `unzip` decodes its
+ * name with a DOS code page despite the UTF-8 flag.
+ */
+const ENTRY_MODE = 0o644;
+
 export interface ZipEntry {
   path: string;
   content: AsyncIterable<Uint8Array>;
@@ -19,7 +25,12 @@ function appendEntry(archive: ZipStream, entry: ZipEntry, modifiedAt: Date): Pro
     if (archive.destroyed) return abortEntry();
 
     archive.once('close', abortEntry);
-    const options = { name: entry.path, date: modifiedAt, store: !entry.isCompressed };
+    const options = {
+      name: entry.path,
+      date: modifiedAt,
+      store: !entry.isCompressed,
+      mode: ENTRY_MODE,
+    };
     archive.entry(source, options, (error) => {
       archive.off('close', abortEntry);
       if (error) reject(error);
