@@ -125,6 +125,16 @@ test('a bulk action applies to the selected results', async ({ page, owner }) =>
   expect(await listNames(owner, `/folders/${owner.folderIds.AP}/documents`)).toEqual(['Lease']);
 });
 
+test('Select all is aligned with the results', { tag: '@desktop' }, async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme invoice');
+  await signIn(page, owner, '/app/search?q=acme');
+  const resultBox = await page.getByRole('checkbox', { name: 'Select Acme invoice' }).boundingBox();
+  const selectAllBox = await page.getByRole('checkbox', { name: 'Select all' }).boundingBox();
+
+  // A precision of -1 allows 5 px, which covers the card's border.
+  expect(selectAllBox?.x).toBeCloseTo(resultBox?.x ?? NaN, -1);
+});
+
 test('another search clears the selection', { tag: '@desktop' }, async ({ page, owner }) => {
   await fileDocument(owner, 'Acme invoice');
   await signIn(page, owner, '/app/search?q=acme');

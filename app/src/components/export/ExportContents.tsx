@@ -38,7 +38,7 @@ export function ExportContents({
       <EmptyState
         icon="file-document-outline"
         title="No papers to export"
-        hint="Try another folder or other dates."
+        hint="Choose other papers or other dates."
       />
     );
   }

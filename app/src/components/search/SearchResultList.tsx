@@ -91,12 +91,14 @@ function SelectableResults({
   return (
     <>
       {documents.length > 0 && (
-        <SelectionToolbar
-          query={results}
-          getDocuments={(data) => data.documents}
-          rowCount={documents.length}
-          selection={selection}
-        />
+        <View style={styles.toolbar}>
+          <SelectionToolbar
+            query={results}
+            getDocuments={(data) => data.documents}
+            rowCount={documents.length}
+            selection={selection}
+          />
+        </View>
       )}
       <PagedList
         query={results}
@@ -130,6 +132,7 @@ function SelectableResults({
   );
 }
 
-const createStyles = defineStyles(({ spacing }) => ({
+const createStyles = defineStyles(({ sizes, spacing }) => ({
+  toolbar: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentWidth },
   folderSection: { gap: spacing.sm, marginBottom: spacing.sm },
 }));
