@@ -33,6 +33,13 @@ async function openLongFolder(page: Page, owner: MemberClient) {
   await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
 }
 
+async function scrollToRow(page: Page, invoiceNumber: number) {
+  await expect(async () => {
+    await getRows(page).last().scrollIntoViewIfNeeded();
+    expect(await getRow(page, invoiceNumber).count()).toBe(1);
+  }).toPass({ intervals: [100] });
+}
+
 test.describe('wide layout', { tag: '@desktop' }, () => {
   test('a column heading sets an order that survives a reload', async ({ page, owner }) => {
     await openShortFolder(page, owner);
@@ -121,16 +128,24 @@ test.describe('wide layout', { tag: '@desktop' }, () => {
     }) => {
       await openLongFolder(page, owner);
       await page.getByRole('radio', { name: view, exact: true }).click();
-      await expect(async () => {
-        await getRows(page).last().scrollIntoViewIfNeeded();
-        expect(await getRow(page, 60).count()).toBe(1);
-      }).toPass({ intervals: [100] });
+      await scrollToRow(page, 60);
       await getRow(page, 60).click();
       await expect(page.getByRole('heading', { name: 'Invoice 60' })).toBeVisible();
 
       await expect(getRow(page, 60)).toBeInViewport();
     });
   }
+});
+
+test('Back returns to the same position in a long folder', async ({ page, owner }) => {
+  await openLongFolder(page, owner);
+  await scrollToRow(page, 60);
+  await getRow(page, 60).click();
+  await expect(page.getByRole('heading', { name: 'Invoice 60' })).toBeVisible();
+
+  await page.goBack();
+
+  await expect(getRow(page, 60)).toBeInViewport();
 });
 
 test('after a long press, a tap selects instead of opening', async ({ page, owner }) => {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addMember, setLock, uploadDocument } from '../helpers/cabinet';
+import { createJpeg } from '../helpers/files';
 import { expect, signIn, test } from './fixtures';
 import { getThumbnails, waitForThumbnails } from './thumbnails';
 
@@ -47,4 +48,18 @@ test('a 403 clears the cached thumbnails', async ({ page, server, owner }) => {
   await switchToGrid(page);
 
   expect(requestUrls).toHaveLength(2);
+});
+
+test('thumbnails load once a fast scroll stops', async ({ page, owner }) => {
+  const fields = { folderId: owner.folderIds.AP, files: [await createJpeg()] };
+  for (let invoiceNumber = 1; invoiceNumber <= 28; invoiceNumber++) {
+    await uploadDocument(owner, { ...fields, name: `Invoice ${invoiceNumber}` });
+  }
+  await signIn(page, owner, `/app/folders/${fields.folderId}`);
+  await page.getByRole('button', { name: /^Invoice 28 / }).hover();
+  const lastRow = page.getByRole('button', { name: /^Invoice 1 / });
+
+  while (!(await lastRow.isVisible())) await page.mouse.wheel(0, 200);
+
+  await expect(lastRow.locator('img')).toBeVisible();
 });

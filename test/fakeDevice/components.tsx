@@ -10,6 +10,7 @@ export const fakeComponents: DeviceComponents = {
   Root: Fragment,
   UnloadGuard: () => null,
   ScreenContainer,
+  ColumnList: null,
   IconGlyph: () => null,
   KeyboardAwareScrollView: ScrollView,
   KeyboardAvoidingView: View,

@@ -1,5 +1,5 @@
-import type { ComponentType, PropsWithChildren } from 'react';
-import type { ScrollViewProps, ViewProps } from 'react-native';
+import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
+import type { ScrollViewProps, StyleProp, ViewProps, ViewStyle } from 'react-native';
 import type { IconName } from '../constants/icons';
 import type { Size } from '../utils/zoom';
 import type { DragAndDropComponents } from './dragAndDrop';
@@ -61,6 +61,17 @@ export interface DateInputProps {
   onChange(value: string | null): void;
 }
 
+export interface ColumnListProps {
+  items: readonly { id: string }[];
+  renderRow(index: number): ReactNode;
+  rowGap: number;
+  header: ReactNode;
+  footer: ReactNode;
+  contentContainerStyle: StyleProp<ViewStyle>;
+  /** Called when the last row is near the viewport. */
+  onEndReached(): void;
+}
+
 export interface DeviceComponents extends DragAndDropComponents {
   /** Wraps the app in the platform's providers and overlays. Rendered inside the theme provider. */
   Root: ComponentType<PropsWithChildren>;
@@ -69,6 +80,8 @@ export interface DeviceComponents extends DragAndDropComponents {
   IconGlyph: ComponentType<IconGlyphProps>;
   KeyboardAwareScrollView: ComponentType<ScrollViewProps>;
   KeyboardAvoidingView: ComponentType<ViewProps>;
+  /** A virtualized list of one column. Null on a platform where `FlatList` is fast enough. */
+  ColumnList: ComponentType<ColumnListProps> | null;
   /** Fills its parent with a page image, and never writes that image to disk. */
   ThumbnailImage: ComponentType<ThumbnailImageProps>;
   ZoomablePage: ComponentType<ZoomablePageProps>;

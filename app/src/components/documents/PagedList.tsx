@@ -1,8 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, Platform, type ListRenderItem } from 'react-native';
+import { ActivityIndicator, FlatList, Platform, View } from 'react-native';
 import { sizes } from '../../constants/theme';
+import { useDevice } from '../../context/DeviceContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -10,7 +11,7 @@ import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { ErrorState, LoadingState, Notice } from '../common';
 import { StaleDataNotice } from '../layout/StaleDataNotice';
 import type { ListLayout } from './listLayout';
-import { useFlatListLayout } from './useFlatListLayout';
+import { getRowGap, useFlatListLayout } from './useFlatListLayout';
 
 // Both are measured in viewport heights.
 const RENDER_WINDOW_SIZE = 5;
@@ -21,7 +22,7 @@ const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult;
   items: readonly Item[] | undefined;
-  renderItem: ListRenderItem<Item>;
+  renderItem(info: { item: Item; index: number }): ReactElement;
   layout?: ListLayout;
   /** The item that a grid is scrolled to when it mounts. */
   initialItemId?: string;
@@ -65,6 +66,7 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
 }: PagedListProps<Item>): ReactElement {
   const styles = useStyles(createStyles);
+  const { ColumnList } = useDevice().components;
   const listRef = useRef<FlatList<Item>>(null);
   const refreshControl = usePullToRefresh(query.refetch);
   const paddingBottom = sizes.floatingButtonClearance + useBottomInset();
@@ -91,20 +93,38 @@ export function PagedList<Item extends { id: string }>({
     return <LoadingState />;
   }
 
+  const listHeader = (
+    <>
+      {hasData && <StaleDataNotice query={query} style={styles.notice} />}
+      {header}
+    </>
+  );
+  const listFooter = query.hasNextPage ? <NextPageStatus query={query} /> : null;
+  const contentStyle = [styles.content, layoutProps.contentContainerStyle, { paddingBottom }];
+
+  if (ColumnList && layout?.view !== 'grid') {
+    return (
+      <ColumnList
+        items={items}
+        renderRow={(index) => items[index] && renderItem({ item: items[index], index })}
+        rowGap={getRowGap(layout)}
+        header={<View style={layoutProps.ListHeaderComponentStyle}>{listHeader}</View>}
+        footer={items.length === 0 ? renderEmptyList() : listFooter}
+        contentContainerStyle={contentStyle}
+        onEndReached={() => void fetchNextPage()}
+      />
+    );
+  }
+
   return (
     <FlatList
       {...layoutProps}
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      ListHeaderComponent={
-        <>
-          {hasData && <StaleDataNotice query={query} style={styles.notice} />}
-          {header}
-        </>
-      }
+      ListHeaderComponent={listHeader}
       ListEmptyComponent={renderEmptyList()}
-      ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
+      ListFooterComponent={listFooter}
       onEndReached={() => void fetchNextPage()}
       onEndReachedThreshold={PREFETCH_THRESHOLD}
       windowSize={RENDER_WINDOW_SIZE}
@@ -112,7 +132,7 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       automaticallyAdjustKeyboardInsets
-      contentContainerStyle={[styles.content, layoutProps.contentContainerStyle, { paddingBottom }]}
+      contentContainerStyle={contentStyle}
     />
   );
 }

@@ -1,15 +1,21 @@
 import { memo, useState, type ReactElement } from 'react';
 import { View, type FlatListProps } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { ListLayout } from './listLayout';
 
 // Each fills a phone's screen. Further rows render after the first frame.
 const INITIAL_GRID_ROW_COUNT = 4;
 const INITIAL_CARD_COUNT = 8;
+const CARD_GAP = spacing.sm;
 
 const RowSeparator = memo(function RowSeparator(): ReactElement {
   return <View style={useStyles(createStyles).separator} />;
 });
+
+export function getRowGap(layout: ListLayout | undefined): number {
+  return !layout || layout.view === 'rows' ? CARD_GAP : 0;
+}
 
 /**
  * Returns the `FlatList` props for `layout`; without one, for a column of cards with no toolbar
@@ -42,7 +48,7 @@ export function useFlatListLayout<Item>(
   };
 }
 
-const createStyles = defineStyles(({ sizes, spacing }) => ({
+const createStyles = defineStyles(({ sizes }) => ({
   cards: {
     alignSelf: 'center',
     width: '100%',
@@ -51,7 +57,7 @@ const createStyles = defineStyles(({ sizes, spacing }) => ({
     paddingHorizontal: spacing.md,
   },
   cardsBelowToolbar: { paddingTop: spacing.xs },
-  separator: { height: spacing.sm },
+  separator: { height: CARD_GAP },
   tableHeader: { paddingHorizontal: spacing.md },
   grid: { paddingHorizontal: spacing.ms },
   gridHeader: { paddingHorizontal: spacing.xs },

@@ -1,9 +1,10 @@
 import { useEffect, useRef } from 'react';
 import type { CSSProperties, PropsWithChildren, ReactElement } from 'react';
 import { usePreload } from '../../hooks/usePreload';
+import { LazyColumnList } from './LazyColumnList';
 import { LazyDateInput } from './LazyDateInput';
 
-const PRELOADED_COMPONENTS = [LazyDateInput];
+const PRELOADED_COMPONENTS = [LazyColumnList, LazyDateInput];
 
 /** True if the keyboard focus is on no element, on an inactive screen or in the sidebar. */
 function shouldTakeFocus(): boolean {

@@ -6,6 +6,7 @@ import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { IconGlyph } from './IconGlyph';
 import { keyboard } from './keyboard';
+import { LazyColumnList } from './LazyColumnList';
 import { LazyDateInput } from './LazyDateInput';
 import { network } from './network';
 import { openInPhoneApp } from './phoneAppHandOff';
@@ -45,6 +46,7 @@ export function createBrowserDevice({ basePath }: { basePath: string }): Device 
       KeyboardAwareScrollView: ScrollView,
       KeyboardAvoidingView: View,
       ScreenContainer,
+      ColumnList: LazyColumnList,
       ThumbnailImage,
       ZoomablePage,
       ProtectedPdfView: null,

@@ -16,6 +16,10 @@ function createImage(uri: string): HTMLImageElement {
   return image;
 }
 
+export function isThumbnailCached(uri: string): boolean {
+  return detachedImages.has(uri);
+}
+
 /** Appends the thumbnail at `uri` to `container`. Returns the function that removes it. */
 export function attachThumbnail(
   container: HTMLElement,

@@ -39,6 +39,7 @@ export function createPhoneDevice({ defaultServerUrl }: Pick<Device, 'defaultSer
       ...inertDragAndDropComponents,
       Root,
       ScreenContainer,
+      ColumnList: null,
       IconGlyph,
       KeyboardAwareScrollView,
       KeyboardAvoidingView,
