@@ -15,6 +15,13 @@ test('results follow the typed text and name their folder', async ({ page, owner
   await expect(getButton(page, /Acme lease/)).toBeHidden();
 });
 
+test('the toolbar counts the results', async ({ page, owner }) => {
+  await fileDocument(owner, 'Acme invoice');
+  await fileDocument(owner, 'Acme lease');
+  await signIn(page, owner, '/app/search?q=acme');
+  await expect(page.getByText('2 papers found')).toBeVisible();
+});
+
 test('the query survives a reload', async ({ page, owner }) => {
   await fileDocument(owner, 'AT&T 100% refund');
   await signIn(page, owner, '/app/search');

@@ -8,9 +8,10 @@ import { usePreload } from '../../hooks/usePreload';
 import { useSearchResults, type SearchFilter } from '../../hooks/useSearchResults';
 import { useSelection } from '../../hooks/useSelection';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { formatCount, formatNumber } from '../../utils/format';
 import { LazySelectionBar } from '../bulk/LazySelectionBar';
 import { FolderCard } from '../cabinet/FolderCard';
-import { SectionHeading } from '../common';
+import { AppText, SectionHeading } from '../common';
 import { DocumentItem, getSelectionTrigger } from '../documents/DocumentItem';
 import type { ListLayout } from '../documents/listLayout';
 import { PagedList } from '../documents/PagedList';
@@ -77,6 +78,9 @@ function SelectableResults({
       {documents.length > 0 && <SectionHeading title="Papers" />}
     </View>
   );
+  const resultCountLabel = results.hasNextPage
+    ? `${formatNumber(documents.length)}+ papers found`
+    : `${formatCount(documents.length, 'paper')} found`;
   const isFiltered = Object.values(filter).some(Boolean);
   const noResultsMessage = isFiltered ? (
     <SearchMessage
@@ -97,7 +101,11 @@ function SelectableResults({
             getDocuments={(data) => data.documents}
             rowCount={documents.length}
             selection={selection}
-          />
+          >
+            <AppText variant="small" color="textSecondary" style={styles.resultCount}>
+              {resultCountLabel}
+            </AppText>
+          </SelectionToolbar>
         </View>
       )}
       <PagedList
@@ -134,5 +142,6 @@ function SelectableResults({
 
 const createStyles = defineStyles(({ sizes, spacing }) => ({
   toolbar: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentWidth },
+  resultCount: { paddingHorizontal: spacing.ms },
   folderSection: { gap: spacing.sm, marginBottom: spacing.sm },
 }));
