@@ -66,7 +66,7 @@ export function DocumentItems({
           onOpen={openDocument}
         />
       )}
-      header={<PendingUploads folderId={folderId} />}
+      header={<PendingUploads folderId={folderId} isInTable={layout.view === 'table'} />}
       emptyState={emptyState}
     />
   );

@@ -71,6 +71,7 @@ export function PagedList<Item extends { id: string }>({
   const refreshControl = usePullToRefresh(query.refetch);
   const paddingBottom = sizes.floatingButtonClearance + useBottomInset();
   const hasData = query.data !== undefined;
+  const noticeStyle = layout?.view === 'table' ? styles.tableNotice : styles.notice;
   const layoutProps = useFlatListLayout<Item>(layout, () =>
     Math.max(
       0,
@@ -95,7 +96,7 @@ export function PagedList<Item extends { id: string }>({
 
   const listHeader = (
     <>
-      {hasData && <StaleDataNotice query={query} style={styles.notice} />}
+      {hasData && <StaleDataNotice query={query} style={noticeStyle} />}
       {header}
     </>
   );
@@ -140,5 +141,6 @@ export function PagedList<Item extends { id: string }>({
 const createStyles = defineStyles(({ spacing }) => ({
   content: { flexGrow: 1 },
   notice: { marginBottom: spacing.sm },
+  tableNotice: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
   footer: { marginTop: spacing.md },
 }));

@@ -28,7 +28,7 @@ export function useFlatListLayout<Item>(
   const styles = useStyles(createStyles);
   const [initialIndex] = useState(getInitialIndex);
 
-  if (layout?.view === 'table') return { ListHeaderComponentStyle: styles.tableHeader };
+  if (layout?.view === 'table') return {};
   if (layout?.view === 'grid') {
     const { columnCount, tileHeight } = layout;
     return {
@@ -58,7 +58,6 @@ const createStyles = defineStyles(({ sizes }) => ({
   },
   cardsBelowToolbar: { paddingTop: spacing.xs },
   separator: { height: CARD_GAP },
-  tableHeader: { paddingHorizontal: spacing.md },
   grid: { paddingHorizontal: spacing.ms },
   gridHeader: { paddingHorizontal: spacing.xs },
 }));

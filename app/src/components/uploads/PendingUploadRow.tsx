@@ -21,21 +21,29 @@ function describeFailure(job: UploadJob): string {
 
 export const PendingUploadRow = memo(function PendingUploadRow({
   job,
+  isInTable = false,
 }: {
   job: UploadJob;
+  isInTable?: boolean;
 }): ReactElement {
   const styles = useStyles(createStyles);
   const { timeZone } = useMember();
   const [firstFile] = job.files;
   const hasFailed = job.state === 'failed';
   const contents = describeFiles(job.files);
+  const Container = isInTable ? View : Card;
 
   return (
-    <Card role="listitem" style={styles.card}>
+    <Container role="listitem" style={isInTable ? styles.tableRow : styles.card}>
       <View style={styles.summary}>
-        {firstFile && <FilePreview file={firstFile} style={styles.thumbnail} />}
+        {firstFile && (
+          <FilePreview
+            file={firstFile}
+            style={isInTable ? styles.tableThumbnail : styles.thumbnail}
+          />
+        )}
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant={isInTable ? 'label' : 'bodyStrong'} numberOfLines={2}>
             {getUploadName(job.fields, timeZone)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
@@ -53,14 +61,24 @@ export const PendingUploadRow = memo(function PendingUploadRow({
         </View>
       </View>
       {hasFailed && <FailedUploadActions job={job} />}
-    </Card>
+    </Container>
   );
 });
 
-const createStyles = defineStyles(({ spacing }) => ({
+const createStyles = defineStyles(({ colors, sizes, spacing }) => ({
   card: { gap: spacing.ms, padding: spacing.ms },
+  tableRow: {
+    gap: spacing.ms,
+    padding: spacing.sm,
+    // Aligns the thumbnail with those of `TableRow`, which follow a checkbox.
+    paddingLeft: spacing.md + sizes.touchTarget + spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.card,
+  },
   summary: { flexDirection: 'row', gap: spacing.ms },
   thumbnail: { width: 40, height: 52 },
+  tableThumbnail: { width: 32, height: 40 },
   text: { flex: 1, gap: spacing.xxs },
   status: { alignItems: 'flex-start', marginTop: spacing.xs },
 }));

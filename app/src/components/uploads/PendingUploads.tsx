@@ -11,10 +11,16 @@ const MAX_VISIBLE_ROWS = 20;
 
 interface PendingUploadsProps extends UploadFilter {
   title?: string;
+  /** Renders full-width table rows instead of cards. */
+  isInTable?: boolean;
 }
 
 /** The unsent papers that match the filter, failed ones first. */
-export function PendingUploads({ title, ...filter }: PendingUploadsProps): ReactElement | null {
+export function PendingUploads({
+  title,
+  isInTable = false,
+  ...filter
+}: PendingUploadsProps): ReactElement | null {
   const styles = useStyles(createStyles);
   const jobs = usePendingUploads(filter);
   if (jobs.length === 0) return null;
@@ -26,15 +32,20 @@ export function PendingUploads({ title, ...filter }: PendingUploadsProps): React
   const hiddenCount = jobs.length - visibleJobs.length;
 
   return (
-    <View style={styles.container}>
+    <View style={!isInTable && styles.container}>
       {title !== undefined && <SectionHeading title={title} />}
-      <View role="list" aria-label="Papers not yet sent" style={styles.list}>
+      <View role="list" aria-label="Papers not yet sent" style={!isInTable && styles.list}>
         {visibleJobs.map((job) => (
-          <PendingUploadRow key={job.localId} job={job} />
+          <PendingUploadRow key={job.localId} job={job} isInTable={isInTable} />
         ))}
       </View>
       {hiddenCount > 0 && (
-        <AppText variant="small" color="textSecondary" align="center">
+        <AppText
+          variant="small"
+          color="textSecondary"
+          align="center"
+          style={isInTable && styles.tableFooter}
+        >
           {formatNumber(hiddenCount)} more not yet sent
         </AppText>
       )}
@@ -44,5 +55,6 @@ export function PendingUploads({ title, ...filter }: PendingUploadsProps): React
 
 const createStyles = defineStyles(({ spacing }) => ({
   container: { gap: spacing.sm, marginBottom: spacing.sm },
+  tableFooter: { paddingVertical: spacing.sm },
   list: { gap: spacing.sm },
 }));
