@@ -47,6 +47,8 @@ test('an invite carries the chosen folders', async ({ page, owner }) => {
   await signIn(page, owner, '/app/invite');
   await fillField(page, 'Their e-mail address', createEmailAddress());
   await page.getByRole('radio', { name: 'Chosen folders' }).click();
+  await getButton(page, 'Send invite').click();
+  await expect(page.getByText('Check at least one folder')).toBeInViewport();
   await page.getByRole('checkbox', { name: 'Bank' }).click();
   await getButton(page, 'Send invite').click();
   await expect(page.getByText('We e-mailed this invite')).toBeVisible();

@@ -2,21 +2,23 @@ import { createInviteBodySchema, type Invite } from '@drawerful/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import * as z from 'zod';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCreateInvite } from '../../hooks/useInvites';
 import { ActionBar, Button, FormTextField, Notice, Screen } from '../common';
 import { UnsavedChangesGuard } from '../layout/UnsavedChangesGuard';
 import { AccessEditor } from '../team/AccessEditor';
-import { getAccessScope } from '../team/accessScope';
+import { findScopeError } from '../team/accessScope';
 
 const inviteFormSchema = createInviteBodySchema.pick({ email: true }).extend({
   access: createInviteBodySchema
     .omit({ email: true })
     .required({ sensitiveAccess: true })
-    .refine(
-      (access) => access.role === 'owner' || getAccessScope(access) !== undefined,
-      'Choose what they can see.',
-    ),
+    .extend({ isChoosingFolders: z.boolean() })
+    .superRefine((access, context) => {
+      const message = findScopeError(access);
+      if (message) context.addIssue({ code: 'custom', message });
+    }),
 });
 
 interface InviteFormProps {
@@ -28,7 +30,10 @@ export function InviteForm({ header, onCreated }: InviteFormProps): ReactElement
   const { mutateAsync: createInvite } = useCreateInvite();
   const form = useForm({
     resolver: zodResolver(inviteFormSchema),
-    defaultValues: { email: '', access: { role: 'member', sensitiveAccess: false } },
+    defaultValues: {
+      email: '',
+      access: { role: 'member', sensitiveAccess: false, isChoosingFolders: false },
+    },
   });
   const { field: accessField, fieldState: accessState } = useController({
     control: form.control,
@@ -36,7 +41,9 @@ export function InviteForm({ header, onCreated }: InviteFormProps): ReactElement
   });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
     form,
-    async ({ email, access }) => onCreated(await createInvite({ email, ...access })),
+    // `parse` strips `isChoosingFolders`, which is not part of the request.
+    async ({ email, access }) =>
+      onCreated(await createInvite(createInviteBodySchema.parse({ email, ...access }))),
     { already_member: 'email' },
   );
 

@@ -1,9 +1,9 @@
-import type { Member, Role } from '@drawerful/contract';
-import { useState, type ReactElement } from 'react';
+import type { Role } from '@drawerful/contract';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { Card, Notice, SwitchRow } from '../common';
-import { type AccessScope, type AllowLists, getAccessScope } from './accessScope';
+import { type AccessDraft, type AccessScope, type AllowLists, getAccessScope } from './accessScope';
 import { type Choice, ChoiceCards } from './ChoiceCards';
 import { FolderChecklist } from './FolderChecklist';
 
@@ -48,9 +48,6 @@ const SCOPE_CHOICES: Choice<AccessScope>[] = [
   },
 ];
 
-/** A member's access. The allow lists are undefined until the owner has chosen a scope. */
-type AccessDraft = Pick<Member, 'role' | 'sensitiveAccess'> & Partial<AllowLists>;
-
 const SCOPE_DEFAULTS: Record<AccessScope, Partial<AccessDraft>> = {
   wholeCabinet: { allowedDrawerIds: null, allowedFolderIds: null },
   chosenFolders: { allowedDrawerIds: [], allowedFolderIds: null },
@@ -69,22 +66,19 @@ export function AccessEditor<Value extends AccessDraft>({
   onChange,
 }: AccessEditorProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
-  // "Chosen folders" with an empty selection has the same allow lists as "Send in only".
-  const [isChoosingFolders, setIsChoosingFolders] = useState(false);
   const effectiveScope = getAccessScope(value);
   const scope =
-    isChoosingFolders && effectiveScope === 'sendInOnly' ? 'chosenFolders' : effectiveScope;
+    value.isChoosingFolders && effectiveScope === 'sendInOnly' ? 'chosenFolders' : effectiveScope;
   const { role, sensitiveAccess, allowedDrawerIds = [], allowedFolderIds = [] } = value;
 
   function selectScope(nextScope: AccessScope): void {
     if (nextScope === scope) return;
-    setIsChoosingFolders(nextScope === 'chosenFolders');
-    onChange({ ...value, ...SCOPE_DEFAULTS[nextScope] });
+    const isChoosingFolders = nextScope === 'chosenFolders';
+    onChange({ ...value, ...SCOPE_DEFAULTS[nextScope], isChoosingFolders });
   }
 
   function selectFolders(allowLists: AllowLists): void {
-    setIsChoosingFolders(true);
-    onChange({ ...value, ...allowLists });
+    onChange({ ...value, ...allowLists, isChoosingFolders: true });
   }
 
   return (
@@ -106,13 +100,14 @@ export function AccessEditor<Value extends AccessDraft>({
             title="What they can see"
             choices={SCOPE_CHOICES}
             selectedValue={scope}
-            error={scopeError}
+            error={scope === 'chosenFolders' ? undefined : scopeError}
             onSelect={selectScope}
           />
           {scope === 'chosenFolders' && (
             <FolderChecklist
               value={{ allowedDrawerIds, allowedFolderIds }}
               hasSensitiveAccess={sensitiveAccess}
+              error={scopeError}
               onChange={selectFolders}
             />
           )}

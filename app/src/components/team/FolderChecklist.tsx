@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getFolderAppearance } from '../../constants/folderAppearance';
 import { useCabinet } from '../../hooks/useCabinet';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { AppText, Card, ErrorState, LoadingState, OptionRow } from '../common';
+import { AppText, Card, ErrorState, LoadingState, Notice, OptionRow } from '../common';
 import { SensitiveBadge } from '../locks/SensitiveBadge';
 import {
   type AllowLists,
@@ -15,12 +15,12 @@ import {
 interface FolderChecklistProps {
   value: AllowLists;
   hasSensitiveAccess: boolean;
+  error?: string;
   onChange(value: AllowLists): void;
 }
 
 function describeSelection(value: AllowLists): string {
-  if (getAccessScope(value) === 'sendInOnly')
-    return 'Until you check a folder, they can only send papers in.';
+  if (getAccessScope(value) === 'sendInOnly') return 'Check the folders they can see.';
   return value.allowedFolderIds === null
     ? 'Folders added to these drawers later are included.'
     : "Folders added later aren't included.";
@@ -36,6 +36,7 @@ function DrawerChecklists({
   cabinet,
   value,
   hasSensitiveAccess,
+  error,
   onChange,
 }: FolderChecklistProps & { cabinet: Cabinet }): ReactElement {
   const styles = useStyles(createStyles);
@@ -53,9 +54,13 @@ function DrawerChecklists({
 
   return (
     <>
-      <AppText variant="small" color="textSecondary">
-        {describeSelection(value)}
-      </AppText>
+      {error ? (
+        <Notice tone="error" message={error} />
+      ) : (
+        <AppText variant="small" color="textSecondary">
+          {describeSelection(value)}
+        </AppText>
+      )}
       {cabinet.drawers.map((drawer) => {
         const folders = cabinet.folders.filter(({ drawerId }) => drawerId === drawer.id);
         if (folders.length === 0) return null;

@@ -11,6 +11,7 @@ import { ProfileSummary } from '../account/ProfileSummary';
 import { ActionBar, Button, Dialog, Notice, Screen } from '../common';
 import { UnsavedChangesGuard } from '../layout/UnsavedChangesGuard';
 import { AccessEditor } from './AccessEditor';
+import { findScopeError } from './accessScope';
 import { RemoveMemberButton } from './RemoveMemberButton';
 
 interface MemberFormProps {
@@ -25,8 +26,12 @@ export function MemberForm({ member, header }: MemberFormProps): ReactElement {
   const update = useUpdateMember(member.id);
   const removal = useRemoveMember(member);
   const [changes, setChanges] = useState<Partial<MemberAccess>>({});
+  const [isChoosingFolders, setIsChoosingFolders] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirmingDemotion, setIsConfirmingDemotion] = useState(false);
 
+  const draft = { ...member, ...changes, isChoosingFolders };
+  const scopeError = findScopeError(draft);
   const hasChanges = Object.keys(changes).length > 0;
   const isSelfDemotion = isCurrentMember && changes.role === 'member';
   const isFinished = update.isSuccess || removal.isSuccess;
@@ -41,6 +46,18 @@ export function MemberForm({ member, header }: MemberFormProps): ReactElement {
   function saveChanges(): void {
     setIsConfirmingDemotion(false);
     update.mutate(changes);
+  }
+
+  function updateDraft({ isChoosingFolders, ...access }: typeof draft): void {
+    setIsChoosingFolders(isChoosingFolders);
+    setChanges(pickChangedFields(access, member));
+  }
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    if (scopeError) return;
+    if (isSelfDemotion) setIsConfirmingDemotion(true);
+    else saveChanges();
   }
 
   if (isCurrentMember && isLastOwner) {
@@ -65,7 +82,7 @@ export function MemberForm({ member, header }: MemberFormProps): ReactElement {
         label="Save changes"
         disabled={!hasChanges}
         loading={update.isPending}
-        onPress={isSelfDemotion ? () => setIsConfirmingDemotion(true) : saveChanges}
+        onPress={submitForm}
       />
     </ActionBar>
   );
@@ -74,8 +91,9 @@ export function MemberForm({ member, header }: MemberFormProps): ReactElement {
     <Screen scroll header={header} footer={footer}>
       <ProfileSummary member={member} />
       <AccessEditor
-        value={{ ...member, ...changes }}
-        onChange={(value) => setChanges(pickChangedFields(value, member))}
+        value={draft}
+        scopeError={isSubmitted ? scopeError : undefined}
+        onChange={updateDraft}
       />
       {!isCurrentMember && <RemoveMemberButton member={member} mutation={removal} />}
       <Dialog
