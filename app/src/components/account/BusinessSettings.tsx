@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useMember } from '../../context/AuthContext';
+import { useCanFile } from '../../hooks/useCanFile';
 import { OWNER_SCREENS } from '../../navigation/ownerScreens';
 import { SettingsGroup, SettingsRow } from '../common';
 import { BackupStatusRow } from './BackupStatusRow';
@@ -8,6 +9,7 @@ import { BackupStatusRow } from './BackupStatusRow';
 export function BusinessSettings({ businessName }: { businessName: string }): ReactElement {
   const navigation = useNavigation();
   const isOwner = useMember().role === 'owner';
+  const canFile = useCanFile();
   return (
     <SettingsGroup title={businessName}>
       {isOwner &&
@@ -21,13 +23,15 @@ export function BusinessSettings({ businessName }: { businessName: string }): Re
             onPress={() => navigation.navigate(name)}
           />
         ))}
-      <SettingsRow
-        icon="download"
-        tone="teal"
-        title="Export"
-        subtitle="A folder, a drawer or everything"
-        onPress={() => navigation.navigate('Export')}
-      />
+      {canFile && (
+        <SettingsRow
+          icon="download"
+          tone="teal"
+          title="Export"
+          subtitle="A folder, a drawer or everything"
+          onPress={() => navigation.navigate('Export')}
+        />
+      )}
       <SettingsRow
         icon="cloud-upload"
         tone="success"

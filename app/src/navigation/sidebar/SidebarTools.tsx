@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ToolbarButton } from '../../components/common/ToolbarButton';
 import { useMember } from '../../context/AuthContext';
+import { useCanFile } from '../../hooks/useCanFile';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { OWNER_SCREENS } from '../ownerScreens';
 import { SidebarItem } from './SidebarItem';
 import { useSidebarLink } from './useSidebarLink';
 
-const MEMBER_TOOLS = [
-  { name: 'Import', icon: 'upload' },
-  { name: 'Export', icon: 'download' },
-] as const;
+const SEND_IN_TOOLS = [{ name: 'Import', icon: 'upload' }] as const;
+const MEMBER_TOOLS = [...SEND_IN_TOOLS, { name: 'Export', icon: 'download' }] as const;
 const OWNER_TOOLS = [...MEMBER_TOOLS, ...OWNER_SCREENS];
 
 interface ToolLinkProps {
@@ -39,6 +38,7 @@ function ToolLink({ tool, isSelected }: ToolLinkProps): ReactElement {
 export function SidebarTools({ routeName }: { routeName: string | undefined }): ReactElement {
   const styles = useStyles(createStyles);
   const isOwner = useMember().role === 'owner';
+  const memberTools = useCanFile() ? MEMBER_TOOLS : SEND_IN_TOOLS;
 
   if (isOwner) {
     return (
@@ -51,7 +51,7 @@ export function SidebarTools({ routeName }: { routeName: string | undefined }): 
   }
   return (
     <>
-      {MEMBER_TOOLS.map(({ name, icon }) => (
+      {memberTools.map(({ name, icon }) => (
         <SidebarItem
           key={name}
           label={name}
