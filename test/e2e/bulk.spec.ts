@@ -47,7 +47,7 @@ test(
 );
 
 test(
-  'a partial result names the skipped document and the reason',
+  'a partial result explains the skipped document and leaves only it selected',
   { tag: '@desktop' },
   async ({ page, server, owner }) => {
     await addMember(server, owner, { displayName: 'Ben Ito' });
@@ -57,7 +57,10 @@ test(
     await page.getByRole('dialog').getByRole('button', { name: 'Assign', exact: true }).click();
 
     const resultSheet = page.getByRole('dialog', { name: '1 of 2 papers assigned for review' });
-    await expect(resultSheet).toContainText(/can't see this paper.*January/);
+    await expect(resultSheet).toContainText(/Ben Ito doesn't have access.*January/);
+    await resultSheet.getByRole('button', { name: 'Done' }).click();
+    await expect(page.getByRole('checkbox', { name: 'January' })).toBeChecked();
+    await expect(page.getByRole('checkbox', { name: 'February' })).not.toBeChecked();
   },
 );
 

@@ -44,7 +44,7 @@ export async function loadAssignee(
   const rows = await getAccessQuery(transaction, assignee).execute({ id: document.id });
   if (rows.length === 0) {
     throw new ApiError('assignee_no_access', {
-      message: `${assignee.displayName} can't see this paper. Choose someone else.`,
+      message: `${assignee.displayName} doesn't have access. Choose someone else.`,
     });
   }
   return assignee;

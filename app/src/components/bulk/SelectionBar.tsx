@@ -28,9 +28,11 @@ interface SelectionBarProps {
   documents: DocumentSummary[];
   /** Called once an action has succeeded for every document. */
   onDone(): void;
+  /** Called instead of `onDone`, with the documents for which the action failed. */
+  onFailure(failedDocuments: DocumentSummary[]): void;
 }
 
-export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactElement {
+export function SelectionBar({ documents, onDone, onFailure }: SelectionBarProps): ReactElement {
   const styles = useStyles(createStyles);
   const paddingBottom = useBottomInset();
   const isOwner = useMember().role === 'owner';
@@ -55,7 +57,9 @@ export function SelectionBar({ documents, onDone }: SelectionBarProps): ReactEle
     setRunningType(action.type);
     const { failures } = await runBulkAction({ action, documents, outcomeText });
     setRunningType(null);
-    if (failures.length === 0) onDone();
+    const failedIds = new Set(failures.map(({ document }) => document.id));
+    if (failedIds.size === 0) onDone();
+    else onFailure(documents.filter(({ id }) => failedIds.has(id)));
   }
 
   /** Defers `callback` until the sheet is dismissed: iOS cannot present another sheet earlier. */

@@ -6,9 +6,9 @@ const TRANSIENT_ERROR_CODES: ErrorCode[] = ['internal_error', 'service_unavailab
 
 /** `forbidden` does not tell whether the document or an id in the action was refused. */
 const FORBIDDEN_REASONS: Record<BulkAction['type'], string> = {
-  move: 'The paper or that folder is no longer available to you.',
-  assign: 'The paper is no longer available to you, or that person has left the team.',
-  lock: 'The paper is no longer available to you, or someone you chose has left the team.',
+  move: 'No longer available to you, or that folder no longer is.',
+  assign: 'No longer available to you, or that person has left the team.',
+  lock: 'No longer available to you, or someone you chose has left the team.',
   delete: 'Already deleted, or no longer available to you.',
   restore: "It's too late to undo. An owner can restore papers from the Trash.",
 };

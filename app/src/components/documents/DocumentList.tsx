@@ -81,7 +81,11 @@ export function DocumentList({ folderId, query, emptyState }: DocumentListProps)
         emptyState={pendingJobs.length > 0 ? null : emptyState}
       />
       {hasSelection ? (
-        <LazySelectionBar documents={selection.selectedDocuments} onDone={clearSelection} />
+        <LazySelectionBar
+          documents={selection.selectedDocuments}
+          onDone={clearSelection}
+          onFailure={selection.actions.selectDocuments}
+        />
       ) : (
         <ScanButton folderId={folderId ?? undefined} />
       )}

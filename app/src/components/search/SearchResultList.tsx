@@ -134,6 +134,7 @@ function SelectableResults({
         <LazySelectionBar
           documents={selection.selectedDocuments}
           onDone={selection.actions.clearSelection}
+          onFailure={selection.actions.selectDocuments}
         />
       )}
     </>
