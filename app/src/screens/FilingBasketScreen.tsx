@@ -26,7 +26,7 @@ export function FilingBasketScreen(): ReactElement {
   return (
     <ListDetailLayout
       documentId={selectedDocumentId}
-      expandsList={view !== 'rows'}
+      expandsList={view !== 'rows' || basketCount === 0}
       hasCompactList
       onClose={closeDocument}
     >

@@ -33,7 +33,11 @@ export function ReviewBasketScreen({
   const subtitle = reviewCount ? `${formatCount(reviewCount, 'paper')} to review` : undefined;
 
   return (
-    <ListDetailLayout documentId={selectedDocumentId} onClose={closeDocument}>
+    <ListDetailLayout
+      documentId={selectedDocumentId}
+      expandsList={currentView === 'mine' && reviewCount === 0}
+      onClose={closeDocument}
+    >
       <Screen header={<Header title="Review Basket" subtitle={subtitle} />}>
         <ReviewViewTabs
           views={views}
