@@ -10,7 +10,7 @@ import { useActivity, type ActivityFilter } from '../hooks/useActivity';
 import { useLayout } from '../hooks/useLayout';
 import type { RootScreenProps } from '../navigation/types';
 
-export function ActivityScreen({ navigation }: RootScreenProps<'Activity'>): ReactElement {
+function ActivityContent({ navigation }: RootScreenProps<'Activity'>): ReactElement {
   const { timeZone } = useMember();
   const { isWide } = useLayout();
   const [filter, setFilter] = useState<ActivityFilter>({});
@@ -21,25 +21,29 @@ export function ActivityScreen({ navigation }: RootScreenProps<'Activity'>): Rea
   );
 
   return (
+    <Screen header={<Header title="Activity" onBack={isWide ? undefined : navigation.goBack} />}>
+      <ActivityFilterBar filter={filter} onChange={setFilter} />
+      <PagedList
+        query={query}
+        items={entries}
+        renderItem={({ item }) => <HistoryRow entry={item} timeZone={timeZone} showsDocumentName />}
+        emptyState={
+          <EmptyState
+            icon="history"
+            title="Nothing matches"
+            hint="Try another person, action or date."
+            action={{ label: 'Show all activity', onPress: () => setFilter({}) }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export function ActivityScreen(props: RootScreenProps<'Activity'>): ReactElement {
+  return (
     <OwnerOnly title="Activity">
-      <Screen header={<Header title="Activity" onBack={isWide ? undefined : navigation.goBack} />}>
-        <ActivityFilterBar filter={filter} onChange={setFilter} />
-        <PagedList
-          query={query}
-          items={entries}
-          renderItem={({ item }) => (
-            <HistoryRow entry={item} timeZone={timeZone} showsDocumentName />
-          )}
-          emptyState={
-            <EmptyState
-              icon="history"
-              title="Nothing matches"
-              hint="Try another person, action or date."
-              action={{ label: 'Show all activity', onPress: () => setFilter({}) }}
-            />
-          }
-        />
-      </Screen>
+      <ActivityContent {...props} />
     </OwnerOnly>
   );
 }

@@ -9,7 +9,7 @@ import { useListKeys } from '../hooks/useListKeys';
 import { useTrash } from '../hooks/useTrash';
 import type { RootScreenProps } from '../navigation/types';
 
-export function TrashScreen({ navigation }: RootScreenProps<'Trash'>): ReactElement {
+function TrashContent({ navigation }: RootScreenProps<'Trash'>): ReactElement {
   const { timeZone } = useMember();
   const { isWide } = useLayout();
   const query = useTrash();
@@ -23,27 +23,33 @@ export function TrashScreen({ navigation }: RootScreenProps<'Trash'>): ReactElem
     />
   );
   return (
+    <Screen header={header}>
+      <PagedList
+        query={query}
+        items={query.data}
+        renderItem={({ item }) => (
+          <TrashRow
+            item={item}
+            timeZone={timeZone}
+            buttonProps={rowRegistry.getButtonProps(item.id)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="delete-outline"
+            title="The Trash is empty"
+            hint="Deleted papers wait here with all their pages. You can restore them at any time."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export function TrashScreen(props: RootScreenProps<'Trash'>): ReactElement {
+  return (
     <OwnerOnly title="Trash">
-      <Screen header={header}>
-        <PagedList
-          query={query}
-          items={query.data}
-          renderItem={({ item }) => (
-            <TrashRow
-              item={item}
-              timeZone={timeZone}
-              buttonProps={rowRegistry.getButtonProps(item.id)}
-            />
-          )}
-          emptyState={
-            <EmptyState
-              icon="delete-outline"
-              title="The Trash is empty"
-              hint="Deleted papers wait here with all their pages. You can restore them at any time."
-            />
-          }
-        />
-      </Screen>
+      <TrashContent {...props} />
     </OwnerOnly>
   );
 }
