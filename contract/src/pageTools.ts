@@ -67,7 +67,7 @@ export type MergeDocumentsBody = z.infer<typeof mergeDocumentsBodySchema>;
 
 type PageToolsDocument = Pick<
   z.infer<typeof documentDetailSchema>,
-  'status' | 'needsPassword' | 'folderId' | 'lockedTo'
+  'name' | 'status' | 'needsPassword' | 'folderId' | 'lockedTo'
 >;
 
 /** Returns the user-facing reason why the pages of `document` cannot change, or null. */
@@ -89,7 +89,11 @@ export function findMergeError(documents: PageToolsDocument[]): string | null {
   if (lockKeys.size > 1) {
     return 'These papers have different locks. An owner must give them the same lock first.';
   }
-  return documents.map(findPageEditError).find((message) => message !== null) ?? null;
+  for (const document of documents) {
+    const message = findPageEditError(document);
+    if (message) return `${message} Leave out "${document.name}".`;
+  }
+  return null;
 }
 
 export const pageToolEndpoints = {

@@ -84,13 +84,14 @@ test('documents with different locks are refused', async () => {
   expect(body.message).toContain('different locks');
 });
 
-test('a PDF that needs a password is refused', async () => {
+test('a PDF that needs a password is refused by name', async () => {
   const encrypted = await uploadDocument(owner, {
+    name: 'Statement',
     files: [await createPdf({ userPassword: 'secret' })],
   });
   const { body } = await postMerge(owner, [await uploadDocument(owner), encrypted]);
 
-  expect(body.message).toContain('needs a password');
+  expect(body.message).toMatch(/needs a password.*"Statement"/);
 });
 
 test('the earliest due date and its reminder pass to the result', async () => {
