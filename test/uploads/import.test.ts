@@ -6,7 +6,10 @@ import {
   inspectEntries,
   runImport,
 } from '@drawerful/app/src/services/import/index';
-import { IMPORT_COLLECTION } from '@drawerful/app/src/services/import/importRecord';
+import {
+  IMPORT_COLLECTION,
+  type ImportRecord,
+} from '@drawerful/app/src/services/import/importRecord';
 import { createRecordScope } from '@drawerful/app/src/services/records/recordScope';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createOwner, type MemberClient } from '../helpers/cabinet';
@@ -53,7 +56,9 @@ function runQueue() {
 }
 
 function listImportRecords() {
-  return client.device.recordStore.listRecords(client.scope, IMPORT_COLLECTION);
+  return createRecordScope(client.device, client.scope).listRecords<ImportRecord>(
+    IMPORT_COLLECTION,
+  );
 }
 
 it('skips a file that is queued for the same folder', async () => {
@@ -74,6 +79,11 @@ it('stores one copy of a file that a directory holds twice', async () => {
   expect(client.device.countStoredFiles()).toBe(1);
 });
 
+it('keeps the original of a file and its copy', async () => {
+  const { skippedFiles } = await importPaths(['AP/Same copy.pdf', 'AP/Same.pdf']);
+  expect(skippedFiles).toEqual([{ path: 'AP/Same copy.pdf', reason: 'duplicate' }]);
+});
+
 it('queues the same file for two folders', async () => {
   expect(await importPaths(['AP/a.pdf', 'AR/a.pdf'])).toMatchObject({ queuedCount: 2 });
 });
@@ -89,6 +99,25 @@ it('records how many files were left when storage fails', async () => {
   vi.spyOn(client.device.files, 'storeFile').mockRejectedValue(new Error('Quota exceeded'));
   await expect(importPaths(['AP/a.pdf'])).rejects.toThrow('Quota exceeded');
   expect(await listImportRecords()).toMatchObject([{ remainingCount: 1, queuedCount: 0 }]);
+});
+
+describe('an interrupted import', () => {
+  beforeEach(async () => {
+    vi.spyOn(client.device.files, 'storeFile').mockRejectedValueOnce(new Error('Quota exceeded'));
+    await expect(importPaths(['AP/a.pdf', 'AP/b.pdf'])).rejects.toThrow('Quota exceeded');
+  });
+
+  it.each([
+    ['is completed by the same files', ['AP/a.pdf', 'AP/b.pdf'], 0],
+    ['is not completed by fewer files', ['AP/a.pdf'], 1],
+    ['is not completed by another directory', ['AR/a.pdf', 'AR/b.pdf'], 1],
+  ])('%s', async (_title, paths, interruptedCount) => {
+    await importPaths(paths);
+    const records = await listImportRecords();
+    expect(records.filter(({ remainingCount }) => remainingCount > 0)).toHaveLength(
+      interruptedCount,
+    );
+  });
 });
 
 it('counts a discarded job as skipped', async () => {

@@ -1,4 +1,4 @@
-import type { Cabinet } from '@drawerful/contract';
+import { getNameFromFileName, type Cabinet } from '@drawerful/contract';
 import { formatCount } from '../../utils/format';
 import {
   findNearestFolder,
@@ -10,9 +10,12 @@ import type { DropLocation, ImportFile, ImportGroup, ImportPlan, RootLevel } fro
 import type { Inspection } from './inspectEntries';
 import { findByName, isSensitiveName, joinLevels } from './pathRules';
 
-function sortByPath<Item extends { path: string }>(items: Item[]): Item[] {
+function sortByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
   const collator = new Intl.Collator('en-US', { numeric: true });
-  return [...items].sort((left, right) => collator.compare(left.path, right.path));
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((left, right) => collator.compare(left.key, right.key))
+    .map(({ item }) => item);
 }
 
 function listNamesAtDepth(files: ImportFile[], depth: number): string[] {
@@ -64,7 +67,7 @@ function groupFiles(files: ImportFile[], mapping: Mapping, context: PlanContext)
     group.files.push(file);
     groupsByPath.set(path, group);
   }
-  return sortByPath([...groupsByPath.values()]);
+  return sortByKey([...groupsByPath.values()], ({ path }) => path);
 }
 
 export function buildPlan(
@@ -72,7 +75,8 @@ export function buildPlan(
   location: DropLocation,
   context: PlanContext,
 ): ImportPlan {
-  const files = sortByPath(inspection.acceptedFiles);
+  // The first of identical files is kept. Without extensions, "Same" sorts before "Same copy".
+  const files = sortByKey(inspection.acceptedFiles, ({ name }) => getNameFromFileName(name));
   const mapping = { location, rootLevel: detectRootLevel(files, location, context.cabinet) };
   return {
     ...mapping,

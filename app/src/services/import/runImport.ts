@@ -1,5 +1,6 @@
 import type { FileStorage } from '../../device/files';
 import { getNextSequence } from '../records/sequence';
+import { completeEarlierAttempts } from './completeEarlierAttempts';
 import { enqueueBatch, type ImportDependencies } from './enqueueBatch';
 import { listIncludedFiles, listSkippedFiles, type ImportPlan } from './importPlan';
 import { getCopyLockName, saveImportRecord, type ImportRecord } from './importRecord';
@@ -48,6 +49,7 @@ export function runImport(
         });
       }
     }
+    await completeEarlierAttempts(records, record);
     return record;
   });
 }
