@@ -1,4 +1,3 @@
-import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { constants, setPriority } from 'node:os';
 
@@ -13,9 +12,4 @@ function listScheduledIds(): number[] {
 /** Gives this process the lowest CPU priority. Threads that start later inherit it. */
 export function lowerProcessPriority(): void {
   for (const id of listScheduledIds()) setPriority(id, constants.priority.PRIORITY_LOW);
-  // At any nice value, Linux lets a thread finish its time slice while a request waits. Under the
-  // idle policy it is preempted at once. Node has no API for that; without chrt, the nice value holds.
-  if (process.platform === 'linux') {
-    spawnSync('chrt', ['--idle', '--all-tasks', '--pid', '0', String(process.pid)]);
-  }
 }
