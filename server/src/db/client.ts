@@ -3,6 +3,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from '../logger';
+import { ConnectionPool } from './connectionPool';
 import type { Database, QueryExecutor } from './types';
 
 const MAX_CONNECTIONS = 16;
@@ -52,7 +53,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     // pg defaults to $USER, which can be unset. psql defaults to the OS user.
     pg.defaults.user ||= userInfo().username;
   }
-  const pool = new pg.Pool({
+  const pool = new ConnectionPool({
     connectionString: databaseUrl,
     application_name: 'drawerful',
     onConnect: (client) => client.query(SESSION_SETTINGS.join('; ')),
