@@ -4,6 +4,10 @@ import { VitePWA } from 'vite-plugin-pwa';
 import { manifest } from './manifest.mjs';
 import { createViteOptions } from './viteOptions.mjs';
 
+const LIST_MODULE_PATTERN = /\/((Drawer|Folder|FilingBasket)Screen|DocumentList|ColumnList)\.tsx$/;
+const SCREEN_MODULE_PATTERN =
+  /\/((Scan|ReviewScan|DocumentViewer|Search|ReviewBasket|History|Account|Sent)Screen|AccessSheets)\.tsx$/;
+
 export default defineConfig(({ mode }) =>
   mergeConfig(createViteOptions(mode), {
     root: import.meta.dirname,
@@ -45,6 +49,11 @@ export default defineConfig(({ mode }) =>
               // Sign in shows the brand mark too, and must not load the member chunk for it.
               { name: 'brand', test: /BrandMark\.tsx$/ },
               { name: 'member', test: /MemberNavigator\.tsx$/ },
+              // The screens that `MemberNavigator` preloads would otherwise take ninety requests.
+              { name: 'signIn', test: /SignInScreen\.tsx$/ },
+              { name: 'schemas', test: /\/(contract\/src|zod)\// },
+              { name: 'lists', test: LIST_MODULE_PATTERN },
+              { name: 'screens', test: SCREEN_MODULE_PATTERN },
             ],
           },
         },
