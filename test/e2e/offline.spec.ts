@@ -83,7 +83,7 @@ test.describe('with the service worker', () => {
     await signIn(page, owner);
     await waitForServiceWorker(page);
     await page.goto(`/app/documents/${id}`);
-    await expect(page.locator(`img[src*="${id}"]`)).toHaveJSProperty('complete', true);
+    await expect(page.getByRole('img', { name: 'Page 1 of' })).toHaveJSProperty('complete', true);
 
     const cachedPaths = await page.evaluate(async () => {
       const openCaches = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
