@@ -7,8 +7,8 @@ export default defineConfig({
   tsconfig: './test/tsconfig.json',
   globalSetup: ['./test/e2e/buildWebClient.ts', './test/e2e/cameraVideo.ts'],
   fullyParallel: true,
-  // The extra worker uses the time that tests spend waiting for animations and debounces.
-  workers: availableParallelism() + 1,
+  // More workers than cores take more CPU time in total, because each test polls for longer.
+  workers: availableParallelism(),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
