@@ -14,7 +14,8 @@ export class ConnectionPool extends pg.Pool {
     super.connect((connectionError, client, releaseClient) => {
       let isReleased = false;
       callback(connectionError, client, (releaseError) => {
-        if (isReleased) return;
+        // After a failure to connect, pg may pass no `releaseClient`.
+        if (!client || isReleased) return;
         isReleased = true;
         releaseClient(releaseError);
       });
