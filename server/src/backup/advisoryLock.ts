@@ -1,4 +1,11 @@
+import type { PoolClient } from 'pg';
 import type { Database } from '../db/types';
+
+/** Closing the connection frees the lock even if unlocking fails, but only some time later. */
+async function releaseLockClient(client: PoolClient): Promise<void> {
+  await Promise.allSettled([client.query('select pg_advisory_unlock_all()')]);
+  client.release(true);
+}
 
 /** Waits for the session-level lock `lockName`, and holds it while `operation` runs. */
 export async function runWithLock<Result>(
@@ -11,8 +18,7 @@ export async function runWithLock<Result>(
     await client.query('select pg_advisory_lock(hashtext($1))', [lockName]);
     return await operation();
   } finally {
-    // `true` closes the connection, which releases the lock.
-    client.release(true);
+    await releaseLockClient(client);
   }
 }
 
@@ -30,6 +36,6 @@ export async function runUnlessLocked(
     );
     if (rows[0]?.acquired) await operation();
   } finally {
-    client.release(true);
+    await releaseLockClient(client);
   }
 }
