@@ -34,4 +34,15 @@ test.describe('dialogs', { tag: '@both' }, () => {
 
     expect(await auditView(page)).toEqual([]);
   });
+
+  test('confirming a large deletion is accessible', async ({ page, owner }, { project }) => {
+    const folderId = owner.folderIds.AP;
+    await Promise.all(Array.from({ length: 26 }, () => uploadDocument(owner, { folderId })));
+    await signIn(page, owner, `/app/folders/${folderId}`);
+    if (project.name === 'phone') await activateControls(page, ['Select']);
+    await activateControls(page, ['Select all', 'Delete']);
+    await page.getByRole('dialog', { name: 'Delete 26 papers?' }).waitFor();
+
+    expect(await auditView(page)).toEqual([]);
+  });
 });
