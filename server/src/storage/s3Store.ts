@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { validateObjectKey, type ObjectStore } from './objectStore';
+import { ObjectNotFoundError, validateObjectKey, type ObjectStore } from './objectStore';
 import { openS3Response, sendS3Request, throwConnectionError, type S3Settings } from './s3Client';
 import { abortStaleUploads, uploadObject } from './s3Upload';
 
@@ -30,7 +30,10 @@ export function createS3Store(settings: S3Settings): ObjectStore {
 
     async deleteObject(key) {
       validateObjectKey(key);
-      await sendS3Request(settings, { method: 'DELETE', key });
+      await sendS3Request(settings, { method: 'DELETE', key }).catch((error: unknown) => {
+        // Amazon S3 answers 204 for a missing key, but some compatible stores answer NoSuchKey.
+        if (!(error instanceof ObjectNotFoundError)) throw error;
+      });
     },
 
     deleteInterruptedWrites: (minAgeMs) => abortStaleUploads(settings, minAgeMs),

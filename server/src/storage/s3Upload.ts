@@ -27,7 +27,7 @@ const firstPartSchema = z.object({
 
 type Part = Buffer<ArrayBuffer>;
 
-/** Yields parts of at least `PART_BYTES`, then the remainder if there is one. */
+/** Yields parts of exactly `PART_BYTES`, as Cloudflare R2 requires, then any remainder. */
 async function* splitIntoParts(
   content: AsyncIterable<Uint8Array>,
 ): AsyncGenerator<Part, undefined> {
@@ -36,11 +36,12 @@ async function* splitIntoParts(
   for await (const chunk of content) {
     chunks.push(chunk);
     byteCount += chunk.length;
-    if (byteCount >= PART_BYTES) {
-      const part = Buffer.concat(chunks);
-      chunks = [];
-      byteCount = 0;
-      yield part;
+    while (byteCount >= PART_BYTES) {
+      const bytes = Buffer.concat(chunks);
+      // Copied, so that the remainder does not keep the whole part in memory.
+      chunks = [Buffer.from(bytes.subarray(PART_BYTES))];
+      byteCount -= PART_BYTES;
+      yield bytes.subarray(0, PART_BYTES);
     }
   }
   if (byteCount > 0) yield Buffer.concat(chunks);
