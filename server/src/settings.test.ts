@@ -44,6 +44,8 @@ test.each([
   ['TRUST_PROXY', 'sometimes'],
   ['LOG_LEVEL', 'verbose'],
   ['OCR_LANGUAGES', 'eng,klingon'],
+  ['AI_BASE_URL', 'https://ai.example.com/v1?version=1'],
+  ['AI_BASE_URL', 'https://user:secret@ai.example.com/v1'],
   ['APPLE_TEAM_ID', 'A1B2C3D4E5.com.drawerful.app'],
   ['ANDROID_CERT_FINGERPRINTS', 'AB:CD:EF'],
 ])('%s=%s is named as invalid', (name, value) => {

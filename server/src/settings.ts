@@ -92,6 +92,8 @@ export const environmentSchema = z.object({
     ),
   AI_BASE_URL: z
     .url({ protocol: /^https?$/ })
+    // `openai` appends its path after a query string, and `fetch` rejects a URL with credentials.
+    .regex(/^[^?#@]+$/)
     .optional()
     .describe('the URL before /chat/completions, such as https://ai.example.com/v1'),
   AI_API_KEY: z

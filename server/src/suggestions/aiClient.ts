@@ -21,8 +21,9 @@ async function createClient({ baseUrl, apiKey }: AiServiceSettings): Promise<Ope
     // OPENAI_LOG=debug would print the image and the answer.
     logLevel: 'off',
     // `headers` replaces the library's, which include values of OPENAI_* variables.
-    // A redirect would send the page to an address other than `baseUrl`.
-    fetch: (url, init) => fetch(url, { ...init, headers, redirect: 'error' }),
+    // A redirect would send the page to an address other than `baseUrl`. With redirect: 'error',
+    // Node's `fetch` ignores the signal for a response body after a garbage collection.
+    fetch: (url, init) => fetch(url, { ...init, headers, redirect: 'manual' }),
   });
 }
 
