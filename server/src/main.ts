@@ -11,6 +11,12 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
   });
 }
 
+/** Replaces Node's listener, which prints plain text to standard error. */
+function logProcessWarnings({ logger }: Dependencies): void {
+  process.removeAllListeners('warning');
+  process.on('warning', (warning) => logger.warn({ err: warning }, 'Process warning'));
+}
+
 async function startProcess(dependencies: Dependencies): Promise<RunningProcess> {
   const { settings, logger } = dependencies;
   if (settings.processRole === 'worker') {
@@ -25,6 +31,7 @@ async function startProcess(dependencies: Dependencies): Promise<RunningProcess>
 
 async function runServer(): Promise<void> {
   const dependencies = createDependencies(parseSettings(process.env));
+  logProcessWarnings(dependencies);
   const runningProcess = await startProcess(dependencies);
 
   const signal = await waitForShutdownSignal();

@@ -2,7 +2,8 @@ import type { FoundDate, ListResponse } from '@drawerful/contract';
 import type { Actor } from '../access/actor';
 import { loadVisibleDocument } from '../access/loaders';
 import type { Dependencies } from '../dependencies';
-import { decryptPageText, listEncryptedTexts } from '../reading/pageText';
+import { decryptPageText } from '../reading/pageCipher';
+import { listEncryptedTexts } from '../reading/pageText';
 
 const MAX_PAGE_COUNT = 3;
 const MAX_TEXT_LENGTH = 20_000;
@@ -18,7 +19,7 @@ export async function listFoundDates(
   const keys = await keyStore.getBusinessKeys(actor.businessId);
   const text = rows
     .slice(0, MAX_PAGE_COUNT)
-    .map((row) => decryptPageText(keys, row))
+    .map((row) => decryptPageText(keys, row) ?? '')
     .join('\n');
   // Imported on first use, which keeps chrono out of an idle server's memory.
   const { findDates } = await import('./findDates');

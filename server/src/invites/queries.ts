@@ -2,7 +2,7 @@ import type { Invite, MemberAccess, PendingInvite } from '@drawerful/contract';
 import { and, desc, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import type { Dependencies } from '../dependencies';
-import { decryptText } from '../storage/textCipher';
+import { tryDecryptText } from '../storage/textCipher';
 import { loadVisibleIds, omitHiddenIds } from '../team/allowedIds';
 import { members } from '../team/tables';
 import { type InviteRow, invites } from './tables';
@@ -62,6 +62,7 @@ export async function listPendingInvites(
     .orderBy(desc(invites.createdAt), invites.id);
   return rows.map((row) => ({
     ...omitHiddenIds(serializeInvite(row), visibleIds),
-    code: row.createdBy === actor.id ? decryptText(keys, row.encryptedCode, row.id) : null,
+    code:
+      row.createdBy === actor.id ? (tryDecryptText(keys, row.encryptedCode, row.id) ?? null) : null,
   }));
 }

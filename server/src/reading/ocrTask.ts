@@ -60,7 +60,7 @@ export const ocrTask = defineTask<FilePageId>({
 
     const file = await loadFileRow(database, page.fileId);
     const keys = await keyStore.getBusinessKeys(file.businessId);
-    const embeddedText = decryptPageText(keys, { ...page, ...pendingPage });
+    const embeddedText = decryptPageText(keys, { ...page, ...pendingPage }) ?? '';
     const content = await attemptRecognition(dependencies, file, page.filePageIndex, attemptNumber);
     const columns = content
       ? encryptPageContent(keys, page, { ...content, text: mergeTexts(content.text, embeddedText) })

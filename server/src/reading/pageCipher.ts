@@ -1,6 +1,6 @@
 import type { filePages } from '../pages/tables';
 import type { BusinessKeys } from '../storage/keyStore';
-import { decryptText, encryptText } from '../storage/textCipher';
+import { encryptText, tryDecryptText } from '../storage/textCipher';
 import type { PageContent, WordLayout } from './types';
 
 /** Increment when the reader's output changes, so that older results can be identified. */
@@ -49,19 +49,21 @@ export function encryptPageContent(
   };
 }
 
-/** Returns "" if the page has no stored text. */
+/** Returns "" if the page has no stored text, and undefined if its text is damaged. */
 export function decryptPageText(
   keys: BusinessKeys,
   page: FilePageId & Pick<PageTextColumns, 'encryptedText'>,
-): string {
+): string | undefined {
   if (!page.encryptedText) return '';
-  return decryptText(keys, page.encryptedText, buildContext(page, 'text'));
+  return tryDecryptText(keys, page.encryptedText, buildContext(page, 'text'));
 }
 
+/** Returns undefined if the page's layout is absent or damaged. */
 export function decryptWordLayout(
   keys: BusinessKeys,
   page: FilePageId & Pick<PageTextColumns, 'encryptedWordLayout'>,
 ): WordLayout | undefined {
   if (!page.encryptedWordLayout) return undefined;
-  return JSON.parse(decryptText(keys, page.encryptedWordLayout, buildContext(page, 'layout')));
+  const json = tryDecryptText(keys, page.encryptedWordLayout, buildContext(page, 'layout'));
+  return json === undefined ? undefined : JSON.parse(json);
 }

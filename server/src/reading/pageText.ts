@@ -6,8 +6,6 @@ import type { BusinessKeys } from '../storage/keyStore';
 import { decryptPageText, type FilePageId } from './pageCipher';
 import type { PageContent } from './types';
 
-export { decryptPageText };
-
 export interface PageText {
   /** The page's index in its document. */
   index: number;
@@ -51,10 +49,11 @@ export async function loadDocumentTexts(
   documentId: string,
 ): Promise<PageText[]> {
   const rows = await listEncryptedTexts(executor, [documentId]);
-  return rows.map((row) => ({
-    index: row.index,
-    text: decryptPageText(keys, row),
-    source: row.source,
-    confidence: row.confidence,
-  }));
+  return rows.map((row) => {
+    const { index, source, confidence } = row;
+    const text = decryptPageText(keys, row);
+    // Screening would take empty text with its stored confidence for a blank page, and release it.
+    if (text === undefined) return { index, text: '', source: 'unreadable', confidence: 0 };
+    return { index, text, source, confidence };
+  });
 }

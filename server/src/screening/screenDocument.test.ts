@@ -12,7 +12,9 @@ import { createPdf } from '@drawerful/test/helpers/files';
 import { putFile } from '@drawerful/test/helpers/pages';
 import { createTextScan, waitForReading } from '@drawerful/test/helpers/reading';
 import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { filePages, pages } from '../pages/tables';
 import { screenDocumentTask } from './tasks';
 
 /** Without a pause, polling takes the CPU from the low-priority reader process. */
@@ -99,6 +101,18 @@ it('releases a blank page when a bill is added', async () => {
   const id = await uploadAndRead(await createTextPdf('Page 1'));
   await addPageAndRead(id, ORDINARY_PAPERS.invoice);
   expect(await getHoldReason(id)).toBeNull();
+});
+
+it('holds a page with damaged text when a bill is added', async () => {
+  const { database } = server.dependencies;
+  const id = await uploadAndRead(await createTextPdf(ORDINARY_PAPERS.receipt));
+  const [{ fileId }] = await database.select().from(pages).where(eq(pages.documentId, id));
+  await database
+    .update(filePages)
+    .set({ encryptedText: Buffer.alloc(40) })
+    .where(eq(filePages.fileId, fileId));
+  await addPageAndRead(id, ORDINARY_PAPERS.invoice);
+  expect(await getHoldReason(id)).toBe('unrecognized');
 });
 
 it('holds a released entry that is given a personal name', async () => {

@@ -104,7 +104,7 @@ export async function findPageMatches(
   for (const page of pages) {
     const { documentId, pageIndex, pageNumber } = page;
     const tokensByWord = (matchersById.get(documentId) ?? []).map(({ textTokens }) => textTokens);
-    const snippet = buildSnippet(decryptPageText(keys, page), tokensByWord);
+    const snippet = buildSnippet(decryptPageText(keys, page) ?? '', tokensByWord);
     if (snippet) matches.set(documentId, { pageIndex, pageNumber, ...snippet });
   }
   return matches;

@@ -77,3 +77,13 @@ test('the stored row does not contain the query', async () => {
     .where(eq(searchEntries.memberId, owner.memberId));
   expect(Object.values(row).join(' ')).not.toContain('severance');
 });
+
+test('a damaged entry is omitted from the list', async () => {
+  await addSearches('lease');
+  await server.dependencies.database
+    .update(searchEntries)
+    .set({ encryptedQuery: Buffer.alloc(40) })
+    .where(eq(searchEntries.memberId, owner.memberId));
+  await addSearches('invoice');
+  expect(await listQueries()).toEqual(['invoice']);
+});

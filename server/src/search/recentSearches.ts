@@ -4,7 +4,7 @@ import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor';
 import type { Dependencies } from '../dependencies';
 import type { BusinessKeys } from '../storage/keyStore';
-import { decryptText, encryptText } from '../storage/textCipher';
+import { encryptText, tryDecryptText } from '../storage/textCipher';
 import { members } from '../team/tables';
 import { searchEntries } from './tables';
 
@@ -25,12 +25,10 @@ export async function listRecentSearches(
       and(eq(searchEntries.memberId, actor.id), eq(searchEntries.businessId, actor.businessId)),
     )
     .orderBy(desc(searchEntries.sequenceNumber));
-  const items = rows.map((row) => ({
-    id: row.id,
-    memberId: row.memberId,
-    query: decryptText(keys, row.encryptedQuery, actor.id),
-    at: row.at.toISOString(),
-  }));
+  const items = rows.flatMap(({ id, memberId, encryptedQuery, at }) => {
+    const query = tryDecryptText(keys, encryptedQuery, actor.id);
+    return query === undefined ? [] : { id, memberId, query, at: at.toISOString() };
+  });
   return { items, nextCursor: null };
 }
 

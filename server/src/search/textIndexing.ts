@@ -42,15 +42,17 @@ const getUnindexedPagesQuery = memoizePreparedQuery((executor, keyVersion: numbe
     .where(and(CURRENT_PAGE_FILTER, isNotNull(filePages.encryptedText), isOutdated));
 });
 
-/** Creates or replaces the index rows of the pages in `batch`. */
+/** Creates or replaces the index rows of the pages in `batch`. A damaged page keeps its row. */
 export async function indexPages(
   executor: QueryExecutor,
   keys: BusinessKeys,
   batch: UnindexedPage[],
 ): Promise<void> {
   const versions = { keyVersion: keys.version, tokenizerVersion: TOKENIZER_VERSION };
-  const rows = batch.map((page) => {
-    const tokens = [...buildTextTokens(decryptPageText(keys, page))];
+  const rows = batch.flatMap((page) => {
+    const text = decryptPageText(keys, page);
+    if (text === undefined) return [];
+    const tokens = [...buildTextTokens(text)];
     const terms = tokens.slice(0, MAX_VECTOR_TERM_COUNT).map((token) => hashToken(keys, token));
     return {
       fileId: page.fileId,
@@ -60,6 +62,7 @@ export async function indexPages(
       ...versions,
     };
   });
+  if (rows.length === 0) return;
   await executor
     .insert(searchPages)
     .values(rows)

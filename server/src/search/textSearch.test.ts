@@ -53,6 +53,16 @@ async function removePage(id: string, index: number) {
   await indexDocumentText(database, await keyStore.getBusinessKeys(owner.businessId), id);
 }
 
+async function damageText(id: string) {
+  const { database } = server.dependencies;
+  const fileIds = database.select({ id: pages.fileId }).from(pages).where(eq(pages.documentId, id));
+  const garbage = Buffer.alloc(40);
+  await database
+    .update(filePages)
+    .set({ encryptedText: garbage, encryptedWordLayout: garbage })
+    .where(inArray(filePages.fileId, fileIds));
+}
+
 async function fileDocument(name: string, texts: string[], fields = {}) {
   const files = [await createPdf({ pageTexts: texts.map(() => 'Page') })];
   const folderId = owner.folderIds.AP;
@@ -252,5 +262,28 @@ describe('a document that an earlier tokenizer indexed', () => {
     await owner.patch(`/documents/${id}`, { name: 'Refund' });
     await enqueueReindexing(server.dependencies.database);
     await expect.poll(() => searchNames('1284.50'), POLL_OPTIONS).toEqual(['Refund']);
+  });
+
+  test('is reindexed by its name if its text is damaged', async () => {
+    await damageText(await fileOutdatedDocument('Refund', 'Total $1,284.50'));
+    await enqueueReindexing(server.dependencies.database);
+    await expect.poll(() => searchNames('refund'), POLL_OPTIONS).toEqual(['Refund']);
+  });
+});
+
+describe('a document whose stored text is damaged', () => {
+  let id: string;
+
+  beforeEach(async () => {
+    id = await fileDocument('Lease', ['Forklift rental']);
+    await damageText(id);
+  });
+
+  test('is still found by its indexed terms', async () => {
+    expect(await searchNames('forklift')).toEqual(['Lease']);
+  });
+
+  test.each(['pdf', 'dates'])('answers GET /documents/:id/%s', async (resource) => {
+    expect((await owner.get(`/documents/${id}/${resource}`)).status).toBe(200);
   });
 });

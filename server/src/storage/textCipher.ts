@@ -20,3 +20,20 @@ export function decryptText(keys: BusinessKeys, encrypted: Buffer, context = '')
   }
   return decryptBytes(keys.textKey, encrypted.subarray(VERSION_BYTES), context).toString();
 }
+
+/**
+ * Like `decryptText`, but emits a process warning and returns undefined if `encrypted` is damaged,
+ * so that one row cannot fail a request or job that covers others.
+ */
+export function tryDecryptText(
+  keys: BusinessKeys,
+  encrypted: Buffer,
+  context: string,
+): string | undefined {
+  try {
+    return decryptText(keys, encrypted, context);
+  } catch (cause) {
+    process.emitWarning(new Error(`Cannot decrypt the text with context=${context}`, { cause }));
+    return undefined;
+  }
+}

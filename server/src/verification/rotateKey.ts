@@ -6,12 +6,14 @@ import { invites } from '../invites/tables';
 import { computeKeyFingerprint, requireCurrentKey } from '../storage/keyCheck';
 import { createKeyStore, rewrapBusinessKeys } from '../storage/keyStore';
 import { keyChecks } from '../storage/tables';
-import { decryptText } from '../storage/textCipher';
+import { tryDecryptText } from '../storage/textCipher';
 
 async function rehashInviteCodes(transaction: Transaction, newKey: Buffer): Promise<void> {
   const keyStore = createKeyStore(transaction, newKey);
   for (const { id, businessId, encryptedCode } of await transaction.select().from(invites)) {
-    const code = decryptText(await keyStore.getBusinessKeys(businessId), encryptedCode, id);
+    const code = tryDecryptText(await keyStore.getBusinessKeys(businessId), encryptedCode, id);
+    // A damaged code keeps its hash under the old key, so it is no longer accepted.
+    if (code === undefined) continue;
     await transaction
       .update(invites)
       .set({ codeHash: hashInviteCode(newKey, code) })
