@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ErrorState, Header, LoadingState, Screen } from '../components/common';
+import { ErrorState, Header, Screen } from '../components/common';
+import { PageGridSkeleton } from '../components/pageTools/PageGridSkeleton';
 import { PageLayoutForm } from '../components/pageTools/PageLayoutForm';
 import { usePageLayout } from '../hooks/usePageTools';
 import type { RootScreenProps } from '../navigation/types';
@@ -20,7 +21,7 @@ export function EditPagesScreen({ navigation, route }: RootScreenProps<'EditPage
   }
   return (
     <Screen header={<Header title="Edit pages" onBack={() => navigation.goBack()} />}>
-      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <PageGridSkeleton />}
     </Screen>
   );
 }

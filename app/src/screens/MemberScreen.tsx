@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EmptyState, ErrorState, Header, LoadingState, Screen } from '../components/common';
+import { EmptyState, ErrorState, Header, Screen, Skeleton } from '../components/common';
 import { MemberForm } from '../components/team/MemberForm';
 import { OwnerOnly } from '../components/team/OwnerOnly';
 import { useMembers } from '../hooks/useMembers';
@@ -17,8 +17,8 @@ export function MemberScreen({ navigation, route }: RootScreenProps<'Member'>): 
       {member ? (
         <MemberForm key={member.id} member={member} header={header} />
       ) : (
-        <Screen header={header}>
-          {query.isPending && <LoadingState />}
+        <Screen scroll header={header}>
+          {query.isPending && <Skeleton />}
           {query.isError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
           {query.isSuccess && (
             <EmptyState

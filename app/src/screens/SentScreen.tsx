@@ -1,13 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import {
-  AppText,
-  EmptyState,
-  ErrorState,
-  Header,
-  LoadingState,
-  Screen,
-} from '../components/common';
+import { AppText, EmptyState, ErrorState, Header, Screen, Skeleton } from '../components/common';
 import { PendingUploads } from '../components/uploads/PendingUploads';
 import { SentRow } from '../components/uploads/SentRow';
 import { spacing } from '../constants/theme';
@@ -25,7 +18,7 @@ export function SentScreen({ navigation }: RootScreenProps<'Sent'>): ReactElemen
 
   function renderEmptyList(): ReactElement | null {
     if (error) return <ErrorState error={error} onRetry={retryLoad} />;
-    if (!receipts) return <LoadingState />;
+    if (!receipts) return <Skeleton />;
     if (hasPendingUploads) return null;
     return (
       <EmptyState

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EmptyState, ErrorState, Header, LoadingState, Screen } from '../components/common';
+import { EmptyState, ErrorState, Header, PageSkeleton, Screen } from '../components/common';
 import { FiledNotice } from '../components/sorting/FiledNotice';
 import { SortEntryView } from '../components/sorting/SortEntryView';
 import { SortSummary } from '../components/sorting/SortSummary';
@@ -51,7 +51,7 @@ export function SortScreen({ navigation }: RootScreenProps<'Sort'>): ReactElemen
       );
     }
     if (queue.error) return <ErrorState error={queue.error} onRetry={queue.refetch} />;
-    if (queue.isLoading) return <LoadingState />;
+    if (queue.isLoading) return <PageSkeleton />;
     return (
       <SortSummary
         status={filedNotice}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useAssignees } from '../../hooks/useAssignees';
 import { formatCount } from '../../utils/format';
-import { AppText, Button, ButtonRow, ErrorState, LoadingState, Notice, Sheet } from '../common';
+import { AppText, Button, ButtonRow, ErrorState, Notice, OptionsSkeleton, Sheet } from '../common';
 import { LockMemberList } from '../locks/LockMemberList';
 
 interface BulkLockSheetProps {
@@ -54,7 +54,11 @@ export function BulkLockSheet({
 
   function renderBody(): ReactElement {
     if (!data) {
-      return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />;
+      return error ? (
+        <ErrorState error={error} onRetry={() => void refetch()} />
+      ) : (
+        <OptionsSkeleton />
+      );
     }
     return (
       <>

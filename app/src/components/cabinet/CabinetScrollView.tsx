@@ -8,8 +8,9 @@ import { useCabinet } from '../../hooks/useCabinet';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { ErrorState, LoadingState } from '../common';
+import { ErrorState } from '../common';
 import { StaleDataNotice } from '../layout/StaleDataNotice';
+import { CardGridSkeleton } from './CardGridSkeleton';
 
 /** Loads the cabinet for `children`, and shows the loading, offline and error states. */
 export function CabinetScrollView({
@@ -29,7 +30,7 @@ export function CabinetScrollView({
   const cabinet = query.data;
   const content = useMemo(() => cabinet && children(cabinet), [cabinet, children]);
 
-  if (query.isPending) return <LoadingState />;
+  if (query.isPending) return <CardGridSkeleton />;
   if (query.isLoadingError)
     return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
 

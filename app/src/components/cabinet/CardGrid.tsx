@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { sizes } from '../../constants/theme';
-import { useLayout } from '../../hooks/useLayout';
+import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { SectionHeading } from '../common';
 import type { Action } from '../common/action';
-
-const MIN_COLUMN_WIDTH = 360;
-const MAX_COLUMN_COUNT = 3;
+import { useCardColumnCount } from './useCardColumnCount';
 
 interface CardGridProps<Item> {
   title: string;
@@ -23,10 +19,7 @@ export function CardGrid<Item extends { id: string }>({
   renderCard,
 }: CardGridProps<Item>): ReactElement {
   const styles = useStyles(createStyles);
-  const { isWide } = useLayout();
-  const screenWidth = useWindowDimensions().width - (isWide ? sizes.sidebarWidth : 0);
-  const fittingColumnCount = Math.floor(screenWidth / MIN_COLUMN_WIDTH);
-  const columnCount = Math.max(1, Math.min(fittingColumnCount, MAX_COLUMN_COUNT));
+  const columnCount = useCardColumnCount();
 
   return (
     <View style={styles.section}>

@@ -8,9 +8,10 @@ import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { ErrorState, LoadingState, Notice } from '../common';
+import { ErrorState, Notice } from '../common';
 import { StaleDataNotice } from '../layout/StaleDataNotice';
 import type { ListLayout } from './listLayout';
+import { ListSkeleton } from './ListSkeleton';
 import { getRowGap, useFlatListLayout } from './useFlatListLayout';
 
 // Both are measured in viewport heights.
@@ -91,7 +92,7 @@ export function PagedList<Item extends { id: string }>({
     if (hasData) return emptyState;
     if (query.isError)
       return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
-    return <LoadingState />;
+    return <ListSkeleton layout={layout} />;
   }
 
   const listHeader = (

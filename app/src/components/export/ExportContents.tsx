@@ -6,7 +6,7 @@ import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatCount, joinDetails } from '../../utils/format';
-import { EmptyState, ErrorState, IconTile, LoadingState, Notice, RowText } from '../common';
+import { EmptyState, ErrorState, IconTile, Notice, OptionsSkeleton, RowText } from '../common';
 
 interface ContentRowProps {
   icon: IconName;
@@ -32,7 +32,7 @@ export function ExportContents({
 }): ReactElement {
   const { data: summary, error, refetch } = preview;
   if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!summary) return <LoadingState label="Counting papers" />;
+  if (!summary) return <OptionsSkeleton label="Counting papers" />;
   if (summary.documentCount === 0) {
     return (
       <EmptyState

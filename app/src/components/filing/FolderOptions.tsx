@@ -7,8 +7,8 @@ import { defineStyles, useStyles } from '../../hooks/useStyles';
 import {
   EmptyState,
   ErrorState,
-  LoadingState,
   OptionRow,
+  OptionsSkeleton,
   SearchBar,
   SectionHeading,
 } from '../common';
@@ -43,7 +43,7 @@ export function FolderOptions({ selectedFolderId, onSelect }: FolderOptionsProps
   const { data: cabinet, error, refetch } = useCabinet();
   const [query, setQuery] = useState('');
 
-  if (!cabinet) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+  if (!cabinet) return error ? <ErrorState error={error} onRetry={refetch} /> : <OptionsSkeleton />;
   if (cabinet.folders.length === 0) {
     return (
       <EmptyState

@@ -6,7 +6,7 @@ import { getErrorMessage, hasErrorCode } from '../../api/errors';
 import { useItemAccess } from '../../hooks/useItemAccess';
 import { useSetLock } from '../../hooks/useSetLock';
 import { showErrorToast, showSuccessToast } from '../../utils/toast';
-import { AppText, Button, ButtonRow, ErrorState, LoadingState, Notice, Sheet } from '../common';
+import { AppText, Button, ButtonRow, ErrorState, Notice, OptionsSkeleton, Sheet } from '../common';
 import type { LockableItem } from './lockableItem';
 import { LockMemberList } from './LockMemberList';
 
@@ -96,7 +96,7 @@ export function LockEditor({ item, isVisible, onClose }: LockEditorProps): React
 
   function renderBody(): ReactElement {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (!access) return <LoadingState />;
+    if (!access) return <OptionsSkeleton />;
     return (
       <>
         <AppText variant="small" color="textSecondary">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useItemAccess } from '../../hooks/useItemAccess';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatNumber } from '../../utils/format';
-import { AppText, ErrorState, Icon, LoadingState, Sheet } from '../common';
+import { AppText, ErrorState, Icon, OptionsSkeleton, Sheet } from '../common';
 import { MemberRow } from '../team/MemberRow';
 import { describeConditions } from './describeConditions';
 import type { LockableItem } from './lockableItem';
@@ -62,7 +62,7 @@ export function VisibilitySheet({ item, isVisible, onClose }: VisibilitySheetPro
         {item.type === 'document' ? item.name : `The ${item.type} “${item.name}”`}
       </AppText>
       {error && <ErrorState error={error} onRetry={refetch} />}
-      {!error && !access && <LoadingState />}
+      {!error && !access && <OptionsSkeleton />}
       {GROUPS.map(renderGroup)}
     </Sheet>
   );

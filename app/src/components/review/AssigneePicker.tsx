@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useMember } from '../../context/AuthContext';
 import { useAssignees } from '../../hooks/useAssignees';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { Avatar, ErrorState, Icon, LoadingState, OptionRow, RowText } from '../common';
+import { Avatar, ErrorState, Icon, OptionRow, OptionsSkeleton, RowText } from '../common';
 import { describeConditions } from '../locks/describeConditions';
 
 export type Assignee = Pick<Member, 'id' | 'displayName'>;
@@ -28,7 +28,11 @@ export function AssigneePicker({
   const { data, error, refetch } = useAssignees(documentId);
 
   if (!data) {
-    return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />;
+    return error ? (
+      <ErrorState error={error} onRetry={() => void refetch()} />
+    ) : (
+      <OptionsSkeleton />
+    );
   }
 
   const members = data.members.filter(({ id }) => id !== excludedMemberId);

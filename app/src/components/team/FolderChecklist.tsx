@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getFolderAppearance } from '../../constants/folderAppearance';
 import { useCabinet } from '../../hooks/useCabinet';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { AppText, Card, ErrorState, LoadingState, Notice, OptionRow } from '../common';
+import { AppText, Card, ErrorState, Notice, OptionRow, OptionsSkeleton } from '../common';
 import { SensitiveBadge } from '../locks/SensitiveBadge';
 import {
   type AllowLists,
@@ -28,7 +28,7 @@ function describeSelection(value: AllowLists): string {
 
 export function FolderChecklist(props: FolderChecklistProps): ReactElement {
   const { data: cabinet, error, refetch } = useCabinet();
-  if (!cabinet) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+  if (!cabinet) return error ? <ErrorState error={error} onRetry={refetch} /> : <OptionsSkeleton />;
   return <DrawerChecklists {...props} cabinet={cabinet} />;
 }
 

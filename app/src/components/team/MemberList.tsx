@@ -5,7 +5,7 @@ import { useMembers } from '../../hooks/useMembers';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatCount } from '../../utils/format';
-import { ErrorState, LoadingState, Notice, SectionHeading } from '../common';
+import { ErrorState, Notice, SectionHeading, Skeleton } from '../common';
 import { StaleDataNotice } from '../layout/StaleDataNotice';
 import { describeAccess } from './describeAccess';
 import { MemberRow } from './MemberRow';
@@ -16,7 +16,7 @@ export function MemberList(): ReactElement {
   const query = useMembers();
   useRefetchOnFocus(query.refetch);
 
-  if (query.isPending) return <LoadingState />;
+  if (query.isPending) return <Skeleton />;
   if (!query.data) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
 
   return (

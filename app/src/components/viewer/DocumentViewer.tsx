@@ -4,7 +4,7 @@ import { hasErrorCode } from '../../api/errors';
 import { useDocument } from '../../hooks/useDocument';
 import { useLayout } from '../../hooks/useLayout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { EmptyState, ErrorState, LoadingState, Screen } from '../common';
+import { EmptyState, ErrorState, PageSkeleton, Screen } from '../common';
 import { DocumentContent } from './DocumentContent';
 import { useStackedBodySize } from './useStackedBodySize';
 import { ViewerHeader } from './ViewerHeader';
@@ -56,7 +56,7 @@ export const DocumentViewer = memo(function DocumentViewer({
       );
     }
     if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-    return <LoadingState />;
+    return <PageSkeleton />;
   }
 
   return (
