@@ -2,6 +2,7 @@ import { lowerProcessPriority } from '../pages/decoder/processPriority';
 import type { EncodedFile } from '../pages/decoder/types';
 import { bindWorkerToParent } from '../pages/decoder/workerLifecycle';
 import type { RecognitionOptions } from './ocr/recognizePage';
+import { discardThreadStderr } from './threadOutput';
 import type { PageContent, TextLayer } from './types';
 
 // The entry point of a reader process. Each library loads on first use.
@@ -9,6 +10,7 @@ import type { PageContent, TextLayer } from './types';
 // Requests and previews get the CPU first.
 lowerProcessPriority();
 bindWorkerToParent();
+process.on('worker', discardThreadStderr);
 
 export async function readTextLayers(input: {
   bytes: Uint8Array;
