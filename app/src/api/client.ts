@@ -34,7 +34,7 @@ export interface AccessDenial {
 
 export interface ApiClient {
   serverUrl: string;
-  /** Rejects with `ApiError` on an error status and with `NetworkError` on no response. */
+  /** Rejects with `ApiError` on an error status and with `NetworkError` if the API does not answer. */
   request<Id extends OperationId>(
     operationId: Id,
     input?: RequestInput<Id>,
@@ -75,6 +75,8 @@ export function createApiClient(serverUrl: string): ApiClient {
     // React Native defaults to true, which would copy the token into the system's cookie store.
     // A browser sends same-origin cookies regardless.
     withCredentials: false,
+    // By default a browser request first waits for a read of the XSRF cookie, which is not used.
+    withXSRFToken: false,
   });
   const unauthenticatedEmitter = createEmitter();
   const accessDeniedEmitter = createEmitter<[AccessDenial]>();
@@ -95,6 +97,8 @@ export function createApiClient(serverUrl: string): ApiClient {
         headers,
         signal,
       });
+      // axios returns a body that is not JSON as text. A captive portal sends one with status 200.
+      if (typeof response.data === 'string' && response.data !== '') throw new NetworkError();
       return response.data;
     } catch (error) {
       if (!axios.isAxiosError(error) || signal?.aborted) throw error;

@@ -94,6 +94,7 @@ export const fileStorage: FileStorage = {
       data: await readBlob(key),
       responseType: 'text',
       validateStatus: null,
+      withXSRFToken: false,
       onUploadProgress: (event) => onProgress?.(event.loaded),
     });
     return { status: response.status, body: response.data };
