@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { App } from '@drawerful/app/src/App';
 import type { IncomingFile } from '@drawerful/app/src/device/files';
 import type { DefaultFolderName } from '@drawerful/contract';
-import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../fakeDevice';
 import type { MemberClient } from '../helpers/cabinet';
 
@@ -21,6 +21,11 @@ export async function fileDocument(
   await client.post('/documents', { id, name, folderId, source: 'scan', fileCount: 1 });
   await client.put(`/documents/${id}/pages/0`, JPEG_BYTES, { 'x-sha256': sha256 });
   return id;
+}
+
+/** Sends a GET as `client` while the app is mounted. The app keeps updating during the request. */
+export async function fetchAsMember(client: MemberClient, path: string) {
+  return await act(() => client.get(path));
 }
 
 export async function launchSignedOutApp(serverUrl: string) {

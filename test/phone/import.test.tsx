@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { startFakeApi, type FakeApi } from '../fakeApi';
 import { createIncomingFile } from '../helpers/memoryDevice';
-import { JPEG_BYTES, launchApp, pressButton } from './appDriver';
+import { fetchAsMember, JPEG_BYTES, launchApp, pressButton } from './appDriver';
 
 let api: FakeApi;
 
@@ -19,5 +19,5 @@ test('a file chosen on the Import screen reaches the Filing Basket', async () =>
   await pressButton('Choose files');
 
   expect(await screen.findByText('1 file imported')).toBeOnTheScreen();
-  expect((await owner.get('/basket')).body.items).toMatchObject([{ name: 'Receipt' }]);
+  expect((await fetchAsMember(owner, '/basket')).body.items).toMatchObject([{ name: 'Receipt' }]);
 });

@@ -4,6 +4,7 @@ import { startFakeApi, type FakeApi } from '../fakeApi';
 import type { MemberClient } from '../helpers/cabinet';
 import { createIncomingFile } from '../helpers/memoryDevice';
 import {
+  fetchAsMember,
   fileDocument,
   JPEG_BYTES,
   launchApp,
@@ -120,6 +121,8 @@ describe('Lock editor', () => {
     await pressButton('Save lock');
 
     await waitFor(() => expect(screen.queryAllByRole('checkbox')).toHaveLength(0));
-    expect((await member.get(`/folders/${owner.folderIds.AP}/documents`)).status).toBe(200);
+    expect((await fetchAsMember(member, `/folders/${owner.folderIds.AP}/documents`)).status).toBe(
+      200,
+    );
   });
 });

@@ -3,7 +3,14 @@ import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { startFakeApi, type FakeApi } from '../fakeApi';
 import type { MemberClient } from '../helpers/cabinet';
-import { fileDocument, launchApp, launchSignedOutApp, openFolder, pressButton } from './appDriver';
+import {
+  fetchAsMember,
+  fileDocument,
+  launchApp,
+  launchSignedOutApp,
+  openFolder,
+  pressButton,
+} from './appDriver';
 
 const PDF_BYTES = Buffer.from('%PDF-1.7');
 
@@ -22,7 +29,9 @@ test('acceptance 10: a shared PDF reaches the Filing Basket with source "share"'
   const id = device.sharedInbox.receiveFile('Van lease.pdf', PDF_BYTES);
 
   expect(await screen.findByText('Sent to Filing Basket')).toBeOnTheScreen();
-  expect((await owner.get('/basket')).body.items).toMatchObject([{ id, source: 'share' }]);
+  expect((await fetchAsMember(owner, '/basket')).body.items).toMatchObject([
+    { id, source: 'share' },
+  ]);
   await pressButton('Open Filing Basket');
   expect(await screen.findByText('Van lease')).toBeOnTheScreen();
 });

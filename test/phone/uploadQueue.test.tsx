@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { startFakeApi, type FakeApi } from '../fakeApi';
 import { createIncomingFile } from '../helpers/memoryDevice';
-import { JPEG_BYTES, launchApp, openFolder, pressButton } from './appDriver';
+import { fetchAsMember, JPEG_BYTES, launchApp, openFolder, pressButton } from './appDriver';
 
 let api: FakeApi;
 
@@ -27,7 +27,7 @@ test('acceptance 6: a scan filed offline waits, then uploads once', async () => 
   act(() => device.setOnline(true));
 
   expect(await screen.findByText(/^Received /)).toBeOnTheScreen();
-  const { body } = await member.get(`/folders/${member.folderIds.AP}/documents`);
+  const { body } = await fetchAsMember(member, `/folders/${member.folderIds.AP}/documents`);
   expect(body.items).toMatchObject([{ status: 'filed', pageCount: 1 }]);
 });
 
