@@ -1,5 +1,4 @@
-import { eq } from 'drizzle-orm';
-import { documents } from '../documents/tables';
+import { lockDocumentRow } from '../documents/lockDocumentRow';
 import { defineTask } from '../jobs/task';
 import { loadDocumentTexts } from '../reading/pageText';
 import { screenDocument } from './screenDocument';
@@ -15,11 +14,7 @@ export const screenDocumentTask = defineTask<ScreeningPayload>({
   async run({ database, keyStore, clock }, { businessId, documentId }) {
     const keys = await keyStore.getBusinessKeys(businessId);
     await database.transaction(async (transaction) => {
-      const [document] = await transaction
-        .select()
-        .from(documents)
-        .where(eq(documents.id, documentId))
-        .for('no key update');
+      const document = await lockDocumentRow(transaction, documentId);
       if (!document) return;
       const texts = await loadDocumentTexts(transaction, keys, documentId);
       await screenDocument(transaction, document, texts, clock.now());

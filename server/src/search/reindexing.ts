@@ -1,7 +1,7 @@
 import { eq, lt } from 'drizzle-orm';
 import type { Database } from '../db/types';
 import type { Dependencies } from '../dependencies';
-import { documents } from '../documents/tables';
+import { lockDocumentRow } from '../documents/lockDocumentRow';
 import { defineTask, enqueueJob, type Task } from '../jobs/task';
 import { indexDocumentName } from './indexing';
 import { searchDocuments } from './tables';
@@ -32,11 +32,7 @@ async function reindexDocument(
 ): Promise<void> {
   const keys = await keyStore.getBusinessKeys(businessId);
   await database.transaction(async (transaction) => {
-    const [document] = await transaction
-      .select()
-      .from(documents)
-      .where(eq(documents.id, documentId))
-      .for('no key update');
+    const document = await lockDocumentRow(transaction, documentId);
     if (!document) return;
     await indexDocumentName(transaction, document);
     await indexDocumentText(transaction, keys, documentId);
