@@ -52,7 +52,13 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
