@@ -6,14 +6,20 @@ export async function registerServiceWorker(basePath: string): Promise<void> {
   if (!('serviceWorker' in navigator)) return;
   const { Workbox } = await import('workbox-window');
   const workbox = new Workbox(`${basePath}serviceWorker.js`, { scope: '/' });
+  const registration = workbox.register();
 
-  function applyUpdate(): void {
+  async function applyUpdate(): Promise<void> {
+    // Another tab may have activated the update, and then no `controlling` event follows.
+    if (!(await registration)?.waiting) return location.reload();
     workbox.addEventListener('controlling', () => location.reload());
     workbox.messageSkipWaiting();
   }
 
   workbox.addEventListener('waiting', () =>
-    showInfoToast('A new version of Drawerful is ready', { label: 'Update', onPress: applyUpdate }),
+    showInfoToast('A new version of Drawerful is ready', {
+      label: 'Update',
+      onPress: () => void applyUpdate(),
+    }),
   );
-  await workbox.register();
+  await registration;
 }
