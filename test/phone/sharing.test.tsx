@@ -94,6 +94,19 @@ test('a share with an expired session asks for sign-in', async () => {
   expect(await screen.findByText('Open the app and sign in first.')).toBeOnTheScreen();
 });
 
+test('a share asks for sign-in if the session ends before its sheet opens', async () => {
+  const { sharedInbox } = await launchApp(owner);
+  await screen.findByText('Main');
+  const { deleteEntry } = sharedInbox;
+  // The sheet opens only after this resolves.
+  sharedInbox.deleteEntry = (id) => deleteEntry(id).then(() => new Promise(() => undefined));
+  api.switches.isUnauthenticated = true;
+
+  sharedInbox.receiveFile('Van lease.pdf', PDF_BYTES);
+
+  expect(await screen.findByText('Open the app and sign in first.')).toBeOnTheScreen();
+});
+
 test('Share passes the system sheet a PDF named after the document', async () => {
   await fileDocument(owner, 'AP', 'Żółć 請求書 🧾 "1/2"');
   const device = await launchApp(owner);

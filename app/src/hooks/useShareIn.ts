@@ -1,9 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useScope } from '../context/AuthContext';
 import { useDevice } from '../context/DeviceContext';
 import { useUploadQueue } from '../context/UploadQueueContext';
 import type { SharedEntry } from '../device/sharedInbox';
 import { createShareIntake, type ShareResult } from '../services/shareIn/shareIntake';
+import { hasUnsentPages, type UploadJob } from '../services/uploads/uploadJob';
 import { showStorageError } from '../utils/storageError';
 import { showInfoToast } from '../utils/toast';
 import { useSharedInboxCheck } from './useSharedInboxCheck';
@@ -17,8 +18,11 @@ export interface ShareIn {
   dismissShares(): void;
 }
 
-/** Queues the signed-in member's shared files, and holds the outcomes until they are dismissed. */
-export function useShareIn(): ShareIn {
+/**
+ * Queues the signed-in member's shared files, and holds the outcomes until they are dismissed.
+ * Calls the stable `onSessionEnd` if the session ends while an undismissed file is unsent.
+ */
+export function useShareIn(onSessionEnd: () => void): ShareIn {
   const device = useDevice();
   const scope = useScope();
   const queue = useUploadQueue();
@@ -26,10 +30,25 @@ export function useShareIn(): ShareIn {
   const [unconfirmedEntries, setUnconfirmedEntries] = useState<SharedEntry[]>([]);
   const [results, setResults] = useState<ShareResult[]>([]);
   const [isConfirming, setIsConfirming] = useState(false);
+  // An upload's 401 can end the session before `results` is set or rendered.
+  const [undismissedIds] = useState(() => new Set<string>());
   const { requiresConfirmation, hasNativeFeedback } = device.sharedInbox;
+
+  useEffect(() => {
+    // Copied on each change, because the queue has closed by the time of the clean-up.
+    let unsentJobs: UploadJob[] = [];
+    const unsubscribe = queue.subscribe(() => {
+      unsentJobs = (queue.getSnapshot() ?? []).filter(hasUnsentPages);
+    });
+    return () => {
+      unsubscribe();
+      if (unsentJobs.some(({ localId }) => undismissedIds.has(localId))) onSessionEnd();
+    };
+  }, [onSessionEnd, queue, undismissedIds]);
 
   const queueEntries = useCallback(
     async (entries: SharedEntry[]) => {
+      if (!hasNativeFeedback) entries.forEach(({ id }) => undismissedIds.add(id));
       const newResults = (await intake.queueEntries(entries)).filter(
         (result) => !hasNativeFeedback || result.errorMessage !== null,
       );
@@ -37,7 +56,7 @@ export function useShareIn(): ShareIn {
       const newIds = new Set(newResults.map(({ id }) => id));
       setResults((previous) => [...previous.filter(({ id }) => !newIds.has(id)), ...newResults]);
     },
-    [hasNativeFeedback, intake],
+    [hasNativeFeedback, intake, undismissedIds],
   );
 
   const checkInbox = useCallback(async () => {
@@ -67,6 +86,7 @@ export function useShareIn(): ShareIn {
     }
     setUnconfirmedEntries([]);
     setResults([]);
+    undismissedIds.clear();
   }
 
   return { unconfirmedEntries, results, isConfirming, confirmEntries, dismissShares };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { usePendingUploads } from '../../hooks/usePendingUploads';
 import { useSentShareIds } from '../../hooks/useSentShareIds';
 import { useShareIn } from '../../hooks/useShareIn';
@@ -9,20 +9,18 @@ import { AppText, Button, ListRow, Sheet } from '../common';
 import { ShareResultRow } from './ShareResultRow';
 import { SHARE_SHEET_TITLE, SIGN_IN_MESSAGE, UNNAMED_FILE_TITLE } from './shareText';
 
+function showSignInToast(): void {
+  showErrorToast(SIGN_IN_MESSAGE);
+}
+
 /** Opens when another app shares files, and shows the outcome of each. */
 export function ShareInSheet(): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
   const sentIds = useSentShareIds();
-  const { unconfirmedEntries, results, isConfirming, confirmEntries, dismissShares } = useShareIn();
+  const { unconfirmedEntries, results, isConfirming, confirmEntries, dismissShares } =
+    useShareIn(showSignInToast);
   const jobs = usePendingUploads().filter((job) => results.some(({ id }) => id === job.localId));
   const needsConfirmation = unconfirmedEntries.length > 0;
-
-  // The sheet unmounts with queued jobs only when the server has ended the session.
-  const reportSessionEnd = useEffectEvent(() => {
-    if (jobs.length > 0) showErrorToast(SIGN_IN_MESSAGE);
-  });
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
-  useEffect(() => () => reportSessionEnd(), []);
 
   if (!needsConfirmation && results.length === 0) return null;
 
