@@ -67,3 +67,8 @@ export function decryptWordLayout(
   const json = tryDecryptText(keys, page.encryptedWordLayout, buildContext(page, 'layout'));
   return json === undefined ? undefined : JSON.parse(json);
 }
+
+export function hasDamagedContent(keys: BusinessKeys, page: FilePageId & PageTextColumns): boolean {
+  if (decryptPageText(keys, page) === undefined) return true;
+  return page.encryptedWordLayout !== null && decryptWordLayout(keys, page) === undefined;
+}

@@ -9,7 +9,11 @@ import { createFormPdf, createPdf, readHeicFixture } from '@drawerful/test/helpe
 import { listEvents, putFile } from '@drawerful/test/helpers/pages';
 import { createTextScan, waitForReading } from '@drawerful/test/helpers/reading';
 import { startTestServer } from '@drawerful/test/helpers/server';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { listPageSources } from '../pages/queries';
+import { filePages } from '../pages/tables';
+import { rereadDamagedPages } from './damagedPages';
 import { loadDocumentTexts } from './pageText';
 
 let server;
@@ -109,4 +113,20 @@ test('the reading status is reported without a "view" event', async () => {
 
   expect((await owner.get(`/documents/${id}/reading`)).body).toMatchObject({ reading: 'done' });
   expect(await listEvents(owner, id, 'view')).toEqual([]);
+});
+
+test('a page with damaged text can be read again', async () => {
+  const { database, keyStore } = server.dependencies;
+  const keys = await keyStore.getBusinessKeys(owner.businessId);
+  const { id } = await uploadDocument(owner, { files: [await createPdf({ pageTexts: ['Menu'] })] });
+  await waitForReading(server, id);
+  const [{ file }] = await listPageSources(database, id);
+  await database
+    .update(filePages)
+    .set({ encryptedText: Buffer.alloc(40) })
+    .where(eq(filePages.fileId, file.id));
+
+  await rereadDamagedPages(server.dependencies, file);
+
+  await expect.poll(() => loadDocumentTexts(database, keys, id)).toMatchObject([{ text: 'Menu' }]);
 });

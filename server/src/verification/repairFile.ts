@@ -1,5 +1,6 @@
 import { createBackupObjectStore } from '../backup/layout';
 import type { Dependencies } from '../dependencies';
+import { rereadDamagedPages } from '../reading/damagedPages';
 import { createFileStore } from '../storage/fileStore';
 import { checkFile } from './checkFile';
 import type { FileProblem } from './verifyFiles';
@@ -33,6 +34,10 @@ export async function repairFile(
   problem: FileProblem,
 ): Promise<RepairResult> {
   if (problem.kind === 'original') return restoreOriginal(dependencies, problem);
+  if (problem.kind === 'text') {
+    await rereadDamagedPages(dependencies, problem.file);
+    return { isRepaired: true, message: 'the server reads it again from the original' };
+  }
   await dependencies.fileStore.deleteFile(problem.location);
   return { isRepaired: true, message: 'the next view renders it again from the original' };
 }

@@ -7,6 +7,7 @@ import { createTestDatabase } from '@drawerful/test/helpers/database';
 import { createPdf } from '@drawerful/test/helpers/files';
 import { splitOffSecondPage } from '@drawerful/test/helpers/pageTools';
 import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
+import { eq } from 'drizzle-orm';
 import {
   afterAll,
   beforeAll,
@@ -24,6 +25,7 @@ import type { Dependencies } from '../dependencies';
 import { getOriginalLocation } from '../pages/originals';
 import { getPreviewLocation } from '../pages/previews';
 import { listPageSources } from '../pages/queries';
+import { filePages } from '../pages/tables';
 import { WrongKeyError } from '../storage/keyCheck';
 import type { ObjectStore } from '../storage/objectStore';
 import { runVerifyCommand } from './verifyCommand';
@@ -54,12 +56,20 @@ async function uploadLease() {
   const ciphertext = await buffer(await objectStore.getObject(location.key));
   onTestFinished(() => objectStore.putObject(location.key, Readable.from([ciphertext])));
   const thumbnailKey = getPreviewLocation(source, 'thumb').key;
-  return { document, pdf, location, key: location.key, thumbnailKey };
+  return { document, fileId: source.file.id, pdf, location, key: location.key, thumbnailKey };
 }
 
 async function corruptObject(store: ObjectStore, key: string) {
   const bytes = await buffer(await store.getObject(key));
   await store.putObject(key, Readable.from([bytes.fill(0, bytes.length - 40, bytes.length - 20)]));
+}
+
+/** The text is reset after the test, because the server is shared. */
+async function corruptText(fileId: string) {
+  const updatePages = (columns: object) =>
+    server.dependencies.database.update(filePages).set(columns).where(eq(filePages.fileId, fileId));
+  await updatePages({ textSource: 'text_layer', encryptedText: Buffer.alloc(40) });
+  onTestFinished(async () => void (await updatePages({ encryptedText: null })));
 }
 
 async function copyToBackup(key: string) {
@@ -113,6 +123,13 @@ describe('verify', () => {
     await server.dependencies.fileStore.writeFile(location, await createPdf());
 
     expect((await runVerify()).output).toContain(`${key} is damaged`);
+  });
+
+  test('damaged page text is reported', async () => {
+    const { key, fileId } = await uploadLease();
+    await corruptText(fileId);
+
+    expect((await runVerify()).output).toContain(`The text of ${key} is damaged`);
   });
 
   test('a store outage is not reported as damage', async () => {

@@ -17,7 +17,8 @@ function formatDocument(document: AffectedDocument): string {
 }
 
 async function printProblem({ database }: Dependencies, problem: FileProblem): Promise<void> {
-  console.log(`The ${problem.kind} ${problem.location.key} is ${problem.condition}.`);
+  const subject = problem.kind === 'text' ? 'text of' : problem.kind;
+  console.log(`The ${subject} ${problem.location.key} is ${problem.condition}.`);
   for (const document of await listAffectedDocuments(database, problem.file.id)) {
     console.log(`  Paper: ${formatDocument(document)}`);
   }

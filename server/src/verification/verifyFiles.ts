@@ -4,6 +4,7 @@ import type { Dependencies } from '../dependencies';
 import { getOriginalLocation } from '../pages/originals';
 import { getPreviewLocation } from '../pages/previews';
 import type { FileRow } from '../pages/tables';
+import { listDamagedPageIndexes } from '../reading/damagedPages';
 import type { FileLocation } from '../storage/fileStore';
 import { checkFile } from './checkFile';
 import { iterateFiles, listFilePageSources } from './queries';
@@ -12,8 +13,9 @@ const CONCURRENCY = 4;
 const PREVIEW_SIZES: PageImageSize[] = ['thumb', 'full'];
 
 export interface FileProblem {
-  kind: 'original' | 'preview';
+  kind: 'original' | 'preview' | 'text';
   condition: 'missing' | 'damaged';
+  /** For the kind "text", the location of the original that it was read from. */
   location: FileLocation;
   file: FileRow;
 }
@@ -43,12 +45,19 @@ async function findPreviewProblems(
   return problems;
 }
 
-/** Yields one array per original: its problems and those of its previews. Changes nothing. */
+async function findTextProblems(dependencies: Dependencies, file: FileRow): Promise<FileProblem[]> {
+  const pageIndexes = await listDamagedPageIndexes(dependencies, file);
+  if (pageIndexes.length === 0) return [];
+  return [{ kind: 'text', condition: 'damaged', location: getOriginalLocation(file), file }];
+}
+
+/** Yields one array per original: the problems of it, its previews and its text. Changes nothing. */
 export function verifyFiles(dependencies: Dependencies): AsyncIterable<FileProblem[]> {
   return Readable.from(iterateFiles(dependencies.database)).map(
     async (file: FileRow) => [
       ...(await findOriginalProblems(dependencies, file)),
       ...(await findPreviewProblems(dependencies, file)),
+      ...(await findTextProblems(dependencies, file)),
     ],
     { concurrency: CONCURRENCY },
   );
