@@ -9,6 +9,7 @@ import { useIsLaunchLinkStale } from '../context/LaunchLinkContext';
 import { useTheme } from '../context/ThemeContext';
 import { parseAppLink } from '../services/appLinks';
 import type { LinkingConfig } from './linking';
+import { navigationRef } from './navigationRef';
 
 interface AppNavigationContainerProps extends PropsWithChildren {
   linkingConfig: LinkingConfig;
@@ -56,6 +57,7 @@ export function AppNavigationContainer({
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       initialState={initialState}
       theme={navigationTheme}

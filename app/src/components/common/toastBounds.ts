@@ -1,0 +1,48 @@
+import { sizes, spacing } from '../../constants/theme';
+
+/** The widths that a narrow header's Back button and its actions take, with their margins. */
+const BACK_BUTTON_WIDTH = 56;
+const HEADER_ACTIONS_WIDTH = 104;
+
+/** The lines of text that fit within the header's height. */
+const LINE_COUNT = 2;
+/** Includes the space that wrapping leaves at the end of a line. */
+const AVERAGE_CHARACTER_WIDTH = 7.5;
+/** The width of one button, or of the icon that a toast without buttons has, with its padding. */
+const ACCESSORY_WIDTH = 60;
+
+interface ToastBoundsOptions {
+  message: string;
+  buttonCount: number;
+  hasBackButton: boolean;
+  windowWidth: number;
+  fontScale: number;
+}
+
+/**
+ * Positions a toast where the header's row has no control: over the title in the narrow layout, and
+ * over the sidebar's logo in the wide one. A long `message` extends it to the right.
+ */
+export function getToastBounds({
+  message,
+  buttonCount,
+  hasBackButton,
+  windowWidth,
+  fontScale,
+}: ToastBoundsOptions): { left: number; width: number } {
+  const textWidth = (message.length * AVERAGE_CHARACTER_WIDTH) / LINE_COUNT;
+  const contentWidth = fontScale * (textWidth + Math.max(1, buttonCount) * ACCESSORY_WIDTH);
+  const sidebarSlotWidth = sizes.sidebarWidth - 2 * spacing.sm;
+
+  if (windowWidth >= sizes.wideBreakpoint) {
+    const width = Math.min(Math.max(sidebarSlotWidth, contentWidth), sizes.sheetWidth);
+    return { left: spacing.sm, width };
+  }
+
+  const titleSlotLeft = hasBackButton ? BACK_BUTTON_WIDTH : spacing.sm;
+  const titleSlotWidth = windowWidth - titleSlotLeft - HEADER_ACTIONS_WIDTH;
+  const minWidth = Math.min(titleSlotWidth, sizes.dialogWidth);
+  const maxWidth = windowWidth - titleSlotLeft - spacing.sm;
+  const width = Math.min(Math.max(minWidth, contentWidth), maxWidth);
+  return { left: titleSlotLeft + Math.max(0, titleSlotWidth - width) / 2, width };
+}
