@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -23,7 +24,7 @@ interface ContainerCardProps {
 
 /**
  * A drawer or a folder. The overflow button is a sibling of the main button, drawn over it.
- * A long press also calls `onMorePress`, since the floating button can cover the overflow button.
+ * A long press also calls `onMorePress`.
  */
 export function ContainerCard({
   title,
@@ -35,15 +36,14 @@ export function ContainerCard({
   onMorePress,
 }: ContainerCardProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { isWide } = useLayout();
+  // A narrow card ends in a chevron, which keeps its overflow button left of the floating button.
+  const hasChevron = !onMorePress || !isWide;
   return (
     <Card style={styles.card}>
-      <Touchable
-        onPress={() => onPress()}
-        onLongPress={onMorePress}
-        style={[styles.main, onMorePress && styles.mainWithMoreButton]}
-      >
+      <Touchable onPress={() => onPress()} onLongPress={onMorePress} style={styles.main}>
         <IconTile icon={icon} tone={tone} size={48} />
-        <View style={styles.text}>
+        <View style={[styles.text, onMorePress && styles.textBesideMoreButton]}>
           <AppText variant="heading" numberOfLines={2}>
             {title}
           </AppText>
@@ -54,15 +54,16 @@ export function ContainerCard({
             {badges}
           </View>
         </View>
-        {!onMorePress && <Icon name="chevron-right" />}
+        {hasChevron && <Icon name="chevron-right" />}
       </Touchable>
       {onMorePress && (
         <IconButton
+          filled
           icon="dots-vertical"
           label={`More actions for ${title}`}
           color="textSecondary"
           onPress={onMorePress}
-          style={styles.moreButton}
+          style={[styles.moreButton, hasChevron && styles.moreButtonBesideChevron]}
         />
       )}
     </Card>
@@ -79,8 +80,8 @@ const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
     padding: spacing.md,
     borderRadius: radii.lg,
   },
-  mainWithMoreButton: { paddingRight: sizes.touchTarget + spacing.sm },
   text: { flex: 1, gap: spacing.xxs },
+  textBesideMoreButton: { marginRight: sizes.touchTarget + spacing.sm },
   subtitleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -88,5 +89,6 @@ const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
     columnGap: spacing.sm,
   },
   subtitle: { maxWidth: '100%' },
-  moreButton: { position: 'absolute', right: spacing.xs },
+  moreButton: { position: 'absolute', right: spacing.md },
+  moreButtonBesideChevron: { right: sizes.floatingButton + spacing.xxs },
 }));
