@@ -40,6 +40,9 @@ test(
     await getButton(page, /^Loan agreement/).click();
     await getButton(page, 'Lock').click();
     await page.getByRole('checkbox', { name: /Ana/ }).click();
+    // From the phone's width, this crosses the breakpoint, which must not close the sheet.
+    await page.setViewportSize({ width: 1440, height: 900 });
+    await page.getByRole('link', { name: 'Trash' }).waitFor();
     await getButton(page, 'Save lock').click();
     await expect(page.getByRole('dialog')).toBeHidden();
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../context/DeviceContext';
 import { useIsMotionReduced } from '../../context/MotionContext';
 import { useHasOpened } from '../../hooks/useHasOpened';
+import { useModalRegistration } from '../../hooks/useModalSafeLayout';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { ToastHost } from './ToastHost';
 
@@ -48,6 +49,7 @@ function MountedModalPanel({
   const translateY = isMotionReduced ? 0 : slideOffset;
   const isAtBottom = position === 'bottom';
   useAndroidDismiss(visible, onClosed);
+  useModalRegistration(visible);
 
   return (
     <Modal

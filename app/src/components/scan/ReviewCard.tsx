@@ -9,6 +9,7 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import type { Destination, DraftForm } from '../../hooks/useDraftSubmission';
 import { useDraftSuggestion } from '../../hooks/useDraftSuggestion';
 import { useLayout } from '../../hooks/useLayout';
+import { useModalSafeLayout } from '../../hooks/useModalSafeLayout';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { Draft } from '../../services/scan/draft';
 import { AppText, Button, Card } from '../common';
@@ -40,7 +41,7 @@ export function ReviewCard({
   const styles = useStyles(createStyles);
   const stack = useScanStack();
   const { timeZone } = useMember();
-  const { isWide } = useLayout();
+  const isWide = useModalSafeLayout(useLayout().isWide);
   const canFile = useCanFile();
   const form = useDraftForm(draft);
   const suggestion = useDraftSuggestion(draft, form, shouldRequestSuggestion);

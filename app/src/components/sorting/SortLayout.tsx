@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import { useLayout } from '../../hooks/useLayout';
+import { useModalSafeLayout } from '../../hooks/useModalSafeLayout';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { ActionBar } from '../common';
 
@@ -25,7 +26,7 @@ export function SortLayout({
 }: SortLayoutProps): ReactElement {
   const styles = useStyles(createStyles);
   const { KeyboardAwareScrollView } = useDevice().components;
-  const { isWide } = useLayout();
+  const isWide = useModalSafeLayout(useLayout().isWide);
   const { height } = useWindowDimensions();
 
   return (

@@ -4,6 +4,7 @@ import { hasErrorCode } from '../../api/errors';
 import { useDocument } from '../../hooks/useDocument';
 import { useLayout } from '../../hooks/useLayout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useModalSafeLayout } from '../../hooks/useModalSafeLayout';
 import { EmptyState, ErrorState, PageSkeleton, Screen } from '../common';
 import { DocumentContent } from './DocumentContent';
 import { useStackedBodySize } from './useStackedBodySize';
@@ -29,7 +30,10 @@ export const DocumentViewer = memo(function DocumentViewer({
   const isForbidden = hasErrorCode(error, 'forbidden');
   const document = isForbidden ? undefined : data;
   const [size, handleLayout] = useMeasuredSize();
-  const layout = document && getViewerLayout(document, size?.width ?? 0, isWide);
+  const measuredLayout = useModalSafeLayout(
+    document && size ? getViewerLayout(document, size.width, isWide) : undefined,
+  );
+  const layout = document && (measuredLayout ?? 'stacked');
   const stackedBodySize = useStackedBodySize(size);
 
   function renderBody(): ReactElement {
