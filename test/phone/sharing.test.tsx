@@ -58,6 +58,20 @@ test('a file shared offline is reported as sent only after its upload', async ()
   expect(await screen.findByText('Sent to Filing Basket')).toBeOnTheScreen();
 });
 
+test('an unsent PDF shows its type in place of a thumbnail', async () => {
+  const device = await launchApp(owner);
+  act(() => device.setOnline(false));
+  device.sharedInbox.receiveFile('Van lease.pdf', PDF_BYTES);
+  await screen.findByText(/^Saved on this device/);
+  await pressButton('Close');
+
+  await pressButton(/^Filing Basket/);
+
+  // The thumbnail is hidden from screen readers, which get the type from the row's details.
+  await screen.findByText('Waiting for connection');
+  expect(screen.getAllByText('PDF', { includeHiddenElements: true })).toHaveLength(2);
+});
+
 test('an unsupported file type is refused', async () => {
   const device = await launchApp(owner);
 

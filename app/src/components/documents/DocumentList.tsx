@@ -57,9 +57,14 @@ export function DocumentList({ folderId, query, emptyState }: DocumentListProps)
   const { clearSelection } = selection.actions;
   const hasSelection = selection.selectedDocuments.length > 0;
   useListEscapeKey(selection);
+  const startsWithPendingCard =
+    documents.length === 0 && pendingJobs.length > 0 && layout.view !== 'table';
 
   return (
-    <View onLayout={handleLayout} style={styles.container}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.container, startsWithPendingCard && styles.withoutToolbar]}
+    >
       {documents.length > 0 && (
         <>
           <ListToolbar
@@ -93,6 +98,7 @@ export function DocumentList({ folderId, query, emptyState }: DocumentListProps)
   );
 }
 
-const createStyles = defineStyles(() => ({
+const createStyles = defineStyles(({ spacing }) => ({
   container: { flex: 1 },
+  withoutToolbar: { paddingTop: spacing.ms },
 }));

@@ -40,7 +40,7 @@ export const PageTile = memo(function PageTile({
   const tileSize = useTileSize();
   const fallback = (
     <View style={styles.fallback}>
-      <FileTypeIcon mediaType={mediaType} />
+      <FileTypeIcon mediaType={mediaType} size={24} />
       <AppText variant="caption" align="center">
         {formatFileSize(bytes)}
       </AppText>

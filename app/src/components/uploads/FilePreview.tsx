@@ -15,7 +15,7 @@ interface FilePreviewProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** Shows a stored image. A PDF, or an image that the platform cannot decode, shows an icon. */
+/** Shows a stored image. A PDF, or an image that the platform cannot decode, shows its type. */
 export function FilePreview({
   file,
   resizeMode = 'cover',
@@ -28,7 +28,7 @@ export function FilePreview({
   const [uri, setUri] = useState<string | null>();
   const [frameSize, handleLayout] = useMeasuredSize();
   const isPdf = file.mediaType === 'application/pdf';
-  const showsFallback = fallback !== undefined && (isPdf || uri === null);
+  const showsFallback = isPdf || uri === null;
   const imageSize = resizeMode === 'cover' ? 'thumb' : 'full';
   const { rotation = 0 } = file;
   // An image rotated by 90 or 270 degrees is laid out with the frame's sides swapped.
@@ -45,7 +45,7 @@ export function FilePreview({
   // react-native-web reloads the image whenever the identity of `onError` changes.
   const clearUri = useCallback(() => setUri(null), []);
 
-  const placeholder = showsFallback ? fallback : <FileTypeIcon mediaType={file.mediaType} />;
+  const placeholder = showsFallback && (fallback ?? <FileTypeIcon mediaType={file.mediaType} />);
 
   return (
     <View aria-hidden style={[styles.frame, style]} onLayout={handleLayout}>

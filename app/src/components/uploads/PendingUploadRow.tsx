@@ -65,7 +65,7 @@ export const PendingUploadRow = memo(function PendingUploadRow({
   );
 });
 
-const createStyles = defineStyles(({ colors, sizes, spacing }) => ({
+const createStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
   card: { gap: spacing.ms, padding: spacing.ms },
   tableRow: {
     gap: spacing.ms,
@@ -77,8 +77,8 @@ const createStyles = defineStyles(({ colors, sizes, spacing }) => ({
     backgroundColor: colors.card,
   },
   summary: { flexDirection: 'row', gap: spacing.ms },
-  thumbnail: { width: 40, height: 52 },
-  tableThumbnail: { width: 32, height: 40 },
+  thumbnail: { width: 40, height: 50, borderRadius: radii.sm },
+  tableThumbnail: { width: 32, height: 40, borderRadius: radii.sm },
   text: { flex: 1, gap: spacing.xxs },
   status: { alignItems: 'flex-start', marginTop: spacing.xs },
 }));
