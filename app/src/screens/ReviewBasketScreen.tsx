@@ -33,11 +33,7 @@ export function ReviewBasketScreen({
   const subtitle = reviewCount ? `${formatCount(reviewCount, 'paper')} to review` : undefined;
 
   return (
-    <ListDetailLayout
-      documentId={selectedDocumentId}
-      expandsList={currentView === 'mine' && reviewCount === 0}
-      onClose={closeDocument}
-    >
+    <ListDetailLayout documentId={selectedDocumentId} expandsList onClose={closeDocument}>
       <Screen header={<Header title="Review Basket" subtitle={subtitle} />}>
         <ReviewViewTabs
           views={views}

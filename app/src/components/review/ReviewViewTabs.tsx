@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { sizes, spacing } from '../../constants/theme';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { ReviewView } from '../../navigation/types';
 import { AppText, Touchable } from '../common';
@@ -18,6 +19,8 @@ interface ReviewViewTabsProps {
 
 export function ReviewViewTabs({ views, value, onChange }: ReviewViewTabsProps): ReactElement {
   const styles = useStyles(createStyles);
+  // Together, the tabs are no wider than the cards below them.
+  const maxWidth = (sizes.contentWidth - 2 * spacing.md) / views.length;
   return (
     <View role="tablist" aria-label="Review Basket views" style={styles.bar}>
       {views.map((view) => (
@@ -26,7 +29,7 @@ export function ReviewViewTabs({ views, value, onChange }: ReviewViewTabsProps):
           role="tab"
           aria-selected={view === value}
           onPress={() => onChange(view)}
-          style={[styles.tab, view === value && styles.selected]}
+          style={[styles.tab, { maxWidth }, view === value && styles.selected]}
         >
           <AppText
             variant="label"
@@ -44,6 +47,7 @@ export function ReviewViewTabs({ views, value, onChange }: ReviewViewTabsProps):
 const createStyles = defineStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
+    justifyContent: 'center',
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
     backgroundColor: colors.card,
