@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useMember } from '../../context/AuthContext';
 import { useInvites } from '../../hooks/useInvites';
 import { useItemMenu } from '../../hooks/useItemMenu';
+import { useMembers } from '../../hooks/useMembers';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { formatDate } from '../../utils/dates';
@@ -18,12 +19,14 @@ export function PendingInvites(): ReactElement {
   const { timeZone } = useMember();
   const { data: invites = [], isError, refetch } = useInvites();
   const { item: selectedInvite, ...sheet } = useItemMenu<PendingInvite>();
+  // Without members, the screen already shows an error and its Retry button.
+  const hasMembers = useMembers().data !== undefined;
   useRefetchOnFocus(refetch);
 
   return (
     <View style={styles.list}>
       {invites.length > 0 && <SectionHeading title="Invited" />}
-      {isError && (
+      {isError && hasMembers && (
         <Notice
           tone="warning"
           message="Couldn't load the invites."
