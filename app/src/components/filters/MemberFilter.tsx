@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useMembers } from '../../hooks/useMembers';
+import { Avatar } from '../common';
 import { OptionFilter, type FilterOption } from './OptionFilter';
 
 interface MemberFilterProps {
@@ -12,7 +13,7 @@ export function MemberFilter({ memberId, onChange }: MemberFilterProps): ReactEl
   const options = members.map((member): FilterOption<string> => ({
     label: member.displayName,
     description: member.email,
-    icon: 'account',
+    leading: <Avatar name={member.displayName} />,
     value: member.id,
   }));
 

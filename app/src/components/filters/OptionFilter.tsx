@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { OptionRow, Sheet } from '../common';
@@ -7,7 +7,9 @@ import { FilterButton } from './FilterButton';
 export interface FilterOption<Value> {
   label: string;
   description?: string;
-  icon: IconName;
+  icon?: IconName;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
   value: Value;
 }
 
@@ -51,6 +53,7 @@ export function OptionFilter<Value>({
               label={option.label}
               description={option.description}
               icon={option.icon}
+              leading={option.leading}
               selected={option === selectedOption}
               onPress={() => selectValue(option.value)}
             />

@@ -50,6 +50,7 @@ export function AssigneePicker({
             }
             description={member.email}
             leading={<Avatar name={member.displayName} />}
+            trailing={member.id !== value && <Icon name="radiobox-blank" color="inputOutline" />}
             selected={member.id === value}
             onPress={() => onChange(member)}
           />
