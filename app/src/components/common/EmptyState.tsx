@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 
+const MAX_TEXT_WIDTH = 300;
+const MIN_BUTTON_WIDTH = 128;
+
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
   title: string;
@@ -29,13 +32,13 @@ export function EmptyState({ icon, title, hint, action, children }: EmptyStatePr
           </AppText>
         ) : null}
       </View>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.button} />}
       {children}
     </View>
   );
 }
 
-const createStyles = defineStyles(({ sizes, spacing }) => ({
+const createStyles = defineStyles(({ spacing }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -43,5 +46,6 @@ const createStyles = defineStyles(({ sizes, spacing }) => ({
     gap: spacing.md,
     padding: spacing.xl,
   },
-  text: { gap: spacing.sm, width: '100%', maxWidth: sizes.dialogWidth },
+  text: { gap: spacing.sm, width: '100%', maxWidth: MAX_TEXT_WIDTH },
+  button: { minWidth: MIN_BUTTON_WIDTH },
 }));
