@@ -5,10 +5,13 @@ import { spacing } from '../../constants/theme';
 import { restoreActiveToast } from '../../utils/toast';
 import { ToastMessage } from './ToastMessage';
 
+// The library only moves a hidden toast off screen, where its action would remain focusable.
 const TOAST_CONFIG: ToastConfig = {
-  success: (params) => <ToastMessage {...params} tone="success" icon="check-circle" />,
-  info: (params) => <ToastMessage {...params} tone="info" icon="information" />,
-  error: (params) => <ToastMessage {...params} tone="error" icon="alert-circle" />,
+  success: (params) =>
+    params.isVisible && <ToastMessage {...params} tone="success" icon="check-circle" />,
+  info: (params) => params.isVisible && <ToastMessage {...params} tone="info" icon="information" />,
+  error: (params) =>
+    params.isVisible && <ToastMessage {...params} tone="error" icon="alert-circle" />,
 };
 
 /** Renders toasts in the header's row. The app mounts one host, and each open modal another. */

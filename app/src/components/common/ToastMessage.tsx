@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToastConfigParams } from 'react-native-toast-message';
 import type { IconName } from '../../constants/icons';
 import { useTheme } from '../../context/ThemeContext';
-import { useIsTabScreenShown } from '../../hooks/useIsTabScreenShown';
+import { useHeaderType } from '../../hooks/useHeaderType';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { ToastProps, ToastType } from '../../utils/toast';
 import { AppText } from './AppText';
@@ -21,25 +21,22 @@ interface ToastMessageProps extends ToastConfigParams<ToastProps> {
 export function ToastMessage({
   tone,
   icon,
-  text1: message,
+  text1: message = '',
   props: { action, isDismissible },
-  isVisible,
   hide,
-}: ToastMessageProps): ReactElement | null {
+}: ToastMessageProps): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const hasBackButton = !useIsTabScreenShown();
-  // The library only moves a hidden toast off screen, where its action would remain focusable.
-  if (!isVisible || !message) return null;
+  const headerType = useHeaderType();
 
   const isError = tone === 'error';
   const buttonCount = [action, isDismissible].filter(Boolean).length;
   const { left, width } = getToastBounds({
     message,
     buttonCount,
-    hasBackButton,
+    headerType,
     windowWidth,
     fontScale,
   });

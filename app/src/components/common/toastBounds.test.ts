@@ -2,7 +2,12 @@ import { describe, expect, test } from 'vitest';
 import { sizes } from '../../constants/theme';
 import { getToastBounds } from './toastBounds';
 
-const UNDO_TOAST = { message: 'Paper deleted', buttonCount: 2, hasBackButton: true, fontScale: 1 };
+const UNDO_TOAST = {
+  message: 'Paper deleted',
+  buttonCount: 2,
+  headerType: 'withBackButton',
+  fontScale: 1,
+} as const;
 
 describe('getToastBounds', () => {
   test("fits between a phone header's Back button and its two actions", () => {
@@ -13,9 +18,23 @@ describe('getToastBounds', () => {
   });
 
   test('covers a left-aligned title from its start', () => {
-    const { left } = getToastBounds({ ...UNDO_TOAST, hasBackButton: false, windowWidth: 390 });
+    const { left } = getToastBounds({
+      ...UNDO_TOAST,
+      headerType: 'withoutBackButton',
+      windowWidth: 390,
+    });
 
     expect(left).toBe(8);
+  });
+
+  test('is centered on a screen without a header', () => {
+    const { left, width } = getToastBounds({
+      ...UNDO_TOAST,
+      headerType: 'none',
+      windowWidth: 1440,
+    });
+
+    expect(left + width / 2).toBe(720);
   });
 
   test('stays within the sidebar in the wide layout', () => {

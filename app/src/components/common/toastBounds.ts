@@ -1,4 +1,5 @@
 import { sizes, spacing } from '../../constants/theme';
+import type { HeaderType } from '../../hooks/useHeaderType';
 
 /** The widths that a narrow header's Back button and its actions take, with their margins. */
 const BACK_BUTTON_WIDTH = 56;
@@ -14,7 +15,7 @@ const ACCESSORY_WIDTH = 60;
 interface ToastBoundsOptions {
   message: string;
   buttonCount: number;
-  hasBackButton: boolean;
+  headerType: HeaderType;
   windowWidth: number;
   fontScale: number;
 }
@@ -26,20 +27,23 @@ interface ToastBoundsOptions {
 export function getToastBounds({
   message,
   buttonCount,
-  hasBackButton,
+  headerType,
   windowWidth,
   fontScale,
 }: ToastBoundsOptions): { left: number; width: number } {
   const textWidth = (message.length * AVERAGE_CHARACTER_WIDTH) / LINE_COUNT;
   const contentWidth = fontScale * (textWidth + Math.max(1, buttonCount) * ACCESSORY_WIDTH);
   const sidebarSlotWidth = sizes.sidebarWidth - 2 * spacing.sm;
+  const preferredWidth = Math.min(Math.max(sidebarSlotWidth, contentWidth), sizes.sheetWidth);
 
-  if (windowWidth >= sizes.wideBreakpoint) {
-    const width = Math.min(Math.max(sidebarSlotWidth, contentWidth), sizes.sheetWidth);
-    return { left: spacing.sm, width };
+  if (headerType === 'none') {
+    const width = Math.min(preferredWidth, windowWidth - 2 * spacing.sm);
+    return { left: (windowWidth - width) / 2, width };
   }
 
-  const titleSlotLeft = hasBackButton ? BACK_BUTTON_WIDTH : spacing.sm;
+  if (windowWidth >= sizes.wideBreakpoint) return { left: spacing.sm, width: preferredWidth };
+
+  const titleSlotLeft = headerType === 'withBackButton' ? BACK_BUTTON_WIDTH : spacing.sm;
   const titleSlotWidth = windowWidth - titleSlotLeft - HEADER_ACTIONS_WIDTH;
   const minWidth = Math.min(titleSlotWidth, sizes.dialogWidth);
   const maxWidth = windowWidth - titleSlotLeft - spacing.sm;
