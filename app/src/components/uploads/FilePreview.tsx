@@ -73,6 +73,8 @@ const createStyles = defineStyles(({ colors, radii, tints }) => ({
     borderColor: colors.border,
     borderRadius: radii.md,
     backgroundColor: tints.primary,
+    // A browser drops a click if the image replaces the placeholder between press and release.
+    pointerEvents: 'none',
   },
   image: { position: 'absolute', width: '100%', height: '100%' },
 }));
