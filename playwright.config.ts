@@ -5,7 +5,11 @@ import { defineConfig } from '@playwright/test';
 export default defineConfig({
   testDir: 'test/e2e',
   tsconfig: './test/tsconfig.json',
-  globalSetup: ['./test/e2e/buildWebClient.ts', './test/e2e/cameraVideo.ts'],
+  globalSetup: [
+    './test/helpers/templateDatabase.ts',
+    './test/e2e/buildWebClient.ts',
+    './test/e2e/cameraVideo.ts',
+  ],
   fullyParallel: true,
   // More workers than cores take more CPU time in total, because each test polls for longer.
   workers: availableParallelism(),

@@ -3,10 +3,15 @@ import { test as base } from '@playwright/test';
 import { startAiRecorder, type AiRecorder } from '../helpers/aiRecorder';
 import { startTestServer, type TestServer, type TestServerOptions } from '../helpers/server';
 import { createAuditBusiness, type AuditBusiness } from './accessibility/business';
+import { ContextPool } from './contextPool';
 
 export const CHROMIUM_ARGUMENTS = [
   '--disable-gpu',
   '--disable-quic',
+  // See `ContextPool`.
+  '--process-per-site',
+  // A test's page closes before optimized code would repay its compilation.
+  '--js-flags=--no-turbofan',
   '--use-fake-device-for-media-stream',
 ];
 
@@ -27,6 +32,7 @@ interface WorkerFixtures {
   ai: AiRecorder;
   /** The accessibility audit's business, on `aiServer`. */
   business: AuditBusiness;
+  contextPool: ContextPool;
 }
 
 /** Starts a server for the built browser client, and closes it once `use` has resolved. */
@@ -72,9 +78,38 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     async ({ aiServer }, use) => use(await createAuditBusiness(aiServer)),
     { scope: 'worker' },
   ],
+  contextPool: [({ browser }, use) => use(new ContextPool(browser)), { scope: 'worker' }],
   server: async ({ defaultServer }, use) => {
     await use(defaultServer);
     defaultServer.clock.resetTime();
   },
   baseURL: ({ server }, use) => use(server.url),
+  // Lists every context option that a project or a `test.use` call sets.
+  context: (
+    {
+      contextPool,
+      server,
+      viewport,
+      hasTouch,
+      permissions,
+      reducedMotion,
+      serviceWorkers,
+      timezoneId,
+      userAgent,
+    },
+    use,
+  ) =>
+    contextPool.provideContext(
+      {
+        baseURL: server.url,
+        viewport,
+        hasTouch,
+        permissions,
+        reducedMotion,
+        serviceWorkers,
+        timezoneId,
+        userAgent,
+      },
+      use,
+    ),
 });
