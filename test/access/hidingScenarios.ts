@@ -1,5 +1,5 @@
 import type { CreateDocumentBody, Role } from '@drawerful/contract';
-import { createOwner, type MemberClient, requireSuccess } from '../helpers/cabinet';
+import { signUpOwner, type MemberClient, requireSuccess } from '../helpers/cabinet';
 
 /** Appears in the name of every hidden drawer, folder and document, and in no other name. */
 export const HIDDEN_WORD = 'Zanzibar';
@@ -177,7 +177,7 @@ export const HIDING_SCENARIOS: HidingScenario[] = [
     description: 'of another business',
     viewerRoles: ['member', 'owner'],
     async prepareLocation({ owner }) {
-      const foreignOwner = await createOwner({ url: owner.baseUrl });
+      const foreignOwner = await signUpOwner({ url: owner.baseUrl });
       return { ...(await createDrawerWithFolder(foreignOwner)), foreignOwner };
     },
   },

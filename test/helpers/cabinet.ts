@@ -41,13 +41,8 @@ export async function requireSuccess(request: Promise<ApiResponse>) {
   return body;
 }
 
-/** Signs up an account and creates its business. */
-export async function createOwner(
-  server: { url: string },
-  { businessName = 'Test Co', ...account }: SignUpOptions & { businessName?: string } = {},
-): Promise<MemberClient> {
-  const client = await signUp(server, account);
-  const business = await requireSuccess(client.post('/businesses', { name: businessName }));
+async function createBusiness(client: AccountClient, name = 'Test Co'): Promise<MemberClient> {
+  const business = await requireSuccess(client.post('/businesses', { name }));
   const cabinet = await requireSuccess(client.get('/cabinet'));
   const folderEntries = (cabinet as Cabinet).folders.map((folder) => [folder.name, folder.id]);
   return Object.assign(client, {
@@ -55,6 +50,19 @@ export async function createOwner(
     drawerId: cabinet.drawers[0].id,
     folderIds: Object.fromEntries(folderEntries),
   });
+}
+
+/** Inserts an account and creates its business. */
+export async function createOwner(
+  server: TestServer,
+  { businessName, ...account }: SignUpOptions & { businessName?: string } = {},
+): Promise<MemberClient> {
+  return createBusiness(await insertAccount(server, account), businessName);
+}
+
+/** As `createOwner`, through the API alone, which takes a password hash longer. */
+export async function signUpOwner(server: { url: string }): Promise<MemberClient> {
+  return createBusiness(await signUp(server));
 }
 
 /** Inserts an account and its membership: by default the whole cabinet, not sensitive. */

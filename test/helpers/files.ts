@@ -38,8 +38,15 @@ function createImage(options: ImageOptions) {
     .withExifMerge({ IFD0: { ImageDescription: options.description ?? randomUUID() } });
 }
 
-export function createJpeg(options: ImageOptions = {}): Promise<Buffer> {
-  return createImage(options).jpeg().toBuffer();
+const TEMPLATE_ID = randomUUID();
+const TEMPLATE_JPEG = await createImage({ description: TEMPLATE_ID }).jpeg().toBuffer();
+
+/** Without `options` it copies a template and replaces the id, which saves an encoding. */
+export async function createJpeg(options?: ImageOptions): Promise<Buffer> {
+  if (options) return createImage(options).jpeg().toBuffer();
+  const jpeg = Buffer.from(TEMPLATE_JPEG);
+  jpeg.write(randomUUID(), jpeg.indexOf(TEMPLATE_ID));
+  return jpeg;
 }
 
 export function createPng(options: ImageOptions = {}): Promise<Buffer> {

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, inject, test, vi } from 'vitest';
 import { ApiClient, signUp } from '../helpers/apiClient';
 import {
-  createOwner,
+  signUpOwner,
   listNames,
   requireSuccess,
   uploadDocument,
@@ -52,7 +52,7 @@ async function expectLeaseInSearch(client: ApiClient) {
 }
 
 async function populateCabinet(url: string, { mailbox }: Deployment) {
-  const owner = await createOwner({ url });
+  const owner = await signUpOwner({ url });
   const member = await signUp({ url });
   await createInvite(owner, member.email);
   await requireSuccess(acceptInvite(member, mailbox.getLatestCode(member.email)));

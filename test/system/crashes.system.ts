@@ -5,7 +5,7 @@ import { listPageSources } from '@drawerful/server/src/pages/queries';
 import { parseSettings } from '@drawerful/server/src/settings';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { ApiClient, type ApiResponse } from '../helpers/apiClient';
-import { buildDocumentBody, createOwner, requireSuccess } from '../helpers/cabinet';
+import { buildDocumentBody, signUpOwner, requireSuccess } from '../helpers/cabinet';
 import { computeSha256, createPdf } from '../helpers/files';
 import { putFile } from '../helpers/pages';
 import { countLockedJobs, countUnreadDocuments } from './queries';
@@ -86,7 +86,7 @@ beforeAll(async () => {
   deployment = await createDeployment();
   dependencies = createDependencies(parseSettings(deployment.env));
   server = await startServerProcess(deployment.env);
-  owner = await createOwner(server);
+  owner = await signUpOwner(server);
   await Promise.all([killServers(), ...Array.from({ length: UPLOADER_COUNT }, uploadDocuments)]);
 }, 600_000);
 

@@ -6,7 +6,7 @@ import { MAX_FILE_BYTES } from '@drawerful/contract';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import {
   createDocument,
-  createOwner,
+  signUpOwner,
   listNames,
   requireSuccess,
   uploadDocument,
@@ -76,7 +76,7 @@ describe.runIf(process.platform === 'linux')('within 1.5 GB of memory', () => {
   beforeEach(async () => {
     deployment = await createDeployment();
     server = await startServerProcess(deployment.env);
-    owner = await createOwner(server);
+    owner = await signUpOwner(server);
   });
   afterEach(async () => {
     await server.stop();

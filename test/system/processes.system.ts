@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../helpers/apiClient';
-import { createOwner, listNames, uploadDocument } from '../helpers/cabinet';
+import { signUpOwner, listNames, uploadDocument } from '../helpers/cabinet';
 import { createPdf } from '../helpers/files';
 import { createTextScan } from '../helpers/reading';
 import { startLoadBalancer } from '../helpers/serverPair';
@@ -55,7 +55,7 @@ function isProcessRunning(pid: string) {
 }
 
 test('API processes leave reading to a worker process', async () => {
-  const owner = await createOwner(await startApiPair());
+  const owner = await signUpOwner(await startApiPair());
   const { id } = await uploadPdf(owner);
   expect((await owner.get(`/documents/${id}/pages/0`)).status).toBe(200);
   expect(await countUnreadDocuments(database)).toBe(1);
@@ -80,7 +80,7 @@ test('API processes share one rate limit', async () => {
 
 test('SIGTERM lets the running jobs finish', async () => {
   const server = await startProcess('all');
-  await uploadDocument(await createOwner(server), { files: [await createTextScan('Turbine')] });
+  await uploadDocument(await signUpOwner(server), { files: [await createTextScan('Turbine')] });
   await expect.poll(() => listChildPids(server.pid).length, POLL_OPTIONS).toBeGreaterThan(1);
 
   expect(await server.stop('SIGTERM')).toBe(0);
@@ -91,7 +91,7 @@ test('SIGTERM lets the running jobs finish', async () => {
 
 test('decoder and reader processes end when the server is killed', async () => {
   const server = await startProcess('all');
-  await uploadPdf(await createOwner(server));
+  await uploadPdf(await signUpOwner(server));
   await expect.poll(() => countUnreadDocuments(database), POLL_OPTIONS).toBe(0);
   const childPids = listChildPids(server.pid);
   expect(childPids.length).toBeGreaterThan(1);

@@ -10,7 +10,7 @@ import { startSmtpServer } from '@drawerful/dev/src/smtpServer';
 import getPort from 'get-port';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { ApiClient } from '../helpers/apiClient';
-import { createOwner, uploadDocument } from '../helpers/cabinet';
+import { signUpOwner, uploadDocument } from '../helpers/cabinet';
 import { createTestDatabase } from '../helpers/database';
 import { Mailbox } from '../helpers/mailbox';
 import { createTextScan } from '../helpers/reading';
@@ -89,7 +89,7 @@ beforeAll(async () => {
 
   database = await createTestDatabase();
   smtpServer = await startSmtpServer({ onMessage: (message) => mailbox.messages.push(message) });
-  owner = await createOwner(await startInstalledServer());
+  owner = await signUpOwner(await startInstalledServer());
   const scan = await createTextScan('The forklift inspection is scheduled for Tuesday.');
   document = await uploadDocument(owner, { files: [scan] });
 }, INSTALL_TIMEOUT_MS);

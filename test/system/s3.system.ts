@@ -7,7 +7,7 @@ import { createS3Store } from '@drawerful/server/src/storage/s3Store';
 import { PART_BYTES } from '@drawerful/server/src/storage/s3Upload';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { ApiClient } from '../helpers/apiClient';
-import { createOwner, requireSuccess, uploadDocument } from '../helpers/cabinet';
+import { signUpOwner, requireSuccess, uploadDocument } from '../helpers/cabinet';
 import { computeSha256, createPdf, padFile } from '../helpers/files';
 import { createContent, defineObjectStoreTests } from '../helpers/objectStoreSuite';
 import { listFilePaths } from '../helpers/pages';
@@ -99,7 +99,7 @@ describe.skipIf(!TEST_S3_URL)('an S3-compatible store', () => {
     });
 
     test('one server returns the file that the other received', async () => {
-      const owner = await createOwner(firstServer);
+      const owner = await signUpOwner(firstServer);
       const pdf = padFile(await createPdf(), PART_BYTES + 1_000);
       const { id } = await uploadDocument(owner, { files: [pdf] });
 
@@ -110,7 +110,7 @@ describe.skipIf(!TEST_S3_URL)('an S3-compatible store', () => {
     });
 
     test('an upload writes nothing to DATA_DIR', async () => {
-      await uploadDocument(await createOwner(firstServer));
+      await uploadDocument(await signUpOwner(firstServer));
 
       expect(await listFilePaths(deployment.env.DATA_DIR)).toEqual([]);
     });
