@@ -8,6 +8,7 @@ import { createDependencies, type Dependencies } from '@drawerful/server/src/dep
 import type { Task } from '@drawerful/server/src/jobs/task';
 import { createDecoder } from '@drawerful/server/src/pages/decoder';
 import { renderPreviewsTask } from '@drawerful/server/src/pages/tasks';
+import { createPageReader } from '@drawerful/server/src/reading/pageReader';
 import { readingTasks } from '@drawerful/server/src/reading/tasks';
 import { checkRemindersTask } from '@drawerful/server/src/reminders/tasks';
 import { startServer } from '@drawerful/server/src/server';
@@ -22,12 +23,13 @@ const DEFAULT_TASKS = allTasks.filter(
   (task) => task !== checkRemindersTask && task !== checkBackupScheduleTask,
 );
 
-// Starting a decoder process takes longer than most test files, so the servers of one test process
+// Starting a worker process takes longer than most test files, so the servers of one test process
 // share them. They exit with that process.
 const sharedDecoder = {
   ...createDecoder({ idleTimeoutMs: 10 * 60_000 }),
   close: () => Promise.resolve(),
 };
+const sharedPageReader = { ...createPageReader(['eng']), close: () => Promise.resolve() };
 
 export interface TestServerOptions extends Partial<Dependencies> {
   webRoot?: string;
@@ -57,6 +59,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     prerendersPreviews,
     tasks: selectedTasks = DEFAULT_TASKS,
     decoder = sharedDecoder,
+    pageReader = sharedPageReader,
     ...overrides
   } = options;
   const clock = new TestClock();
@@ -87,7 +90,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       ...env,
     });
     const createTestDependencies = () => ({ ...createDependencies(settings), clock, ...overrides });
-    const dependencies = { ...createTestDependencies(), decoder };
+    const dependencies = { ...createTestDependencies(), decoder, pageReader };
     const tasks = selectedTasks
       .filter((task) => readsPages || !readingTasks.includes(task))
       .filter((task) => prerendersPreviews || task !== renderPreviewsTask);
