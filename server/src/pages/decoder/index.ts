@@ -1,6 +1,7 @@
 import type { MediaType } from '@drawerful/contract';
 import PQueue from 'p-queue';
 import { ApiError } from '../../http/apiError';
+import { createBackgroundQueue } from './backgroundQueue';
 import type * as decoderWorker from './decoderWorker';
 import { createJpegExcerpt } from './jpegExcerpt';
 import type * as previewWorker from './previewWorker';
@@ -32,7 +33,7 @@ export interface Decoder {
   /** As `renderPage`, in a process that yields the CPU to requests. */
   renderPageAtLowPriority(file: SourceFile, options: RenderOptions): Promise<Uint8Array>;
   assemblePdf(title: string, sections: PdfSection<SourceFile>[]): Promise<Uint8Array>;
-  /** Runs callbacks one at a time, so that jobs leave the other workers free for requests. */
+  /** Runs callbacks one at a time, preferably between uploads, so that jobs delay no request. */
   runInBackground(callback: () => Promise<unknown>): Promise<void>;
   getWorkerCount(): number;
   close(): Promise<void>;
@@ -73,7 +74,7 @@ export function createDecoder({
     maxWorkerCount: 1,
     idleTimeoutMs,
   });
-  const backgroundQueue = new PQueue({ concurrency: 1 });
+  const backgroundQueue = createBackgroundQueue();
   // The pool picks its first idle worker, so consecutive renderings reach the one with the file.
   const cachedRenderQueue = new PQueue({ concurrency: 1 });
 
@@ -107,6 +108,7 @@ export function createDecoder({
 
   return {
     async inspectFile(file) {
+      backgroundQueue.recordActivity();
       const result = await pool.runOperation('inspectFile', () => loadFileForInspection(file), {
         priority: PRIORITY.inspect,
         timeoutMs,
@@ -132,9 +134,7 @@ export function createDecoder({
           byteCount: sections.reduce((total, { file }) => total + file.byteCount, 0),
         },
       ),
-    async runInBackground(callback) {
-      await backgroundQueue.add(callback);
-    },
+    runInBackground: backgroundQueue.runCallback,
     getWorkerCount: pool.getWorkerCount,
     async close() {
       await Promise.all([pool.close(), lowPriorityPool.close()]);
