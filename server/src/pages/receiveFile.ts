@@ -24,13 +24,21 @@ async function storeBuffered(
   location: FileLocation,
   { mediaType, content }: UploadStream,
 ): Promise<StoreResult> {
-  const bytes = Buffer.concat(await Readable.from(content).toArray());
-  const inspection = dependencies.decoder.inspectFile({
-    mediaType,
-    byteCount: bytes.length,
-    loadBytes: async () => bytes,
-  });
-  const write = writePendingFile(dependencies, location, bytes);
+  const chunks: Promise<Buffer[]> = Readable.from(content).toArray();
+
+  async function* yieldChunks(): AsyncGenerator<Buffer> {
+    yield* await chunks;
+  }
+
+  async function inspectChunks(): Promise<FileInspection> {
+    const bytes = Buffer.concat(await chunks);
+    const file = { mediaType, byteCount: bytes.length, loadBytes: async () => bytes };
+    return dependencies.decoder.inspectFile(file);
+  }
+
+  // The write prepares its file and cipher while the body is still arriving.
+  const inspection = inspectChunks();
+  const write = writePendingFile(dependencies, location, yieldChunks());
   // Both settle before either throws, so that the caller's cleanup cannot precede the write.
   await Promise.allSettled([inspection, write]);
   return { ...(await inspection), ...(await write) };

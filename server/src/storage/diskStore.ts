@@ -54,8 +54,13 @@ export function createDiskStore(directory: string): ObjectStore {
       const temporaryPath = path.join(temporaryDirectory, `${Date.now()}-${randomUUID()}`);
       await createDirectory(temporaryDirectory);
       try {
-        await writeAndSyncFile(temporaryPath, content);
-        await createDirectory(path.dirname(objectPath));
+        const steps = [
+          writeAndSyncFile(temporaryPath, content),
+          createDirectory(path.dirname(objectPath)),
+        ];
+        // Both settle before either throws, so that the cleanup cannot precede the write.
+        await Promise.allSettled(steps);
+        await Promise.all(steps);
         await rename(temporaryPath, objectPath);
       } catch (error) {
         await rm(temporaryPath, { force: true });
