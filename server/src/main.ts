@@ -2,6 +2,7 @@ import { createDependencies, type Dependencies } from './dependencies';
 import { WEB_BUILD_DIRECTORY } from './paths';
 import { startServer, startWorker, type RunningProcess } from './server';
 import { parseSettings, SettingError } from './settings';
+import { startIdleCollection } from './system/idleCollection';
 
 /** The listeners stay registered, because npm forwards a second SIGINT after Ctrl+C. */
 function waitForShutdownSignal(): Promise<NodeJS.Signals> {
@@ -33,9 +34,11 @@ async function runServer(): Promise<void> {
   const dependencies = createDependencies(parseSettings(process.env));
   logProcessWarnings(dependencies);
   const runningProcess = await startProcess(dependencies);
+  const idleCollection = startIdleCollection();
 
   const signal = await waitForShutdownSignal();
   dependencies.logger.info({ signal }, 'Shutting down');
+  idleCollection.stop();
   await runningProcess.close();
 }
 
