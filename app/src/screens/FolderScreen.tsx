@@ -33,7 +33,7 @@ export function FolderScreen({ navigation, route }: RootScreenProps<'Folder'>): 
   const drawer = cabinet?.drawers.find(({ id }) => id === folder?.drawerId);
   const title = folder?.name ?? 'Folder';
   useScreenTitle(title);
-  const expandsList = view !== 'rows';
+  const expandsList = view !== 'rows' || folder?.documentCount === 0;
   const showsLabels = isWide && expandsList && selectedDocumentId === undefined;
   const hasTypeFilter = type !== 'all' || folder?.documentCount !== 0;
   const exportAction: Required<Action> = {
