@@ -1,6 +1,12 @@
 import { DEFAULT_DOCUMENT_SORT, DEFAULT_LIST_LIMIT, MAX_LIST_LIMIT } from '@drawerful/contract';
 import type { DocumentSort, DocumentSummary, DocumentTypeFilter } from '@drawerful/contract';
-import { matchQuery, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  matchQuery,
+  useInfiniteQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
 import { useApi } from '../context/ApiContext';
 import { cursorPagination, flattenPages } from './pagination';
 import { queryKeys } from './queryKeys';
@@ -16,9 +22,14 @@ export function useDocumentList(
   const listKey = queryKeys.documentList(folderId, type);
   const isDefaultSort =
     sort === DEFAULT_DOCUMENT_SORT.sort && order === DEFAULT_DOCUMENT_SORT.order;
+  const queryKey = isDefaultSort ? listKey : [...listKey, sort, order];
+  const isCached = useQueryClient().getQueryData(queryKey) !== undefined;
+  // Subscribing sends the refetch, which would delay the first frame of the cached rows.
+  const isSubscribed = useDeferredValue(true, !isCached);
   return useInfiniteQuery({
     ...cursorPagination,
-    queryKey: isDefaultSort ? listKey : [...listKey, sort, order],
+    queryKey,
+    subscribed: isSubscribed,
     queryFn: ({ pageParam: cursor, signal }) => {
       // A small first page renders sooner; large later pages keep ahead of fast scrolling.
       const limit = cursor === undefined ? DEFAULT_LIST_LIMIT : MAX_LIST_LIMIT;
