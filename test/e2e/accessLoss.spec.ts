@@ -86,6 +86,6 @@ test("a 403 removes a demoted owner's controls", async ({ page, server, owner })
 
   await page.getByRole('button', { name: 'Add', exact: true }).click();
 
-  await expect(page.getByText('Only an owner can do this.')).toBeVisible();
+  await expect(page.getByText('Your access has changed')).toBeVisible();
   await expect(page.getByText('Add drawer')).toHaveCount(0);
 });

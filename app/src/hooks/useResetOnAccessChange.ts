@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useMember } from '../context/AuthContext';
 import { useDevice } from '../context/DeviceContext';
+import { showInfoToast } from '../utils/toast';
 
 /** Returns a string that changes with the signed-in member's role or access. */
 export function useAccessKey(): string {
@@ -21,5 +22,7 @@ export function useResetOnAccessChange(): void {
     previousAccessKey.current = accessKey;
     void queryClient.resetQueries();
     device.clearPageCache?.().catch(console.warn);
+    // The reset unmounts any open sheet, along with the refusal that it shows.
+    showInfoToast('Your access has changed');
   }, [accessKey, device, queryClient]);
 }
