@@ -11,8 +11,7 @@ const TIMEOUTS = {
 
 export default defineConfig({
   test: {
-    // The extra worker uses the time that tests spend waiting for timeouts and the disk.
-    maxWorkers: availableParallelism() + 1,
+    maxWorkers: availableParallelism(),
     // A project that extended this configuration would ignore `--maxWorkers`.
     projects: [
       {

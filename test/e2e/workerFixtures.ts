@@ -53,6 +53,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         executablePath: findHeadlessChromium(),
         args: [
           ...CHROMIUM_ARGUMENTS,
+          '--in-process-gpu',
           `--use-file-for-fake-video-capture=${process.env.CAMERA_VIDEO_PATH}`,
           // Grants a camera request, which the headless shell otherwise rejects.
           '--use-fake-ui-for-media-stream',

@@ -8,9 +8,12 @@ export async function createTestDatabase(templateName = 'template0') {
   await executeAdminStatement(
     sql`create database ${sql.identifier(name)} template ${sql.identifier(templateName)} encoding 'UTF8'`,
   );
+  // No test stops PostgreSQL, so none depends on a commit's flush to disk.
+  const url = new URL(getDatabaseUrl(name));
+  url.searchParams.set('options', '--synchronous_commit=off');
   return {
     name,
-    url: getDatabaseUrl(name),
+    url: url.href,
     drop: () => executeAdminStatement(sql`drop database ${sql.identifier(name)} with (force)`),
   };
 }
