@@ -48,6 +48,10 @@ export async function pressButton(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
+export async function openTab(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole('tab', { name }));
+}
+
 /** Navigates from the Cabinet screen to a folder of the first drawer. */
 export async function openFolder(folderName: DefaultFolderName) {
   await pressButton('Main');

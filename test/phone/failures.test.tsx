@@ -2,7 +2,14 @@ import { afterEach, beforeEach, describe, expect, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startFakeApi, type FakeApi } from '../fakeApi';
 import type { MemberClient } from '../helpers/cabinet';
-import { fileDocument, launchApp, openFolder, pressButton, searchCabinet } from './appDriver';
+import {
+  fileDocument,
+  launchApp,
+  openFolder,
+  openTab,
+  pressButton,
+  searchCabinet,
+} from './appDriver';
 
 const DOCUMENT_NAME = 'March invoice';
 /** Also matches the screens under the focused one. */
@@ -136,6 +143,19 @@ describe('403', () => {
 });
 
 describe('offline', () => {
+  test('a sign-out reaches a server that was unreachable, with no network event', async () => {
+    const device = await launchApp(member);
+    await openTab('Account');
+    api.switches.isOffline = true;
+    await pressButton('Sign out');
+    await screen.findByRole('button', { name: 'Sign in' });
+
+    api.switches.isOffline = false;
+
+    await waitFor(async () => expect(await device.signedOutTokenStore.readToken()).toBeNull());
+    expect((await member.get('/me')).status).toBe(401);
+  });
+
   test('a cached list stays on screen with a Retry button', async () => {
     await launchAtFolder();
     await pressButton('Back');

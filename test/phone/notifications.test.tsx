@@ -4,7 +4,7 @@ import { act, fireEventAsync, render, screen, waitFor } from '@testing-library/r
 import { startFakeApi, type FakeApi } from '../fakeApi';
 import { createFakeDevice } from '../fakeDevice';
 import type { MemberClient } from '../helpers/cabinet';
-import { fileDocument, launchApp, openFolder, pressButton } from './appDriver';
+import { fileDocument, launchApp, openFolder, openTab, pressButton } from './appDriver';
 
 let api: FakeApi;
 let owner: MemberClient;
@@ -21,10 +21,6 @@ async function launchWithReviewItem() {
   const { notifications } = await launchApp(owner);
   await waitFor(() => expect(notifications.schedule).not.toEqual([]));
   return notifications;
-}
-
-async function openTab(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('tab', { name }));
 }
 
 test('permission is not requested while there is nothing to review', async () => {

@@ -6,6 +6,7 @@ import type { Api } from '../api';
 import type { UpdateMemberBody } from '../api/services/accountApi';
 import type { EmailCodeBody, LogInBody, SignUpBody } from '../api/services/authApi';
 import { useRequiredContext } from '../hooks/useRequiredContext';
+import { useSignOutRetry } from '../hooks/useSignOutRetry';
 import { buildScope, createSession, type Session, type SessionState } from '../services/session';
 import { useApi } from './ApiContext';
 import { useDevice } from './DeviceContext';
@@ -69,6 +70,7 @@ export function AuthProvider({ children }: PropsWithChildren): ReactElement {
   );
   const state = useSyncExternalStore(session.subscribe, session.getState);
   const isSignedIn = state.status === 'signedIn';
+  useSignOutRetry(session, state.status === 'signedOut');
 
   useEffect(() => {
     void session.restore();
