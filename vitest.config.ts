@@ -11,7 +11,8 @@ const TIMEOUTS = {
 
 export default defineConfig({
   test: {
-    maxWorkers: availableParallelism(),
+    // The extra worker uses the time that tests spend waiting for timeouts and the disk.
+    maxWorkers: availableParallelism() + 1,
     // A project that extended this configuration would ignore `--maxWorkers`.
     projects: [
       {
