@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
-import { useLayout } from '../../hooks/useLayout';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -24,7 +23,7 @@ interface ContainerCardProps {
 
 /**
  * A drawer or a folder. The overflow button is a sibling of the main button, drawn over it.
- * A long press also calls `onMorePress`.
+ * A long press also calls `onMorePress`, since the floating button can cover the overflow button.
  */
 export function ContainerCard({
   title,
@@ -36,14 +35,15 @@ export function ContainerCard({
   onMorePress,
 }: ContainerCardProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { isWide } = useLayout();
-  // A narrow card ends in a chevron, which keeps its overflow button left of the floating button.
-  const hasChevron = !onMorePress || !isWide;
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => onPress()} onLongPress={onMorePress} style={styles.main}>
+      <Touchable
+        onPress={() => onPress()}
+        onLongPress={onMorePress}
+        style={[styles.main, onMorePress && styles.mainWithMoreButton]}
+      >
         <IconTile icon={icon} tone={tone} size={48} />
-        <View style={[styles.text, onMorePress && styles.textBesideMoreButton]}>
+        <View style={styles.text}>
           <AppText variant="heading" numberOfLines={2}>
             {title}
           </AppText>
@@ -54,16 +54,15 @@ export function ContainerCard({
             {badges}
           </View>
         </View>
-        {hasChevron && <Icon name="chevron-right" />}
+        {!onMorePress && <Icon name="chevron-right" />}
       </Touchable>
       {onMorePress && (
         <IconButton
-          filled
           icon="dots-vertical"
           label={`More actions for ${title}`}
           color="textSecondary"
           onPress={onMorePress}
-          style={[styles.moreButton, hasChevron && styles.moreButtonBesideChevron]}
+          style={styles.moreButton}
         />
       )}
     </Card>
@@ -80,8 +79,8 @@ const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
     padding: spacing.md,
     borderRadius: radii.lg,
   },
+  mainWithMoreButton: { paddingRight: sizes.touchTarget + spacing.sm },
   text: { flex: 1, gap: spacing.xxs },
-  textBesideMoreButton: { marginRight: sizes.touchTarget + spacing.sm },
   subtitleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -89,6 +88,5 @@ const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
     columnGap: spacing.sm,
   },
   subtitle: { maxWidth: '100%' },
-  moreButton: { position: 'absolute', right: spacing.md },
-  moreButtonBesideChevron: { right: sizes.floatingButton + spacing.xxs },
+  moreButton: { position: 'absolute', right: spacing.xs },
 }));
