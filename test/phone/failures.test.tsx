@@ -153,7 +153,7 @@ describe('offline', () => {
     api.switches.isOffline = false;
 
     await waitFor(async () => expect(await device.signedOutTokenStore.readToken()).toBeNull());
-    expect((await member.get('/me')).status).toBe(401);
+    expect((await member.get('/cabinet')).status).toBe(401);
   });
 
   test('a cached list stays on screen with a Retry button', async () => {
