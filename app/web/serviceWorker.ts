@@ -6,6 +6,17 @@ import { receiveShare } from '../src/device/browser/shareTarget';
 
 // TypeScript's WebWorker library conflicts with the DOM library that this project is checked with.
 declare const self: { __WB_MANIFEST: PrecacheEntry[]; skipWaiting(): Promise<void> };
+type InstallEvent = Event & { addRoutes?(rules: object[]): Promise<void> };
+
+// API requests bypass this worker. Each one would restart it, which stalls an update's activation.
+addEventListener('install', (event: InstallEvent) => {
+  // Not every browser has `addRoutes`.
+  void event.addRoutes?.([
+    { condition: { requestMode: 'navigate' }, source: 'fetch-event' },
+    { condition: { urlPattern: '/app/*' }, source: 'fetch-event' },
+    { condition: { urlPattern: '/*' }, source: 'network' },
+  ]);
+});
 
 precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(

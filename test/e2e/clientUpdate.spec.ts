@@ -28,6 +28,8 @@ test('a new version of the client waits until the user presses Update', async ({
   await expect(updateButton).toBeVisible();
   expect(await isUpdateWaiting()).toBe(true);
 
+  // API requests that pass through the old worker would keep it from being replaced.
+  await page.evaluate(() => setInterval(() => void fetch('/health').catch(() => {}), 10));
   await Promise.all([page.waitForEvent('load'), updateButton.click()]);
 
   expect(await isUpdateWaiting()).toBe(false);
