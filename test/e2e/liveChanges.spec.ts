@@ -58,6 +58,19 @@ test(
   },
 );
 
+test('wider access arrives without closing an open sheet', async ({ page, server, owner }) => {
+  const member = await addMember(server, owner);
+  await openInvoice(page, owner, member);
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Fuel inv');
+
+  await requireSuccess(owner.patch(`/members/${member.memberId}`, { sensitiveAccess: true }));
+  await page.clock.fastForward(POLL_INTERVAL_MS);
+
+  await expect(page.getByText('Your access has changed')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Fuel inv');
+});
+
 test('a recent document opens from the Cabinet', async ({ page, owner }) => {
   await uploadDocument(owner, { folderId: owner.folderIds.AP, name: 'Invoice' });
   await signIn(page, owner);

@@ -5,9 +5,9 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { LoadingState, Screen } from '../components/common';
-import { useAccessKey } from '../hooks/useResetOnAccessChange';
 import { createRecordCache } from '../services/recordCache';
-import { useScope } from './AuthContext';
+import { getAccessKey } from '../utils/accessChange';
+import { useMember, useScope } from './AuthContext';
 import { useDevice } from './DeviceContext';
 import { createQueryPersister } from './queryPersistence';
 
@@ -23,7 +23,7 @@ export function PersistedQueries({ children }: PropsWithChildren): ReactNode {
   const queryClient = useQueryClient();
   const { recordStore } = useDevice();
   const scope = useScope();
-  const buster = `${FORMAT_VERSION}|${useAccessKey()}`;
+  const buster = `${FORMAT_VERSION}|${getAccessKey(useMember())}`;
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from '../context/ApiContext';
+import { useAuth } from '../context/AuthContext';
 import { refreshMountedQueries } from '../context/queryRefresh';
 
 const POLL_INTERVAL_MS = 10_000;
@@ -9,6 +10,7 @@ const POLL_INTERVAL_MS = 10_000;
 export function useLiveChanges(): void {
   const api = useApi();
   const queryClient = useQueryClient();
+  const { refreshMember } = useAuth();
 
   useEffect(() => {
     const controller = new AbortController();
@@ -17,7 +19,10 @@ export function useLiveChanges(): void {
 
     async function pollServer(): Promise<void> {
       if (focusManager.isFocused() && onlineManager.isOnline()) {
-        await refreshMountedQueries(queryClient, api.documents, pollIndex, controller.signal);
+        await Promise.all([
+          refreshMember(),
+          refreshMountedQueries(queryClient, api.documents, pollIndex, controller.signal),
+        ]);
         pollIndex += 1;
       }
       if (!controller.signal.aborted) timer = setTimeout(pollServer, POLL_INTERVAL_MS);
@@ -27,5 +32,5 @@ export function useLiveChanges(): void {
       controller.abort();
       clearTimeout(timer);
     };
-  }, [api, queryClient]);
+  }, [api, queryClient, refreshMember]);
 }
