@@ -4,7 +4,7 @@ import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
 import { AppText, Touchable } from '../common';
 import { AccessIcons } from './AccessIcons';
-import { describeDocument } from './describeDocument';
+import { describeDocument, describeProtection } from './describeDocument';
 import { DocumentBadges } from './DocumentBadges';
 import { DocumentThumbnail } from './DocumentThumbnail';
 import type { ItemViewProps } from './itemProps';
@@ -26,6 +26,7 @@ export function TableRow({
   const today = useToday();
   const { nameWidth, columns } = layout;
   const hasDeadlineColumns = columns.some(({ field }) => field === 'dueDate');
+  const details = columns.length === 0 ? describeDocument(document) : describeProtection(document);
 
   return (
     <View style={[styles.row, (isOpen || isChecked) && styles.highlightedRow]}>
@@ -38,9 +39,9 @@ export function TableRow({
             <AppText variant="label" numberOfLines={2}>
               {document.name}
             </AppText>
-            {columns.length === 0 && (
+            {details !== undefined && (
               <AppText variant="caption" color="textSecondary">
-                {describeDocument(document)}
+                {details}
               </AppText>
             )}
             <DocumentBadges document={document} showsDeadlines={!hasDeadlineColumns} />

@@ -10,11 +10,15 @@ export function describePageCount({
   return pageCount === 0 || needsPassword ? undefined : formatCount(pageCount, 'page');
 }
 
+export function describeProtection({ needsPassword }: DocumentSummary): string | undefined {
+  return needsPassword ? 'Needs a password' : undefined;
+}
+
 /** Returns the line below a document's name: its date and page count. */
 export function describeDocument(document: DocumentSummary): string {
   return joinDetails([
     formatCalendarDate(document.paperDate),
     describePageCount(document),
-    document.needsPassword && 'Needs a password',
+    describeProtection(document),
   ]);
 }
