@@ -1,5 +1,6 @@
 import { getWorker } from '@drawerful/server/src/reading/ocr/engine';
 import { recognizePage } from '@drawerful/server/src/reading/ocr/recognizePage';
+import { discardThreadStderr } from '@drawerful/server/src/reading/threadOutput';
 import PQueue from 'p-queue';
 import {
   buildChatCompletion,
@@ -13,6 +14,7 @@ const LANGUAGES = ['eng'];
 
 /** Starts a chat completions service on loopback that answers from OCR of the image it receives. */
 export async function startAiStandIn(): Promise<RunningChatServer> {
+  process.on('worker', discardThreadStderr);
   // OCR runs warm and in this process: a cold, low-priority reader process can miss the timeout.
   await getWorker(LANGUAGES);
   // Calls to `recognizePage` must not overlap.
