@@ -36,7 +36,7 @@ export function App({ device }: { device: Device }): ReactElement {
                   </QueryProvider>
                 </ApiProvider>
               </ErrorBoundary>
-              <ToastHost />
+              <ToastHost adoptsActiveToast />
             </Root>
           </MotionProvider>
         </ThemeProvider>

@@ -4,7 +4,7 @@ import { addMember, createDocument, requireSuccess, updateDocumentRow } from '..
 import { createJpeg } from '../helpers/files';
 import { putFile } from '../helpers/pages';
 import { getButton } from './buttons';
-import { closeScanner, scanPages, test } from './camera';
+import { closeScanner, getScanner, scanPages, test } from './camera';
 import { expect, signIn } from './fixtures';
 
 function getPendingList(page: Page) {
@@ -70,7 +70,9 @@ test('a scan submitted offline is reported as saved', async ({ page, context, ow
 
   await getButton(page, 'Send to Filing Basket').click();
 
-  await expect(page.getByText("Saved 1 document to send when you're online").last()).toBeVisible();
+  await expect(
+    getScanner(page).getByText("Saved 1 document to send when you're online"),
+  ).toBeVisible();
 });
 
 test('a paper stays on the Sent list after it is filed out of sight', async ({

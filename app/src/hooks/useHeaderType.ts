@@ -3,7 +3,7 @@ import { navigationRef } from '../navigation/navigationRef';
 import { TABS } from '../navigation/tabs';
 
 /** The screens for signing in and creating a business have neither a header nor a sidebar. */
-export type HeaderType = 'none' | 'withBackButton' | 'withoutBackButton';
+export type HeaderType = 'none' | 'withBackButton' | 'withoutBackButton' | 'withSearchField';
 
 function subscribeToNavigation(listener: () => void): () => void {
   return navigationRef.addListener('state', listener);
@@ -13,7 +13,9 @@ function getHeaderType(): HeaderType {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   if (!route || !navigationRef.getRootState()?.routeNames.includes('Tabs')) return 'none';
   const { documentId } = (route.params ?? {}) as { documentId?: string };
-  return route.name in TABS && documentId === undefined ? 'withoutBackButton' : 'withBackButton';
+  if (documentId !== undefined) return 'withBackButton';
+  if (route.name === 'Search') return 'withSearchField';
+  return route.name in TABS ? 'withoutBackButton' : 'withBackButton';
 }
 
 /** Returns the type of the focused screen's narrow header. Works outside the navigators. */

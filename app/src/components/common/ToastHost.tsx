@@ -14,9 +14,17 @@ const TOAST_CONFIG: ToastConfig = {
     params.isVisible && <ToastMessage {...params} tone="error" icon="alert-circle" />,
 };
 
+interface ToastHostProps {
+  /** Shows a toast from before this host mounted. For a host that covers all others, or the first. */
+  adoptsActiveToast?: boolean;
+}
+
 /** Renders toasts in the header's row. The app mounts one host, and each open modal another. */
-export function ToastHost(): ReactElement {
+export function ToastHost({ adoptsActiveToast }: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
-  useEffect(() => restoreActiveToast, []);
+  useEffect(() => {
+    if (adoptsActiveToast) restoreActiveToast();
+    return restoreActiveToast;
+  }, [adoptsActiveToast]);
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.xs} />;
 }

@@ -33,7 +33,7 @@ export function ToastMessage({
 
   const isError = tone === 'error';
   const buttonCount = [action, isDismissible].filter(Boolean).length;
-  const { left, width } = getToastBounds({
+  const { left, top, width } = getToastBounds({
     message,
     buttonCount,
     headerType,
@@ -52,7 +52,7 @@ export function ToastMessage({
       role={isError ? 'alert' : 'status'}
       style={[
         styles.toast,
-        { marginLeft: insets.left + left, width, backgroundColor },
+        { marginLeft: insets.left + left, marginTop: top, width, backgroundColor },
         !action && styles.nonInteractive,
       ]}
     >

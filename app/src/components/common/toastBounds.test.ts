@@ -27,6 +27,16 @@ describe('getToastBounds', () => {
     expect(left).toBe(8);
   });
 
+  test("is below a phone header's search field", () => {
+    const { top } = getToastBounds({
+      ...UNDO_TOAST,
+      headerType: 'withSearchField',
+      windowWidth: 390,
+    });
+
+    expect(top).toBeGreaterThanOrEqual(sizes.headerHeight);
+  });
+
   test('is centered on a screen without a header', () => {
     const { left, width } = getToastBounds({
       ...UNDO_TOAST,

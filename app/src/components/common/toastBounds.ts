@@ -22,7 +22,8 @@ interface ToastBoundsOptions {
 
 /**
  * Positions a toast where the header's row has no control: over the title in the narrow layout, and
- * over the sidebar's logo in the wide one. A long `message` extends it to the right.
+ * over the sidebar's logo in the wide one. A long `message` extends it to the right. A search field
+ * fills the narrow header, so there the toast goes below it.
  */
 export function getToastBounds({
   message,
@@ -30,18 +31,18 @@ export function getToastBounds({
   headerType,
   windowWidth,
   fontScale,
-}: ToastBoundsOptions): { left: number; width: number } {
+}: ToastBoundsOptions): { left: number; width: number; top?: number } {
   const textWidth = (message.length * AVERAGE_CHARACTER_WIDTH) / LINE_COUNT;
   const contentWidth = fontScale * (textWidth + Math.max(1, buttonCount) * ACCESSORY_WIDTH);
   const sidebarSlotWidth = sizes.sidebarWidth - 2 * spacing.sm;
   const preferredWidth = Math.min(Math.max(sidebarSlotWidth, contentWidth), sizes.sheetWidth);
 
-  if (headerType === 'none') {
-    const width = Math.min(preferredWidth, windowWidth - 2 * spacing.sm);
-    return { left: (windowWidth - width) / 2, width };
-  }
+  const centeredWidth = Math.min(preferredWidth, windowWidth - 2 * spacing.sm);
+  const centeredBounds = { left: (windowWidth - centeredWidth) / 2, width: centeredWidth };
 
+  if (headerType === 'none') return centeredBounds;
   if (windowWidth >= sizes.wideBreakpoint) return { left: spacing.sm, width: preferredWidth };
+  if (headerType === 'withSearchField') return { ...centeredBounds, top: sizes.headerHeight };
 
   const titleSlotLeft = headerType === 'withBackButton' ? BACK_BUTTON_WIDTH : spacing.sm;
   const titleSlotWidth = windowWidth - titleSlotLeft - HEADER_ACTIONS_WIDTH;

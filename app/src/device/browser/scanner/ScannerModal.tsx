@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
+import { ToastHost } from '../../../components/common';
 import { ErrorBoundary } from '../../../components/layout/ErrorBoundary';
 import { useDevice } from '../../../context/DeviceContext';
 import { DarkThemeProvider } from '../../../context/ThemeContext';
@@ -42,6 +43,7 @@ export function ScannerModal({ retentionSignal, ...options }: ScannerModalProps)
             />
           )}
         </ErrorBoundary>
+        <ToastHost adoptsActiveToast />
       </DarkThemeProvider>
     </Modal>
   );
