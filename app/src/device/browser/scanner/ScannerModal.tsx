@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 import { ToastHost } from '../../../components/common';
 import { ErrorBoundary } from '../../../components/layout/ErrorBoundary';
@@ -20,6 +20,8 @@ export function ScannerModal({ retentionSignal, ...options }: ScannerModalProps)
   const { reloadApp } = useDevice();
   const run = useScannerRun(options);
   const camera = useCameraStream(run.pageCount > 0 ? retentionSignal : undefined);
+  // The toast would delay the first frame of the camera.
+  const hasRenderedOnce = useDeferredValue(true, false);
 
   return (
     <Modal aria-label="Scanner" onRequestClose={run.frame ? run.discardFrame : onClose}>
@@ -43,7 +45,7 @@ export function ScannerModal({ retentionSignal, ...options }: ScannerModalProps)
             />
           )}
         </ErrorBoundary>
-        <ToastHost adoptsActiveToast />
+        {hasRenderedOnce && <ToastHost adoptsActiveToast />}
       </DarkThemeProvider>
     </Modal>
   );
