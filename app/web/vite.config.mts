@@ -46,8 +46,8 @@ export default defineConfig(({ mode }) =>
             groups: [
               { name: 'icons', test: /iconPaths\.ts$/ },
               { name: 'startup', tags: ['$initial'] },
-              // Sign in shows the brand mark too, and must not load the member chunk for it.
-              { name: 'brand', test: /BrandMark\.tsx$/ },
+              // Sign in uses these too, and must not load the member chunk for them.
+              { name: 'common', test: /\/(BrandMark|Notice)\.tsx$/ },
               { name: 'member', test: /MemberNavigator\.tsx$/ },
               // The screens that `MemberNavigator` preloads would otherwise take ninety requests.
               { name: 'signIn', test: /SignInScreen\.tsx$/ },
