@@ -1,16 +1,27 @@
-import type { CreateDocumentBody, Role } from '@drawerful/contract';
-import { signUpOwner, type MemberClient, requireSuccess } from '../helpers/cabinet';
+import type { CreateDocumentBody } from '@drawerful/contract';
+import {
+  type MemberAccess,
+  type MemberClient,
+  requireSuccess,
+  signUpOwner,
+} from '../helpers/cabinet';
 
 /** Appears in the name of every hidden drawer, folder and document, and in no other name. */
 export const HIDDEN_WORD = 'Zanzibar';
 
-export interface People {
-  owner: MemberClient;
-  /** The member or owner from whom the document is hidden. */
-  viewer: MemberClient;
-}
+/** The access of each kind of viewer from whom a document can be hidden. */
+export const VIEWER_ACCESS = {
+  member: () => ({}),
+  owner: () => ({ role: 'owner' }),
+  sensitiveMember: () => ({ sensitiveAccess: true }),
+  folderLimitedMember: ({ folderIds }) => ({ allowedFolderIds: [folderIds.AP, folderIds.AR] }),
+  // With sensitive access, so that no hold hides a basket entry.
+  drawerLimitedMember: ({ drawerId }) => ({ allowedDrawerIds: [drawerId], sensitiveAccess: true }),
+} satisfies Record<string, (owner: MemberClient) => MemberAccess>;
 
-interface Location {
+export type ViewerType = keyof typeof VIEWER_ACCESS;
+
+export interface Location {
   /** The folder that receives the hidden document; null is the Filing Basket. */
   folderId: string | null;
   /** The folder and the drawer, if they are hidden too. */
@@ -21,9 +32,9 @@ interface Location {
 
 export interface HidingScenario {
   description: string;
-  viewerRoles: Role[];
-  /** Runs in both compared businesses. The remaining fields apply to the one with the document. */
-  prepareLocation(people: People): Location | Promise<Location>;
+  viewerTypes: ViewerType[];
+  /** Runs in both compared businesses. The remaining fields apply to the one with the documents. */
+  prepareLocation(owner: MemberClient): Location | Promise<Location>;
   documentFields?: Partial<CreateDocumentBody>;
   isCreatedByViewer?: boolean;
   hideDocument?(owner: MemberClient, documentId: string): Promise<unknown>;
@@ -41,11 +52,7 @@ function deleteDocument(owner: MemberClient, documentId: string) {
   return requireSuccess(owner.delete(`/documents/${documentId}`));
 }
 
-function setViewerAccess({ owner, viewer }: People, access: object) {
-  return requireSuccess(owner.patch(`/members/${viewer.memberId}`, access));
-}
-
-function getVisibleFolder({ owner }: People): Location {
+function getVisibleFolder(owner: MemberClient): Location {
   return { folderId: owner.folderIds.AP };
 }
 
@@ -65,53 +72,50 @@ async function createDrawerWithFolder(owner: MemberClient) {
   return { folderId, hiddenIds: { folder: folderId, drawer: drawer.id } };
 }
 
-/** Every way in which a document can be hidden. */
+/** Every way in which a document can be hidden, each with the viewers that it hides it from. */
 export const HIDING_SCENARIOS: HidingScenario[] = [
   {
     description: 'in a sensitive folder',
-    viewerRoles: ['member'],
-    prepareLocation: ({ owner }) => ({
+    viewerTypes: ['member'],
+    prepareLocation: (owner) => ({
       folderId: owner.folderIds.HR,
       hiddenIds: { folder: owner.folderIds.HR },
     }),
   },
   {
     description: 'marked sensitive in a visible folder',
-    viewerRoles: ['member'],
+    viewerTypes: ['member'],
     prepareLocation: getVisibleFolder,
     documentFields: { sensitive: true },
   },
   {
     description: 'marked sensitive in the basket',
-    viewerRoles: ['member'],
-    async prepareLocation(people) {
-      await setViewerAccess(people, { sensitiveAccess: true });
-      return getBasket();
-    },
+    viewerTypes: ['sensitiveMember'],
+    prepareLocation: getBasket,
     documentFields: { sensitive: true },
   },
   {
     description: 'held in the basket',
-    viewerRoles: ['member'],
+    viewerTypes: ['member'],
     prepareLocation: getBasket,
   },
   {
     description: 'with its own lock',
-    viewerRoles: ['member', 'owner'],
+    viewerTypes: ['member', 'owner'],
     prepareLocation: getVisibleFolder,
     hideDocument: lockDocument,
   },
   {
     description: 'locked in the basket after the viewer created it',
-    viewerRoles: ['member', 'owner'],
+    viewerTypes: ['member', 'owner'],
     prepareLocation: getBasket,
     isCreatedByViewer: true,
     hideDocument: lockDocument,
   },
   {
     description: 'in a locked folder',
-    viewerRoles: ['member', 'owner'],
-    async prepareLocation({ owner }) {
+    viewerTypes: ['member', 'owner'],
+    async prepareLocation(owner) {
       const location = await createFolder(owner);
       await lockToOwner(owner, `/folders/${location.folderId}`);
       return location;
@@ -119,8 +123,8 @@ export const HIDING_SCENARIOS: HidingScenario[] = [
   },
   {
     description: 'in a locked drawer',
-    viewerRoles: ['member', 'owner'],
-    async prepareLocation({ owner }) {
+    viewerTypes: ['member', 'owner'],
+    async prepareLocation(owner) {
       const location = await createDrawerWithFolder(owner);
       await lockToOwner(owner, `/drawers/${location.hiddenIds.drawer}`);
       return location;
@@ -128,45 +132,34 @@ export const HIDING_SCENARIOS: HidingScenario[] = [
   },
   {
     description: 'in a folder that is not allowed',
-    viewerRoles: ['member'],
-    async prepareLocation(people) {
-      const { AP, AR } = people.owner.folderIds;
-      await setViewerAccess(people, { allowedFolderIds: [AP, AR] });
-      return createFolder(people.owner);
-    },
+    viewerTypes: ['folderLimitedMember'],
+    prepareLocation: createFolder,
   },
   {
     description: 'in a drawer that is not allowed',
-    viewerRoles: ['member'],
-    async prepareLocation(people) {
-      await setViewerAccess(people, { allowedDrawerIds: [people.owner.drawerId] });
-      return createDrawerWithFolder(people.owner);
-    },
+    viewerTypes: ['drawerLimitedMember'],
+    prepareLocation: createDrawerWithFolder,
   },
   {
-    description: 'in the basket of a viewer who is limited to one drawer',
-    viewerRoles: ['member'],
-    async prepareLocation(people) {
-      const allowedDrawerIds = [people.owner.drawerId];
-      await setViewerAccess(people, { allowedDrawerIds, sensitiveAccess: true });
-      return getBasket();
-    },
+    description: 'in the basket',
+    viewerTypes: ['drawerLimitedMember'],
+    prepareLocation: getBasket,
   },
   {
     description: 'that another person is still uploading',
-    viewerRoles: ['member', 'owner'],
+    viewerTypes: ['member', 'owner'],
     prepareLocation: getVisibleFolder,
     documentFields: { fileCount: 10 },
   },
   {
     description: 'in the trash',
-    viewerRoles: ['member'],
+    viewerTypes: ['member'],
     prepareLocation: getVisibleFolder,
     hideDocument: deleteDocument,
   },
   {
     description: 'locked and in the trash',
-    viewerRoles: ['owner'],
+    viewerTypes: ['owner'],
     prepareLocation: getVisibleFolder,
     async hideDocument(owner, documentId) {
       await lockDocument(owner, documentId);
@@ -175,8 +168,8 @@ export const HIDING_SCENARIOS: HidingScenario[] = [
   },
   {
     description: 'of another business',
-    viewerRoles: ['member', 'owner'],
-    async prepareLocation({ owner }) {
+    viewerTypes: ['member', 'owner'],
+    async prepareLocation(owner) {
       const foreignOwner = await signUpOwner({ url: owner.baseUrl });
       return { ...(await createDrawerWithFolder(foreignOwner)), foreignOwner };
     },

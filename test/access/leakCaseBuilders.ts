@@ -1,5 +1,5 @@
 import type { MemberAccess } from '@drawerful/contract';
-import { ApiClient } from '../helpers/apiClient';
+import { createSecondSession } from '../helpers/apiClient';
 import { requireSuccess } from '../helpers/cabinet';
 import { assignReview } from '../helpers/review';
 import type { ItemType, LeakFixture } from './leakFixture';
@@ -64,10 +64,8 @@ export async function buildReviewItemInput({ viewer, visibleIds }: LeakFixture) 
   return { params: { id }, body: { status: 'done' } };
 }
 
-export async function openSecondSession(fixture: LeakFixture) {
-  const { viewer } = fixture;
-  const { token } = await requireSuccess(viewer.post('/auth/login', buildLogInBody(fixture)));
-  const client = new ApiClient(viewer.baseUrl, token);
+export async function buildSecondSessionInput({ viewer }: LeakFixture) {
+  const client = await createSecondSession(viewer);
   const devices = await requireSuccess(client.get('/me/devices'));
   return { client, params: { id: devices.items[0].id } };
 }

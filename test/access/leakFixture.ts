@@ -1,4 +1,3 @@
-import type { Role } from '@drawerful/contract';
 import { createEmailAddress } from '../helpers/apiClient';
 import {
   addMember,
@@ -11,7 +10,14 @@ import { createJpeg, createPdf } from '../helpers/files';
 import { createInvite } from '../helpers/invites';
 import { putFile } from '../helpers/pages';
 import type { TestServer } from '../helpers/server';
-import { HIDDEN_WORD, type HidingScenario } from './hidingScenarios';
+import {
+  HIDDEN_WORD,
+  HIDING_SCENARIOS,
+  type HidingScenario,
+  type Location,
+  VIEWER_ACCESS,
+  type ViewerType,
+} from './hidingScenarios';
 
 export type ItemType = 'drawer' | 'folder' | 'document';
 
@@ -20,7 +26,7 @@ export async function createLeakFiles() {
   return {
     /** A single PDF is shared byte for byte, which makes the export deterministic. */
     visible: await createPdf(),
-    /** A page of the hidden document. The viewer uploads it again as a duplicate. */
+    /** A page of each hidden document. The viewer uploads it again as a duplicate. */
     hidden: await createJpeg(),
     unused: await createJpeg(),
   };
@@ -28,20 +34,30 @@ export async function createLeakFiles() {
 
 type LeakFiles = Awaited<ReturnType<typeof createLeakFiles>>;
 
-/** Creates a business with people, visible documents and the location of the hidden document. */
+export function listScenarios(viewerType: ViewerType) {
+  return HIDING_SCENARIOS.filter(({ viewerTypes }) => viewerTypes.includes(viewerType));
+}
+
+/** Creates a business with people, visible documents and a location for each hidden document. */
 export async function createLeakFixture(
   server: TestServer,
-  scenario: HidingScenario,
-  viewerRole: Role,
+  viewerType: ViewerType,
   files: LeakFiles,
 ) {
   const owner = await createOwner(server, { displayName: 'Owner' });
-  const viewer = await addMember(server, owner, { displayName: 'Viewer', role: viewerRole });
-  const location = await scenario.prepareLocation({ owner, viewer });
+  const viewerAccess = VIEWER_ACCESS[viewerType](owner);
+  const viewer = await addMember(server, owner, { displayName: 'Viewer', ...viewerAccess });
+  const locations = new Map<HidingScenario, Location>();
+  for (const scenario of listScenarios(viewerType)) {
+    locations.set(scenario, await scenario.prepareLocation(owner));
+  }
   const { AP } = owner.folderIds;
 
-  // A member and an invite refer to the folder, which may be hidden from the viewer.
-  const allowedFolderIds = [location.foreignOwner ? AP : (location.folderId ?? AP)];
+  // A member and an invite refer to the folders that are hidden from the viewer.
+  const hiddenFolderIds = [...locations.values()]
+    .filter(({ foreignOwner }) => !foreignOwner)
+    .flatMap(({ hiddenIds }) => hiddenIds?.folder ?? []);
+  const allowedFolderIds = [AP, ...hiddenFolderIds];
   const colleague = await addMember(server, owner, { displayName: 'Colleague', allowedFolderIds });
   const invite = await createInvite(owner, createEmailAddress(), { allowedFolderIds });
 
@@ -58,7 +74,7 @@ export async function createLeakFixture(
     viewer,
     colleague,
     files,
-    location,
+    locations,
     visibleIds,
     basketEntryId: basketEntry.id,
     inviteId: invite.id,
@@ -76,10 +92,11 @@ async function createHistory(editor: MemberClient, documentId: string, file: Buf
   await requireSuccess(editor.get(`${path}/pdf`));
 }
 
-/** Adds the scenario's document. Returns the ids of all items that are hidden from the viewer. */
+/** Adds the scenario's document. Returns its id, and those of its folder and drawer if hidden. */
 export async function addHiddenDocument(
-  { owner, viewer, location, files }: LeakFixture,
+  { owner, viewer, files }: LeakFixture,
   scenario: HidingScenario,
+  location: Location,
 ): Promise<{ document: string; folder?: string; drawer?: string }> {
   const editor = location.foreignOwner ?? owner;
   const { id } = await uploadDocument(scenario.isCreatedByViewer ? viewer : editor, {

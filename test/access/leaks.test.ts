@@ -1,7 +1,7 @@
-// Each scenario builds two identical businesses and adds a hidden document to one. The viewer of
-// each sends the same requests to every endpoint; any difference in the responses is a leak.
+// For each type of viewer, two identical businesses are built, and one gets every kind of hidden
+// document. Both viewers send the same requests to every endpoint; any difference is a leak.
 import { randomUUID } from 'node:crypto';
-import { type Endpoint, endpoints, type Role } from '@drawerful/contract';
+import { type Endpoint, endpoints } from '@drawerful/contract';
 import { auditEvents } from '@drawerful/server/src/audit/tables';
 import { drawers, folders } from '@drawerful/server/src/cabinet/tables';
 import { documents } from '@drawerful/server/src/documents/tables';
@@ -10,7 +10,13 @@ import { inArray, or } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { type AiRecorder, startAiRecorder } from '../helpers/aiRecorder';
 import { startTestServer, type TestServer } from '../helpers/server';
-import { HIDDEN_WORD, HIDING_SCENARIOS, type HidingScenario } from './hidingScenarios';
+import {
+  HIDDEN_WORD,
+  type HidingScenario,
+  type Location,
+  VIEWER_ACCESS,
+  type ViewerType,
+} from './hidingScenarios';
 import { LEAK_CASES } from './leakCases';
 import {
   addHiddenDocument,
@@ -18,6 +24,7 @@ import {
   createLeakFixture,
   type ItemType,
   type LeakFixture,
+  listScenarios,
 } from './leakFixture';
 import { fetchAllPages, normalizeResponse, type RecordedResponse } from './leakRequests';
 
@@ -26,7 +33,7 @@ let aiRecorder: AiRecorder;
 
 beforeAll(async () => {
   aiRecorder = await startAiRecorder();
-  // Only the hidden document could change the folder that is learned for this name.
+  // Only a hidden document could change the folder that is learned for this name.
   aiRecorder.setAnswer({ name: 'Invoice Marsh', folderName: 'Bank' });
   server = await startTestServer({ env: aiRecorder.env });
   // Default paper dates must not cross midnight between the two businesses.
@@ -72,33 +79,46 @@ function loadItemRows(ids: string[]) {
   ]);
 }
 
-async function runScenario(scenario: HidingScenario, viewerRole: Role) {
-  const files = await createLeakFiles();
-  const control = await createLeakFixture(server, scenario, viewerRole, files);
-  const hiddenTypes = ['document', ...Object.keys(control.location.hiddenIds ?? {})];
-  const targetingCases = ALL_CASES.filter(
-    ({ target }) => target && hiddenTypes.includes(target),
-  ).filter(({ isRepeatForCreator }) => !(isRepeatForCreator && scenario.isCreatedByViewer));
-  const forUnknownIds = await runCases(targetingCases, control, {});
-  const withoutDocument = await runCases(ALL_CASES, control, control.visibleIds);
+/** Lists the cases that name the scenario's document, or its folder or drawer if hidden. */
+function listTargetingCases({ isCreatedByViewer }: HidingScenario, { hiddenIds = {} }: Location) {
+  const hiddenTypes = ['document', ...Object.keys(hiddenIds)];
+  return ALL_CASES.filter(({ target }) => target && hiddenTypes.includes(target)).filter(
+    ({ isRepeatForCreator }) => !(isRepeatForCreator && isCreatedByViewer),
+  );
+}
 
-  const fixture = await createLeakFixture(server, scenario, viewerRole, files);
-  const hiddenItemIds = await addHiddenDocument(fixture, scenario);
-  const hiddenIds = Object.values(hiddenItemIds);
-  const rowsBefore = await loadItemRows(hiddenIds);
-  const forHiddenIds = await runCases(targetingCases, fixture, hiddenItemIds);
-  const rowsAfter = await loadItemRows(hiddenIds);
-  const withDocument = await runCases(ALL_CASES, fixture, fixture.visibleIds);
+/** Sends each scenario's targeting cases with unknown ids, then all cases with visible ids. */
+async function runWithoutHiddenDocuments(fixture: LeakFixture) {
+  const forUnknownIds = new Map<HidingScenario, CaseResult[]>();
+  for (const [scenario, location] of fixture.locations) {
+    forUnknownIds.set(
+      scenario,
+      await runCases(listTargetingCases(scenario, location), fixture, {}),
+    );
+  }
+  return { forUnknownIds, forVisibleIds: await runCases(ALL_CASES, fixture, fixture.visibleIds) };
+}
 
-  return {
-    forUnknownIds,
-    forHiddenIds,
-    withoutDocument,
-    withDocument,
-    hiddenIds,
-    rowsBefore,
-    rowsAfter,
-  };
+/** Adds the scenario's document and sends its targeting cases with the hidden ids. */
+async function targetHiddenDocument(
+  fixture: LeakFixture,
+  scenario: HidingScenario,
+  location: Location,
+) {
+  const itemIds = await addHiddenDocument(fixture, scenario, location);
+  const ids = Object.values(itemIds);
+  const rowsBefore = await loadItemRows(ids);
+  const results = await runCases(listTargetingCases(scenario, location), fixture, itemIds);
+  return { ids, results, rowsBefore, rowsAfter: await loadItemRows(ids) };
+}
+
+/** Sends the same requests as `runWithoutHiddenDocuments`, with hidden ids for the unknown ones. */
+async function runWithHiddenDocuments(fixture: LeakFixture) {
+  const forHiddenIds = new Map<HidingScenario, Awaited<ReturnType<typeof targetHiddenDocument>>>();
+  for (const [scenario, location] of fixture.locations) {
+    forHiddenIds.set(scenario, await targetHiddenDocument(fixture, scenario, location));
+  }
+  return { forHiddenIds, forVisibleIds: await runCases(ALL_CASES, fixture, fixture.visibleIds) };
 }
 
 /** Keys each value by its case's label, which then appears in the diff of a failure. */
@@ -119,54 +139,64 @@ it('has a case in leakCases.ts for every endpoint', () => {
   expect(coveredNames).toEqual(new Set(Object.keys(endpoints)));
 });
 
-describe.each(HIDING_SCENARIOS)('a document $description', (scenario) => {
-  describe.each(scenario.viewerRoles)('for a viewer with the role %s', (viewerRole) => {
-    let results: Awaited<ReturnType<typeof runScenario>>;
+describe.each(Object.keys(VIEWER_ACCESS) as ViewerType[])(
+  'for a viewer of type %s',
+  (viewerType) => {
+    let control: Awaited<ReturnType<typeof runWithoutHiddenDocuments>>;
+    let actual: Awaited<ReturnType<typeof runWithHiddenDocuments>>;
 
     beforeAll(async () => {
-      results = await runScenario(scenario, viewerRole);
+      const files = await createLeakFiles();
+      control = await runWithoutHiddenDocuments(await createLeakFixture(server, viewerType, files));
+      actual = await runWithHiddenDocuments(await createLeakFixture(server, viewerType, files));
     });
 
     function lacksRole({ access }: Endpoint) {
-      return access === 'owner' && viewerRole !== 'owner';
+      return access === 'owner' && viewerType !== 'owner';
     }
 
-    it('is tested with requests that work on visible items', () => {
-      const expected = mapByLabel(results.withDocument, ({ endpoint, visibleStatus }) =>
+    it('the requests work on visible items', () => {
+      const expected = mapByLabel(actual.forVisibleIds, ({ endpoint, visibleStatus }) =>
         lacksRole(endpoint) ? 403 : (visibleStatus ?? endpoint.status ?? 200),
       );
-      expect(getStatuses(results.withDocument)).toEqual(expected);
+      expect(getStatuses(actual.forVisibleIds)).toEqual(expected);
     });
 
-    it('changes no response', () => {
-      expect(normalizeResults(results.withDocument)).toEqual(
-        normalizeResults(results.withoutDocument),
+    it('the hidden documents change no response', () => {
+      expect(normalizeResults(actual.forVisibleIds)).toEqual(
+        normalizeResults(control.forVisibleIds),
       );
     });
 
-    it('has no name or id in any response, nor has its hidden folder or drawer', () => {
-      const hiddenPattern = new RegExp([HIDDEN_WORD, ...results.hiddenIds].join('|'), 'i');
-      const leakingResults = [...results.forHiddenIds, ...results.withDocument].filter(
-        ({ responses }) => hiddenPattern.test(JSON.stringify(responses)),
-      );
-      expect(leakingResults.map(({ label }) => label)).toEqual([]);
-    });
+    describe.each(listScenarios(viewerType))('a document $description', (scenario) => {
+      it('has no name or id in any response, nor has its hidden folder or drawer', () => {
+        const { ids, results } = actual.forHiddenIds.get(scenario);
+        const hiddenPattern = new RegExp([HIDDEN_WORD, ...ids].join('|'), 'i');
+        const leakingResults = [...results, ...actual.forVisibleIds].filter(({ responses }) =>
+          hiddenPattern.test(JSON.stringify(responses)),
+        );
+        expect(leakingResults.map(({ label }) => label)).toEqual([]);
+      });
 
-    it('is refused when a request names it, or its hidden folder or drawer', () => {
-      const expected = mapByLabel(results.forHiddenIds, ({ endpoint, hiddenStatus = 403 }) =>
-        lacksRole(endpoint) ? 403 : hiddenStatus,
-      );
-      expect(getStatuses(results.forHiddenIds)).toEqual(expected);
-    });
+      it('is refused when a request names it, or its hidden folder or drawer', () => {
+        const { results } = actual.forHiddenIds.get(scenario);
+        const expected = mapByLabel(results, ({ endpoint, hiddenStatus = 403 }) =>
+          lacksRole(endpoint) ? 403 : hiddenStatus,
+        );
+        expect(getStatuses(results)).toEqual(expected);
+      });
 
-    it('gets the same responses as an unknown id', () => {
-      expect(normalizeResults(results.forHiddenIds)).toEqual(
-        normalizeResults(results.forUnknownIds),
-      );
-    });
+      it('gets the same responses as an unknown id', () => {
+        const { results } = actual.forHiddenIds.get(scenario);
+        expect(normalizeResults(results)).toEqual(
+          normalizeResults(control.forUnknownIds.get(scenario)),
+        );
+      });
 
-    it('cannot be changed, added to or filed into', () => {
-      expect(results.rowsAfter).toEqual(results.rowsBefore);
+      it('cannot be changed, added to or filed into', () => {
+        const { rowsBefore, rowsAfter } = actual.forHiddenIds.get(scenario);
+        expect(rowsAfter).toEqual(rowsBefore);
+      });
     });
-  });
-});
+  },
+);

@@ -111,3 +111,14 @@ export async function signUp(
   const { body: member } = await client.get('/me');
   return Object.assign(client, { token: body.token, memberId: member.id, email, password });
 }
+
+/** Logs in with the account's password and returns a client for the new session. */
+export async function createSecondSession(account: AccountClient): Promise<AccountClient> {
+  const { baseUrl, memberId, email, password } = account;
+  const { status, body } = await new ApiClient(baseUrl).post('/auth/login', { email, password });
+  if (status !== 200) {
+    throw new Error(`POST /auth/login failed with status=${status} code=${body.code}`);
+  }
+  const { token } = body;
+  return Object.assign(new ApiClient(baseUrl, token), { token, memberId, email, password });
+}
