@@ -1,7 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
-// A test runs at phone width unless it is tagged @desktop (desktop width) or @both.
 export default defineConfig({
   testDir: 'test/e2e',
   tsconfig: './test/tsconfig.json',
@@ -26,8 +25,4 @@ export default defineConfig({
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
   },
-  projects: [
-    { name: 'phone', grepInvert: /@desktop/, use: { viewport: { width: 390, height: 844 } } },
-    { name: 'desktop', grep: /@desktop|@both/, use: { viewport: { width: 1440, height: 900 } } },
-  ],
 });

@@ -7,6 +7,7 @@ import { closeScanner, getScannerButton, test } from './camera';
 import { expect, signIn } from './fixtures';
 import { waitForServiceWorker } from './serviceWorker';
 import { shareFiles } from './shareTarget';
+import { describeAtBothWidths } from './viewports';
 
 /** Closes the scanner and adds two documents of one photo each. */
 async function addTwoDrafts(page: Page) {
@@ -21,7 +22,7 @@ async function addTwoDrafts(page: Page) {
   await page.getByRole('button', { name: 'Edit page 1 of document 2' }).waitFor();
 }
 
-test.describe('scanning', { tag: '@both' }, () => {
+describeAtBothWidths(() => {
   test.beforeEach(({ page, owner }) => signIn(page, owner, '/app/scan'));
 
   test('the scanner is accessible', async ({ page }) => {
@@ -72,7 +73,7 @@ test.describe('scanning', { tag: '@both' }, () => {
   });
 });
 
-test.describe('sharing into the app', { tag: '@both' }, () => {
+describeAtBothWidths(() => {
   test.use({ serviceWorkers: 'allow' });
 
   test('the signed-out sheet is accessible', async ({ page }) => {

@@ -3,17 +3,18 @@ import path from 'node:path';
 import { createPdf } from '../helpers/files';
 import { auditView } from './accessibility/audit';
 import { padName } from './accessibility/business';
-import { setSessionCookie, test } from './accessibility/fixtures';
+import { test } from './accessibility/fixtures';
 import {
   activateControls,
   expectAccessibleModal,
   expectAccessibleState,
 } from './accessibility/keyboard';
-import { expect } from './fixtures';
+import { expect, setSessionCookie } from './fixtures';
+import { describeAtBothWidths } from './viewports';
 
-test.describe('desk work', { tag: '@both' }, () => {
-  test('the first-run guide is accessible', async ({ page, server, owner }) => {
-    await setSessionCookie(page, server, owner);
+describeAtBothWidths(() => {
+  test('the first-run guide is accessible', async ({ page, owner }) => {
+    await setSessionCookie(page, owner);
     await page.goto('/app/');
     await page.getByRole('heading', { name: 'Get started' }).waitFor();
 
@@ -21,12 +22,10 @@ test.describe('desk work', { tag: '@both' }, () => {
     await expectAccessibleModal(page, [/^Set your reminders/]);
   });
 
-  test('a selection and its sheets are accessible', async ({ page, server, business }, {
-    project,
-  }) => {
-    await setSessionCookie(page, server, business.owner);
+  test('a selection and its sheets are accessible', async ({ page, business, isDesktop }) => {
+    await setSessionCookie(page, business.owner);
     await page.goto(`/app/folders/${business.folder.id}`);
-    if (project.name === 'phone') await activateControls(page, ['Select']);
+    if (!isDesktop) await activateControls(page, ['Select']);
 
     await expectAccessibleState(page, ['Select all']);
     for (const name of ['Assign', 'Lock', 'Merge', 'Download'])
@@ -36,8 +35,8 @@ test.describe('desk work', { tag: '@both' }, () => {
     expect(await auditView(page)).toEqual([]);
   });
 
-  test("Sort's folder suggestions are accessible", async ({ page, server, business }) => {
-    await setSessionCookie(page, server, business.owner);
+  test("Sort's folder suggestions are accessible", async ({ page, business }) => {
+    await setSessionCookie(page, business.owner);
     await page.goto('/app/basket/sort');
 
     await page.getByRole('textbox', { name: 'Folder' }).fill('s');
@@ -45,13 +44,13 @@ test.describe('desk work', { tag: '@both' }, () => {
     expect(await auditView(page)).toEqual([]);
   });
 
-  test('Import is accessible at each step', async ({ page, server, owner }, testInfo) => {
+  test('Import is accessible at each step', async ({ page, owner }, testInfo) => {
     const rootDirectory = testInfo.outputPath('Office');
     const payrollDirectory = path.join(rootDirectory, padName('Payroll'));
     await mkdir(payrollDirectory, { recursive: true });
     await writeFile(path.join(payrollDirectory, `${padName('Stub')}.pdf`), await createPdf());
     await writeFile(path.join(payrollDirectory, `${padName('Notes')}.docx`), 'text');
-    await setSessionCookie(page, server, owner);
+    await setSessionCookie(page, owner);
     await page.goto('/app/import');
     await page.getByRole('button', { name: 'Choose a folder' }).waitFor();
     expect.soft(await auditView(page), 'start').toEqual([]);

@@ -4,11 +4,11 @@ import { createJpeg } from '../helpers/files';
 import { putFile } from '../helpers/pages';
 import { auditView } from './accessibility/audit';
 import { padName } from './accessibility/business';
-import { setSessionCookie } from './accessibility/fixtures';
 import { activateControls, expectAccessibleModal } from './accessibility/keyboard';
-import { expect, signIn, test } from './fixtures';
+import { expect, setSessionCookie, signIn, test } from './fixtures';
+import { describeAtBothWidths } from './viewports';
 
-test.describe('states', { tag: '@both' }, () => {
+describeAtBothWidths(() => {
   test('a list is accessible after a load error and offline', async ({ page, context, owner }) => {
     const folderId = owner.folderIds.AP;
     await uploadDocument(owner, { name: padName('Invoice'), folderId });
@@ -34,9 +34,9 @@ test.describe('states', { tag: '@both' }, () => {
     expect(await auditView(page), 'offline').toEqual([]);
   });
 
-  test('a screen that failed to load is accessible', async ({ page, server, owner }) => {
+  test('a screen that failed to load is accessible', async ({ page, owner }) => {
     await page.route('**/assets/ExportScreen-*.js', (route) => route.abort());
-    await setSessionCookie(page, server, owner);
+    await setSessionCookie(page, owner);
     await page.goto('/app/export');
     await page.getByText("This screen didn't open").waitFor();
 
@@ -50,11 +50,11 @@ test.describe('states', { tag: '@both' }, () => {
     expect(await auditView(page)).toEqual([]);
   });
 
-  test('a toast with an action is accessible', async ({ page, owner }, { project }) => {
+  test('a toast with an action is accessible', async ({ page, owner, isDesktop }) => {
     const folderId = owner.folderIds.AP;
     await uploadDocument(owner, { folderId });
     await signIn(page, owner, `/app/folders/${folderId}`);
-    if (project.name === 'phone') await activateControls(page, ['Select']);
+    if (!isDesktop) await activateControls(page, ['Select']);
     await activateControls(page, ['Select all', 'Delete']);
     await page.getByRole('button', { name: 'Undo' }).waitFor();
 

@@ -3,6 +3,7 @@ import { signUp } from '../helpers/apiClient';
 import { addMember, setLock, uploadDocument } from '../helpers/cabinet';
 import { createJpeg } from '../helpers/files';
 import { expect, signIn, test } from './fixtures';
+import { describeAtBothWidths } from './viewports';
 
 /** Returns the card or row whose text starts with `title`. */
 function getCard(page: Page, title: string) {
@@ -20,10 +21,11 @@ async function submitName(page: Page, name: string) {
   await nameField.press('Enter');
 }
 
-test(
-  'acceptance 1: a new business has the drawer "Main" with eleven empty folders',
-  { tag: '@both' },
-  async ({ page, server }) => {
+describeAtBothWidths(() => {
+  test('acceptance 1: a new business has the drawer "Main" with eleven empty folders', async ({
+    page,
+    server,
+  }) => {
     const expectedFolderNames = [
       'AP',
       'AR',
@@ -48,8 +50,8 @@ test(
       expectedFolderNames,
     );
     await expect(page.getByRole('status').getByText('No papers yet — tap Scan.')).toBeVisible();
-  },
-);
+  });
+});
 
 test('an owner adds a drawer', async ({ page, owner }) => {
   await signIn(page, owner);

@@ -1,24 +1,29 @@
 import { expect, type BrowserContext, type Page } from '@playwright/test';
+import type { AccountClient } from '../helpers/apiClient';
 import { createOwner } from '../helpers/cabinet';
 import { test as base } from './workerFixtures';
 
 export { expect };
 
-interface Credentials {
-  email: string;
-  password: string;
-}
-
 interface TestFixtures {
   /** The API client of a new business's owner. */
   owner: Awaited<ReturnType<typeof createOwner>>;
   /** Signs a person in, in a browser context of their own, and opens `path`. */
-  openSession(credentials: Credentials, path?: string): Promise<Page>;
+  openSession(account: AccountClient, path?: string): Promise<Page>;
 }
 
-/** Signs in through the API, which sets the session cookie, and waits for the screen at `path`. */
-export async function signIn(page: Page, { email, password }: Credentials, path = '/app/') {
-  await page.request.post('/auth/login', { data: { email, password }, failOnStatusCode: true });
+/** Gives the browser the API client's session, so signing out in one signs out both. */
+export function setSessionCookie(page: Page, { baseUrl, token }: AccountClient) {
+  return page
+    .context()
+    .addCookies([
+      { name: 'drawerful_session', value: token, url: baseUrl, httpOnly: true, sameSite: 'Strict' },
+    ]);
+}
+
+/** Sets the session cookie of `account`, and waits for the screen at `path`. */
+export async function signIn(page: Page, account: AccountClient, path = '/app/') {
+  await setSessionCookie(page, account);
   await page.goto(path);
   await page.getByRole('heading').or(page.getByRole('searchbox')).first().waitFor();
 }
@@ -33,11 +38,11 @@ export const test = base.extend<TestFixtures>({
   },
   openSession: async ({ browser }, use) => {
     const contexts: BrowserContext[] = [];
-    await use(async (credentials, path) => {
+    await use(async (account, path) => {
       const context = await browser.newContext();
       contexts.push(context);
       const page = await context.newPage();
-      await signIn(page, credentials, path);
+      await signIn(page, account, path);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

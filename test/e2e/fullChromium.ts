@@ -7,8 +7,13 @@ import { CHROMIUM_ARGUMENTS } from './workerFixtures';
  * permission prompts. It has a camera, and denies every prompt.
  */
 export const test = base.extend({
-  launchOptions: {
-    executablePath: findChromium(),
-    args: [...CHROMIUM_ARGUMENTS, '--deny-permission-prompts'],
+  // Overriding `launchOptions` would restart the workers, which takes longer than a launch per test.
+  context: async ({ playwright }, use) => {
+    const browser = await playwright.chromium.launch({
+      executablePath: findChromium(),
+      args: [...CHROMIUM_ARGUMENTS, '--deny-permission-prompts'],
+    });
+    await use(await browser.newContext());
+    await browser.close();
   },
 });

@@ -2,13 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createPdf } from '../helpers/files';
 import { expect, test } from './fixtures';
+import { describeAtBothWidths } from './viewports';
 
 test.use({ reducedMotion: 'no-preference' });
 
-test(
-  'a new user files a paper, finds it and downloads it unchanged',
-  { tag: '@both' },
-  async ({ page }) => {
+describeAtBothWidths(() => {
+  test('a new user files a paper, finds it and downloads it unchanged', async ({ page }) => {
     const pdf = await createPdf({ pageTexts: ['Diesel', 'Terms'] });
     const pressButton = (name: string | RegExp) =>
       page.getByRole('button', { name, exact: true }).click();
@@ -60,5 +59,5 @@ test(
       expect(download.suggestedFilename()).toBe('Fuel invoice.pdf');
       expect(await readFile(await download.path())).toEqual(pdf);
     });
-  },
-);
+  });
+});

@@ -2,11 +2,14 @@ import { addMember, listNames, uploadDocument } from '../helpers/cabinet';
 import { putLock } from '../helpers/locks';
 import { getButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
+import { describeAtBothWidths } from './viewports';
 
-test(
-  'acceptance 7: a member without sensitive access finds neither HR nor its papers',
-  { tag: '@both' },
-  async ({ server, owner, openSession }) => {
+describeAtBothWidths(() => {
+  test('acceptance 7: a member without sensitive access finds neither HR nor its papers', async ({
+    server,
+    owner,
+    openSession,
+  }) => {
     const member = await addMember(server, owner);
     const sensitiveMember = await addMember(server, owner, { sensitiveAccess: true });
     await uploadDocument(owner, { folderId: owner.folderIds.HR, name: 'Payroll register' });
@@ -24,13 +27,14 @@ test(
     }
     await expect(getButton(sensitivePage, /^Payroll register/)).toBeVisible();
     await expect(memberPage.getByText('Nothing found')).toBeVisible();
-  },
-);
+  });
 
-test(
-  'acceptance 8: a file locked to member A is not listed for member B',
-  { tag: '@both' },
-  async ({ page, server, owner, openSession }) => {
+  test('acceptance 8: a file locked to member A is not listed for member B', async ({
+    page,
+    server,
+    owner,
+    openSession,
+  }) => {
     const memberA = await addMember(server, owner, { displayName: 'Ana' });
     const memberB = await addMember(server, owner, { displayName: 'Ben' });
     const folderId = owner.folderIds.AP;
@@ -54,8 +58,8 @@ test(
 
     await getButton(page, 'History').click();
     await expect(page.getByText('locked it')).toBeVisible();
-  },
-);
+  });
+});
 
 test('the Lock editor opens with the current members checked', async ({ page, server, owner }) => {
   const member = await addMember(server, owner, { displayName: 'Ana' });

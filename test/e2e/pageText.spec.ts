@@ -2,6 +2,7 @@ import { uploadDocument } from '../helpers/cabinet';
 import { createPdf } from '../helpers/files';
 import { waitForReading } from '../helpers/reading';
 import { expect, signIn, test as baseTest } from './fixtures';
+import { describeAtBothWidths } from './viewports';
 
 const PAGE_TEXTS = [
   'Harbor Supply invoice 4471\nInvoice date: March 20, 2026\nDue date: 05/06/2026\nTotal due $120.00',
@@ -32,16 +33,14 @@ test('a result shows the matching page with the word highlighted', async ({
   await expect(result.getByText('gaskets', { exact: true })).toHaveCSS('font-weight', '700');
 });
 
-test(
-  'a result opens at the matching page',
-  { tag: '@both' },
-  async ({ page, owner, uploadInvoice }) => {
+describeAtBothWidths(() => {
+  test('a result opens at the matching page', async ({ page, owner, uploadInvoice }) => {
     await uploadInvoice(owner.folderIds.AP);
     await signIn(page, owner, '/app/search?q=gaskets');
     await page.getByRole('button', { name: /Harbor Supply 4471/ }).click();
     await expect(page.getByRole('img', { name: /^Page 3 of/ })).toBeInViewport({ ratio: 0.9 });
-  },
-);
+  });
+});
 
 test('an ambiguous date offers both candidates', async ({ page, owner, uploadInvoice }) => {
   await signIn(page, owner, `/app/documents/${await uploadInvoice(owner.folderIds.AP)}`);

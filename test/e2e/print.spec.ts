@@ -4,9 +4,6 @@ import { listEvents } from '../helpers/pages';
 import { expect, signIn } from './fixtures';
 import { test } from './fullChromium';
 
-// One worker, because starting another with full Chromium takes longer than a test.
-test.describe.configure({ mode: 'default' });
-
 // Headless Chromium has no print dialog, and terminates a renderer that prints a PDF.
 test.beforeEach(({ page }) =>
   page.addInitScript(() => {

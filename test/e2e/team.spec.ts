@@ -1,3 +1,4 @@
+import { createSecondSession } from '../helpers/apiClient';
 import { addMember, listNames } from '../helpers/cabinet';
 import { expect, signIn, test } from './fixtures';
 
@@ -88,7 +89,7 @@ test('deleting the account returns to Sign in', async ({ page, owner }) => {
 });
 
 test('a person signs out another device', async ({ page, owner }) => {
-  await signIn(page, owner, '/app/account/devices');
+  await signIn(page, await createSecondSession(owner), '/app/account/devices');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeHidden();
   expect((await owner.get('/me')).status).toBe(401);

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { createSecondSession } from '../helpers/apiClient';
 import { addMember, createDocument, requireSuccess, updateDocumentRow } from '../helpers/cabinet';
 import { createJpeg } from '../helpers/files';
 import { putFile } from '../helpers/pages';
@@ -108,7 +109,7 @@ test('deleting the account deletes its unsent pages', async ({ page, owner }) =>
 });
 
 test('an unsent paper is uploaded when its account signs in again', async ({ page, owner }) => {
-  await signIn(page, owner);
+  await signIn(page, await createSecondSession(owner));
   await page.route('**/documents', (route) => route.abort());
   await scanDocument(page);
   await submitDocument(page, 'Send to Filing Basket');

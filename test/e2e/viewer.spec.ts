@@ -4,6 +4,7 @@ import { createOwner, listNames, updateDocumentRow, uploadDocument } from '../he
 import { createJpeg, createPdf } from '../helpers/files';
 import { clickButton } from './buttons';
 import { expect, signIn, test } from './fixtures';
+import { describeAtBothWidths } from './viewports';
 
 /** Uploads "Invoice" to AP, unless `fields` overrides that, and opens it. */
 async function openDocument(page: Page, owner, fields = {}) {
@@ -32,10 +33,11 @@ async function downloadFile(page: Page, buttonName: string) {
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
-test(
-  'acceptance 11: History shows a rename with the old and new names',
-  { tag: '@both' },
-  async ({ page, owner }) => {
+describeAtBothWidths(() => {
+  test('acceptance 11: History shows a rename with the old and new names', async ({
+    page,
+    owner,
+  }) => {
     await openDocument(page, owner);
     await clickButton(page, 'Rename');
     await page.getByRole('textbox', { name: 'Name' }).fill('Acme invoice 1042');
@@ -44,8 +46,8 @@ test(
 
     await expect(page.getByText('renamed it')).toBeVisible();
     await expect(page.getByText('From “Invoice” to “Acme invoice 1042”')).toBeVisible();
-  },
-);
+  });
+});
 
 test('Move puts the document in the chosen folder', async ({ page, owner }) => {
   await openDocument(page, owner);

@@ -4,20 +4,24 @@ import { startAiRecorder, type AiRecorder } from '../helpers/aiRecorder';
 import { startTestServer, type TestServer, type TestServerOptions } from '../helpers/server';
 import { createAuditBusiness, type AuditBusiness } from './accessibility/business';
 import { ContextPool } from './contextPool';
+import { DESKTOP_TAG, DESKTOP_VIEWPORT, PHONE_VIEWPORT } from './viewports';
 
 export const CHROMIUM_ARGUMENTS = [
   '--disable-gpu',
   '--disable-quic',
   // See `ContextPool`.
   '--process-per-site',
-  // A test's page closes before optimized code would repay its compilation.
-  '--js-flags=--no-turbofan',
+  // A test's page closes before optimized code would repay its compilation, and a streamed script
+  // is parsed again even if the renderer has already compiled it.
+  '--js-flags=--no-turbofan --no-maglev --no-script-streaming',
   '--use-fake-device-for-media-stream',
 ];
 
 interface TestFixtures {
   /** `defaultServer`, unless the file selects another one with `test.use`. */
   server: TestServer;
+  /** Whether the test has the tag `@desktop`, which selects the desktop viewport. */
+  isDesktop: boolean;
 }
 
 // Playwright starts new workers for a file that defines a worker fixture, which takes seconds, so
@@ -84,8 +88,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await use(defaultServer);
     defaultServer.clock.resetTime();
   },
+  isDesktop: ({}, use, { tags }) => use(tags.includes(DESKTOP_TAG)),
+  viewport: ({ isDesktop }, use) => use(isDesktop ? DESKTOP_VIEWPORT : PHONE_VIEWPORT),
   baseURL: ({ server }, use) => use(server.url),
-  // Lists every context option that a project or a `test.use` call sets.
+  // Lists every context option that the configuration, a fixture or a `test.use` call sets.
   context: (
     {
       contextPool,
