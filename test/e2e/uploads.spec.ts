@@ -3,6 +3,7 @@ import { createPdf } from '../helpers/files';
 import { getButton } from './buttons';
 import { closeScanner, scanPages, test } from './camera';
 import { expect, signIn } from './fixtures';
+import { DESKTOP_VIEWPORT } from './viewports';
 
 /** Presses a button and answers the file chooser that it opens. */
 async function chooseFiles(page: Page, buttonName: string, contentsByName: Record<string, Buffer>) {
@@ -95,16 +96,30 @@ test('a file of the wrong type is refused while the others are kept', async ({ p
   await expect(page.getByRole('group', { name: 'Document 1' })).toContainText('Lease');
 });
 
-test('discarding a damaged PDF leaves nothing in the Filing Basket', async ({ page, owner }) => {
-  await signIn(page, owner);
-  await openEmptyScan(page);
-  await chooseFiles(page, 'Choose files', { 'Lease.pdf': (await createPdf()).subarray(0, 200) });
-  await getButton(page, 'Finish').click();
-  await getButton(page, 'Send to Filing Basket').click();
-  await expect(page.getByText('This file is damaged or cut off')).toBeVisible();
+test.describe('with a damaged PDF', () => {
+  test.beforeEach(async ({ page, owner }) => {
+    await signIn(page, owner);
+    await openEmptyScan(page);
+    await chooseFiles(page, 'Choose files', { 'Lease.pdf': (await createPdf()).subarray(0, 200) });
+    await getButton(page, 'Finish').click();
+    await getButton(page, 'Send to Filing Basket').click();
+    await expect(page.getByText('This file is damaged or cut off')).toBeVisible();
+  });
 
-  await getButton(page, 'Discard').click();
-  await page.locator('[aria-modal]').getByRole('button', { name: 'Discard' }).click();
+  test('discarding it leaves nothing in the Filing Basket', async ({ page, owner }) => {
+    await getButton(page, 'Discard').click();
+    await page.locator('[aria-modal]').getByRole('button', { name: 'Discard' }).click();
 
-  await expect.poll(async () => (await owner.get('/basket')).body.items).toEqual([]);
+    await expect.poll(async () => (await owner.get('/basket')).body.items).toEqual([]);
+  });
+
+  test("a list's Discard dialog stays open when the window widens", async ({ page }) => {
+    await page.goto('/app/basket');
+    await getButton(page, 'Discard').click();
+
+    await page.setViewportSize(DESKTOP_VIEWPORT);
+    await page.getByRole('link', { name: 'Trash' }).waitFor();
+
+    await expect(page.getByRole('dialog', { name: 'Discard these pages?' })).toBeVisible();
+  });
 });

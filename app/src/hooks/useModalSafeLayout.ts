@@ -22,11 +22,9 @@ export function useModalRegistration(isVisible: boolean): void {
 
 /**
  * Returns `layout`, but defers a change until no modal is open, because another layout can unmount
- * the component that renders the modal. A change from undefined applies at once.
+ * the component that renders the modal. A change from undefined applies at once. Memoize an object.
  */
-export function useModalSafeLayout<Layout extends string | boolean | undefined>(
-  layout: Layout,
-): Layout {
+export function useModalSafeLayout<Layout>(layout: Layout): Layout {
   const [previousLayout, setPreviousLayout] = useState(layout);
   const currentLayout = useSyncExternalStore(subscribeToModalClose, () =>
     openModalCount > 0 ? (previousLayout ?? layout) : layout,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
+import { useLayout } from '../../hooks/useLayout';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 
 interface ScreenProps extends PropsWithChildren {
@@ -17,6 +18,8 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ header, footer, scroll, grouped, children }: ScreenProps): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // The sidebar contains the left inset. A wide screen without a sidebar centers its content.
+  const paddingLeft = useLayout().isWide ? 0 : insets.left;
   const { KeyboardAwareScrollView } = useDevice().components;
 
   return (
@@ -24,7 +27,7 @@ export function Screen({ header, footer, scroll, grouped, children }: ScreenProp
       style={[
         styles.screen,
         grouped && styles.grouped,
-        { paddingLeft: insets.left, paddingRight: insets.right },
+        { paddingLeft, paddingRight: insets.right },
       ]}
     >
       {header}

@@ -8,6 +8,7 @@ import { useListEscapeKey } from '../../hooks/useListEscapeKey';
 import { useListSort } from '../../hooks/useListSort';
 import { useListView } from '../../hooks/useListView';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useModalSafeLayout } from '../../hooks/useModalSafeLayout';
 import { usePendingUploads } from '../../hooks/usePendingUploads';
 import { usePreload } from '../../hooks/usePreload';
 import { useSelection } from '../../hooks/useSelection';
@@ -40,10 +41,11 @@ export function DocumentList({ folderId, query, emptyState }: DocumentListProps)
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [size, handleLayout] = useMeasuredSize();
   const listWidth = size?.width ?? windowWidth - (isWide ? sizes.sidebarWidth : 0);
-  const layout = useMemo(
+  const measuredLayout = useMemo(
     () => getListLayout(view, listWidth, fontScale),
     [view, listWidth, fontScale],
   );
+  const layout = useModalSafeLayout(measuredLayout);
 
   // The server also lists the caller's unfinished uploads; those with a local job have a row above.
   const documents = useMemo(() => {
