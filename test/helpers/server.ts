@@ -25,11 +25,15 @@ const DEFAULT_TASKS = allTasks.filter(
 
 // Starting a worker process takes longer than most test files, so the servers of one test process
 // share them. They exit with that process.
+const SHARED_WORKER_OPTIONS = { idleTimeoutMs: 10 * 60_000 };
 const sharedDecoder = {
-  ...createDecoder({ idleTimeoutMs: 10 * 60_000 }),
+  ...createDecoder(SHARED_WORKER_OPTIONS),
   close: () => Promise.resolve(),
 };
-const sharedPageReader = { ...createPageReader(['eng']), close: () => Promise.resolve() };
+const sharedPageReader = {
+  ...createPageReader(['eng'], SHARED_WORKER_OPTIONS),
+  close: () => Promise.resolve(),
+};
 
 export interface TestServerOptions extends Partial<Dependencies> {
   webRoot?: string;

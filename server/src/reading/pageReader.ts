@@ -20,15 +20,26 @@ export interface PageReader {
   close(): Promise<void>;
 }
 
-function createReaderPool(maxWorkerCount: number): WorkerPool<typeof readerWorker> {
-  const entryUrl = new URL('readerWorker', import.meta.url);
-  return createWorkerPool({ entryUrl, maxWorkerCount, idleTimeoutMs: IDLE_TIMEOUT_MS });
+interface PageReaderOptions {
+  timeoutMs?: number;
+  idleTimeoutMs?: number;
 }
 
-export function createPageReader(languages: string[], timeoutMs = READING_TIMEOUT_MS): PageReader {
+function createReaderPool(
+  maxWorkerCount: number,
+  idleTimeoutMs: number,
+): WorkerPool<typeof readerWorker> {
+  const entryUrl = new URL('readerWorker', import.meta.url);
+  return createWorkerPool({ entryUrl, maxWorkerCount, idleTimeoutMs });
+}
+
+export function createPageReader(
+  languages: string[],
+  { timeoutMs = READING_TIMEOUT_MS, idleTimeoutMs = IDLE_TIMEOUT_MS }: PageReaderOptions = {},
+): PageReader {
   // Two pools, so that a text layer, which takes milliseconds, never waits for OCR.
-  const textLayerPool = createReaderPool(TEXT_LAYER_WORKER_COUNT);
-  const ocrPool = createReaderPool(OCR_WORKER_COUNT);
+  const textLayerPool = createReaderPool(TEXT_LAYER_WORKER_COUNT, idleTimeoutMs);
+  const ocrPool = createReaderPool(OCR_WORKER_COUNT, idleTimeoutMs);
   let activePageCount = 0;
 
   return {

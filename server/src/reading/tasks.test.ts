@@ -51,7 +51,7 @@ async function uploadPdfForOcr(pageCount) {
 function createTimeoutDependencies({ loadAverage = 0 } = {}) {
   const loadAverageSpy = vi.spyOn(os, 'loadavg').mockReturnValue([loadAverage]);
   onTestFinished(() => loadAverageSpy.mockRestore());
-  const pageReader = createPageReader(['eng'], 1);
+  const pageReader = createPageReader(['eng'], { timeoutMs: 1 });
   onTestFinished(() => pageReader.close());
   return { ...server.dependencies, pageReader };
 }
