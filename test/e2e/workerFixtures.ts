@@ -6,14 +6,20 @@ import { createAuditBusiness, type AuditBusiness } from './accessibility/busines
 import { ContextPool } from './contextPool';
 import { DESKTOP_TAG, DESKTOP_VIEWPORT, PHONE_VIEWPORT } from './viewports';
 
+const V8_FLAGS = [
+  // In a test's short-lived page, optimizing repays its cost only in the scanner's pixel loops.
+  '--no-maglev',
+  '--invocation-count-for-turbofan=30000',
+  // A streamed script is parsed again even if the renderer has already compiled it.
+  '--no-script-streaming',
+];
+
 export const CHROMIUM_ARGUMENTS = [
   '--disable-gpu',
   '--disable-quic',
   // See `ContextPool`.
   '--process-per-site',
-  // A test's page closes before optimized code would repay its compilation, and a streamed script
-  // is parsed again even if the renderer has already compiled it.
-  '--js-flags=--no-turbofan --no-maglev --no-script-streaming',
+  `--js-flags=${V8_FLAGS.join(' ')}`,
   '--use-fake-device-for-media-stream',
 ];
 
