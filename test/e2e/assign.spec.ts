@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 import { addMember, uploadDocument, type MemberClient } from '../helpers/cabinet';
-import { createJpeg } from '../helpers/files';
 import { clickButton } from './buttons';
-import { closeScanner, test } from './camera';
-import { expect, signIn } from './fixtures';
+import { choosePhotos } from './filePicker';
+import { expect, signIn, test } from './fixtures';
 
 async function choosePerson(page: Page, fieldName: RegExp, personName: string) {
   await clickButton(page, fieldName);
@@ -53,11 +52,7 @@ test('a due date set in the Viewer reminds the chosen member', async ({ page, se
 test('the member chosen on Review Scan gets the due item', async ({ page, server, owner }) => {
   const member = await addMember(server, owner, { displayName: 'Ben Ortiz' });
   await signIn(page, owner, `/app/scan?folderId=${owner.folderIds.AP}`);
-  await closeScanner(page);
-  const chooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose photos');
-  const photo = { name: 'Bill.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() };
-  await (await chooser).setFiles(photo);
+  await choosePhotos(page);
   await clickButton(page, 'Finish');
   await page.getByRole('textbox', { name: 'Due date' }).fill('2040-03-05');
   await choosePerson(page, /^Remind whom\?:/, 'Ben Ortiz');

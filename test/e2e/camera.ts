@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 import { test as base, expect } from './fixtures';
 
-/** The `test` of fixtures.ts on a touch device, where Scan opens the camera at once. */
-export const test = base.extend({ hasTouch: true, permissions: ['camera'] });
+/** The context options of a touch device, where Scan opens the camera at once. */
+export const CAMERA_OPTIONS = { hasTouch: true, permissions: ['camera'] };
+
+/** The `test` of fixtures.ts with `CAMERA_OPTIONS`. */
+export const test = base.extend(CAMERA_OPTIONS);
 
 export function getScanner(page: Page) {
   return page.getByRole('dialog', { name: 'Scanner' });

@@ -5,24 +5,20 @@ import { addMember, createDocument, requireSuccess, updateDocumentRow } from '..
 import { createJpeg } from '../helpers/files';
 import { putFile } from '../helpers/pages';
 import { getButton } from './buttons';
-import { closeScanner, getScanner, scanPages, test } from './camera';
-import { expect, signIn } from './fixtures';
+import { CAMERA_OPTIONS, closeScanner, getScanner, scanPages } from './camera';
+import { choosePhotos } from './filePicker';
+import { expect, signIn, test } from './fixtures';
 
 function getPendingList(page: Page) {
   return page.getByRole('list', { name: 'Papers not yet sent' });
 }
 
-async function scanDocument(page: Page, pageCount = 1) {
+/** Reaches Review Scan with a document named "Fuel receipt". */
+async function prepareDocument(page: Page, pageCount = 1, addPages = choosePhotos) {
   await getButton(page, 'Scan').click();
-  await scanPages(page, pageCount);
+  await addPages(page, pageCount);
   await getButton(page, 'Finish').click();
   await page.getByLabel('Name', { exact: true }).fill('Fuel receipt');
-}
-
-/** Submits the document in Review Scan and closes the scanner, which then reopens. */
-async function submitDocument(page: Page, buttonName: string) {
-  await getButton(page, buttonName).click();
-  await closeScanner(page);
 }
 
 /** Answers the upload of the second page as the server answers a damaged file. */
@@ -46,34 +42,39 @@ function countStoredFiles(page: Page) {
   );
 }
 
-test('acceptance 6: a scan filed offline waits, then uploads once', async ({
-  page,
-  context,
-  owner,
-}) => {
-  await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
-  await scanDocument(page, 2);
-  await context.setOffline(true);
-  await submitDocument(page, 'File now');
-  await expect(getPendingList(page)).toContainText('Waiting for connection');
+test.describe('with the camera', () => {
+  test.use(CAMERA_OPTIONS);
 
-  await context.setOffline(false);
+  test('acceptance 6: a scan filed offline waits, then uploads once', async ({
+    page,
+    context,
+    owner,
+  }) => {
+    await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
+    await prepareDocument(page, 2, scanPages);
+    await context.setOffline(true);
+    await getButton(page, 'File now').click();
+    await closeScanner(page);
+    await expect(getPendingList(page)).toContainText('Waiting for connection');
 
-  await expect(getPendingList(page)).toBeHidden();
-  const { body } = await owner.get(`/folders/${owner.folderIds.AP}/documents`);
-  expect(body.items).toMatchObject([{ name: 'Fuel receipt', status: 'filed', pageCount: 2 }]);
-});
+    await context.setOffline(false);
 
-test('a scan submitted offline is reported as saved', async ({ page, context, owner }) => {
-  await signIn(page, owner);
-  await scanDocument(page);
-  await context.setOffline(true);
+    await expect(getPendingList(page)).toBeHidden();
+    const { body } = await owner.get(`/folders/${owner.folderIds.AP}/documents`);
+    expect(body.items).toMatchObject([{ name: 'Fuel receipt', status: 'filed', pageCount: 2 }]);
+  });
 
-  await getButton(page, 'Send to Filing Basket').click();
+  test('a scan submitted offline is reported as saved', async ({ page, context, owner }) => {
+    await signIn(page, owner);
+    await prepareDocument(page, 1, scanPages);
+    await context.setOffline(true);
 
-  await expect(
-    getScanner(page).getByText("Saved 1 document to send when you're online"),
-  ).toBeVisible();
+    await getButton(page, 'Send to Filing Basket').click();
+
+    await expect(
+      getScanner(page).getByText("Saved 1 document to send when you're online"),
+    ).toBeVisible();
+  });
 });
 
 test('a paper stays on the Sent list after it is filed out of sight', async ({
@@ -83,8 +84,8 @@ test('a paper stays on the Sent list after it is filed out of sight', async ({
 }) => {
   const member = await addMember(server, owner);
   await signIn(page, member);
-  await scanDocument(page);
-  await submitDocument(page, 'Send to Filing Basket');
+  await prepareDocument(page);
+  await getButton(page, 'Send to Filing Basket').click();
   await getButton(page, 'Sent').click();
   await expect(page.getByText(/^Received /)).toBeVisible();
 
@@ -97,7 +98,8 @@ test('a paper stays on the Sent list after it is filed out of sight', async ({
 
 test('deleting the account deletes its unsent pages', async ({ page, owner }) => {
   await signIn(page, owner);
-  await scanDocument(page);
+  await prepareDocument(page);
+  await expect.poll(() => countStoredFiles(page)).toBe(1);
   await page.goto('/app/account');
   await page.getByRole('button', { name: /Delete account/ }).click();
   await expect(page.getByText('1 unsent paper will be deleted')).toBeVisible();
@@ -111,8 +113,9 @@ test('deleting the account deletes its unsent pages', async ({ page, owner }) =>
 test('an unsent paper is uploaded when its account signs in again', async ({ page, owner }) => {
   await signIn(page, await createSecondSession(owner));
   await page.route('**/documents', (route) => route.abort());
-  await scanDocument(page);
-  await submitDocument(page, 'Send to Filing Basket');
+  await prepareDocument(page);
+  await getButton(page, 'Send to Filing Basket').click();
+  await expect(getPendingList(page)).toBeVisible();
   await page.goto('/app/account');
   await getButton(page, 'Sign out').click();
   await page.locator('[aria-modal]').getByRole('button', { name: 'Sign out' }).click();
@@ -134,9 +137,9 @@ test('a paper whose folder was deleted asks for another destination', async ({
   owner,
 }) => {
   await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
-  await scanDocument(page);
+  await prepareDocument(page);
   await context.setOffline(true);
-  await submitDocument(page, 'File now');
+  await getButton(page, 'File now').click();
   await requireSuccess(owner.delete(`/folders/${owner.folderIds.AP}`));
   await context.setOffline(false);
 
@@ -152,9 +155,9 @@ test.describe('with a refused page', () => {
   test.beforeEach(async ({ page, owner }) => {
     await signIn(page, owner);
     await refuseSecondPage(page);
-    await scanDocument(page, 2);
-    await submitDocument(page, 'Send to Filing Basket');
-    await expect(getPendingList(page)).toContainText('Page 2: This file is damaged.');
+    await prepareDocument(page, 2);
+    await getButton(page, 'Send to Filing Basket').click();
+    await expect(getPendingList(page)).toContainText('IMG_0043.jpg: This file is damaged.');
   });
 
   test('the other pages can be sent', async ({ page, owner }) => {

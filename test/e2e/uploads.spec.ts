@@ -1,36 +1,14 @@
 import type { Page } from '@playwright/test';
 import { createPdf } from '../helpers/files';
 import { getButton } from './buttons';
-import { closeScanner, scanPages, test } from './camera';
-import { expect, signIn } from './fixtures';
+import { chooseFiles, choosePhotos } from './filePicker';
+import { expect, signIn, test } from './fixtures';
 import { DESKTOP_VIEWPORT } from './viewports';
-
-/** Presses a button and answers the file chooser that it opens. */
-async function chooseFiles(page: Page, buttonName: string, contentsByName: Record<string, Buffer>) {
-  const chooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
-  const files = Object.entries(contentsByName).map(([name, buffer]) => ({
-    name,
-    buffer,
-    mimeType: 'application/octet-stream',
-  }));
-  await (await chooser).setFiles(files);
-}
-
-async function scanPage(page: Page, buttonName: string) {
-  await getButton(page, buttonName).click();
-  await scanPages(page, 1);
-}
-
-/** Opens Scan and closes the camera without taking a page. */
-async function openEmptyScan(page: Page) {
-  await getButton(page, 'Scan').click();
-  await closeScanner(page);
-}
 
 test('a scan and its typed name survive a reload', async ({ page, owner }) => {
   await signIn(page, owner);
-  await scanPage(page, 'Scan');
+  await getButton(page, 'Scan').click();
+  await choosePhotos(page);
   await getButton(page, 'Finish').click();
   await page.getByLabel('Name', { exact: true }).fill('Fuel receipt');
   await getButton(page, 'Back').click();
@@ -49,8 +27,8 @@ test('a scan filed offline uploads once, with a second tab open', async ({
 }) => {
   const secondTab = await context.newPage();
   await signIn(secondTab, owner, `/app/folders/${owner.folderIds.AP}`);
-  await page.goto(`/app/folders/${owner.folderIds.AP}`);
-  await scanPage(page, 'Scan');
+  await page.goto(`/app/scan?folderId=${owner.folderIds.AP}`);
+  await choosePhotos(page);
   await getButton(page, 'Finish').click();
   await expect(getButton(page, 'Folder: AP')).toBeVisible();
 
@@ -59,34 +37,13 @@ test('a scan filed offline uploads once, with a second tab open', async ({
   await expect(secondTab.getByText('Waiting for connection')).toBeVisible();
   await context.setOffline(false);
 
-  await expect(secondTab.getByRole('button', { name: /Scan \d{4}-/ })).toBeVisible();
+  await expect(secondTab.getByRole('button', { name: /^IMG_0042/ })).toBeVisible();
   const { body } = await owner.get(`/folders/${owner.folderIds.AP}/documents`);
   expect(body.items).toMatchObject([{ status: 'filed', pageCount: 1 }]);
 });
 
-test('a scan started in HR stays sensitive in the Filing Basket', async ({ page, owner }) => {
-  await signIn(page, owner, `/app/folders/${owner.folderIds.HR}`);
-  await scanPage(page, 'Scan');
-  await getButton(page, 'Finish').click();
-  await getButton(page, 'Send to Filing Basket').click();
-
-  await expect
-    .poll(async () => (await owner.get('/basket')).body.items)
-    .toMatchObject([{ status: 'basket', sensitive: true }]);
-});
-
-test('File now asks for a folder when none is chosen', async ({ page, owner }) => {
-  await signIn(page, owner);
-  await scanPage(page, 'Scan');
-  await getButton(page, 'Finish').click();
-  await getButton(page, 'File now').click();
-
-  await expect(page.getByText('Choose a folder to file this in.')).toBeVisible();
-});
-
 test('a file of the wrong type is refused while the others are kept', async ({ page, owner }) => {
-  await signIn(page, owner);
-  await openEmptyScan(page);
+  await signIn(page, owner, '/app/scan');
   await chooseFiles(page, 'Choose files', {
     'Notes.pdf': Buffer.from('plain text'),
     'Lease.pdf': await createPdf(),
@@ -98,8 +55,7 @@ test('a file of the wrong type is refused while the others are kept', async ({ p
 
 test.describe('with a damaged PDF', () => {
   test.beforeEach(async ({ page, owner }) => {
-    await signIn(page, owner);
-    await openEmptyScan(page);
+    await signIn(page, owner, '/app/scan');
     await chooseFiles(page, 'Choose files', { 'Lease.pdf': (await createPdf()).subarray(0, 200) });
     await getButton(page, 'Finish').click();
     await getButton(page, 'Send to Filing Basket').click();

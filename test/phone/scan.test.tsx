@@ -138,6 +138,19 @@ test('the folder stays preselected for the scan after a filed one', async () => 
   expect(await screen.findByRole('button', { name: 'Folder: AP' })).toBeOnTheScreen();
 });
 
+test('a scan started in HR stays sensitive in the Filing Basket', async () => {
+  await openFolder('HR');
+  await scanPages('Scan', 1);
+  await pressButton('Finish');
+
+  await pressButton('Send to Filing Basket');
+
+  await waitFor(async () => {
+    const { body } = await owner.get('/basket');
+    expect(body.items).toMatchObject([{ status: 'basket', sensitive: true }]);
+  });
+});
+
 test('a draft that cannot be queued stays in Review Scan, with the reason', async () => {
   await scanPages('Scan', 1);
   await pressButton('Finish');
