@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, test } from '@jest/globals';
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { startFakeApi, type FakeApi } from '../fakeApi';
 import { createIncomingFile } from '../helpers/memoryDevice';
@@ -29,6 +29,19 @@ test('acceptance 6: a scan filed offline waits, then uploads once', async () => 
   expect(await screen.findByText(/^Received /)).toBeOnTheScreen();
   const { body } = await fetchAsMember(member, `/folders/${member.folderIds.AP}/documents`);
   expect(body.items).toMatchObject([{ status: 'filed', pageCount: 1 }]);
+});
+
+test('a failed scan of two pages names the refused one', async () => {
+  const pages = [createIncomingFile(JPEG_BYTES, null), createIncomingFile(JPEG_BYTES, null)];
+  const device = await launchApp(api.addMember({}), pages);
+  const body = JSON.stringify({ code: 'unreadable_file', message: 'This file is damaged.' });
+  jest.spyOn(device.files, 'sendFile').mockResolvedValue({ status: 422, body });
+
+  await pressButton('Scan');
+  await pressButton('Finish');
+  await pressButton('Send to Filing Basket');
+
+  expect(await screen.findByText(/Page 1: This file is damaged/)).toBeOnTheScreen();
 });
 
 test('Account opens the Sent list', async () => {
