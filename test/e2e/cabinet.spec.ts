@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { signUp } from '../helpers/apiClient';
-import { addMember, setLock, uploadDocument } from '../helpers/cabinet';
-import { createJpeg } from '../helpers/files';
+import { addMember, insertDocuments, setLock, uploadDocument } from '../helpers/cabinet';
 import { expect, signIn, test } from './fixtures';
 import { describeAtBothWidths } from './viewports';
 
@@ -110,15 +109,10 @@ test('the Bills filter lists only papers with a due date', async ({ page, owner 
   await expect(getCard(page, 'Price list')).toBeHidden();
 });
 
-test('a folder loads its next page on scroll', async ({ page, owner }) => {
-  const fields = { folderId: owner.folderIds.AP, files: [await createJpeg()] };
-  await uploadDocument(owner, { ...fields, name: 'Oldest invoice', paperDate: '2001-01-01' });
-  await Promise.all(
-    Array.from({ length: 35 }, (_, index) =>
-      uploadDocument(owner, { ...fields, name: `Invoice ${index}` }),
-    ),
-  );
-  await signIn(page, owner, `/app/folders/${fields.folderId}`);
+test('a folder loads its next page on scroll', async ({ page, server, owner }) => {
+  const newerNames = Array.from({ length: 35 }, (_, index) => `Invoice ${index}`);
+  await insertDocuments(server, owner, owner.folderIds.AP, ['Oldest invoice', ...newerNames]);
+  await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
   await getCard(page, 'Invoice').first().hover();
 
   await expect(async () => {

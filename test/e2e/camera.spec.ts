@@ -151,11 +151,10 @@ test.describe('the open scanner', () => {
   });
 });
 
-test(
-  'a desktop starts its webcam only on request',
-  { tag: '@desktop' },
-  async ({ browser, owner }) => {
-    const page = await browser.newPage({ hasTouch: false });
+test.describe('without touch', { tag: '@desktop' }, () => {
+  test.use({ hasTouch: false });
+
+  test('the webcam starts only on request', async ({ page, owner }) => {
     await signIn(page, owner, '/app/scan');
     await expect(getButton(page, 'Choose files')).toBeVisible();
     await expect(getScanner(page)).toBeHidden();
@@ -163,9 +162,8 @@ test(
     await getButton(page, 'Use camera').click();
 
     await expect(getScannerButton(page, 'Take picture')).toBeEnabled();
-    await page.close();
-  },
-);
+  });
+});
 
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });

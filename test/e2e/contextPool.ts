@@ -1,9 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 
 type ContextOptions = BrowserContextOptions & { baseURL: string };
 
 interface PooledContext {
   context: BrowserContext;
+  options: ContextOptions;
   /** Stays open between tests, so that the renderer process does too. */
   keepAlivePage: Page;
 }
@@ -14,37 +16,48 @@ function hasFakeClock(page: Page) {
 }
 
 /** Closes the test's pages, and clears their cookies, storage, service worker and offline mode. */
-async function resetContext({ context, keepAlivePage }: PooledContext, origin: string) {
+async function resetContext({ context, options, keepAlivePage }: PooledContext) {
   const testPages = context.pages().filter((page) => page !== keepAlivePage);
   await Promise.all(testPages.map((page) => page.close()));
   await context.setOffline(false);
   const session = await context.newCDPSession(keepAlivePage);
-  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await session.send('Storage.clearDataForOrigin', {
+    origin: options.baseURL,
+    storageTypes: 'all',
+  });
   await session.detach();
 }
 
 /**
- * Reuses one browser context for all tests with equal options. With `--process-per-site`, their
+ * Reuses browser contexts between tests with equal options. With `--process-per-site`, a context's
  * pages share a renderer process, which then compiles the app once instead of once per test.
  */
 export class ContextPool {
-  private readonly idleContexts = new Map<string, PooledContext>();
+  private readonly idleContexts = new Set<PooledContext>();
+  private readonly acquiredContexts = new Set<PooledContext>();
 
   constructor(private readonly browser: Browser) {}
 
-  /** Calls `use` with a context that has no stored data, and resets the context afterwards. */
-  async provideContext(options: ContextOptions, use: (context: BrowserContext) => Promise<void>) {
-    const key = JSON.stringify(options);
-    const pooled = this.idleContexts.get(key) ?? (await this.createContext(options));
-    this.idleContexts.delete(key);
+  /** Returns a context that has no stored data and that nothing else uses. */
+  async acquireContext(options: ContextOptions): Promise<BrowserContext> {
+    const pooled =
+      [...this.idleContexts].find((idle) => isDeepStrictEqual(idle.options, options)) ??
+      (await this.createContext(options));
+    this.idleContexts.delete(pooled);
+    this.acquiredContexts.add(pooled);
+    return pooled.context;
+  }
 
-    await use(pooled.context);
-
-    if (await hasFakeClock(pooled.keepAlivePage)) {
-      await pooled.context.close();
-    } else {
-      await resetContext(pooled, options.baseURL);
-      this.idleContexts.set(key, pooled);
+  /** Resets every acquired context for the next test. */
+  async releaseContexts() {
+    for (const pooled of this.acquiredContexts) {
+      this.acquiredContexts.delete(pooled);
+      if (await hasFakeClock(pooled.keepAlivePage)) {
+        await pooled.context.close();
+      } else {
+        await resetContext(pooled);
+        this.idleContexts.add(pooled);
+      }
     }
   }
 
@@ -52,6 +65,6 @@ export class ContextPool {
     const context = await this.browser.newContext(options);
     const keepAlivePage = await context.newPage();
     await keepAlivePage.goto('/health');
-    return { context, keepAlivePage };
+    return { context, options, keepAlivePage };
   }
 }

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 import { uploadDocument, type MemberClient } from '../helpers/cabinet';
-import { createJpeg } from '../helpers/files';
 import { clickButton } from './buttons';
-import { closeScanner, test } from './camera';
-import { expect, signIn } from './fixtures';
+import { choosePhotos } from './filePicker';
+import { expect, signIn, test } from './fixtures';
 
 function getDueDateInput(page: Page) {
   return page.getByRole('textbox', { name: 'Due date' });
@@ -52,12 +51,7 @@ test('an impossible date blocks Save and keeps the stored date', async ({ page, 
 
 test('Review Scan holds a draft until its date is corrected', async ({ page, owner }) => {
   await signIn(page, owner, '/app/scan');
-  await closeScanner(page);
-  const chooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose photos');
-  await (
-    await chooser
-  ).setFiles({ name: 'Bill.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() });
+  await choosePhotos(page);
   await clickButton(page, 'Finish');
   await getDueDateInput(page).fill('feb 30 2031');
   await clickButton(page, 'Send to Filing Basket');

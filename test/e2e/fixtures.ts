@@ -1,4 +1,4 @@
-import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { AccountClient } from '../helpers/apiClient';
 import { createOwner } from '../helpers/cabinet';
 import { test as base } from './workerFixtures';
@@ -36,15 +36,10 @@ export const test = base.extend<TestFixtures>({
     await use(page);
     expect(uncaughtErrors).toEqual([]);
   },
-  openSession: async ({ browser }, use) => {
-    const contexts: BrowserContext[] = [];
-    await use(async (account, path) => {
-      const context = await browser.newContext();
-      contexts.push(context);
-      const page = await context.newPage();
+  openSession: ({ acquireContext }, use) =>
+    use(async (account, path) => {
+      const page = await (await acquireContext()).newPage();
       await signIn(page, account, path);
       return page;
-    });
-    await Promise.all(contexts.map((context) => context.close()));
-  },
+    }),
 });

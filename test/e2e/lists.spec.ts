@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { createDocument, type MemberClient, uploadDocument } from '../helpers/cabinet';
+import { insertDocuments, type MemberClient, uploadDocument } from '../helpers/cabinet';
+import type { TestServer } from '../helpers/server';
 import { expect, signIn, test } from './fixtures';
 
 const LONG_PRESS_MS = 800;
@@ -26,10 +27,9 @@ async function openShortFolder(page: Page, owner: MemberClient) {
 }
 
 /** Opens AP, which lists "Invoice 120" down to "Invoice 1" on several API pages. */
-async function openLongFolder(page: Page, owner: MemberClient) {
-  for (let invoiceNumber = 1; invoiceNumber <= 120; invoiceNumber++) {
-    await createDocument(owner, { folderId: owner.folderIds.AP, name: `Invoice ${invoiceNumber}` });
-  }
+async function openLongFolder(page: Page, server: TestServer, owner: MemberClient) {
+  const names = Array.from({ length: 120 }, (_, index) => `Invoice ${index + 1}`);
+  await insertDocuments(server, owner, owner.folderIds.AP, names);
   await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);
 }
 
@@ -114,8 +114,8 @@ test.describe('wide layout', { tag: '@desktop' }, () => {
     await expect(page.getByRole('heading', { name: 'Invoice 2' })).toBeVisible();
   });
 
-  test('Select all includes the pages that have not loaded', async ({ page, owner }) => {
-    await openLongFolder(page, owner);
+  test('Select all includes the pages that have not loaded', async ({ page, server, owner }) => {
+    await openLongFolder(page, server, owner);
     await page.getByRole('checkbox', { name: 'Select all' }).click();
 
     await expect(page.getByText('120 selected')).toBeVisible();
@@ -124,9 +124,10 @@ test.describe('wide layout', { tag: '@desktop' }, () => {
   for (const view of ['Table', 'Thumbnails']) {
     test(`${view} keeps an opened document in view as the list narrows`, async ({
       page,
+      server,
       owner,
     }) => {
-      await openLongFolder(page, owner);
+      await openLongFolder(page, server, owner);
       await page.getByRole('radio', { name: view, exact: true }).click();
       await scrollToRow(page, 60);
       await getRow(page, 60).click();
@@ -137,8 +138,8 @@ test.describe('wide layout', { tag: '@desktop' }, () => {
   }
 });
 
-test('Back returns to the same position in a long folder', async ({ page, owner }) => {
-  await openLongFolder(page, owner);
+test('Back returns to the same position in a long folder', async ({ page, server, owner }) => {
+  await openLongFolder(page, server, owner);
   await scrollToRow(page, 60);
   await getRow(page, 60).click();
   await expect(page.getByRole('heading', { name: 'Invoice 60' })).toBeVisible();

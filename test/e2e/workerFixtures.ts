@@ -1,5 +1,5 @@
 import { findHeadlessChromium } from '@drawerful/dev/src/chromium';
-import { test as base } from '@playwright/test';
+import { type BrowserContext, test as base } from '@playwright/test';
 import { startAiRecorder, type AiRecorder } from '../helpers/aiRecorder';
 import { startTestServer, type TestServer, type TestServerOptions } from '../helpers/server';
 import { createAuditBusiness, type AuditBusiness } from './accessibility/business';
@@ -28,6 +28,8 @@ interface TestFixtures {
   server: TestServer;
   /** Whether the test has the tag `@desktop`, which selects the desktop viewport. */
   isDesktop: boolean;
+  /** Returns another empty browser context with the test's options. */
+  acquireContext(): Promise<BrowserContext>;
 }
 
 // Playwright starts new workers for a file that defines a worker fixture, which takes seconds, so
@@ -98,7 +100,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   viewport: ({ isDesktop }, use) => use(isDesktop ? DESKTOP_VIEWPORT : PHONE_VIEWPORT),
   baseURL: ({ server }, use) => use(server.url),
   // Lists every context option that the configuration, a fixture or a `test.use` call sets.
-  context: (
+  acquireContext: async (
     {
       contextPool,
       server,
@@ -111,18 +113,19 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       userAgent,
     },
     use,
-  ) =>
-    contextPool.provideContext(
-      {
-        baseURL: server.url,
-        viewport,
-        hasTouch,
-        permissions,
-        reducedMotion,
-        serviceWorkers,
-        timezoneId,
-        userAgent,
-      },
-      use,
-    ),
+  ) => {
+    const options = {
+      baseURL: server.url,
+      viewport,
+      hasTouch,
+      permissions,
+      reducedMotion,
+      serviceWorkers,
+      timezoneId,
+      userAgent,
+    };
+    await use(() => contextPool.acquireContext(options));
+    await contextPool.releaseContexts();
+  },
+  context: async ({ acquireContext }, use) => use(await acquireContext()),
 });

@@ -115,6 +115,30 @@ export async function updateDocumentRow(
   await server.dependencies.database.update(documents).set(values).where(eq(documents.id, id));
 }
 
+/** Inserts filed documents without pages or search terms. Lists show the last of `names` first. */
+export async function insertDocuments(
+  { clock, dependencies }: TestServer,
+  { businessId, memberId }: MemberClient,
+  folderId: string,
+  names: string[],
+) {
+  const fields = {
+    businessId,
+    folderId,
+    status: 'filed',
+    source: 'scan',
+    reading: 'done',
+    expectedFileCount: 1,
+    paperDate: '2026-01-01',
+    createdBy: memberId,
+    createdAt: clock.now(),
+    updatedAt: clock.now(),
+  } as const;
+  await dependencies.database
+    .insert(documents)
+    .values(names.map((name) => ({ ...fields, id: randomUUID(), name })));
+}
+
 /** Returns a body for POST /documents: by default a one-file scan for the Filing Basket. */
 export function buildDocumentBody(fields: Partial<CreateDocumentBody> = {}): CreateDocumentBody {
   return { id: randomUUID(), folderId: null, source: 'scan', fileCount: 1, ...fields };
