@@ -32,7 +32,9 @@ test('acceptance 6: a scan filed offline waits, then uploads once', async () => 
 });
 
 test('a failed scan of two pages names the refused one', async () => {
-  const pages = [createIncomingFile(JPEG_BYTES, null), createIncomingFile(JPEG_BYTES, null)];
+  const pages = [1, 2].map((number) =>
+    createIncomingFile(Buffer.concat([JPEG_BYTES, Buffer.of(number)]), null),
+  );
   const device = await launchApp(api.addMember({}), pages);
   const body = JSON.stringify({ code: 'unreadable_file', message: 'This file is damaged.' });
   jest.spyOn(device.files, 'sendFile').mockResolvedValue({ status: 422, body });
