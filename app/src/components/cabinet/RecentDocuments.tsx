@@ -1,6 +1,7 @@
 import type { Cabinet } from '@drawerful/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRecentDocuments } from '../../hooks/useRecentDocuments';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { DocumentRow } from '../documents/DocumentRow';
@@ -24,9 +25,15 @@ export function RecentDocuments({ cabinet }: { cabinet: Cabinet }): ReactElement
           document={document}
           location={getLocationName(cabinet, document.folderId)}
           lockedContainer={findLockedContainer(cabinet, document.folderId)}
+          style={styles.card}
           onPress={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
         />
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // As tall as the tallest card in its row.
+  card: { flexGrow: 1 },
+});

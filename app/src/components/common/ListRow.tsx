@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
@@ -26,6 +26,7 @@ interface ListRowProps extends PropsWithChildren {
   /** Tints the row like `selected`, without announcing it as the current one. */
   highlighted?: boolean;
   buttonProps?: Pick<TouchableProps, 'ref' | 'onFocus' | 'onLongPress'>;
+  style?: StyleProp<ViewStyle>;
   onPress?(): void;
 }
 
@@ -41,6 +42,7 @@ export function ListRow({
   selected,
   highlighted,
   buttonProps,
+  style,
   children,
   onPress,
 }: ListRowProps): ReactElement {
@@ -65,7 +67,7 @@ export function ListRow({
   );
 
   return (
-    <Card style={[styles.card, (selected || highlighted) && styles.selected]}>
+    <Card style={[styles.card, (selected || highlighted) && styles.selected, style]}>
       {leadingAction}
       {onPress ? (
         <Touchable
@@ -89,6 +91,7 @@ const createStyles = defineStyles(({ colors, radii, spacing, tints }) => ({
   selected: { borderColor: colors.primary, backgroundColor: tints.primary },
   main: {
     flex: 1,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.ms,

@@ -1,5 +1,6 @@
 import type { DocumentSummary, PageMatch } from '@drawerful/contract';
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { ListRow } from '../common';
 import { AccessIcons } from './AccessIcons';
 import { describeDocument } from './describeDocument';
@@ -14,6 +15,7 @@ interface DocumentRowProps extends Partial<ItemViewProps> {
   location?: string;
   /** The page that matched a search. */
   match?: PageMatch | null;
+  style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
 
@@ -26,6 +28,7 @@ export function DocumentRow({
   match,
   checkbox,
   buttonProps,
+  style,
   onPress,
 }: DocumentRowProps): ReactElement {
   return (
@@ -38,6 +41,7 @@ export function DocumentRow({
       selected={isOpen}
       highlighted={isChecked}
       buttonProps={buttonProps}
+      style={style}
       onPress={onPress}
     >
       {match && <PageSnippet match={match} showsPageNumber={document.pageCount > 1} />}
