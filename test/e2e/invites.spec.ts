@@ -57,15 +57,18 @@ test('an invite carries the chosen folders', async ({ page, owner }) => {
   ]);
 });
 
-test("an owner copies a pending invite's link", async ({ page, context, server, owner }) => {
-  const { email, code } = await createInvite(owner, createEmailAddress());
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await signIn(page, owner, '/app/team');
-  await page.getByRole('button', { name: email }).click();
-  await getButton(page, 'Copy link').click();
-  await expect
-    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-    .toBe(`${server.url}/app/join?code=${code}`);
+test.describe('with clipboard access', () => {
+  test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+  test("an owner copies a pending invite's link", async ({ page, server, owner }) => {
+    const { email, code } = await createInvite(owner, createEmailAddress());
+    await signIn(page, owner, '/app/team');
+    await page.getByRole('button', { name: email }).click();
+    await getButton(page, 'Copy link').click();
+    await expect
+      .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+      .toBe(`${server.url}/app/join?code=${code}`);
+  });
 });
 
 test('the code card says when the invite was not mailed', async ({ page, server, owner }) => {

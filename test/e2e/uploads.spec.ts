@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { createPdf } from '../helpers/files';
 import { getButton } from './buttons';
 import { chooseFiles, choosePhotos } from './filePicker';
