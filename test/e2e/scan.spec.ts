@@ -3,6 +3,7 @@ import { type MemberClient, uploadDocument } from '../helpers/cabinet';
 import { computeSha256, createJpeg } from '../helpers/files';
 import { getButton } from './buttons';
 import { closeScanner, getScanner, getScannerButton, scanPages, test } from './camera';
+import { chooseFiles } from './filePicker';
 import { expect, signIn } from './fixtures';
 
 async function clickButtons(page: Page, ...names: string[]) {
@@ -14,10 +15,8 @@ async function addThreePhotos(page: Page, owner: MemberClient) {
   const photos = await Promise.all([createJpeg(), createJpeg(), createJpeg()]);
   await signIn(page, owner, '/app/scan');
   await closeScanner(page);
-  const chooser = page.waitForEvent('filechooser');
-  await clickButtons(page, 'Choose photos');
-  const files = photos.map((buffer) => ({ name: 'Lease.jpg', mimeType: 'image/jpeg', buffer }));
-  await (await chooser).setFiles(files);
+  const entries = photos.map((photo, index) => [`Lease ${index}.jpg`, photo]);
+  await chooseFiles(page, 'Choose photos', Object.fromEntries(entries));
   await expect(getButton(page, 'Edit page 3 of document 1')).toBeVisible();
   return photos.map(computeSha256);
 }
