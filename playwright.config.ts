@@ -21,7 +21,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     // Precaching slows every test, so a test that needs the service worker allows it.
     serviceWorkers: 'block',
-    // Saves waiting for each sheet's animation. `journey.spec.ts` keeps the animations.
+    // Saves waiting for each sheet's and toast's animation. `journey.spec.ts` keeps the animations.
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
   },

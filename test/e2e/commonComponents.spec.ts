@@ -15,6 +15,21 @@ test('opening a sheet logs no console warning', async ({ page, owner }) => {
   expect(warnings).toEqual([]);
 });
 
+test('with Reduce Motion, a toast is opaque in its first frame', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await getButton(page, 'Add drawer').click();
+  await page.getByRole('textbox').fill('Archive');
+  const firstOpacity = page.waitForFunction(() => {
+    const containers = [...document.querySelectorAll('[data-testid=toastAnimatedContainer]')];
+    const container = containers.find(({ textContent }) => textContent);
+    return container && getComputedStyle(container).opacity;
+  });
+
+  await getButton(page, 'Add').click();
+
+  expect(await (await firstOpacity).jsonValue()).toBe('1');
+});
+
 test("a folder's filter chips fit on one row", { tag: '@desktop' }, async ({ page, owner }) => {
   await uploadDocument(owner, { folderId: owner.folderIds.AP });
   await signIn(page, owner, `/app/folders/${owner.folderIds.AP}`);

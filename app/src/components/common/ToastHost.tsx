@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastAnimationConfig, type ToastConfig } from 'react-native-toast-message';
 import { spacing } from '../../constants/theme';
+import { useIsMotionReduced } from '../../context/MotionContext';
 import { restoreActiveToast } from '../../utils/toast';
 import { ToastMessage } from './ToastMessage';
 
@@ -14,6 +15,8 @@ const TOAST_CONFIG: ToastConfig = {
     params.isVisible && <ToastMessage {...params} tone="error" icon="alert-circle" />,
 };
 
+const NO_ANIMATION: ToastAnimationConfig = { type: 'timing', duration: 0 };
+
 interface ToastHostProps {
   /** Shows a toast from before this host mounted. For a host that covers all others, or the first. */
   adoptsActiveToast?: boolean;
@@ -22,9 +25,16 @@ interface ToastHostProps {
 /** Renders toasts in the header's row. The app mounts one host, and each open modal another. */
 export function ToastHost({ adoptsActiveToast }: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
   useEffect(() => {
     if (adoptsActiveToast) restoreActiveToast();
     return restoreActiveToast;
   }, [adoptsActiveToast]);
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.xs} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + spacing.xs}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
 }
