@@ -11,8 +11,12 @@ export default {
       { configFile: './app/babel.config.js', plugins: ['@babel/plugin-transform-dynamic-import'] },
     ],
   },
-  // These packages publish ES modules or Flow, so Babel must compile them.
-  transformIgnorePatterns: ['node_modules/(?!@?react-native|@react-navigation)'],
+  transformIgnorePatterns: [
+    // These packages publish ES modules or Flow, so Babel must compile them.
+    'node_modules/(?!@?react-native|@react-navigation)',
+    // React's renderer is already compiled, and would take Babel seconds.
+    'node_modules/react-native/Libraries/Renderer/implementations/',
+  ],
   // Each worker would compile React Native separately.
   maxWorkers: 1,
   testTimeout: 120_000,

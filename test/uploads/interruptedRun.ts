@@ -28,6 +28,8 @@ interface RunOptions {
 export async function runWithInterruptions({ seed, scans, createTransport }: RunOptions) {
   const device = createMemoryDevice();
   const database = new Database();
+  // sql.js would otherwise create, lock and delete an emulated journal file for each transaction.
+  database.run('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
   const injector = createFaultInjector(seed);
   const requests = Object.entries(createTransport(device.files));
   const transport = Object.fromEntries(
