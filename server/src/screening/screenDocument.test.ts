@@ -17,9 +17,6 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { filePages, pages } from '../pages/tables';
 import { screenDocumentTask } from './tasks';
 
-/** Without a pause, polling takes the CPU from the low-priority reader process. */
-const POLL_INTERVAL_MS = 10;
-
 let server: TestServer;
 let owner: MemberClient;
 let colleague: MemberClient;
@@ -53,7 +50,7 @@ async function getHoldReason(id: string) {
 }
 
 /** Polls the colleague's basket during and after `operation`, and returns every name it listed. */
-async function collectVisibleNames(operation: Promise<unknown>) {
+async function collectVisibleNames(operation: Promise<unknown>, pollIntervalMs: number) {
   const names: string[] = [];
   let isSettled = false;
   const trackedOperation = operation.finally(() => {
@@ -61,21 +58,22 @@ async function collectVisibleNames(operation: Promise<unknown>) {
   });
   while (!isSettled) {
     names.push(...(await listNames(colleague, '/basket')));
-    await delay(POLL_INTERVAL_MS);
+    await delay(pollIntervalMs);
   }
   await trackedOperation;
   return [...names, ...(await listNames(colleague, '/basket'))];
 }
 
+// OCR takes seconds, and frequent polling would take the CPU from the low-priority reader process.
 describe.each([
-  ['PDF', createTextPdf],
-  ['scan', createTextScan],
-])('a %s', (_, createFile) => {
+  { fileType: 'PDF', createFile: createTextPdf, pollIntervalMs: 10 },
+  { fileType: 'scan', createFile: createTextScan, pollIntervalMs: 100 },
+])('a $fileType', ({ createFile, pollIntervalMs }) => {
   it.each(['W-2', 'pay stub', 'I-9', "doctor's note"] as const)(
     'is never visible to a colleague: %s',
     async (kind) => {
       const upload = uploadAndRead(await createFile(PERSONAL_PAPERS[kind]));
-      expect(await collectVisibleNames(upload)).toEqual([]);
+      expect(await collectVisibleNames(upload, pollIntervalMs)).toEqual([]);
       expect(await getHoldReason(await upload)).toBe('personal');
     },
   );
