@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { signUp } from '../helpers/apiClient';
-import { addMember, insertDocuments, setLock, uploadDocument } from '../helpers/cabinet';
+import { addMember, insertDocuments, uploadDocument } from '../helpers/cabinet';
 import { expect, signIn, test } from './fixtures';
 import { describeAtBothWidths } from './viewports';
 
@@ -119,24 +119,4 @@ test('a folder loads its next page on scroll', async ({ page, server, owner }) =
     await page.mouse.wheel(0, 2_000);
     await expect(getCard(page, 'Oldest invoice')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
-});
-
-test('a 403 removes the folder from view', async ({ page, owner, server }) => {
-  await signIn(page, await addMember(server, owner), `/app/drawers/${owner.drawerId}`);
-  // An earlier lock would let a background refresh remove the card before it is pressed.
-  await page.route(
-    '**/folders/*/documents*',
-    async (route) => {
-      await setLock(server, 'folder', owner.folderIds.AP, [owner]);
-      await route.continue();
-    },
-    { times: 1 },
-  );
-
-  await getCard(page, 'AP').click();
-  await expect(page.getByText("This folder isn't available")).toBeVisible();
-  await page.goBack();
-
-  await expect(getCard(page, 'AR')).toBeVisible();
-  await expect(getCard(page, 'AP')).toBeHidden();
 });

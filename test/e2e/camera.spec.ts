@@ -49,6 +49,10 @@ function getVideoTrack(page: Page) {
     .evaluateHandle((video: HTMLVideoElement) => (video.srcObject as MediaStream).getTracks()[0]);
 }
 
+function getPlaybackTime(page: Page) {
+  return page.getByLabel('Camera view').evaluate((video: HTMLVideoElement) => video.currentTime);
+}
+
 test.describe('the open scanner', () => {
   test.beforeEach(async ({ page, owner }) => {
     await signIn(page, owner);
@@ -124,7 +128,7 @@ test.describe('the open scanner', () => {
     await expect.poll(() => videoTrack.evaluate((track) => track?.readyState)).toBe('ended');
   });
 
-  test('reuses the camera stream for the next document', async ({ page }) => {
+  test('keeps playing the same camera stream for the next document', async ({ page }) => {
     const firstTrack = await getVideoTrack(page);
 
     await scanPages(page, 1);
@@ -132,16 +136,8 @@ test.describe('the open scanner', () => {
 
     const nextTrack = await getVideoTrack(page);
     expect(await nextTrack.evaluate((track, first) => track === first, firstTrack)).toBe(true);
-  });
-
-  test('plays a live picture for the next document', async ({ page }) => {
-    await scanPages(page, 1);
-    await sendToBasket(page);
-
-    const video = page.getByLabel('Camera view');
-    const getPlaybackTime = () => video.evaluate((video: HTMLVideoElement) => video.currentTime);
-    const startTime = await getPlaybackTime();
-    await expect.poll(getPlaybackTime).toBeGreaterThan(startTime);
+    const startTime = await getPlaybackTime(page);
+    await expect.poll(() => getPlaybackTime(page)).toBeGreaterThan(startTime);
   });
 
   test("closes on the browser's Back button", async ({ page }) => {

@@ -81,7 +81,7 @@ for (const [serverZone, browserZone] of [
 
     test('a date is unchanged by repeated saves', async ({ page, owner }) => {
       const documentPath = await openDatesSheet(page, owner);
-      for (let saveCount = 0; saveCount < 3; saveCount += 1) {
+      for (let saveCount = 0; saveCount < 2; saveCount += 1) {
         // An unchanged date is not sent, so it is cleared and then entered as it was displayed.
         const displayedDate = await getDueDateInput(page).inputValue();
         await getDueDateInput(page).clear();

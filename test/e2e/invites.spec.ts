@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
 import { createEmailAddress, signUp } from '../helpers/apiClient';
 import { addMember, createOwner } from '../helpers/cabinet';
-import { createJpeg } from '../helpers/files';
 import { createInvite } from '../helpers/invites';
 import { getButton } from './buttons';
+import { choosePhotos } from './filePicker';
 import { expect, signIn, test } from './fixtures';
 
 async function fillField(page: Page, label: string, value: string) {
@@ -156,15 +156,7 @@ test('a "Send in only" member is offered only the Filing Basket', async ({
   owner,
 }) => {
   await signIn(page, await addMember(server, owner, { allowedDrawerIds: [] }), '/app/scan');
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose files').click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'Receipt.jpg',
-    mimeType: 'image/jpeg',
-    buffer: Buffer.from(await createJpeg()),
-  });
+  await choosePhotos(page);
   await getButton(page, 'Finish').click();
   await expect(getButton(page, 'Send to Filing Basket')).toBeVisible();
   await expect(getButton(page, 'File now')).toBeHidden();

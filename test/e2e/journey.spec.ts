@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createPdf } from '../helpers/files';
+import { chooseFiles } from './filePicker';
 import { expect, test } from './fixtures';
 import { describeAtBothWidths } from './viewports';
 
@@ -30,11 +31,7 @@ describeAtBothWidths(() => {
 
     await test.step('upload and file a PDF', async () => {
       await pressButton('Scan');
-      const fileChooser = page.waitForEvent('filechooser');
-      await pressButton('Choose files');
-      await (
-        await fileChooser
-      ).setFiles({ name: 'Fuel invoice.pdf', mimeType: 'application/pdf', buffer: pdf });
+      await chooseFiles(page, 'Choose files', { 'Fuel invoice.pdf': pdf });
       await pressButton('Finish');
       await pressButton(/^Folder/);
       await page.getByRole('radio', { name: /^AP/ }).click();

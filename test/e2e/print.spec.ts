@@ -18,25 +18,16 @@ test.beforeEach(({ page }) =>
   }),
 );
 
-async function printPdf(page, owner, pdf: Buffer) {
-  const document = await uploadDocument(owner, { folderId: owner.folderIds.AP, files: [pdf] });
-  await signIn(page, owner, `/app/documents/${document.id}`);
-  await page.getByRole('button', { name: 'Print' }).click();
-  return document;
-}
-
-test("Print prints a frame that holds the document's PDF", async ({ page, owner }) => {
+test("Print prints an audited copy of the document's PDF", async ({ page, owner }) => {
   const pdf = await createPdf();
-  await printPdf(page, owner, pdf);
+  const { id } = await uploadDocument(owner, { folderId: owner.folderIds.AP, files: [pdf] });
+  await signIn(page, owner, `/app/documents/${id}`);
+
+  await page.getByRole('button', { name: 'Print' }).click();
 
   const byteCount = await page
     .locator('iframe[data-printed]')
     .evaluate(async (frame: HTMLIFrameElement) => (await (await fetch(frame.src)).blob()).size);
   expect(byteCount).toBe(pdf.length);
-});
-
-test('Print writes a "share" event', async ({ page, owner }) => {
-  const document = await printPdf(page, owner, await createPdf());
-
-  await expect.poll(() => listEvents(owner, document.id, 'share')).toHaveLength(1);
+  expect(await listEvents(owner, id, 'share')).toHaveLength(1);
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addMember, type MemberClient, uploadDocument } from '../helpers/cabinet';
+import { getFirstReviewItem, updateReviewItem } from '../helpers/review';
 import { expect, signIn, test } from './fixtures';
 
 const PAST_DATE = '2020-03-05';
@@ -8,23 +9,15 @@ function uploadOverdueBill(member: MemberClient, name = 'Fuel bill') {
   return uploadDocument(member, { folderId: member.folderIds.AP, name, dueDate: PAST_DATE });
 }
 
+async function uploadPaidBill(member: MemberClient) {
+  const bill = await uploadOverdueBill(member);
+  const { id } = await getFirstReviewItem(member);
+  await updateReviewItem(member, id, { status: 'done' });
+  return bill;
+}
+
 function getItemCard(page: Page) {
   return page.getByRole('group', { name: 'Fuel bill' });
-}
-
-async function markBillDone(page: Page) {
-  await getItemCard(page).getByRole('button', { name: 'Mark done' }).click();
-  await expect(getItemCard(page)).toBeHidden();
-}
-
-async function passBill(page: Page, displayName: string, note: string) {
-  await page.getByRole('button', { name: 'Pass to…' }).click();
-  await page.getByRole('button', { name: 'Who takes it next?' }).click();
-  await page.getByRole('radio', { name: displayName }).click();
-  await expect(page.getByRole('radiogroup', { name: 'People' })).toBeHidden();
-  await page.getByLabel('Note (optional)').fill(note);
-  await page.getByRole('button', { name: 'Mark done and pass on' }).click();
-  await expect(page.getByText('Nothing to review')).toBeVisible();
 }
 
 test('the count on Cabinet opens the basket', async ({ page, owner }) => {
@@ -39,7 +32,8 @@ test('the count on Cabinet opens the basket', async ({ page, owner }) => {
 test('a completed bill shows Paid instead of its due date', async ({ page, owner }) => {
   await uploadOverdueBill(owner);
   await signIn(page, owner, '/app/review');
-  await markBillDone(page);
+  await getItemCard(page).getByRole('button', { name: 'Mark done' }).click();
+  await expect(getItemCard(page)).toBeHidden();
 
   await page.goto(`/app/folders/${owner.folderIds.AP}`);
 
@@ -49,11 +43,9 @@ test('a completed bill shows Paid instead of its due date', async ({ page, owner
 });
 
 test('Unpaid only omits a paid bill', async ({ page, owner }) => {
-  await uploadOverdueBill(owner);
+  await uploadPaidBill(owner);
   await uploadOverdueBill(owner, 'Water bill');
-  await signIn(page, owner, '/app/review');
-  await markBillDone(page);
-  await page.goto(`/app/folders/${owner.folderIds.AP}?type=bills`);
+  await signIn(page, owner, `/app/folders/${owner.folderIds.AP}?type=bills`);
   await expect(page.getByText('Fuel bill').filter({ visible: true })).toBeVisible();
 
   await page.getByRole('switch', { name: 'Unpaid only' }).click();
@@ -64,10 +56,8 @@ test('Unpaid only omits a paid bill', async ({ page, owner }) => {
 });
 
 test('Mark unpaid returns a paid bill to the basket', async ({ page, owner }) => {
-  const bill = await uploadOverdueBill(owner);
-  await signIn(page, owner, '/app/review');
-  await markBillDone(page);
-  await page.goto(`/app/documents/${bill.id}`);
+  const bill = await uploadPaidBill(owner);
+  await signIn(page, owner, `/app/documents/${bill.id}`);
 
   await page.getByRole('button', { name: 'Mark unpaid' }).click();
 
@@ -100,19 +90,25 @@ test('Pass to… gives the payer the bill and the note', async ({
   await uploadOverdueBill(owner);
   await signIn(page, owner, '/app/review');
 
-  await passBill(page, 'Marco Diaz', 'Approved');
+  await page.getByRole('button', { name: 'Pass to…' }).click();
+  await page.getByRole('button', { name: 'Who takes it next?' }).click();
+  await page.getByRole('radio', { name: 'Marco Diaz' }).click();
+  await expect(page.getByRole('radiogroup', { name: 'People' })).toBeHidden();
+  await page.getByLabel('Note (optional)').fill('Approved');
+  await page.getByRole('button', { name: 'Mark done and pass on' }).click();
+  await expect(page.getByText('Nothing to review')).toBeVisible();
 
   const payerPage = await openSession(payer, '/app/review');
   await expect(getItemCard(payerPage)).toContainText('“Approved”');
 });
 
 test('History shows to whom a bill was passed, with the note', async ({ page, server, owner }) => {
-  await addMember(server, owner, { displayName: 'Marco Diaz' });
+  const payer = await addMember(server, owner, { displayName: 'Marco Diaz' });
   const bill = await uploadOverdueBill(owner);
-  await signIn(page, owner, '/app/review');
-  await passBill(page, 'Marco Diaz', 'Approved');
+  const { id } = await getFirstReviewItem(owner);
+  await updateReviewItem(owner, id, { status: 'done', passToId: payer.memberId, note: 'Approved' });
 
-  await page.goto(`/app/documents/${bill.id}/history`);
+  await signIn(page, owner, `/app/documents/${bill.id}/history`);
 
   await expect(page.getByText('passed on the payment')).toBeVisible();
   await expect(page.getByText('To Marco Diaz')).toBeVisible();

@@ -54,6 +54,7 @@ test.describe('with the camera', () => {
     await prepareDocument(page, 2, scanPages);
     await context.setOffline(true);
     await getButton(page, 'File now').click();
+    await expect(getScanner(page)).toContainText("Saved 1 document to send when you're online");
     await closeScanner(page);
     await expect(getPendingList(page)).toContainText('Waiting for connection');
 
@@ -62,18 +63,6 @@ test.describe('with the camera', () => {
     await expect(getPendingList(page)).toBeHidden();
     const { body } = await owner.get(`/folders/${owner.folderIds.AP}/documents`);
     expect(body.items).toMatchObject([{ name: 'Fuel receipt', status: 'filed', pageCount: 2 }]);
-  });
-
-  test('a scan submitted offline is reported as saved', async ({ page, context, owner }) => {
-    await signIn(page, owner);
-    await prepareDocument(page, 1, scanPages);
-    await context.setOffline(true);
-
-    await getButton(page, 'Send to Filing Basket').click();
-
-    await expect(
-      getScanner(page).getByText("Saved 1 document to send when you're online"),
-    ).toBeVisible();
   });
 });
 
