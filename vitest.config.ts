@@ -19,7 +19,7 @@ export default defineConfig({
         test: {
           ...TIMEOUTS,
           name: 'shared',
-          globalSetup: 'test/helpers/templateDatabase.ts',
+          globalSetup: ['test/helpers/templateDatabase.ts', 'test/helpers/runDirectory.ts'],
           include: ['{app,bench,contract,dev,server,test}/**/*.test.ts'],
           exclude: [...defaultExclude, ...ISOLATED_FILES],
           // The files of one worker share the loaded server code, so they cannot use `vi.mock`.

@@ -27,6 +27,7 @@ export default defineConfig({
             'server/src/invites/acceptInvite.test.ts',
             'server/src/trash/trash.test.ts',
           ],
+          globalSetup: 'test/helpers/runDirectory.ts',
           // `startTestServer` then alternates the requests between two servers.
           env: { TEST_TWO_SERVERS: '1' },
           isolate: false,

@@ -1,5 +1,5 @@
 import type { MemberAccess, UpdateDocumentBody } from '@drawerful/contract';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import {
   addMember,
   createOwner,
@@ -8,17 +8,13 @@ import {
   requireSuccess,
   uploadDocument,
 } from '../helpers/cabinet';
-import { startTestServer, type TestServer } from '../helpers/server';
+import { getSharedServer } from '../helpers/sharedServer';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 let member: MemberClient;
 let documentPath: string;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
   member = await addMember(server, owner);

@@ -1,11 +1,11 @@
 // Random locks, moves, deletions and changes of access, all sent through the API.
 import type { Cabinet, DocumentSummary, ItemAccess } from '@drawerful/contract';
 import fc from 'fast-check';
-import { afterAll, assert, beforeAll, expect, it } from 'vitest';
+import { assert, beforeAll, expect, it } from 'vitest';
 import { canSeeDocument, type MemberFields } from '../fakeApi/visibility';
 import type { ApiClient } from '../helpers/apiClient';
 import { requireSuccess } from '../helpers/cabinet';
-import { startTestServer, type TestServer } from '../helpers/server';
+import { getSharedServer } from '../helpers/sharedServer';
 import {
   type BusinessState,
   computeExpectedIds,
@@ -32,7 +32,7 @@ const runArbitrary = fc.record({
   }),
 });
 
-let server: TestServer;
+const server = await getSharedServer();
 const runs: Awaited<ReturnType<typeof runOperations>>[] = [];
 
 /** Returns the state before and after each operation, and the final state. */
@@ -51,12 +51,10 @@ async function runOperations({ plan, operations }: GeneratedValue<typeof runArbi
 }
 
 beforeAll(async () => {
-  server = await startTestServer();
   for (const run of fc.sample(runArbitrary, { seed: 1, numRuns: BUSINESS_COUNT, unbiased: true })) {
     runs.push(await runOperations(run));
   }
 });
-afterAll(() => server.close());
 
 function listSteps() {
   return runs.flatMap((run) => run.steps);

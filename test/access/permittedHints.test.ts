@@ -1,6 +1,6 @@
 // The only refusals that may depend on a hidden document. Each has a fixed body that cannot name it.
 import { ERROR_DEFINITIONS, type ErrorCode } from '@drawerful/contract';
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import {
   addMember,
   buildDocumentBody,
@@ -9,16 +9,12 @@ import {
   setLock,
   uploadDocument,
 } from '../helpers/cabinet';
-import { startTestServer, type TestServer } from '../helpers/server';
+import { getSharedServer } from '../helpers/sharedServer';
 
-let server: TestServer;
+const server = await getSharedServer();
 let excludedOwner: MemberClient;
 let documentId: string;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   const owner = await createOwner(server);
   excludedOwner = await addMember(server, owner, { role: 'owner' });

@@ -2,6 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { executeAdminStatement, getDatabaseUrl } from '@drawerful/dev/src/postgresServer';
 import { sql } from 'drizzle-orm';
 
+export function dropTestDatabase(name: string) {
+  return executeAdminStatement(sql`drop database ${sql.identifier(name)} with (force)`);
+}
+
 /** Creates a database with a unique name, as a copy of `templateName`: by default empty. */
 export async function createTestDatabase(templateName = 'template0') {
   const name = `drawerful_test_${randomBytes(8).toString('hex')}`;
@@ -11,9 +15,5 @@ export async function createTestDatabase(templateName = 'template0') {
   // No test stops PostgreSQL, so none depends on a commit's flush to disk.
   const url = new URL(getDatabaseUrl(name));
   url.searchParams.set('options', '--synchronous_commit=off');
-  return {
-    name,
-    url: url.href,
-    drop: () => executeAdminStatement(sql`drop database ${sql.identifier(name)} with (force)`),
-  };
+  return { name, url: url.href, drop: () => dropTestDatabase(name) };
 }

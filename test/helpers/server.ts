@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startSmtpServer } from '@drawerful/dev/src/smtpServer';
@@ -69,7 +69,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const clock = new TestClock();
   const mailbox = new Mailbox();
   const database = await createTestDatabase(process.env.TEST_TEMPLATE_DATABASE);
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'drawerful-test-'));
+  const temporaryDirectory = path.join(process.env.TEST_RUN_DIRECTORY ?? tmpdir(), database.name);
+  await mkdir(temporaryDirectory);
   const smtpServer = await startSmtpServer({
     onMessage: (message) => mailbox.messages.push(message),
   });

@@ -11,23 +11,21 @@ import {
   type ImportRecord,
 } from '@drawerful/app/src/services/import/importRecord';
 import { createRecordScope } from '@drawerful/app/src/services/records/recordScope';
-import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createOwner, type MemberClient } from '../helpers/cabinet';
 import { createPdf } from '../helpers/files';
 import { createIncomingFile } from '../helpers/memoryDevice';
-import { startTestServer, type TestServer } from '../helpers/server';
+import { getSharedServer } from '../helpers/sharedServer';
 import { createSignedInDevice } from './serverDevice';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 let client: Awaited<ReturnType<typeof createSignedInDevice>>;
 let pdf: Buffer;
 
 beforeAll(async () => {
-  server = await startTestServer();
   pdf = await createPdf();
 });
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
   client = await createSignedInDevice(owner);

@@ -2,20 +2,15 @@ import { acceptFile } from '@drawerful/app/src/services/fileIntake';
 import { runBackgroundUploads } from '@drawerful/app/src/services/uploads/backgroundUploads';
 import { buildPutJobChange } from '@drawerful/app/src/services/uploads/uploadJob';
 import { MAX_FILE_BYTES } from '@drawerful/contract';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createOwner, requireSuccess } from '../helpers/cabinet';
 import { computeSha256, createJpeg, createPdf, padFile } from '../helpers/files';
 import { createIncomingFile } from '../helpers/memoryDevice';
-import { startTestServer, type TestServer } from '../helpers/server';
+import { getSharedServer } from '../helpers/sharedServer';
 import { createSignedInDevice } from './serverDevice';
 
 const { signal } = new AbortController();
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await getSharedServer();
 
 async function enqueueContents(contents: Buffer[]) {
   const owner = await createOwner(server);

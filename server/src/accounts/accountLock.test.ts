@@ -1,24 +1,19 @@
 import { signUp } from '@drawerful/test/helpers/apiClient';
 import { createOwner, requireSuccess } from '@drawerful/test/helpers/cabinet';
 import { createInvite } from '@drawerful/test/helpers/invites';
-import { startTestServer } from '@drawerful/test/helpers/server';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createBusiness } from '../cabinet/businesses';
 import { acceptInvite } from '../invites/acceptInvite';
 import { members } from '../team/tables';
 import { deleteAccount } from './deleteAccount';
 
-let server;
-let dependencies;
+const server = await getSharedServer();
+const { dependencies } = server;
 /** The account as two concurrent requests authenticated it, before either made a change. */
 let account;
 
-beforeAll(async () => {
-  server = await startTestServer();
-  dependencies = server.dependencies;
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   const client = await signUp(server);
   account = await requireSuccess(client.get('/me'));

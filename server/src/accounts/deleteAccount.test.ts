@@ -5,15 +5,10 @@ import {
   requireSuccess,
   uploadDocument,
 } from '@drawerful/test/helpers/cabinet';
-import { startTestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { expect, test } from 'vitest';
 
-let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await getSharedServer();
 
 function deleteAccount(client, currentPassword = client.password) {
   return client.post('/me/deletion', { currentPassword });

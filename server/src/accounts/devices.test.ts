@@ -1,14 +1,10 @@
 import { ApiClient, signUp } from '@drawerful/test/helpers/apiClient';
-import { startTestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, expect, test } from 'vitest';
 
-let server;
+const server = await getSharedServer();
 let account;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   account = await signUp(server);
 });

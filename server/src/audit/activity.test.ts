@@ -5,17 +5,13 @@ import {
   setLock,
   uploadDocument,
 } from '@drawerful/test/helpers/cabinet';
-import { startTestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, expect, it } from 'vitest';
 import { recordAuditEvents } from './recordEvent';
 
-let server;
+const server = await getSharedServer();
 let owner;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server, { timeZone: 'America/Los_Angeles' });
 });

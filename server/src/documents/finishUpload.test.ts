@@ -9,16 +9,12 @@ import {
 } from '@drawerful/test/helpers/cabinet';
 import { createJpeg } from '@drawerful/test/helpers/files';
 import { listEvents, putFile } from '@drawerful/test/helpers/pages';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, expect, it } from 'vitest';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
 });

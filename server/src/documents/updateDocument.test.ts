@@ -5,16 +5,12 @@ import {
   type MemberClient,
   uploadDocument,
 } from '@drawerful/test/helpers/cabinet';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
 });

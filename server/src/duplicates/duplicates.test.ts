@@ -7,21 +7,19 @@ import {
   uploadDocument,
 } from '@drawerful/test/helpers/cabinet';
 import { computeSha256, createPdf } from '@drawerful/test/helpers/files';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
 import { and, eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { pages } from '../pages/tables';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 let file: Buffer;
 let originalId: string;
 
 beforeAll(async () => {
-  server = await startTestServer();
   file = await createPdf({ pageTexts: ['One', 'Two'] });
 });
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
   const original = await uploadDocument(owner, {

@@ -15,19 +15,17 @@ import {
 } from '@drawerful/test/helpers/exports';
 import { createPdf } from '@drawerful/test/helpers/files';
 import { listEvents } from '@drawerful/test/helpers/pages';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
 import { addMinutes } from 'date-fns';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeAll, beforeEach, expect, test } from 'vitest';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 let pdf: Buffer;
 
 beforeAll(async () => {
-  server = await startTestServer();
   pdf = await createPdf();
 });
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server, { displayName: 'Olivia' });
 });

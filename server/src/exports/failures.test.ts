@@ -18,30 +18,17 @@ import {
 } from '@drawerful/test/helpers/exports';
 import { createPdf, padFile } from '@drawerful/test/helpers/files';
 import { listEvents, putFile } from '@drawerful/test/helpers/pages';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  onTestFinished,
-  test,
-  vi,
-} from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { getOriginalLocation } from '../pages/originals';
 import { listPageSources } from '../pages/queries';
 
 /** More than the loopback socket buffers hold, so an unread download stalls in this file. */
 const LARGE_FILE_BYTES = 24_000_000;
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
 });

@@ -1,22 +1,20 @@
 import { createOwner, requireSuccess, uploadDocument } from '@drawerful/test/helpers/cabinet';
 import { createJpeg, createPng } from '@drawerful/test/helpers/files';
 import { putFile } from '@drawerful/test/helpers/pages';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeAll, expect, test } from 'vitest';
 import { loadVisibleDocument } from '../access/loaders';
 import { findActor } from '../team/queries';
 import { prefetchPdfs } from './prefetchPdfs';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner;
 let actor;
 
 beforeAll(async () => {
-  server = await startTestServer();
   owner = await createOwner(server);
   actor = await findActor(server.dependencies.database, owner.businessId, owner.memberId);
 });
-afterAll(() => server.close());
 
 async function prefetchDocument(file: Buffer) {
   const { id } = await uploadDocument(owner, { files: [file] });

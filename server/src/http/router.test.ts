@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { ApiClient } from '@drawerful/test/helpers/apiClient';
 import { createOwner } from '@drawerful/test/helpers/cabinet';
-import { startTestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeAll, expect, test } from 'vitest';
 
 const JSON_HEADERS = { 'content-type': 'application/json' };
 
-let server;
+const server = await getSharedServer();
 let owner;
 
 beforeAll(async () => {
-  server = await startTestServer();
   owner = await createOwner(server);
 });
-afterAll(() => server.close());
 
 test('authentication precedes body parsing', async () => {
   const response = await new ApiClient(server.url).patch('/me', Buffer.from('{'), JSON_HEADERS);

@@ -7,17 +7,13 @@ import {
   uploadDocument,
 } from '@drawerful/test/helpers/cabinet';
 import { putLock } from '@drawerful/test/helpers/locks';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, expect, it } from 'vitest';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 let member: MemberClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server, { displayName: 'Olivia' });
   member = await addMember(server, owner, { displayName: 'Ben' });

@@ -7,19 +7,15 @@ import {
   uploadDocument,
 } from '@drawerful/test/helpers/cabinet';
 import { putLock } from '@drawerful/test/helpers/locks';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 let admittedMember: MemberClient;
 let excludedMember: MemberClient;
 let documentId: string;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
   admittedMember = await addMember(server, owner);

@@ -7,18 +7,14 @@ import {
 } from '@drawerful/test/helpers/cabinet';
 import { putLock } from '@drawerful/test/helpers/locks';
 import { listEvents } from '@drawerful/test/helpers/pages';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 let otherOwner: MemberClient;
 let folderId: string;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
   otherOwner = await addMember(server, owner, { role: 'owner' });

@@ -8,18 +8,14 @@ import {
 } from '@drawerful/test/helpers/cabinet';
 import { createPng } from '@drawerful/test/helpers/files';
 import { listEvents, putFile } from '@drawerful/test/helpers/pages';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, expect, it } from 'vitest';
 
-let server: TestServer;
+const server = await getSharedServer();
 let creator: MemberClient;
 let member: MemberClient;
 let documentId: string;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   const owner = await createOwner(server);
   creator = await addMember(server, owner);

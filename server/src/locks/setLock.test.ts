@@ -5,18 +5,13 @@ import {
   uploadDocument,
 } from '@drawerful/test/helpers/cabinet';
 import { putLock } from '@drawerful/test/helpers/locks';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 let member: MemberClient;
 let documentId: string;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 
 describe.each(['drawer', 'folder', 'document'] as const)('a %s lock', (type) => {
   let itemId: string;

@@ -1,17 +1,15 @@
 import { endpoints } from '@drawerful/contract';
 import { ApiClient } from '@drawerful/test/helpers/apiClient';
-import { startTestServer } from '@drawerful/test/helpers/server';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
 import { Validator } from '@seriousme/openapi-schema-validator';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 
-let server;
+const server = await getSharedServer();
 let document;
 
 beforeAll(async () => {
-  server = await startTestServer();
   document = (await new ApiClient(server.url).get('/openapi.json')).body;
 });
-afterAll(() => server.close());
 
 test('the document is valid OpenAPI', async () => {
   expect(await new Validator().validate(document)).toEqual({ valid: true });

@@ -14,16 +14,12 @@ import {
   uploadPdf,
 } from '@drawerful/test/helpers/pageTools';
 import { assignReview, listReviewItems } from '@drawerful/test/helpers/review';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, expect, test } from 'vitest';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
 });

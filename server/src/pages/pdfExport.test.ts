@@ -7,18 +7,14 @@ import {
 } from '@drawerful/test/helpers/cabinet';
 import { createJpeg, createPdf, createPng, padFile } from '@drawerful/test/helpers/files';
 import { listEvents, putFile } from '@drawerful/test/helpers/pages';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
 import { and, eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { pages } from './tables';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
 });

@@ -1,17 +1,12 @@
 import { addMember, createOwner, requireSuccess } from '@drawerful/test/helpers/cabinet';
 import { computeSha256 } from '@drawerful/test/helpers/files';
-import { startTestServer } from '@drawerful/test/helpers/server';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { MAX_PUSH_TOKENS_PER_MEMBER } from './pushTokens';
 import { pushTokens } from './tables';
 
-let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await getSharedServer();
 
 function registerToken(member, token) {
   return requireSuccess(member.post('/me/push-tokens', { token }));

@@ -13,17 +13,13 @@ import {
   listReviewItems,
   updateReviewItem,
 } from '@drawerful/test/helpers/review';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, expect, it } from 'vitest';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 let member: MemberClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   server.clock.setTime('2027-03-01T12:00:00Z');
   owner = await createOwner(server, { timeZone: 'UTC' });

@@ -1,20 +1,16 @@
 import type { SearchEntry } from '@drawerful/contract';
 import { addMember, createOwner, type MemberClient } from '@drawerful/test/helpers/cabinet';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { searchEntries } from './tables';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   owner = await createOwner(server);
 });
-afterAll(() => server.close());
 
 async function addSearches(...queries: string[]) {
   for (const query of queries) await owner.post('/search/recent', { query });

@@ -7,19 +7,15 @@ import {
   updateDocumentRow,
   uploadDocument,
 } from '@drawerful/test/helpers/cabinet';
-import { startTestServer, type TestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, describe, expect, test } from 'vitest';
 
-let server: TestServer;
+const server = await getSharedServer();
 let owner: MemberClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   owner = await createOwner(server);
 });
-afterAll(() => server.close());
 
 function getSearchPath(q: string) {
   return `/search?${new URLSearchParams({ q })}`;

@@ -5,16 +5,12 @@ import {
   requireSuccess,
   setLock,
 } from '@drawerful/test/helpers/cabinet';
-import { startTestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, describe, expect, test } from 'vitest';
 
-let server;
+const server = await getSharedServer();
 let owner;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server, { displayName: 'Zoe' });
 });

@@ -1,16 +1,12 @@
 import { addMember, createOwner, setLock, uploadDocument } from '@drawerful/test/helpers/cabinet';
-import { startTestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { members } from './tables';
 
-let server;
+const server = await getSharedServer();
 let owner;
 let member;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
   member = await addMember(server, owner);

@@ -8,19 +8,15 @@ import {
   setLock,
   uploadDocument,
 } from '@drawerful/test/helpers/cabinet';
-import { startTestServer } from '@drawerful/test/helpers/server';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { getSharedServer } from '@drawerful/test/helpers/sharedServer';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-let server;
+const server = await getSharedServer();
 let owner;
 let member;
 let folderId;
 let documentId;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await createOwner(server);
   member = await addMember(server, owner, { displayName: 'Dana Reyes' });
