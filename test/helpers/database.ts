@@ -3,7 +3,7 @@ import { executeAdminStatement, getDatabaseUrl } from '@drawerful/dev/src/postgr
 import { sql } from 'drizzle-orm';
 
 export function dropTestDatabase(name: string) {
-  return executeAdminStatement(sql`drop database ${sql.identifier(name)} with (force)`);
+  return executeAdminStatement(sql`drop database if exists ${sql.identifier(name)} with (force)`);
 }
 
 /** Creates a database with a unique name, as a copy of `templateName`: by default empty. */
