@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { getDatabaseUrl } from '@drawerful/dev/src/postgresServer';
 import { ApiClient } from '@drawerful/test/helpers/apiClient';
 import { createTestDatabase } from '@drawerful/test/helpers/database';
@@ -57,6 +59,24 @@ test('a request that is active at shutdown is completed', async () => {
     },
   };
   const server = await startTestServer({ mailer });
+  const client = new ApiClient(server.url);
+  const response = await client.post('/auth/email-link', { email: 'ana@example.com' });
+  await shutdown;
+  expect(response.status).toBe(202);
+});
+
+test('a connection without a request is closed before the shutdown timeout', async () => {
+  let shutdown;
+  const mailer = {
+    // The timeout would also abort this request.
+    async sendMail() {
+      shutdown = server.close();
+      await once(unusedSocket, 'close');
+    },
+  };
+  const server = await startTestServer({ mailer });
+  const unusedSocket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  await once(unusedSocket, 'connect');
   const client = new ApiClient(server.url);
   const response = await client.post('/auth/email-link', { email: 'ana@example.com' });
   await shutdown;
