@@ -13,8 +13,8 @@ async function openSortScreen(page: Page, owner, count: number) {
   for (let number = count; number >= 1; number--) {
     documents.unshift(await uploadDocument(owner, { name: `Entry ${number}` }));
   }
-  await signIn(page, owner, '/app/basket');
-  await page.getByRole('button', { name: 'Sort the basket' }).press('Enter');
+  await signIn(page, owner, '/app/basket/sort');
+  await page.getByRole('radio', { name: 'AP', exact: true }).waitFor();
   await expect(page.getByRole('img', { name: 'Page 1 of Entry 1' })).toBeVisible();
   return documents;
 }
@@ -136,8 +136,11 @@ test.describe('with a keyboard', { tag: '@desktop' }, () => {
     await expect(page.getByText('This paper has left the basket')).toBeVisible();
   });
 
-  test('Escape returns to the basket', async ({ page, owner }) => {
-    await openSortScreen(page, owner, 1);
+  test('Escape returns to the basket that opened Sort', async ({ page, owner }) => {
+    await uploadDocument(owner);
+    await signIn(page, owner, '/app/basket');
+    await page.getByRole('button', { name: 'Sort the basket' }).press('Enter');
+    await expect(getNameField(page)).toBeFocused();
     await page.keyboard.press('Escape');
 
     await expect(page).toHaveURL(/\/app\/basket$/);
