@@ -1,8 +1,10 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import Toast, { type ToastAnimationConfig, type ToastShowParams } from 'react-native-toast-message';
 
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 8_000;
+
+export const NO_TOAST_ANIMATION: ToastAnimationConfig = { type: 'timing', duration: 0 };
 
 export type ToastType = 'success' | 'info' | 'error';
 
@@ -16,7 +18,7 @@ export interface ToastProps {
   isDismissible?: boolean;
 }
 
-let activeToast: ToastShowParams | null = null;
+let activeToast: { params: ToastShowParams; expiresAtMs: number } | null = null;
 
 /** A toast with its own `durationMs` also gets a button that dismisses it. */
 function showToast(
@@ -26,17 +28,18 @@ function showToast(
   durationMs?: number,
 ): void {
   const defaultDurationMs = action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  const toast: ToastShowParams = {
+  const visibilityTime = durationMs ?? defaultDurationMs;
+  const params: ToastShowParams = {
     type,
     text1: message,
     props: { action, isDismissible: durationMs !== undefined } satisfies ToastProps,
-    visibilityTime: durationMs ?? defaultDurationMs,
+    visibilityTime,
     onHide: () => {
-      if (activeToast === toast) activeToast = null;
+      if (activeToast?.params === params) activeToast = null;
     },
   };
-  activeToast = toast;
-  Toast.show(toast);
+  activeToast = { params, expiresAtMs: Date.now() + visibilityTime };
+  Toast.show(params);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -58,5 +61,8 @@ export function showUndoToast(message: string, onUndo: () => void, durationMs: n
 
 /** Shows the unexpired toast in the topmost host, so that it outlives the modal it appeared in. */
 export function restoreActiveToast(): void {
-  if (activeToast) Toast.show(activeToast);
+  if (!activeToast) return;
+  const visibilityTime = activeToast.expiresAtMs - Date.now();
+  if (visibilityTime <= 0) return;
+  Toast.show({ ...activeToast.params, visibilityTime, animationConfig: NO_TOAST_ANIMATION });
 }

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastAnimationConfig, type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { spacing } from '../../constants/theme';
 import { useIsMotionReduced } from '../../context/MotionContext';
-import { restoreActiveToast } from '../../utils/toast';
+import { NO_TOAST_ANIMATION, restoreActiveToast } from '../../utils/toast';
 import { ToastMessage } from './ToastMessage';
 
 // The library only moves a hidden toast off screen, where its action would remain focusable.
@@ -14,8 +14,6 @@ const TOAST_CONFIG: ToastConfig = {
   error: (params) =>
     params.isVisible && <ToastMessage {...params} tone="error" icon="alert-circle" />,
 };
-
-const NO_ANIMATION: ToastAnimationConfig = { type: 'timing', duration: 0 };
 
 interface ToastHostProps {
   /** Shows a toast from before this host mounted. For a host that covers all others, or the first. */
@@ -34,7 +32,7 @@ export function ToastHost({ adoptsActiveToast }: ToastHostProps): ReactElement {
     <Toast
       config={TOAST_CONFIG}
       topOffset={insets.top + spacing.xs}
-      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      animationConfig={isMotionReduced ? NO_TOAST_ANIMATION : undefined}
     />
   );
 }
