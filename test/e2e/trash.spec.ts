@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test';
-import { addMember, listNames, type MemberClient, uploadDocument } from '../helpers/cabinet';
+import {
+  addMember,
+  listNames,
+  type MemberClient,
+  updateDocumentRow,
+  uploadDocument,
+} from '../helpers/cabinet';
 import { expect, signIn, test } from './fixtures';
 
 function getInvoiceRow(page: Page) {
@@ -28,6 +34,40 @@ test('Undo is still offered after 45 seconds', async ({ page, owner }) => {
   await page.clock.fastForward(45_000);
 
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+});
+
+test('closing a sheet does not extend the Undo offer', async ({ page, owner }) => {
+  await page.clock.install();
+  await deleteInvoice(page, owner);
+  await page.clock.fastForward(45_000);
+  await page.getByRole('button', { name: 'Lock folder' }).click();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.clock.fastForward(15_000);
+
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
+});
+
+test('the Viewer sends no request for a document that it deleted', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { id } = await uploadDocument(owner, { folderId: owner.folderIds.AP });
+  // The Viewer polls an unread document.
+  await updateDocumentRow(server, id, { reading: 'done' });
+  const methods: string[] = [];
+  page.on('request', (request) => {
+    if (request.url().includes(id)) methods.push(request.method());
+  });
+  await signIn(page, owner, `/app/documents/${id}`);
+  await page.waitForLoadState('networkidle');
+
+  await page.getByRole('button', { name: 'Delete paper' }).click();
+  await expect(page.getByRole('heading', { name: 'Drawers' })).toBeVisible();
+
+  expect(methods.at(-1)).toBe('DELETE');
 });
 
 test('Dismiss hides the Undo toast', async ({ page, owner }) => {

@@ -33,7 +33,11 @@ export function useDeleteDocument(): UseMutationResult<void, Error, string> {
       showUndoToast('Paper deleted', () => void undoDeletion(documentId), DELETE_UNDO_WINDOW_MS);
       queryClient.removeQueries({ queryKey: queryKeys.document(documentId) });
       queryClient.removeQueries({ queryKey: queryKeys.history(documentId) });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.lists });
+      void queryClient.invalidateQueries({
+        queryKey: queryKeys.lists,
+        // The Viewer is still mounted, and the server would now refuse its queries.
+        predicate: ({ queryKey }) => !queryKey.includes(documentId),
+      });
     },
     onError: (error) => showErrorToast(getErrorMessage(error)),
   });
