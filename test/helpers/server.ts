@@ -3,14 +3,12 @@ import { mkdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startSmtpServer } from '@drawerful/dev/src/smtpServer';
-import { checkBackupScheduleTask } from '@drawerful/server/src/backup/tasks';
 import { createDependencies, type Dependencies } from '@drawerful/server/src/dependencies';
 import type { Task } from '@drawerful/server/src/jobs/task';
 import { createDecoder } from '@drawerful/server/src/pages/decoder';
 import { renderPreviewsTask } from '@drawerful/server/src/pages/tasks';
 import { createPageReader } from '@drawerful/server/src/reading/pageReader';
 import { readingTasks } from '@drawerful/server/src/reading/tasks';
-import { checkRemindersTask } from '@drawerful/server/src/reminders/tasks';
 import { startServer } from '@drawerful/server/src/server';
 import { parseSettings } from '@drawerful/server/src/settings';
 import { tasks as allTasks } from '@drawerful/server/src/tasks';
@@ -19,9 +17,8 @@ import { createTestDatabase } from './database';
 import { Mailbox } from './mailbox';
 import { startServerPair } from './serverPair';
 
-const DEFAULT_TASKS = allTasks.filter(
-  (task) => task !== checkRemindersTask && task !== checkBackupScheduleTask,
-);
+// Cron follows the system clock, so a task could delete rows while a test has advanced `TestClock`.
+const DEFAULT_TASKS = allTasks.filter((task) => !task.cron);
 
 // Starting a worker process takes longer than most test files, so the servers of one test process
 // share them. They exit with that process.
@@ -41,7 +38,7 @@ export interface TestServerOptions extends Partial<Dependencies> {
   readsPages?: boolean;
   /** Runs the preview jobs. By default a preview is rendered by the first request for it. */
   prerendersPreviews?: boolean;
-  /** Defaults to every task but the reminder and backup checks, which tests run directly. */
+  /** Defaults to every task but the cron tasks, which tests run directly. */
   tasks?: Task[];
   env?: Record<string, string>;
 }
