@@ -38,14 +38,16 @@ export function PageList({
   const firstPosition = Math.max(0, position - OVERSCAN_COUNT);
   const renderedPages = document.pages.slice(firstPosition, position + OVERSCAN_COUNT + 1);
 
+  // Reads the ref, because a layout event can reach the handler of an earlier render.
   const scrollToPosition = useCallback(() => {
-    scrolledPositionRef.current = position;
-    scrollViewRef.current?.scrollTo({ x: position * width, animated: false });
-  }, [position, width]);
+    scrollViewRef.current?.scrollTo({ x: scrolledPositionRef.current * width, animated: false });
+  }, [width]);
 
   useLayoutEffect(() => {
     // A position that came from a swipe must not interrupt that swipe.
-    if (scrolledPositionRef.current !== position) scrollToPosition();
+    if (scrolledPositionRef.current === position) return;
+    scrolledPositionRef.current = position;
+    scrollToPosition();
   }, [position, scrollToPosition]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
