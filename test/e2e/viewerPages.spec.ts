@@ -45,6 +45,18 @@ test.describe('the wide viewer', { tag: '@desktop' }, () => {
     await expect(getPageImage(page, 2)).toBeInViewport({ ratio: 0.9 });
   });
 
+  test('a layout event from before a page turn keeps the new page', async ({ page, owner }) => {
+    await openPdf(page, owner);
+    await getButton(page, 'Hide thumbnails').waitFor();
+    // React Native for Web reports a layout in a timeout, which the paused clock holds back.
+    await page.clock.pauseAt(Date.now() + 5_000);
+    await getButton(page, 'Hide thumbnails').click();
+    await getButton(page, 'Next page').click();
+    await page.clock.runFor(1_000);
+
+    await expect(getPageImage(page, 2)).toBeInViewport({ ratio: 0.9 });
+  });
+
   test('Fit width applies to the next page, from its top', async ({ page, owner }) => {
     await openPdf(page, owner);
     await getButton(page, 'Hide thumbnails').click();
